@@ -1,0 +1,72 @@
+/**
+ * @typedef {object} GpuSlot
+ * @property {number} index
+ * @property {boolean | null} rented Null when the marketplace does not report the slot.
+ * @property {'on_demand' | 'interruptible' | 'reserved' | null} rentalType
+ * @property {number | null} tempC Known only on a one-GPU machine.
+ */
+
+/**
+ * @typedef {object} MaintenanceWindow
+ * @property {string} startsAt
+ * @property {string} endsAt
+ */
+
+/**
+ * One machine at fetch time. An omitted value is null, money is a decimal string in USD, and a
+ * timestamp is an ISO 8601 string.
+ * @typedef {object} Machine
+ * @property {string} id
+ * @property {string} name The hostname, or the id without one.
+ * @property {'running' | 'stopped' | 'offline' | null} status
+ * @property {string | null} gpuName
+ * @property {number | null} gpuCount
+ * @property {GpuSlot[]} gpus
+ * @property {number | null} maxTempC Temperature of the hottest GPU.
+ * @property {number | null} tflops
+ * @property {number | null} reliability From 0 to 1.
+ * @property {string | null} cpuModel
+ * @property {number | null} cpuCores
+ * @property {number | null} ramGb
+ * @property {string | null} diskModel
+ * @property {number | null} diskFreeGb
+ * @property {number | null} diskTotalGb
+ * @property {number | null} netUpMbps
+ * @property {number | null} netDownMbps
+ * @property {string | null} pricePerHour Asking price per GPU-hour.
+ * @property {'verified' | 'unverified' | 'deverified' | null} verified
+ * @property {string | null} avgEarnPerHour
+ * @property {string | null} avgEarnPerDay
+ * @property {string | null} lastSeenAt
+ * @property {boolean | null} listed Whether the machine is open for new rentals.
+ * @property {string | null} listingEndsAt
+ * @property {string | null} errorText The marketplace's error; empty when it reports none.
+ * @property {MaintenanceWindow[]} maintenanceWindows
+ */
+
+/**
+ * Counts the slots known to be rented.
+ * @param {Pick<Machine, 'gpus'>} machine
+ * @returns {number}
+ */
+export function countRentedGpus(machine) {
+  return machine.gpus.filter((gpu) => gpu.rented === true).length;
+}
+
+/**
+ * Counts the slots known to be free.
+ * @param {Pick<Machine, 'gpus'>} machine
+ * @returns {number}
+ */
+export function countFreeGpus(machine) {
+  return machine.gpus.filter((gpu) => gpu.rented === false).length;
+}
+
+/**
+ * Reports whether the machine has slots and each is known to be rented or free.
+ * @param {Pick<Machine, 'gpus'>} machine
+ * @returns {boolean}
+ */
+export function isOccupancyKnown(machine) {
+  return machine.gpus.length > 0 && machine.gpus.every((gpu) => gpu.rented !== null);
+}

@@ -1,0 +1,92 @@
+/**
+ * @import { Machine } from '../machine.js'
+ * @import { EarningsReport } from './parseEarnings.js'
+ * @import { GpuMarket } from './parseMarketMetrics.js'
+ */
+import { HOUR_MS, SECOND_MS } from '../time.js';
+import { classifyMarketplaceError, MarketplaceError } from './errors.js';
+import { parseEarnings } from './parseEarnings.js';
+import { parseMachineList } from './parseMachineList.js';
+import { parseMarketMetrics } from './parseMarketMetrics.js';
+
+export const MARKETPLACE_ORIGIN = 'https://console.vast.ai';
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
+// Bounds how long one response can suspend monitoring.
+const MAX_RETRY_AFTER_MS = HOUR_MS;
+
+/**
+ * @typedef {object} KeyedRequest
+ * @property {string} apiKey
+ * @property {AbortSignal} [signal]
+ */
+
+/**
+ * Each method makes one request and rejects with a `MarketplaceError`. `startDay` and `endDay` are
+ * inclusive UTC day numbers.
+ * @typedef {object} MarketplaceClient
+ * @property {(request: KeyedRequest) => Promise<{ machines: Machine[], fetchedAt: string }>} fetchMachines
+ * @property {(request: KeyedRequest & { startDay: number, endDay: number }) => Promise<EarningsReport>} fetchEarnings
+ * @property {(request: KeyedRequest) => Promise<GpuMarket[]>} fetchMarketMetrics
+ */
+
+/**
+ * Creates the marketplace client.
+ * @param {object} dependencies
+ * @param {import('axios').AxiosInstance} dependencies.httpClient Its `baseURL` is the origin.
+ * @param {{ now: () => Date }} [dependencies.clock]
+ * @returns {MarketplaceClient}
+ */
+export function createMarketplaceClient({ httpClient, clock = { now: () => new Date() } }) {
+  // Every path ends in a slash; without it the marketplace answers with a redirect.
+  async function fetchResource(path, { apiKey, signal }, parseBody) {
+    let response;
+    try {
+      response = await httpClient.get(path, {
+        headers: { Authorization: `Bearer ${apiKey}` },
+        signal,
+        timeout: REQUEST_TIMEOUT_MS,
+        maxContentLength: MAX_RESPONSE_BYTES,
+        maxRedirects: 0,
+      });
+    } catch (error) {
+      throw createResponseError(error.response);
+    }
+    try {
+      return parseBody(response.data);
+    } catch (error) {
+      const { status } = response;
+      throw new MarketplaceError({ kind: 'provider_error', status, reason: error.message });
+    }
+  }
+
+  return {
+    fetchMachines: (request) =>
+      fetchResource('/api/v0/machines/?owner=me&include_offline=1', request, (body) => {
+        const fetchedAt = clock.now();
+        return { machines: parseMachineList(body, fetchedAt), fetchedAt: fetchedAt.toISOString() };
+      }),
+    fetchEarnings: ({ startDay, endDay, ...request }) =>
+      fetchResource(
+        `/api/v0/users/me/machine-earnings/?owner=me&sday=${startDay}&eday=${endDay}`,
+        request,
+        parseEarnings,
+      ),
+    fetchMarketMetrics: (request) =>
+      fetchResource(
+        '/api/v0/metrics/gpu/current/?verified=yes&hosting_type=all&num_gpus=all',
+        request,
+        parseMarketMetrics,
+      ),
+  };
+}
+
+function createResponseError(response) {
+  const status = response?.status || null;
+  const retryAfterMs = Number(response?.headers?.['retry-after']) * SECOND_MS;
+  return new MarketplaceError({
+    kind: classifyMarketplaceError({ status, body: response?.data }),
+    status,
+    retryAfterMs: retryAfterMs > 0 ? Math.min(retryAfterMs, MAX_RETRY_AFTER_MS) : null,
+  });
+}

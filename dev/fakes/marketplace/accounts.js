@@ -1,0 +1,45 @@
+/** @import { EarningsRow } from '../../../frontend/demo/sampleData/earnings.js' */
+import { generateEarningsRows } from '../../../frontend/demo/sampleData/earnings.js';
+import { SAMPLE_MACHINE_ROWS } from '../../../frontend/demo/sampleData/machineRows.js';
+import { TEST_KEYS } from '../testKeys.js';
+import { generateMachineRows, IRREGULAR_MACHINE_ROWS, NEW_MACHINE_ROW } from './machineRows.js';
+
+/**
+ * @typedef {object} AccountOptions
+ * @property {string} apiKey
+ * @property {object[]} [machines] Raw rows; see `buildMachineRow`.
+ * @property {('machine_read' | 'billing_read')[]} [permissions] Both by default.
+ * @property {boolean} [requiresTwoFactor]
+ * @property {EarningsRow[] | ((range: object) => EarningsRow[])} [earnings] By default, generated
+ *   around each machine's `earn_day`. A function takes the argument of `generateEarningsRows`.
+ * @property {number} [balance] By default, the earnings since the last Friday.
+ */
+
+const DELETED_MACHINE_ROW = { id: 40999, earn_day: 9.4 };
+
+// Adds a deleted machine, omits one day in nine, and charges one machine an adjustment every week.
+function generateIrregularEarningsRows({ machineRows, ...range }) {
+  return generateEarningsRows({ ...range, machineRows: [...machineRows, DELETED_MACHINE_ROW] })
+    .filter((row) => row.day % 9 !== 0)
+    .map((row) =>
+      row.machine_id === IRREGULAR_MACHINE_ROWS[0].id && row.day % 7 === 0
+        ? { ...row, sla_earn: -3.75 }
+        : row,
+    );
+}
+
+/** @type {AccountOptions[]} */
+export const BUILT_IN_ACCOUNTS = [
+  { apiKey: TEST_KEYS.fleet, machines: SAMPLE_MACHINE_ROWS },
+  {
+    apiKey: TEST_KEYS.quirks,
+    machines: IRREGULAR_MACHINE_ROWS,
+    earnings: generateIrregularEarningsRows,
+  },
+  { apiKey: TEST_KEYS.empty },
+  { apiKey: TEST_KEYS.noBilling, machines: SAMPLE_MACHINE_ROWS, permissions: ['machine_read'] },
+  { apiKey: TEST_KEYS.noMachineRead, permissions: ['billing_read'] },
+  { apiKey: TEST_KEYS.twoFactor, requiresTwoFactor: true },
+  { apiKey: TEST_KEYS.large, machines: generateMachineRows({ machineCount: 600 }) },
+  { apiKey: TEST_KEYS.new, machines: [NEW_MACHINE_ROW], earnings: [] },
+];

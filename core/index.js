@@ -1,7 +1,14 @@
+export * from './alerts/alertSettings.js';
+export * from './alerts/alertState.js';
+export { describeEvent } from './alerts/describeEvent.js';
+export * from './alerts/evaluateAlerts.js';
+export * from './alerts/formatTime.js';
+export * from './alerts/pushMessages.js';
 export * from './machine.js';
 export * from './marketplace/createMarketplaceClient.js';
 export * from './marketplace/errors.js';
 export * from './marketplace/parseEarnings.js';
 export * from './marketplace/parseMachineList.js';
 export * from './marketplace/parseMarketMetrics.js';
+export * from './problems/findMachineProblems.js';
 export * from './time.js';

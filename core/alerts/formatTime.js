@@ -1,0 +1,52 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
+
+const TIME_OF_DAY_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+
+// Constructing a formatter costs far more than using one.
+const timeOfDayFormatters = new Map();
+
+/**
+ * Formats the wall-clock time as `HH:MM`.
+ * @param {Date} time
+ * @param {string} [timeZone] IANA name.
+ * @returns {string}
+ * @throws {RangeError} If `timeZone` is unknown.
+ */
+export function formatTimeOfDay(time, timeZone = 'UTC') {
+  // Zone names are case-insensitive; one key per zone bounds the cache.
+  const cacheKey = timeZone.toLowerCase();
+  if (!timeOfDayFormatters.has(cacheKey)) {
+    const formatter = new Intl.DateTimeFormat('en-GB', { ...TIME_OF_DAY_OPTIONS, timeZone });
+    timeOfDayFormatters.set(cacheKey, formatter);
+  }
+  return timeOfDayFormatters.get(cacheKey).format(time);
+}
+
+/**
+ * Formats an event's time for a push: `14:02`, with the date if it is over 12 hours old, and with
+ * `UTC` if the phone's zone is unknown.
+ * @param {Date} time
+ * @param {{ timeZone?: string, currentTime: Date }} context
+ * @returns {string}
+ */
+export function formatEventTime(time, { timeZone, currentTime }) {
+  const timeOfDay = `${formatTimeOfDay(time, timeZone)}${timeZone ? '' : ' UTC'}`;
+  if (currentTime.getTime() - time.getTime() <= 12 * HOUR_MS) return timeOfDay;
+  const dateOptions = { month: 'short', day: 'numeric', timeZone: timeZone ?? 'UTC' };
+  return `${time.toLocaleDateString('en-US', dateOptions)}, ${timeOfDay}`;
+}
+
+/**
+ * Formats a duration in its two largest units, rounded down: `6 min`, `2 h 5 min`, `3 d 4 h`.
+ * @param {number} durationMs
+ * @returns {string}
+ */
+export function formatDuration(durationMs) {
+  if (durationMs < MINUTE_MS) return 'less than 1 min';
+  const days = Math.floor(durationMs / DAY_MS);
+  const hours = Math.floor((durationMs % DAY_MS) / HOUR_MS);
+  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  if (days > 0) return hours > 0 ? `${days} d ${hours} h` : `${days} d`;
+  if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
+  return `${minutes} min`;
+}

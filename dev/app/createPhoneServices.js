@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as SecureStore from 'expo-secure-store';
+import { createFakeDocuments } from '../fakes/createFakeDocuments';
+
+// Separate from the production entry, so that a test key never replaces a real one.
+const KEYCHAIN_ENTRY_NAME = 'dev-keychain';
+
+/**
+ * Creates the services of a development build that use the phone itself.
+ * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents'>}
+ */
+export function createPhoneServices() {
+  return {
+    keychain: {
+      readKey: () => SecureStore.getItemAsync(KEYCHAIN_ENTRY_NAME),
+      saveKey: (apiKey) => SecureStore.setItemAsync(KEYCHAIN_ENTRY_NAME, apiKey),
+      deleteKey: () => SecureStore.deleteItemAsync(KEYCHAIN_ENTRY_NAME),
+    },
+    network: {
+      onChange: (listener) =>
+        NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    },
+    documents: createFakeDocuments(),
+  };
+}

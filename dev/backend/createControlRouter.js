@@ -1,0 +1,77 @@
+import { fileURLToPath } from 'node:url';
+import { parseMachineList } from '@rackyield/core';
+import express from 'express';
+import { PURCHASE_OUTCOMES } from '../fakes/createFakeBilling.js';
+import { ENDPOINT_NAMES } from '../fakes/createFakeMarketplace.js';
+import { PROBLEM_KINDS } from '../fakes/marketplace/createAccountStore.js';
+import { FAILURE_RESPONSES } from '../fakes/marketplace/responses.js';
+import { TEST_KEY_DESCRIPTIONS, TEST_KEYS } from '../fakes/testKeys.js';
+
+const PAGE_DIRECTORY = fileURLToPath(new URL('controlPage', import.meta.url));
+const MAX_LISTED_MACHINE_COUNT = 20;
+const MAX_LISTED_ENTRY_COUNT = 8;
+
+/**
+ * Creates the routes of the control page. `POST /fakes/:fakeName/:methodName` calls a method of a
+ * fake with the body, a JSON array, as its arguments; the dev app uses it too.
+ * @param {object} dependencies
+ * @param {Record<string, object>} dependencies.fakes
+ * @param {() => object} dependencies.getBackendStatus
+ * @param {{ now: () => Date }} dependencies.clock
+ * @returns {import('express').Router}
+ */
+export function createControlRouter({ fakes, getBackendStatus, clock }) {
+  const { marketplace, billing, pushGateway } = fakes;
+  const router = express.Router();
+  router.use(express.static(PAGE_DIRECTORY));
+
+  router.get('/options', (request, response) => {
+    response.json({
+      accounts: Object.entries(TEST_KEYS).map(([name, apiKey]) => ({
+        apiKey,
+        description: TEST_KEY_DESCRIPTIONS[name],
+      })),
+      failures: Object.entries(FAILURE_RESPONSES).map(([name, failure]) => ({
+        name,
+        status: failure?.status ?? null,
+      })),
+      endpointNames: ENDPOINT_NAMES,
+      problemKinds: PROBLEM_KINDS,
+      purchaseOutcomes: PURCHASE_OUTCOMES,
+    });
+  });
+
+  router.get('/state', (request, response) => {
+    const { apiKey = TEST_KEYS.fleet } = request.query;
+    const rows = marketplace.getMachineRows(apiKey);
+    const listedRows = rows.slice(0, MAX_LISTED_MACHINE_COUNT);
+    response.json({
+      ...getBackendStatus(),
+      isKeyRevoked: marketplace.isKeyRevoked(apiKey),
+      machineCount: rows.length,
+      machines: parseMachineList({ machines: listedRows }, clock.now()),
+      failures: Object.fromEntries(
+        ENDPOINT_NAMES.map((name) => [name, marketplace.getFailureName(name)]),
+      ),
+      billing: billing.getState(),
+      push: pushGateway.getState(),
+      pushMessages: pushGateway.getMessages().slice(-MAX_LISTED_ENTRY_COUNT).reverse(),
+    });
+  });
+
+  router.post('/fakes/:fakeName/:methodName', express.json(), async (request, response) => {
+    const { fakeName, methodName } = request.params;
+    if (!Object.hasOwn(fakes, fakeName) || !Object.hasOwn(fakes[fakeName], methodName)) {
+      throw new RangeError(`No such control: fakeName=${fakeName} methodName=${methodName}`);
+    }
+    if (!Array.isArray(request.body)) {
+      throw new TypeError(`The body must be a JSON array, received ${typeof request.body}`);
+    }
+    response.json({ result: await fakes[fakeName][methodName](...request.body) });
+  });
+
+  router.use((error, request, response, _next) => {
+    response.status(400).json({ message: error.message });
+  });
+  return router;
+}

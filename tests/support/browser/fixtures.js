@@ -1,0 +1,66 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { startDevBackend } from '../../../dev/backend/startDevBackend.js';
+import { TEST_KEYS } from '../../../dev/fakes/testKeys.js';
+
+export { buildMachineRow, generateMachineRows } from '../../../dev/fakes/createFakeMarketplace.js';
+export { captureScreen } from './captureScreen.js';
+export { expect, TEST_KEYS };
+
+// The first request to a Metro server builds the bundle.
+const LOAD_TIMEOUT_MS = 180_000;
+
+function createAppDriver(page, backend) {
+  const keyField = page.getByLabel('Vast.ai API key', { exact: true });
+  const open = (path = '/') => page.goto(path, { timeout: LOAD_TIMEOUT_MS });
+
+  async function submitKey(apiKey) {
+    await keyField.fill(apiKey);
+    await page.getByRole('button', { name: 'Connect', exact: true }).click();
+  }
+
+  async function signIn(apiKey = TEST_KEYS.fleet) {
+    await open();
+    await submitKey(apiKey);
+    await expect(keyField).toBeHidden();
+  }
+
+  return {
+    open,
+    submitKey,
+    signIn,
+    async signInAsPremium(apiKey) {
+      backend.billing.grantPremium();
+      await signIn(apiKey);
+    },
+    async enterDemoMode() {
+      await open();
+      await page.getByRole('button', { name: 'Try Demo Mode' }).click();
+      await expect(keyField).toBeHidden();
+    },
+    notification: page.getByTestId('system-notification'),
+  };
+}
+
+/**
+ * Playwright's `test` with two more fixtures: `backend`, this test's own dev backend, and `app`,
+ * which opens the app and signs in. An uncaught error in the page fails the test.
+ */
+export const test = baseTest.extend({
+  baseURL: async ({ browserName: _browserName }, provide) => provide(process.env.APP_URL),
+
+  backend: async ({ browserName: _browserName }, provide) => {
+    const backend = await startDevBackend();
+    await provide(backend);
+    await backend.stop();
+  },
+
+  page: async ({ page, backend }, provide) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    await page.context().addInitScript((url) => (globalThis.DEV_BACKEND_URL = url), backend.url);
+    await provide(page);
+    expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  app: async ({ page, backend }, provide) => provide(createAppDriver(page, backend)),
+});

@@ -1,0 +1,87 @@
+import { parseMachineList } from '@rackyield/core';
+import { createMemoryNotificationServer } from '../../frontend/demo/createMemoryNotificationServer.js';
+import { NotificationServerError } from '../../frontend/services/NotificationServerError.js';
+import { createCallGate } from './createCallGate.js';
+
+/**
+ * Creates a `NotificationServer` for the app's tests: the in-memory server of Demo Mode, with
+ * controls. The controls that read or seed a registration apply to the latest one.
+ * @param {object} dependencies
+ * @param {{ now: () => Date }} dependencies.clock
+ * @param {{ emitMessage: (message: object) => void }} dependencies.pushGateway
+ */
+export function createFakeNotificationServer({ clock, pushGateway }) {
+  const gate = createCallGate();
+  const callLog = [];
+  const failures = new Map();
+  const uptimeDaysByMachineId = new Map();
+  let seededProblems = null;
+
+  const server = createMemoryNotificationServer({
+    clock,
+    deliverMessage: pushGateway.emitMessage,
+    getMonthlyUptime: (month) =>
+      [...uptimeDaysByMachineId].map(([machineId, days]) => ({
+        machineId,
+        days: days.filter(({ date }) => date.startsWith(month)),
+      })),
+  });
+  const findLatestRegistration = () => [...server.registrations.values()].at(-1);
+
+  function requireLatestRegistration() {
+    if (server.registrations.size === 0) throw new Error('The fake server has no registration');
+    return findLatestRegistration();
+  }
+
+  const methods = {
+    ...server.client,
+    async getProblems(token) {
+      const problemList = await server.client.getProblems(token);
+      return { ...problemList, problems: seededProblems ?? problemList.problems };
+    },
+  };
+
+  const interceptMethod = ([methodName, method]) => [
+    methodName,
+    async (token, argument) => {
+      callLog.push({ methodName, token, argument });
+      await gate.waitForRelease(methodName);
+      const failure = failures.get(methodName) ?? failures.get('all');
+      if (failure) throw new NotificationServerError(failure);
+      return method(token, argument);
+    },
+  ];
+
+  return {
+    ...Object.fromEntries(Object.entries(methods).map(interceptMethod)),
+
+    // One successful poll. Its alerts arrive through `pushGateway.onMessage`.
+    reportMachines: server.reportMachines,
+    reportMachineRows: (rows) =>
+      server.reportMachines(parseMachineList({ machines: rows }, clock.now())),
+
+    setFailure: (methodName, { code, status }) => void failures.set(methodName, { code, status }),
+    setUnreachable: (methodName = 'all') => void failures.set(methodName, { code: 'unreachable' }),
+    clearFailures: () => failures.clear(),
+    holdCalls: (methodName = 'all') => gate.hold(methodName),
+    getCalls: (methodName = 'all') =>
+      callLog.filter((call) => methodName === 'all' || call.methodName === methodName),
+
+    getStoredRegistration: () => findLatestRegistration()?.request ?? null,
+    getRegisteredTokens: () => [...server.registrations.keys()],
+    addRegistration: (token, request) => void server.saveRegistration(token, request),
+    dropRegistrations: () => server.registrations.clear(),
+    // `status` has any of `lastSuccessfulPollAt`, `pollingError` and `deliveryError`.
+    setPollStatus: (status) => void Object.assign(requireLatestRegistration().status, status),
+    addEvents: (events) => server.appendEvents(requireLatestRegistration(), events),
+    // Null restores the problems that the reports produce.
+    setProblems(problems) {
+      seededProblems = problems;
+    },
+    setUptime(machineId, days) {
+      const noOccupancy = { occupancySamples: 0, rentedSlotSum: 0, knownSlotSum: 0 };
+      const completeDays = days.map((day) => ({ ...noOccupancy, ...day }));
+      uptimeDaysByMachineId.set(String(machineId), completeDays);
+    },
+  };
+}

@@ -27,7 +27,7 @@ test('sends a high-priority notification with its data as a JSON string', async 
       android: {
         priority: 'HIGH',
         ttl: '21600s',
-        notification: { channel_id: 'alerts', tag: 'alert-1' },
+        notification: { channel_id: 'alerts', default_sound: true, tag: 'alert-1' },
       },
     },
   ]);
@@ -36,7 +36,11 @@ test('sends a high-priority notification with its data as a JSON string', async 
 test('sends a silent message on the quiet channel', async () => {
   await sendPush({ message: { silent: true } });
 
-  assert.equal(server.messages[0].android.notification.channel_id, 'alerts-quiet');
+  assert.deepEqual(server.messages[0].android.notification, {
+    channel_id: 'alerts-quiet',
+    default_sound: false,
+    tag: 'alert-1',
+  });
 });
 
 test('sends a ttl of zero when expiresAt is in the past', async () => {

@@ -59,7 +59,12 @@ export function buildFcmMessage({ pushToken, message, collapseId, expiresAt }, c
     android: {
       priority: 'HIGH',
       ttl: `${ttlSeconds}s`,
-      notification: { channel_id: message.silent ? 'alerts-quiet' : 'alerts', tag: collapseId },
+      notification: {
+        channel_id: message.silent ? 'alerts-quiet' : 'alerts',
+        // Android 7 has no channels and takes the sound from the message.
+        default_sound: !message.silent,
+        tag: collapseId,
+      },
     },
   };
 }

@@ -17,6 +17,10 @@ function findChromium() {
 
 module.exports = defineConfig({
   globalSetup: './tests/support/browser/serveApp.js',
+  // These are ES modules that Node loads itself; Playwright would convert them to CommonJS.
+  build: {
+    external: ['core', 'dev', 'frontend', 'server'].map((name) => `${__dirname}/${name}/**`),
+  },
   outputDir: `build/test-results/${process.env.TEST_RUN_NAME ?? 'latest'}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { parseMachineList } from '@rackyield/core';
+import { DEFAULT_ALERT_SETTINGS, findMachineProblems, parseMachineList } from '@rackyield/core';
 import express from 'express';
 import { PURCHASE_OUTCOMES } from '../fakes/createFakeBilling.js';
 import { ENDPOINT_NAMES } from '../fakes/createFakeMarketplace.js';
@@ -49,10 +49,8 @@ export function createControlRouter({ fakes, getBackendStatus, clock }) {
       ...getBackendStatus(),
       isKeyRevoked: marketplace.isKeyRevoked(apiKey),
       machineCount: rows.length,
-      machines: parseMachineList({ machines: listedRows }, clock.now()),
-      failures: Object.fromEntries(
-        ENDPOINT_NAMES.map((name) => [name, marketplace.getFailureName(name)]),
-      ),
+      machines: describeMachines(listedRows, clock.now()),
+      ...marketplace.getState(),
       billing: billing.getState(),
       push: pushGateway.getState(),
       pushMessages: pushGateway.getMessages().slice(-MAX_LISTED_ENTRY_COUNT).reverse(),
@@ -74,4 +72,13 @@ export function createControlRouter({ fakes, getBackendStatus, clock }) {
     response.status(400).json({ message: error.message });
   });
   return router;
+}
+
+// Omits `lastSeenAt`, which differs on every request and would make the page render again.
+function describeMachines(rows, currentTime) {
+  const { tempThresholdC } = DEFAULT_ALERT_SETTINGS;
+  return parseMachineList({ machines: rows }, currentTime).map((machine) => {
+    const problems = findMachineProblems({ machine, currentTime, tempThresholdC });
+    return { ...machine, lastSeenAt: undefined, problemKinds: problems.map(({ kind }) => kind) };
+  });
 }

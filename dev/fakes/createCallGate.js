@@ -1,6 +1,6 @@
 /**
  * Lets a test suspend named calls, to observe loading states.
- * @returns {{ hold: (name: string) => () => void, waitForRelease: (name: string) => Promise<void>, releaseAll: () => void }}
+ * @returns {{ hold: (name: string) => () => void, waitForRelease: (name: string) => Promise<void>, isHolding: () => boolean, releaseAll: () => void }}
  *   `hold` returns the function that releases the calls. The name `all` holds every call.
  */
 export function createCallGate() {
@@ -21,6 +21,7 @@ export function createCallGate() {
       const matchingHolds = [...holds].filter((hold) => [name, 'all'].includes(hold.name));
       await Promise.all(matchingHolds.map((hold) => hold.released));
     },
+    isHolding: () => holds.size > 0,
     releaseAll() {
       [...holds].forEach((hold) => hold.release());
     },

@@ -153,7 +153,11 @@ export function createFakeMarketplace({ clock }) {
     },
     clearFailure: (endpointName = 'all') =>
       expandEndpointName(endpointName).forEach((name) => failures.delete(name)),
-    getFailureName: (endpointName) => failures.get(endpointName)?.name ?? null,
+    getState: () => ({
+      failures: Object.fromEntries([...failures].map(([endpoint, { name }]) => [endpoint, name])),
+      isHoldingResponses: gate.isHolding(),
+      maxEarningsDayCount,
+    }),
     setRateLimitEnabled(isEnabled) {
       isRateLimitEnabled = isEnabled;
     },

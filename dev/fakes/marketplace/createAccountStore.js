@@ -1,7 +1,10 @@
 /** @import { AccountOptions } from './accounts.js' */
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@rackyield/core';
 import { generateEarningsRows } from '../../../frontend/demo/sampleData/earnings.js';
-import { buildOccupancyFields } from '../../../frontend/demo/sampleData/machineRows.js';
+import {
+  buildMachineRow,
+  buildOccupancyFields,
+} from '../../../frontend/demo/sampleData/machineRows.js';
 
 const OFFLINE_TIMEOUT_SECONDS = 10;
 
@@ -94,7 +97,12 @@ export function createAccountStore({ clock }) {
     setPermissions: (apiKey, permissions) =>
       void Object.assign(getAccount(apiKey), { permissions }),
     getMachineRows: (apiKey) => getAccount(apiKey).machines.map(getCurrentRow),
-    addMachine: (apiKey, row) => void getAccount(apiKey).machines.push(createMachine(row)),
+    // Without `row`, adds a healthy machine with the next free id.
+    addMachine(apiKey, row) {
+      const { machines } = getAccount(apiKey);
+      const nextId = Math.max(1000, ...machines.map((machine) => machine.row.id)) + 1;
+      machines.push(createMachine(row ?? buildMachineRow({ id: nextId })));
+    },
     removeMachine(apiKey, machineId) {
       const { machines } = getAccount(apiKey);
       machines.splice(machines.indexOf(getMachine(apiKey, machineId)), 1);

@@ -1,0 +1,68 @@
+import { DEFAULT_ALERT_SETTINGS } from '@rackyield/core';
+import { NotificationServerError } from '@/services/NotificationServerError';
+import { buildMachineRow } from './createFakeMarketplace.js';
+import { createFakeNotificationServer } from './createFakeNotificationServer.js';
+import { createFakePushGateway } from './createFakePushGateway.js';
+
+const TOKEN = 'token';
+const REQUEST = { apiKey: 'key', alertSettings: { ...DEFAULT_ALERT_SETTINGS, tempEnabled: true } };
+const HOT_ROW = buildMachineRow({ hostname: 'rig', gpu_max_cur_temp: 82 });
+
+async function createRegisteredServer() {
+  const pushGateway = createFakePushGateway();
+  const clock = { now: () => new Date('2027-03-17T12:00:00Z') };
+  const server = createFakeNotificationServer({ clock, pushGateway });
+  await server.putRegistration(TOKEN, REQUEST);
+  return { server, pushGateway };
+}
+
+test('a reported alert arrives through the push gateway', async () => {
+  const { server, pushGateway } = await createRegisteredServer();
+  server.reportMachineRows([HOT_ROW]);
+  expect(pushGateway.getMessages()).toMatchObject([{ title: 'rig reached 82°C' }]);
+});
+
+test('saving again repeats no alert', async () => {
+  const { server, pushGateway } = await createRegisteredServer();
+  server.reportMachineRows([HOT_ROW]);
+  await server.putRegistration(TOKEN, REQUEST);
+  server.reportMachineRows([HOT_ROW]);
+  expect(pushGateway.getMessages()).toHaveLength(1);
+});
+
+test('another installation is not registered', async () => {
+  const { server } = await createRegisteredServer();
+  expect(await server.getRegistration('other')).toBeNull();
+  await expect(server.getEvents('other', {})).rejects.toMatchObject({ code: 'not_registered' });
+});
+
+test('an unreachable server rejects and keeps the registration', async () => {
+  const { server } = await createRegisteredServer();
+  server.setUnreachable();
+  await expect(server.deleteRegistration(TOKEN)).rejects.toBeInstanceOf(NotificationServerError);
+  expect(server.getStoredRegistration()).toEqual(REQUEST);
+});
+
+test('a new event does not shift the next page', async () => {
+  const { server } = await createRegisteredServer();
+  const event = { kind: 'stopped', machineId: '1', occurredAt: '2027-03-16T00:00:00.000Z' };
+  server.addEvents([event, event, event]);
+  const firstPage = await server.getEvents(TOKEN, { limit: 2 });
+  server.addEvents([event]);
+  const secondPage = await server.getEvents(TOKEN, { limit: 2, cursor: firstPage.nextCursor });
+  expect(firstPage.events.map(({ id }) => id)).toEqual(['3', '2']);
+  expect(secondPage).toMatchObject({ events: [{ id: '1' }], nextCursor: null });
+});
+
+test('uptime covers only the requested month and machine', async () => {
+  const { server } = await createRegisteredServer();
+  const days = ['2027-02-28', '2027-03-01'].map((date) => ({
+    date,
+    onlineSamples: 1,
+    totalSamples: 2,
+  }));
+  server.setUptime('1', days);
+  server.setUptime('2', days);
+  const { machines } = await server.getUptime(TOKEN, { month: '2027-03', machineId: '2' });
+  expect(machines).toMatchObject([{ machineId: '2', days: [{ date: '2027-03-01' }] }]);
+});

@@ -15,6 +15,9 @@ function findChromium() {
   return executablePath;
 }
 
+// The fake notification server imports two app modules, which no package.json marks as ES modules.
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --disable-warning=MODULE_TYPELESS_PACKAGE_JSON`;
+
 module.exports = defineConfig({
   globalSetup: './tests/support/browser/serveApp.js',
   // These are ES modules that Node loads itself; Playwright would convert them to CommonJS.

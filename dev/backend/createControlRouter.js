@@ -16,11 +16,11 @@ const MAX_LISTED_ENTRY_COUNT = 8;
  * fake with the body, a JSON array, as its arguments; the dev app uses it too.
  * @param {object} dependencies
  * @param {Record<string, object>} dependencies.fakes
- * @param {() => object} dependencies.getBackendStatus
+ * @param {{ marketplaceUrl?: string, serverErrorMessage?: string }} dependencies.backendStatus
  * @param {{ now: () => Date }} dependencies.clock
  * @returns {import('express').Router}
  */
-export function createControlRouter({ fakes, getBackendStatus, clock }) {
+export function createControlRouter({ fakes, backendStatus, clock }) {
   const { marketplace, billing, pushGateway } = fakes;
   const router = express.Router();
   router.use(express.static(PAGE_DIRECTORY));
@@ -46,7 +46,7 @@ export function createControlRouter({ fakes, getBackendStatus, clock }) {
     const rows = marketplace.getMachineRows(apiKey);
     const listedRows = rows.slice(0, MAX_LISTED_MACHINE_COUNT);
     response.json({
-      ...getBackendStatus(),
+      ...backendStatus,
       isKeyRevoked: marketplace.isKeyRevoked(apiKey),
       machineCount: rows.length,
       machines: describeMachines(listedRows, clock.now()),

@@ -6,6 +6,7 @@ import { createFakeBilling } from '../fakes/createFakeBilling.js';
 import { createFakeMarketplace } from '../fakes/createFakeMarketplace.js';
 import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 import { createControlRouter } from './createControlRouter.js';
+import { createFakeServerRouter } from './createFakeServerRouter.js';
 import { createMarketplaceHandler } from './createMarketplaceHandler.js';
 import { createProxy } from './createProxy.js';
 
@@ -35,16 +36,21 @@ export async function startDevBackend({
     '/marketplace',
     marketplaceUrl ? createProxy(marketplaceUrl) : createMarketplaceHandler(fakes.marketplace),
   );
-  app.use('/server', (request) => request.socket.destroy());
-  app.use(createControlRouter({ fakes, clock, getBackendStatus: () => ({ marketplaceUrl }) }));
-
   const httpServer = app.listen(port, host);
   await once(httpServer, 'listening');
+  const url = `http://${host}:${httpServer.address().port}`;
   const socketServer = forwardDeviceEvents(httpServer, fakes);
+
+  const server = await startFakeServer({ clock, pushGateway: fakes.pushGateway });
+  app.use('/server', server.handleRequest);
+  const scenarios = { startProblem: fakes.marketplace.startProblem };
+  const backendStatus = { marketplaceUrl, serverErrorMessage: server.error?.message };
+  app.use(createControlRouter({ fakes: { ...fakes, scenarios }, clock, backendStatus }));
 
   return {
     ...fakes,
-    url: `http://${host}:${httpServer.address().port}`,
+    url,
+    notificationServer: server.fake,
     async stop() {
       socketServer.clients.forEach((socket) => socket.terminate());
       httpServer.close();
@@ -52,6 +58,12 @@ export async function startDevBackend({
       await once(httpServer, 'close');
     },
   };
+}
+
+async function startFakeServer(dependencies) {
+  const { createFakeNotificationServer } = await import('../fakes/createFakeNotificationServer.js');
+  const fake = createFakeNotificationServer(dependencies);
+  return { fake, handleRequest: createFakeServerRouter(fake) };
 }
 
 function forwardDeviceEvents(httpServer, { billing, pushGateway }) {

@@ -60,7 +60,7 @@ label {
   gap: 8px;
 }
 label > span {
-  min-width: 92px;
+  min-width: 108px;
 }
 label > select {
   flex: 1;

@@ -58,6 +58,8 @@ export const test = baseTest.extend({
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     await page.context().addInitScript((url) => (globalThis.DEV_BACKEND_URL = url), backend.url);
+    // Otherwise a Metro server reloads the page when a source file is saved during the test.
+    await page.context().routeWebSocket(/\/(hot|message)$/, () => {});
     await provide(page);
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   },

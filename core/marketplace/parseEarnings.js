@@ -49,7 +49,9 @@ function getRows(body, fieldName) {
 function readRequiredField(row, fieldName, readValue) {
   const value = readValue(row?.[fieldName]);
   if (value !== null) return value;
-  throw new TypeError(`Earnings field ${fieldName} is invalid, received ${typeof row?.[fieldName]}`);
+  throw new TypeError(
+    `Earnings field ${fieldName} is invalid, received ${typeof row?.[fieldName]}`,
+  );
 }
 
 function parseAmounts(row) {

@@ -1,0 +1,51 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import RecoveryScreen from '@/components/app/RecoveryScreen';
+import ThemeProvider from '@/components/app/ThemeProvider';
+import { DemoContext } from '@/hooks/RuntimeContext';
+import { useRuntimeLoader } from '@/hooks/useRuntimeLoader';
+import RuntimeRoot from '@/navigation/RuntimeRoot';
+import { startDemo } from '@/runtime/startDemo';
+import { fontAssets } from '@/styles/fonts';
+import { layout } from '@/styles/layout';
+
+/**
+ * The app. It draws as soon as storage and fonts are read, without waiting for the network.
+ * @param {{ services: import('@/services/interfaces').Services }} props
+ */
+export default function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const { runtime, error, retry } = useRuntimeLoader(services);
+  const [demo, setDemo] = useState(null);
+  const isReady = Boolean((areFontsLoaded || fontError) && (runtime || error));
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  useEffect(() => () => void demo?.stop(), [demo]);
+
+  if (!isReady) return null;
+  const demoMode = {
+    isDemo: demo !== null,
+    enterDemo: async () => setDemo(await startDemo(services)),
+    exitDemo: () => setDemo(null),
+  };
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {runtime ? (
+          <DemoContext value={demoMode}>
+            <RuntimeRoot key={demo ? 'demo' : 'own'} runtime={demo?.runtime ?? runtime} />
+          </DemoContext>
+        ) : (
+          <ThemeProvider preference="system">
+            <RecoveryScreen reason="storage" onRetry={retry} />
+          </ThemeProvider>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

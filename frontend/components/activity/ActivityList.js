@@ -1,0 +1,4 @@
+/** The activity history. */
+export default function ActivityList() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** A machine's recent events. */
+export default function RecentActivityCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Mutes a machine. */
+export default function MuteRow() {
+  return null;
+}

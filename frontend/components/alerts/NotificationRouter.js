@@ -1,0 +1,4 @@
+/** Opens the screen of a tapped notification. */
+export default function NotificationRouter() {
+  return null;
+}

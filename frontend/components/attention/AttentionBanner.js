@@ -1,0 +1,4 @@
+/** Opens the Needs attention screen. */
+export default function AttentionBanner() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** A machine's problems. */
+export default function MachineProblems() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** A machine's earnings this month. */
+export default function MachineEarningsCard() {
+  return null;
+}

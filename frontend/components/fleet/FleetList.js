@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import GroupedCell from '@/components/ui/GroupedCell';
+import PullToRefresh from '@/components/ui/PullToRefresh';
+import { playDragFeedback } from '@/hooks/useReorder';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { space } from '@/styles/tokens';
+import FleetItem from './FleetItem';
+
+const COLUMN_INSET = space.md / 2;
+
+/**
+ * The virtualised fleet, for a large fleet, the compact list and search results. A long press opens
+ * the Reorder screen, which always shows the whole fleet.
+ * @param {object} props
+ * @param {import('@/domain/fleet').FleetMachine[]} props.machines
+ * @param {boolean} props.isCompact
+ * @param {import('react').ReactElement} props.header
+ * @param {import('react').ReactElement} props.emptyState
+ * @param {{ run: () => void, isPending: boolean }} props.refresh
+ * @param {(machineId: string, offset: number) => void} props.onMove
+ */
+export default function FleetList({ machines, isCompact, header, emptyState, refresh, onMove }) {
+  const navigation = useNavigation();
+  const { contentPadding, columnCount } = useScreenLayout();
+
+  function openReorderScreen(machineId) {
+    playDragFeedback();
+    navigation.navigate('Reorder', { machineId });
+  }
+
+  function renderMachine({ item, index }) {
+    const fleetItem = (
+      <FleetItem
+        machine={item}
+        isCompact={isCompact}
+        onMove={onMove}
+        onLongPress={openReorderScreen}
+      />
+    );
+    return (
+      <View style={[columnCount > 1 && styles.column, { width: `${100 / columnCount}%` }]}>
+        {isCompact ? (
+          <GroupedCell
+            isFirst={index < columnCount}
+            isLast={index + columnCount >= machines.length}
+          >
+            {fleetItem}
+          </GroupedCell>
+        ) : (
+          <View style={styles.card}>{fleetItem}</View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      // FlatList cannot change its column count in place.
+      key={columnCount}
+      data={machines}
+      renderItem={renderMachine}
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
+      initialNumToRender={isCompact ? 10 : 3}
+      maxToRenderPerBatch={isCompact ? 10 : 3}
+      // In viewport heights. Wider layouts fit more cards in each, so they keep fewer.
+      windowSize={columnCount > 1 ? 2 : 5}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={[styles.content, contentPadding]}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh refresh={refresh} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  header: { marginBottom: space.md },
+  columns: { marginHorizontal: -COLUMN_INSET },
+  column: { paddingHorizontal: COLUMN_INSET },
+  card: { flexGrow: 1, paddingBottom: space.md },
+});

@@ -1,0 +1,21 @@
+import Age from '@/components/ui/Age';
+import { formatQuantity } from '@/domain/formatNumber';
+import { useStoreValue } from '@/hooks/useRuntime';
+
+/**
+ * The text under the Fleet title: how many machines run, and the age of the data.
+ * @param {{ machineCount: number, liveCount: number, runningCount: number }} props
+ */
+export default function FleetSubtitle({ machineCount, liveCount, runningCount }) {
+  const fetchedAt = useStoreValue('fleet', (fleet) => fleet.fetchedAt);
+  const total = formatQuantity(machineCount);
+  const counts =
+    liveCount < machineCount
+      ? `Free plan · ${liveCount} of ${total} machines live`
+      : `${formatQuantity(runningCount)} of ${total} running`;
+  return (
+    <>
+      {machineCount > 0 && `${counts} · `}Updated <Age time={fetchedAt} />
+    </>
+  );
+}

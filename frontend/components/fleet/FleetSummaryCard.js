@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/ui/AppText';
+import Card from '@/components/ui/Card';
+import Figure from '@/components/ui/Figure';
+import { formatMoney, formatQuantity, MISSING_VALUE } from '@/domain/formatNumber';
+import { layout } from '@/styles/layout';
+import FleetStrip from './FleetStrip';
+
+/**
+ * The totals above the cards.
+ * @param {{ machines: import('@rackyield/core').Machine[], summary: import('@/domain/fleet').FleetSummary }} props
+ */
+export default function FleetSummaryCard({ machines, summary }) {
+  const { gpuCounts, totalGpuCount, avgEarnPerDay } = summary;
+  const isKnown = gpuCounts.unknown < totalGpuCount;
+  return (
+    <Card testID="fleet-summary">
+      <View style={[layout.spread, styles.figures]}>
+        <View accessible>
+          <AppText variant="overline">GPUs rented</AppText>
+          <Figure
+            variant="hero"
+            value={isKnown ? formatQuantity(gpuCounts.rented) : MISSING_VALUE}
+            unit={` of ${formatQuantity(totalGpuCount)}`}
+          />
+        </View>
+        <View accessible style={styles.earnings}>
+          <AppText variant="overline">Average per day</AppText>
+          <Figure variant="figure" color="accent" value={formatMoney(avgEarnPerDay)} />
+        </View>
+      </View>
+      <FleetStrip machines={machines} summary={summary} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'stretch' },
+  earnings: { alignItems: 'flex-end', justifyContent: 'space-between', paddingBottom: 2 },
+});

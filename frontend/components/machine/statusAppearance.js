@@ -1,0 +1,33 @@
+const STATUS_APPEARANCES = {
+  running: { label: 'Running', icon: 'play', tone: 'accent' },
+  stopped: { label: 'Stopped', icon: 'pause', tone: 'neutral' },
+  offline: { label: 'Offline', icon: 'cloud-offline', tone: 'danger' },
+};
+const UNKNOWN_STATUS = { label: 'Unknown', icon: 'help', tone: 'neutral' };
+
+/** The `Chip` props of each verification state. */
+export const VERIFICATION_APPEARANCES = {
+  verified: { label: 'Verified', icon: 'shield-checkmark', tone: 'info' },
+  unverified: { label: 'Unverified', icon: 'shield-outline', tone: 'neutral' },
+  deverified: { label: 'Deverified', icon: 'shield-half', tone: 'danger' },
+};
+
+/**
+ * Returns the `Chip` props of a status. Each has its own icon, so colour is never the only cue.
+ * @param {import('@rackyield/core').Machine['status']} status
+ * @returns {{ label: string, icon: string, tone: import('@/styles/tokens').Tone }}
+ */
+export function getStatusAppearance(status) {
+  return STATUS_APPEARANCES[status] ?? UNKNOWN_STATUS;
+}
+
+/**
+ * Returns the text colour of a temperature. An offline machine's reading is old, so it is dimmed.
+ * @param {number | null} tempC
+ * @param {{ isOffline: boolean, tempThresholdC: number }} context
+ * @returns {string | undefined}
+ */
+export function getTemperatureColor(tempC, { isOffline, tempThresholdC }) {
+  if (isOffline) return 'secondaryText';
+  return tempC >= tempThresholdC ? 'warning' : undefined;
+}

@@ -1,0 +1,4 @@
+/** The fleet's estimated profit. */
+export default function FleetProfitCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** A machine's estimated profit. */
+export default function MachineProfitCard() {
+  return null;
+}

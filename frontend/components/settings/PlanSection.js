@@ -1,0 +1,4 @@
+/** The plan's status and actions. */
+export default function PlanSection() {
+  return null;
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDemoMode } from '@/hooks/useRuntime';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+import AppText from './AppText';
+import Banner from './Banner';
+import IconButton from './IconButton';
+
+/**
+ * A screen's title, under the Demo banner while Demo Mode is open. `children` go on the right.
+ * @param {{ title: string, subtitle?: import('react').ReactNode, hasBackButton?: boolean, children?: import('react').ReactNode }} props
+ */
+export default function ScreenHeader({ title, subtitle, hasBackButton = false, children }) {
+  const navigation = useNavigation();
+  const { isDemo, exitDemo } = useDemoMode();
+  return (
+    <View style={layout.stack}>
+      {isDemo && (
+        <Banner
+          tone="info"
+          icon="flask"
+          title="Demo"
+          message="You are looking at sample data"
+          action={{ label: 'Exit', onPress: exitDemo }}
+        />
+      )}
+      <View style={layout.row}>
+        {hasBackButton && (
+          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+        )}
+        <View style={layout.fill}>
+          <AppText
+            variant={hasBackButton ? 'title' : 'screenTitle'}
+            role="heading"
+            numberOfLines={2}
+          >
+            {title}
+          </AppText>
+          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        </View>
+        {children ? <View style={[layout.row, styles.actions]}>{children}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: space.sm } });

@@ -1,0 +1,110 @@
+/** @import { Machine } from '@rackyield/core' */
+import { countFreeGpus, countRentedGpus, DAY_MS, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
+
+/**
+ * One machine's totals for one UTC day, as stored: onlineSamples, totalSamples, occupancySamples,
+ * rentedSlotSum, knownSlotSum and, for the phone's own samples, the index of the last slot sampled.
+ * @typedef {number[]} StoredTotals
+ * @typedef {Record<string, StoredTotals>} DayRecord By machine id.
+ * @typedef {import('@/services/api').components['schemas']['UptimeDay']} UptimeDay
+ */
+
+/**
+ * Every machine's records for one month, with one entry per date in each list.
+ * @typedef {{ dates: string[], phoneDays: (DayRecord | null)[], serverDays: (DayRecord | null)[] }} MonthRecords
+ */
+
+const TOTAL_FIELDS = [
+  'onlineSamples',
+  'totalSamples',
+  'occupancySamples',
+  'rentedSlotSum',
+  'knownSlotSum',
+];
+const EMPTY_TOTALS = [0, 0, 0, 0, 0, -1];
+const SLOT_DURATION_MS = DAY_MS / UPTIME_SLOTS_PER_DAY;
+
+function getTotals(dayRecord, machineId) {
+  const totals = dayRecord?.[machineId];
+  return Array.isArray(totals) ? totals : EMPTY_TOTALS;
+}
+
+/**
+ * Adds one sample per machine. The first sample in a slot counts, and a machine whose state the
+ * marketplace omits gives none. Returns `dayRecord` itself when nothing is added.
+ * @param {DayRecord | null} dayRecord
+ * @param {Machine[]} machines
+ * @param {number} slotIndex
+ * @returns {DayRecord | null}
+ */
+export function addSamples(dayRecord, machines, slotIndex) {
+  const updates = machines
+    .filter((machine) => machine.status !== null || machine.lastSeenAt !== null)
+    .filter((machine) => getTotals(dayRecord, machine.id).at(-1) < slotIndex)
+    .map((machine) => {
+      const totals = getTotals(dayRecord, machine.id);
+      const sums = measureMachine(machine).map((value, index) => totals[index] + value);
+      return [machine.id, [...sums, slotIndex]];
+    });
+  return updates.length === 0 ? dayRecord : { ...dayRecord, ...Object.fromEntries(updates) };
+}
+
+function measureMachine(machine) {
+  if (machine.status === 'offline') return [0, 1, 0, 0, 0];
+  const rentedCount = countRentedGpus(machine);
+  const knownCount = rentedCount + countFreeGpus(machine);
+  return [1, 1, knownCount > 0 ? 1 : 0, rentedCount, knownCount];
+}
+
+/**
+ * Regroups the server's response by date.
+ * @param {import('@/services/api').components['schemas']['MonthlyUptime']} monthlyUptime
+ * @returns {Record<string, DayRecord>}
+ */
+export function groupServerTotalsByDate({ machines }) {
+  const recordsByDate = {};
+  for (const { machineId, days } of machines) {
+    for (const day of days) {
+      recordsByDate[day.date] ??= {};
+      recordsByDate[day.date][machineId] = TOTAL_FIELDS.map((field) => day[field]);
+    }
+  }
+  return recordsByDate;
+}
+
+/**
+ * Returns a machine's totals for each date of the month. The server's totals for a day replace the
+ * phone's when the server has any.
+ * @param {MonthRecords} monthRecords
+ * @param {string} machineId
+ * @returns {UptimeDay[]}
+ */
+export function getMachineDays({ dates, phoneDays, serverDays }, machineId) {
+  return dates.map((date, index) => {
+    const serverDay = decodeDay(date, getTotals(serverDays[index], machineId));
+    if (serverDay.totalSamples > 0) return serverDay;
+    return decodeDay(date, getTotals(phoneDays[index], machineId));
+  });
+}
+
+function decodeDay(date, totals) {
+  const [onlineSamples, totalSamples, occupancySamples, rentedSlotSum, knownSlotSum] = totals;
+  return { date, onlineSamples, totalSamples, occupancySamples, rentedSlotSum, knownSlotSum };
+}
+
+/**
+ * Totals the days. `ratio` is null without samples.
+ * @param {UptimeDay[]} days
+ * @returns {Omit<UptimeDay, 'date'> & { ratio: number | null, downtimeMs: number }}
+ */
+export function summarizeUptime(days) {
+  const totals = Object.fromEntries(
+    TOTAL_FIELDS.map((field) => [field, days.reduce((sum, day) => sum + day[field], 0)]),
+  );
+  const { onlineSamples, totalSamples } = totals;
+  return {
+    ...totals,
+    ratio: totalSamples === 0 ? null : onlineSamples / totalSamples,
+    downtimeMs: (totalSamples - onlineSamples) * SLOT_DURATION_MS,
+  };
+}

@@ -1,0 +1,49 @@
+import { useDeferredValue, useState } from 'react';
+import { groupByFilter, searchMachines } from '@/domain/fleetFilter';
+import { useProblems } from './useProblems';
+import { useStoreValue } from './useRuntime';
+
+/**
+ * Holds the Fleet screen's search and filter, and applies them. Neither affects the saved order.
+ * @param {import('@/domain/fleet').FleetMachine[]} machines
+ */
+export function useFleetView(machines) {
+  const prefersCompactList = useStoreValue('preferences', (state) => state.isCompactList);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const [chosenFilter, setFilter] = useState('all');
+  // The field shows a keystroke before the list is redrawn for it.
+  const deferredQuery = useDeferredValue(query);
+  const problemMachineIds = new Set(useProblems().map((problem) => problem.machineId));
+
+  // A fleet of one has no controls to leave these modes with.
+  const isSearching = isSearchOpen && machines.length > 1;
+  const isCompact = prefersCompactList && machines.length > 1;
+  const hasFilters = isSearching || isCompact;
+  const filter = hasFilters ? chosenFilter : 'all';
+  const matches = searchMachines(machines, isSearching ? deferredQuery : '');
+  const machinesByFilter = groupByFilter(matches, problemMachineIds);
+
+  function showAll() {
+    setQuery('');
+    setFilter('all');
+  }
+
+  function toggleSearch() {
+    showAll();
+    setIsSearchOpen(!isSearching);
+  }
+
+  return {
+    isSearching,
+    isCompact,
+    hasFilters,
+    query,
+    filter,
+    machinesByFilter,
+    setQuery,
+    setFilter,
+    showAll,
+    toggleSearch,
+  };
+}

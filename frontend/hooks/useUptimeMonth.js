@@ -1,0 +1,31 @@
+import { MINUTE_MS } from '@rackyield/core';
+import { useQuery } from '@tanstack/react-query';
+import { getUptimeQueryKey, importServerUptime, readUptimeMonth } from '@/runtime/uptimeHistory';
+import { useRuntime, useStoreValue } from './useRuntime';
+
+const SERVER_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+
+/**
+ * Returns a month's stored uptime records, and updates them from the server while registered. A
+ * server failure leaves the stored records in use.
+ * @param {string} month
+ * @param {string} [machineId] Limits the server request to one machine.
+ * @returns {import('@/domain/uptime').MonthRecords | undefined} Undefined while storage is read.
+ */
+export function useUptimeMonth(month, machineId) {
+  const runtime = useRuntime();
+  const isRegistered = useStoreValue('alerts', (alerts) => alerts.isRegistered);
+  useQuery({
+    queryKey: ['serverUptime', month, machineId],
+    queryFn: () => importServerUptime(runtime, { month, machineId }).then(() => null),
+    enabled: isRegistered,
+    staleTime: SERVER_REFRESH_INTERVAL_MS,
+    refetchInterval: SERVER_REFRESH_INTERVAL_MS,
+  });
+  return useQuery({
+    queryKey: getUptimeQueryKey(month),
+    queryFn: () => readUptimeMonth(runtime, month),
+    staleTime: Infinity,
+    structuralSharing: false,
+  }).data;
+}

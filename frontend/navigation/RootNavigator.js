@@ -1,0 +1,58 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStoreValue } from '@/hooks/useRuntime';
+import AttentionScreen from '@/screens/AttentionScreen';
+import CostsScreen from '@/screens/CostsScreen';
+import KeyHelpScreen from '@/screens/KeyHelpScreen';
+import LoginScreen from '@/screens/LoginScreen';
+import MachineDetailScreen from '@/screens/MachineDetailScreen';
+import PaywallScreen from '@/screens/PaywallScreen';
+import PrivacyScreen from '@/screens/PrivacyScreen';
+import ReorderScreen from '@/screens/ReorderScreen';
+import ReplaceKeyScreen from '@/screens/ReplaceKeyScreen';
+import StatementScreen from '@/screens/StatementScreen';
+import TermsScreen from '@/screens/TermsScreen';
+import WidgetsScreen from '@/screens/WidgetsScreen';
+import { useTheme } from '@/styles/ThemeContext';
+import { linking } from './linking';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+/** Every screen, split by whether the user is signed in. */
+export default function RootNavigator() {
+  const theme = useTheme();
+  const isSignedIn = useStoreValue('auth', (auth) => auth.session !== null);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: theme.page } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
+            <Stack.Screen name="Reorder" component={ReorderScreen} />
+            <Stack.Screen name="Attention" component={AttentionScreen} />
+            <Stack.Screen name="Statement" component={StatementScreen} />
+            <Stack.Screen name="Costs" component={CostsScreen} />
+            <Stack.Screen name="Widgets" component={WidgetsScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="ReplaceKey" component={ReplaceKeyScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Login" component={LoginScreen} />
+        )}
+        <Stack.Group navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}>
+          <Stack.Screen name="KeyHelp" component={KeyHelpScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Terms" component={TermsScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

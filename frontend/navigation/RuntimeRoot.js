@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
+import RecoveryScreen from '@/components/app/RecoveryScreen';
+import ThemeProvider from '@/components/app/ThemeProvider';
+import { RuntimeContext } from '@/hooks/RuntimeContext';
+import { refreshFleet } from '@/runtime/fleetQuery';
+import { clearQueries } from '@/runtime/queryCache';
+import { restoreSession } from '@/runtime/session';
+import { startForegroundTasks } from '@/runtime/startForegroundTasks';
+import RootNavigator from './RootNavigator';
+
+// A cached response can be what made the screen throw, and would do so again.
+function discardCachedResponses(runtime) {
+  clearQueries(runtime);
+  if (runtime.stores.auth.getState().session) refreshFleet(runtime);
+}
+
+/**
+ * Shows the app for one runtime, and runs that runtime's foreground tasks while mounted.
+ * @param {{ runtime: import('@/runtime/loadRuntime').Runtime }} props
+ */
+export default function RuntimeRoot({ runtime }) {
+  const themePreference = useStore(runtime.stores.preferences, (state) => state.theme);
+  const isKeychainLocked = useStore(runtime.stores.auth, (auth) => auth.isKeychainLocked);
+  useEffect(() => startForegroundTasks(runtime), [runtime]);
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <ThemeProvider preference={themePreference}>
+          <ErrorBoundary
+            onReset={() => discardCachedResponses(runtime)}
+            fallbackRender={({ resetErrorBoundary }) => (
+              <RecoveryScreen reason="crash" onRetry={resetErrorBoundary} />
+            )}
+          >
+            {isKeychainLocked ? (
+              <RecoveryScreen reason="keychain" onRetry={() => restoreSession(runtime)} />
+            ) : (
+              <RootNavigator />
+            )}
+          </ErrorBoundary>
+        </ThemeProvider>
+      </QueryClientProvider>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,66 @@
+import { getBackoffDelayMs, SECOND_MS } from '@rackyield/core';
+
+/**
+ * Tracks consecutive failures of one endpoint.
+ * @typedef {object} Backoff
+ * @property {<Result>(request: Promise<Result>, signal?: AbortSignal) => Promise<Result>} track
+ *   Records the request's outcome, unless it was aborted.
+ * @property {() => number | null} getRetryDelayMs Time until the next attempt; null after a success.
+ * @property {() => boolean} allowsRequest Whether a resume or a reconnect may send a request.
+ * @property {() => void} reset
+ */
+
+/**
+ * Creates the backoff of one endpoint.
+ * @param {{ now: () => Date }} clock
+ * @returns {Backoff}
+ */
+export function createBackoff(clock) {
+  let failure = null;
+
+  function recordFailure(error) {
+    const count = (failure?.count ?? 0) + 1;
+    const delayMs = getBackoffDelayMs(count, error.retryAfterMs);
+    failure = { count, delayMs, failedAt: clock.now(), hasResponse: Boolean(error.status) };
+  }
+
+  function getRemainingMs() {
+    // The absolute value keeps a clock that was set back from extending the delay.
+    return failure.delayMs - Math.abs(clock.now() - failure.failedAt);
+  }
+
+  return {
+    async track(request, signal) {
+      try {
+        const result = await request;
+        if (!signal?.aborted) failure = null;
+        return result;
+      } catch (error) {
+        if (!signal?.aborted) recordFailure(error);
+        throw error;
+      }
+    },
+    getRetryDelayMs: () => failure && Math.max(getRemainingMs(), SECOND_MS),
+    // A request that got no response cost the marketplace nothing, so it may be repeated at once.
+    allowsRequest: () => !failure?.hasResponse || getRemainingMs() <= 0,
+    reset() {
+      failure = null;
+    },
+  };
+}
+
+/**
+ * Returns the query options that refresh on an interval, on resume and on reconnect, subject to
+ * `backoff`.
+ * @param {Backoff} backoff
+ * @param {number} intervalMs
+ * @returns {object}
+ */
+export function getRefreshOptions(backoff, intervalMs) {
+  const getRefetchMode = () => backoff.allowsRequest() && 'always';
+  return {
+    refetchInterval: () => backoff.getRetryDelayMs() ?? intervalMs,
+    refetchOnWindowFocus: getRefetchMode,
+    refetchOnReconnect: getRefetchMode,
+  };
+}

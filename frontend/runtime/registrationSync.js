@@ -1,0 +1,4 @@
+/** Keeps the server's registration current. */
+export function startRegistrationSync() {
+  return () => {};
+}

@@ -1,0 +1,2 @@
+/** Publishes the widget snapshot. */
+export function startWidgetSync() {}

@@ -1,0 +1,4 @@
+/** The Alerts screen. */
+export default function AlertsScreen() {
+  return null;
+}

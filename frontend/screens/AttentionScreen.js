@@ -1,0 +1,4 @@
+/** The Attention screen. */
+export default function AttentionScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** The Costs screen. */
+export default function CostsScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** The Earnings screen. */
+export default function EarningsScreen() {
+  return null;
+}

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import IndependenceNotice from '@/components/app/IndependenceNotice';
+import KeyForm from '@/components/auth/KeyForm';
+import ReadOnlyKeyNote from '@/components/auth/ReadOnlyKeyNote';
+import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import Columns from '@/components/ui/Columns';
+import Logo from '@/components/ui/Logo';
+import Screen from '@/components/ui/Screen';
+import TextButton from '@/components/ui/TextButton';
+import { useAction } from '@/hooks/useAction';
+import { useDemoMode, useStoreValue } from '@/hooks/useRuntime';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+
+/** Takes the host's API key, or opens Demo Mode. */
+export default function LoginScreen({ navigation }) {
+  const wasKeyRejected = useStoreValue('auth', (auth) => auth.wasKeyRejected);
+  const demo = useAction(useDemoMode().enterDemo);
+  return (
+    <Screen>
+      <View style={styles.main}>
+        <Columns>
+          <View style={[layout.centered, styles.brand]}>
+            <Logo />
+            <AppText variant="hero" role="heading" style={styles.name}>
+              Rackyield
+            </AppText>
+            <AppText color="secondaryText" isCentered>
+              {'Know what your GPUs earn,\nand the moment they stop.'}
+            </AppText>
+          </View>
+          <>
+            {wasKeyRejected && (
+              <Banner
+                tone="danger"
+                icon="close-circle"
+                title="Key rejected"
+                message="Vast.ai no longer accepts your key. Connect a new one; your machine order and history are kept."
+              />
+            )}
+            <KeyForm submitLabel="Connect" />
+            <ReadOnlyKeyNote />
+            <Button
+              variant="secondary"
+              icon="flask-outline"
+              label="Try Demo Mode"
+              onPress={demo.run}
+              isBusy={demo.isPending}
+            />
+          </>
+        </Columns>
+      </View>
+      <View style={styles.footer}>
+        <AppText variant="caption" isCentered>
+          No account, no tracking. Your key goes only to Vast.ai and, for alerts, to our server.
+        </AppText>
+        <IndependenceNotice />
+        <TextButton
+          label="Privacy"
+          color="secondaryText"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 860,
+  },
+  brand: { gap: space.sm, paddingVertical: space.xl },
+  name: { marginTop: space.md },
+  footer: { alignItems: 'center', marginTop: space.sm, marginBottom: -space.lg },
+});

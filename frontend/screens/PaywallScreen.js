@@ -1,0 +1,4 @@
+/** The Paywall screen. */
+export default function PaywallScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** The Privacy screen. */
+export default function PrivacyScreen() {
+  return null;
+}

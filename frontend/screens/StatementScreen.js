@@ -1,0 +1,4 @@
+/** The Statement screen. */
+export default function StatementScreen() {
+  return null;
+}

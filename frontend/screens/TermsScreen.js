@@ -1,0 +1,4 @@
+/** The Terms screen. */
+export default function TermsScreen() {
+  return null;
+}

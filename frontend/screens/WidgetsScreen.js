@@ -1,0 +1,4 @@
+/** The Widgets screen. */
+export default function WidgetsScreen() {
+  return null;
+}

@@ -1,0 +1,49 @@
+import { SECOND_MS } from '@rackyield/core';
+import { NotificationServerError } from './NotificationServerError';
+
+// A registration waits for the server's own requests to the marketplace and the store.
+const REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
+
+/**
+ * Creates the client of the API that `server/openapi.yaml` describes.
+ * @param {object} dependencies
+ * @param {import('axios').AxiosInstance} dependencies.httpClient Its `baseURL` is the server.
+ * @returns {import('./interfaces').NotificationServer}
+ */
+export function createNotificationServerClient({ httpClient }) {
+  async function sendRequest(installationToken, request) {
+    let response;
+    try {
+      response = await httpClient.request({
+        ...request,
+        headers: { Authorization: `Bearer ${installationToken}` },
+        timeout: REQUEST_TIMEOUT_MS,
+      });
+    } catch (error) {
+      throw new NotificationServerError({
+        code: error.response?.data?.code ?? 'unreachable',
+        status: error.response?.status ?? null,
+      });
+    }
+    // A captive portal answers 200 with HTML, which must not pass for a saved change.
+    if (response.data && typeof response.data !== 'object') {
+      throw new NotificationServerError({ code: 'unreachable', status: response.status });
+    }
+    return response.data;
+  }
+
+  return {
+    putRegistration: (token, data) =>
+      sendRequest(token, { method: 'put', url: '/registration', data }),
+    getRegistration: (token) =>
+      sendRequest(token, { url: '/registration' }).catch((error) => {
+        if (error.code === 'not_registered') return null;
+        throw error;
+      }),
+    deleteRegistration: (token) => sendRequest(token, { method: 'delete', url: '/registration' }),
+    sendTestAlert: (token) => sendRequest(token, { method: 'post', url: '/test-alert' }),
+    getUptime: (token, params) => sendRequest(token, { url: '/uptime', params }),
+    getProblems: (token) => sendRequest(token, { url: '/problems' }),
+    getEvents: (token, params) => sendRequest(token, { url: '/events', params }),
+  };
+}

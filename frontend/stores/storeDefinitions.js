@@ -1,0 +1,92 @@
+/** @import { components } from '@/services/api' */
+
+/** The initial state of each store that is kept in storage, by record name. */
+export const PERSISTENT_STATES = {
+  // The record also marks the keychain's key as belonging to this installation.
+  credential: {
+    /** @type {string | null} */
+    installationToken: null,
+    /** @type {string | null} */
+    validatedAt: null,
+    /** @type {boolean | null} Null until the first earnings response. */
+    hasBillingScope: null,
+  },
+  preferences: {
+    /** @type {1 | 5 | 15 | 30} */
+    refreshMinutes: 5,
+    /** @type {'system' | 'light' | 'dark'} */
+    theme: 'system',
+    isCompactList: false,
+  },
+  order: {
+    /** @type {string[]} Includes machines that the marketplace no longer lists. */
+    machineIds: [],
+    /** @type {string | null} When a reorder last changed the free plan's live machine. */
+    liveMachineChangedAt: null,
+  },
+  nicknames: {
+    /** @type {Record<string, string>} */
+    byMachineId: {},
+  },
+  plan: {
+    /** @type {import('@/services/interfaces').Entitlement | null} Null until the store answers. */
+    entitlement: null,
+  },
+  alerts: {
+    /** @type {components['schemas']['AlertSettings'] | null} As last accepted by the server. */
+    savedSettings: null,
+    /** Whether the server is expected to hold a registration for this installation. */
+    isRegistered: false,
+    /** @type {object | null} Identifies what was last registered, to detect a change. */
+    registeredInputs: null,
+  },
+  costs: {
+    /** @type {string | null} USD per kWh. */
+    electricityPrice: null,
+    /** @type {Record<string, object>} */
+    byMachineId: {},
+  },
+  deregistrations: {
+    /** @type {string[]} Installation tokens whose registration still has to be deleted. */
+    pendingTokens: [],
+  },
+};
+
+/** The only store that survives sign-out: a deletion must be retried after the key is gone. */
+export const RETAINED_STORE_NAME = 'deregistrations';
+
+/**
+ * @typedef {object} Session
+ * @property {string} apiKey
+ * @property {string} installationToken
+ * @property {AbortSignal} signal Aborts at sign-out, key rejection and key replacement. Check it
+ *   after each `await` and before changing state.
+ */
+
+/** The initial state of each store that exists only in memory. */
+export const MEMORY_STATES = {
+  auth: {
+    /** @type {Session | null} */
+    session: null,
+    isKeychainLocked: false,
+    wasKeyRejected: false,
+  },
+  fleet: {
+    /** @type {import('@/domain/fleet').FleetMachine[] | null} In the user's order; null before the first response. */
+    machines: null,
+    /** @type {string | null} */
+    fetchedAt: null,
+    /** @type {import('@rackyield/core').MarketplaceError | null} Of the last refresh. */
+    error: null,
+  },
+  device: { isConnected: true, hasFailedWrite: false },
+};
+
+/**
+ * Reports whether the plan store's state grants Premium.
+ * @param {typeof PERSISTENT_STATES.plan} plan
+ * @returns {boolean}
+ */
+export function selectIsPremium(plan) {
+  return plan.entitlement?.premium === true;
+}

@@ -1,0 +1,44 @@
+import { captureScreen, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
+import { getMachineItem } from '../support/browser/fleet.js';
+
+test('machine in Demo Mode', async ({ app, page }) => {
+  await app.enterDemoMode();
+  await getMachineItem(page, 'atlas-02').click();
+  await expect(page.getByText(/[\d,]{3,} checks/)).toBeVisible();
+  await captureScreen(page, 'machine-demo');
+  await page.getByRole('button', { name: /Nickname/ }).click();
+  await page.getByLabel('Nickname', { exact: true }).fill('Basement rack');
+  await captureScreen(page, 'machine-nickname');
+});
+
+const MACHINES = [
+  { name: 'machine-offline', apiKey: TEST_KEYS.fleet, machineName: 'garage-01' },
+  { name: 'machine-16-gpus', apiKey: TEST_KEYS.quirks, machineName: 'sixteen-gpus' },
+  { name: 'machine-long-name', apiKey: TEST_KEYS.quirks, machineName: 'frankfurt[^,]*' },
+  { name: 'machine-unknown-values', apiKey: TEST_KEYS.quirks, machineName: '41003' },
+];
+
+for (const { name, apiKey, machineName } of MACHINES) {
+  test(name, async ({ app, page }) => {
+    await app.signInAsPremium(apiKey);
+    await expect(page.getByText('GPUs rented')).toBeVisible();
+    await getMachineItem(page, machineName).click();
+    await expect(page.getByText('Hardware')).toBeVisible();
+    await captureScreen(page, name);
+  });
+}
+
+test('machine on the free plan', async ({ app, page, backend }) => {
+  await app.signIn();
+  const [liveRow, lockedRow] = backend.marketplace.getMachineRows(TEST_KEYS.fleet);
+  const states = [
+    { name: 'machine-free', machineId: liveRow.id, text: 'Hardware' },
+    { name: 'machine-locked', machineId: lockedRow.id, text: 'This machine is locked' },
+    { name: 'machine-not-found', machineId: 1, text: 'Machine not found' },
+  ];
+  for (const { name, machineId, text } of states) {
+    await app.open(`/machine/${machineId}`);
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(page, name);
+  }
+});

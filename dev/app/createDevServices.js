@@ -1,8 +1,8 @@
 import { createMarketplaceClient } from '@rackyield/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import { getRandomBytes } from 'expo-crypto';
 import { Platform } from 'react-native';
+import { createInstallationToken } from '@/platform/installationToken';
 import { createNotificationServerClient } from '@/services/createNotificationServerClient';
 import { createListenerSet } from '../fakes/createListenerSet';
 import { TextDatePicker } from '../fakes/TextDatePicker';
@@ -32,8 +32,7 @@ export function createDevServices({ backendUrl, notificationTray }) {
     storage: AsyncStorage,
     marketplace: createMarketplaceClient({ httpClient: createHttpClient('/marketplace'), clock }),
     notificationServer: createNotificationServerClient({ httpClient: createHttpClient('/server') }),
-    createInstallationToken: () =>
-      Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join(''),
+    createInstallationToken,
     billing: createRemoteBilling(backend),
     pushGateway: createDevPushGateway({ backend, notificationTray }),
     localNotifier: createOverlayNotifier(notificationTray),

@@ -1,5 +1,5 @@
-import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
+import { createNetwork } from '@/platform/network';
 import { createFakeDocuments } from '../fakes/createFakeDocuments';
 
 // Separate from the production entry, so that a test key never replaces a real one.
@@ -16,10 +16,7 @@ export function createPhoneServices() {
       saveKey: (apiKey) => SecureStore.setItemAsync(KEYCHAIN_ENTRY_NAME, apiKey),
       deleteKey: () => SecureStore.deleteItemAsync(KEYCHAIN_ENTRY_NAME),
     },
-    network: {
-      onChange: (listener) =>
-        NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
-    },
+    network: createNetwork(),
     documents: createFakeDocuments(),
   };
 }

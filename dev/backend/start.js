@@ -40,9 +40,9 @@ function printAddresses(backend) {
     `App (browser and development build)  http://${host}:${metroPort}`,
     `Control page                         ${backend.url}`,
     `Marketplace                          ${marketplaceUrl ?? `${backend.url}/marketplace`}`,
-    `Notification server                  ${backend.serverError ? 'not running' : `${backend.url}/server`}`,
+    `Notification server                  ${backend.serverErrorMessage ? 'not running' : `${backend.url}/server`}`,
     ...(marketplaceUrl ? [] : ['', 'Test keys', ...keyLines]),
-    ...(backend.serverError ? ['', backend.serverError.message] : []),
+    ...(backend.serverErrorMessage ? ['', backend.serverErrorMessage] : []),
   ];
   console.log(`\n${lines.join('\n')}\n`);
 }

@@ -6,9 +6,9 @@ import { createFakeBilling } from '../fakes/createFakeBilling.js';
 import { createFakeMarketplace } from '../fakes/createFakeMarketplace.js';
 import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 import { createControlRouter } from './createControlRouter.js';
-import { createFakeServerRouter } from './createFakeServerRouter.js';
 import { createMarketplaceHandler } from './createMarketplaceHandler.js';
 import { createProxy } from './createProxy.js';
+import { startNotificationServer } from './startNotificationServer.js';
 
 /**
  * Starts everything the dev app talks to, on one port: the marketplace at `/marketplace`, the
@@ -16,12 +16,14 @@ import { createProxy } from './createProxy.js';
  * @param {object} [options]
  * @param {number} [options.port] 0 selects a free port.
  * @param {string} [options.host]
+ * @param {string} [options.databaseUrl] Runs the real server; without it, the fake one.
  * @param {string} [options.marketplaceUrl] Forward to this marketplace instead of the fake.
  * @param {{ now: () => Date }} [options.clock]
  */
 export async function startDevBackend({
   port = 0,
   host = '127.0.0.1',
+  databaseUrl,
   marketplaceUrl,
   clock = { now: () => new Date() },
 } = {}) {
@@ -41,29 +43,38 @@ export async function startDevBackend({
   const url = `http://${host}:${httpServer.address().port}`;
   const socketServer = forwardDeviceEvents(httpServer, fakes);
 
-  const server = await startFakeServer({ clock, pushGateway: fakes.pushGateway });
+  const server = await startNotificationServer({
+    databaseUrl,
+    marketplaceUrl: `${url}/marketplace`,
+    fakes,
+    clock,
+  });
   app.use('/server', server.handleRequest);
-  const scenarios = { startProblem: fakes.marketplace.startProblem };
-  const backendStatus = { marketplaceUrl, serverErrorMessage: server.error?.message };
+  const scenarios = {
+    async startProblem(apiKey, machineId, kind) {
+      fakes.marketplace.startProblem(apiKey, machineId, kind);
+      if (kind === 'idle') await server.backdateIdlePeriod?.(machineId);
+    },
+  };
+  const backendStatus = { marketplaceUrl, serverErrorMessage: server.errorMessage };
   app.use(createControlRouter({ fakes: { ...fakes, scenarios }, clock, backendStatus }));
 
   return {
     ...fakes,
     url,
+    scenarios,
     notificationServer: server.fake,
+    serverErrorMessage: server.errorMessage,
     async stop() {
+      // The server waits for its polls, which a held response would block.
+      fakes.marketplace.releaseResponses();
+      await server.stop?.();
       socketServer.clients.forEach((socket) => socket.terminate());
       httpServer.close();
       httpServer.closeAllConnections();
       await once(httpServer, 'close');
     },
   };
-}
-
-async function startFakeServer(dependencies) {
-  const { createFakeNotificationServer } = await import('../fakes/createFakeNotificationServer.js');
-  const fake = createFakeNotificationServer(dependencies);
-  return { fake, handleRequest: createFakeServerRouter(fake) };
 }
 
 function forwardDeviceEvents(httpServer, { billing, pushGateway }) {

@@ -59,7 +59,7 @@ export async function captureScreen(page, name) {
     const label = `${variant.name}-${variant.colorScheme}`;
     const png = await page.screenshot();
     await writeFile(path.join(outputDirectory, `${label}.png`), png);
-    images.push({ label, png, ...page.viewportSize() });
+    images.push({ ...variant, label, png });
   }
   await applyVariant(page, session, initialVariant);
   await session.detach();

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startDevBackend } from '../../../dev/backend/startDevBackend.js';
 import { TEST_KEYS } from '../../../dev/fakes/testKeys.js';
+import { createTemporaryDatabase } from '../../../server/src/database/databases.js';
 
 export { buildMachineRow, generateMachineRows } from '../../../dev/fakes/createFakeMarketplace.js';
 export { captureScreen } from './captureScreen.js';
@@ -43,15 +44,24 @@ function createAppDriver(page, backend) {
 
 /**
  * Playwright's `test` with two more fixtures: `backend`, this test's own dev backend, and `app`,
- * which opens the app and signs in. An uncaught error in the page fails the test.
+ * which opens the app and signs in. An uncaught error in the page fails the test. The option
+ * `hasRealServer` replaces `backend.notificationServer` with the real server and PostgreSQL.
  */
 export const test = baseTest.extend({
   baseURL: async ({ browserName: _browserName }, provide) => provide(process.env.APP_URL),
 
-  backend: async ({ browserName: _browserName }, provide) => {
-    const backend = await startDevBackend();
-    await provide(backend);
-    await backend.stop();
+  hasRealServer: [false, { option: true }],
+
+  backend: async ({ hasRealServer }, provide) => {
+    const database = hasRealServer ? await createTemporaryDatabase() : null;
+    const backend = await startDevBackend({ databaseUrl: database?.databaseUrl });
+    try {
+      if (backend.serverErrorMessage) throw new Error(backend.serverErrorMessage);
+      await provide(backend);
+    } finally {
+      await backend.stop();
+      await database?.drop();
+    }
   },
 
   page: async ({ page, backend }, provide) => {

@@ -1,22 +1,6 @@
 const GAP = 16;
-const CAPTION_HEIGHT = 22;
-const MIN_COLUMN_HEIGHT = 900;
-
-// Places consecutive images of equal width in one column while they fit.
-function arrangeColumns(images) {
-  const columns = [];
-  for (const image of images) {
-    const column = columns.at(-1);
-    const height = image.height + CAPTION_HEIGHT + GAP;
-    if (column?.width === image.width && column.height + height <= MIN_COLUMN_HEIGHT) {
-      column.images.push(image);
-      column.height += height;
-    } else {
-      columns.push({ width: image.width, height, images: [image] });
-    }
-  }
-  return columns;
-}
+const IMAGES_PER_COLUMN = 4;
+const COLUMN_WIDTH = 844;
 
 const renderFigure = ({ label, png, width }) => `
   <figure>
@@ -25,26 +9,30 @@ const renderFigure = ({ label, png, width }) => `
   </figure>`;
 
 /**
- * Writes one picture that shows `images` side by side, each at its CSS size.
+ * Writes one picture that shows `images` side by side, each at its CSS size. The full-height image
+ * has its own column, so that it leaves no gap under the others.
  * @param {import('@playwright/test').Browser} browser
- * @param {{ label: string, png: Buffer, width: number, height: number }[]} images
+ * @param {{ label: string, png: Buffer, width: number, isFullHeight?: boolean }[]} images
  * @param {string} outputPath
  */
 export async function writeContactSheet(browser, images, outputPath) {
-  const columns = arrangeColumns(images).map(
-    (column) => `<div>${column.images.map(renderFigure).join('')}</div>`,
-  );
+  const viewportImages = images.filter((image) => !image.isFullHeight);
+  const fullHeightImages = images.filter((image) => image.isFullHeight);
+  const columnCount = Math.ceil(viewportImages.length / IMAGES_PER_COLUMN);
   const page = await browser.newPage({ deviceScaleFactor: 1 });
   await page.setContent(`
     <style>
-      body { margin: 0; }
-      main { display: flex; flex-wrap: wrap; gap: 0 ${GAP}px; width: max-content; max-width: 2100px;
-             padding: ${GAP}px ${GAP}px 0; background: #475569; }
-      figure { margin: 0 0 ${GAP}px; }
-      figcaption { height: ${CAPTION_HEIGHT}px; color: white; font: 14px sans-serif; }
+      body, figure { margin: 0; }
+      main, section { display: flex; gap: ${GAP}px; align-content: start; }
+      main { width: max-content; padding: ${GAP}px; background: #475569; }
+      section { flex-wrap: wrap; width: ${columnCount * (COLUMN_WIDTH + GAP) - GAP}px; }
+      figcaption { color: white; font: 14px/22px sans-serif; }
       img { display: block; }
     </style>
-    <main>${columns.join('')}</main>`);
+    <main>
+      <section>${viewportImages.map(renderFigure).join('')}</section>
+      ${fullHeightImages.map(renderFigure).join('')}
+    </main>`);
   await page.locator('main').screenshot({ path: outputPath });
   await page.close();
 }

@@ -13,8 +13,8 @@ export default async function serveApp({ configFile }) {
   if (process.env.APP_URL) return undefined;
   const rootDirectory = path.dirname(configFile);
   const outputDirectory = path.join(rootDirectory, 'build', 'web');
-  execFileSync('npx', ['expo', 'export', 'dev', '-p', 'web', '--output-dir', outputDirectory], {
-    cwd: rootDirectory,
+  execFileSync('npx', ['expo', 'export', '-p', 'web', '--output-dir', outputDirectory], {
+    cwd: path.join(rootDirectory, 'dev'),
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });

@@ -1,5 +1,6 @@
 export * from './alerts/alertSettings.js';
 export * from './alerts/alertState.js';
+export { isKnownOnline } from './alerts/availabilityRules.js';
 export { describeEvent } from './alerts/describeEvent.js';
 export * from './alerts/evaluateAlerts.js';
 export * from './alerts/formatTime.js';

@@ -1,10 +1,23 @@
-/** @import { Rule, RuleContext } from './alertState.js' */
+/**
+ * @import { Machine } from '../machine.js'
+ * @import { Rule, RuleContext } from './alertState.js'
+ */
 import { MINUTE_MS } from '../time.js';
 import { isUnderMaintenance } from './alertSettings.js';
 import { countLastRentedGpus } from './rentalRules.js';
 
 const OFFLINE_CONFIRMATION_MS = 10 * MINUTE_MS;
 const MISSING_CONFIRMATION_MS = 10 * MINUTE_MS;
+
+/**
+ * Reports whether the report shows the machine online. A row with neither a status nor a last
+ * contact shows nothing.
+ * @param {Machine} machine
+ * @returns {boolean}
+ */
+export function isKnownOnline({ status, lastSeenAt }) {
+  return status === null ? Boolean(lastSeenAt) : status !== 'offline';
+}
 
 /**
  * Handles an offline report: the second in a row confirms the outage, or the first if the last

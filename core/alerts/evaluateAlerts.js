@@ -5,7 +5,12 @@
  */
 import { DAY_MS } from '../time.js';
 import { isPushAllowed } from './alertSettings.js';
-import { applyMissingRule, applyOfflineRule, applyOnlineRule } from './availabilityRules.js';
+import {
+  isKnownOnline,
+  applyMissingRule,
+  applyOfflineRule,
+  applyOnlineRule,
+} from './availabilityRules.js';
 import { applyHealthRules, endIdlePeriod } from './healthRules.js';
 import { applyRentedRule, applyStoppedRule } from './rentalRules.js';
 import { applyTemperatureRule } from './temperatureRule.js';
@@ -56,8 +61,7 @@ function evaluateListedMachine(machine, context) {
     if (state.outage?.phase !== 'unconfirmed') endIdlePeriod(state);
     return;
   }
-  // A row without a status or a last contact does not show that the machine is online.
-  const isOnline = machine.status !== null || Boolean(machine.lastSeenAt);
+  const isOnline = isKnownOnline(machine);
   if (isOnline) applyOnlineRule(context);
   if (state.outage) return;
 

@@ -1,0 +1,81 @@
+/** @import { Services } from '../createServices.js' */
+import { createNoticeMessage, listTrackedProblems } from '@rackyield/core';
+import { Router } from 'express';
+import { readEventPage } from '../events/eventQueries.js';
+import { createPush, enqueuePushes } from '../push/enqueuePushes.js';
+import { deleteInstallation } from '../registrations/deleteRegistrations.js';
+import { findRegistration, readAlertState } from '../registrations/registrationQueries.js';
+import { saveRegistration } from '../registrations/saveRegistration.js';
+import { readMonthlyUptime } from '../uptime/uptimeQueries.js';
+import { ApiError } from './ApiError.js';
+import { createRateLimiter } from './middleware.js';
+
+const TEST_ALERTS_PER_MINUTE = 6;
+
+/**
+ * Creates the routes of an authenticated installation. Requests are already validated.
+ * @param {Services} services
+ * @returns {Router}
+ */
+export function createRouter(services) {
+  const { pool, jobQueue, clock, config } = services;
+  const router = Router();
+  const limitRegistrations = createRateLimiter(config.registrationsPerMinute);
+  const limitTestAlerts = createRateLimiter(TEST_ALERTS_PER_MINUTE, (request, response) =>
+    response.locals.installationHash.toString('hex'),
+  );
+
+  async function requireRegistration({ locals }) {
+    const registration = await findRegistration(pool, locals.installationHash);
+    if (!registration) throw new ApiError('not_registered');
+    return registration;
+  }
+
+  router.put('/registration', limitRegistrations, async (request, response) => {
+    const { installationHash } = response.locals;
+    const registration = await saveRegistration(services, installationHash, request.body);
+    response.json(toRegistrationBody(registration));
+  });
+
+  router.get('/registration', async (request, response) => {
+    response.json(toRegistrationBody(await requireRegistration(response)));
+  });
+
+  router.delete('/registration', async (request, response) => {
+    await deleteInstallation(pool, response.locals.installationHash);
+    response.status(204).end();
+  });
+
+  router.post('/test-alert', limitTestAlerts, async (request, response) => {
+    const { id, alertSettings, deliveryError } = await requireRegistration(response);
+    if (deliveryError === 'invalid_token') throw new ApiError('push_token_disabled');
+    const currentTime = clock.now();
+    const message = createNoticeMessage({ kind: 'test', alertSettings, currentTime });
+    await enqueuePushes(pool, jobQueue, [createPush({ registrationId: id, message, currentTime })]);
+    response.status(202).end();
+  });
+
+  router.get('/uptime', async (request, response) => {
+    const { keyId } = await requireRegistration(response);
+    const { month, machineId } = request.query;
+    response.json(await readMonthlyUptime(pool, { keyId, month, machineId }));
+  });
+
+  router.get('/problems', async (request, response) => {
+    const { id, lastSuccessfulPollAt } = await requireRegistration(response);
+    const problems = listTrackedProblems(await readAlertState(pool, id));
+    response.json({ checkedAt: lastSuccessfulPollAt, problems });
+  });
+
+  router.get('/events', async (request, response) => {
+    const { id } = await requireRegistration(response);
+    const { machineId, cursor, limit } = request.query;
+    response.json(await readEventPage(pool, { registrationId: id, machineId, cursor, limit }));
+  });
+
+  return router;
+}
+
+function toRegistrationBody({ alertSettings, lastSuccessfulPollAt, pollingError, deliveryError }) {
+  return { alertSettings, lastSuccessfulPollAt, pollingError, deliveryError };
+}

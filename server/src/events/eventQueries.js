@@ -1,0 +1,56 @@
+/**
+ * @import { MachineEvent } from '@rackyield/core'
+ * @import { Database } from '../database/pool.js'
+ */
+
+/**
+ * Appends events to the activity history.
+ * @param {Database} database
+ * @param {(MachineEvent & { registrationId: string })[]} events
+ * @returns {Promise<void>}
+ */
+export async function insertEvents(database, events) {
+  if (events.length === 0) return;
+  await database.query(
+    `INSERT INTO machine_event (registration_id, occurred_at, kind, machine_id, machine_name, details)
+     SELECT * FROM json_to_recordset($1) AS event (
+       "registrationId" bigint, "occurredAt" timestamptz, kind text, "machineId" text,
+       "machineName" text, details json)`,
+    [JSON.stringify(events)],
+  );
+}
+
+/**
+ * Reads one page of a registration's events, newest first, as the API's `EventPage`.
+ * @param {Database} database
+ * @param {object} query
+ * @param {string} query.registrationId
+ * @param {string} [query.machineId]
+ * @param {string} [query.cursor] `<epoch milliseconds>-<id>` of the previous page's last event.
+ * @param {number} query.limit
+ */
+export async function readEventPage(database, { registrationId, machineId, cursor, limit }) {
+  const [cursorMs, cursorId] = cursor?.split('-') ?? [];
+  const { rows } = await database.query(
+    `SELECT id, kind, machine_id AS "machineId", machine_name AS "machineName",
+       occurred_at AS "occurredAt", details
+     FROM machine_event
+     WHERE registration_id = $1 AND ($2::text IS NULL OR machine_id = $2)
+       AND (occurred_at, id) < ($3, $4)
+     ORDER BY occurred_at DESC, id DESC LIMIT $5`,
+    [
+      registrationId,
+      machineId,
+      cursor ? new Date(Number(cursorMs)) : 'infinity',
+      cursorId ?? 0,
+      limit + 1,
+    ],
+  );
+  const events = rows.slice(0, limit);
+  const lastEvent = events.at(-1);
+  const hasNextPage = rows.length > limit;
+  return {
+    events,
+    nextCursor: hasNextPage ? `${lastEvent.occurredAt.getTime()}-${lastEvent.id}` : null,
+  };
+}

@@ -1,0 +1,97 @@
+/** @import { Services } from '../createServices.js' */
+import { MarketplaceError, SECOND_MS } from '@rackyield/core';
+import { createTaskSet } from '../jobs/createTaskSet.js';
+import { startLoop } from '../jobs/startLoop.js';
+import { claimDueKeys } from './claimDueKeys.js';
+import { createOutcomeBuffer } from './createOutcomeBuffer.js';
+import { createTokenBucket } from './createTokenBucket.js';
+import { evaluateFailedPoll, evaluateSuccessfulPoll } from './evaluatePoll.js';
+
+// Frequent small claims spread the responses, so parsing them never blocks API requests for long.
+const CLAIM_INTERVAL_MS = 50;
+const IDLE_CLAIM_INTERVAL_MS = 250;
+const FLUSH_INTERVAL_MS = 200;
+const MAX_UNSAVED_POLLS = 2000;
+
+/**
+ * Creates the poller. Each key is fetched on its own, outside any transaction, and results are
+ * saved on a timer, so a slow or failing key delays no other.
+ * @param {Services} services
+ */
+export function createPoller(services) {
+  const { pool, cipher, clock, config, logger, marketplace, metrics } = services;
+  const buffer = createOutcomeBuffer(services);
+  const polls = createTaskSet((error) => logger.error({ err: error }, 'Poll abandoned'));
+
+  async function pollKey(key) {
+    let outcome;
+    try {
+      const apiKey = cipher.decrypt(key.keyCiphertext);
+      const { machines } = await marketplace.fetchMachines({ apiKey });
+      outcome = evaluateSuccessfulPoll(key, machines, clock.now());
+    } catch (error) {
+      const isMarketplaceError = error instanceof MarketplaceError;
+      logger[isMarketplaceError ? 'warn' : 'error']({ err: error, keyId: key.id }, 'Poll failed');
+      const failure = isMarketplaceError ? error : { kind: 'provider_error' };
+      outcome = evaluateFailedPoll(key, failure, clock.now());
+    }
+    metrics.pollResults.inc({ result: outcome.keyUpdate.pollingError ?? 'success' });
+    buffer.addOutcome(outcome);
+  }
+
+  async function startPolls(limit) {
+    const currentTime = clock.now();
+    const { pollIntervalMs } = config;
+    const keys = await claimDueKeys(pool, { currentTime, limit, pollIntervalMs });
+    for (const key of keys) {
+      metrics.pollLag.observe((currentTime.getTime() - key.dueAtMs) / SECOND_MS);
+      polls.addTask(pollKey(key));
+    }
+    return keys.length;
+  }
+
+  function startClaimLoop() {
+    const tokenBucket = createTokenBucket(config.maxPollsPerSecond);
+    async function runIteration() {
+      const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - buffer.countOutcomes();
+      const limit = Math.min(capacity, tokenBucket.countTokens());
+      if (limit < 1) return CLAIM_INTERVAL_MS;
+      const claimedCount = await startPolls(limit);
+      tokenBucket.takeTokens(claimedCount);
+      return claimedCount > 0 ? CLAIM_INTERVAL_MS : IDLE_CLAIM_INTERVAL_MS;
+    }
+    return startLoop({ name: 'claim', runIteration, logger });
+  }
+
+  function startFlushLoop() {
+    const runIteration = () => buffer.flushOutcomes().then(() => FLUSH_INTERVAL_MS);
+    return startLoop({ name: 'flush', runIteration, logger });
+  }
+
+  return {
+    /** Polls the keys that are due, once and without the rate cap, and saves the outcomes. */
+    async pollDueKeys() {
+      await startPolls(MAX_UNSAVED_POLLS);
+      await polls.waitForTasks();
+      await buffer.flushOutcomes();
+    },
+
+    /**
+     * Polls continuously.
+     * @returns {() => Promise<void>} Stops after saving the polls in progress.
+     */
+    start() {
+      const stopClaimLoop = startClaimLoop();
+      const stopFlushLoop = startFlushLoop();
+      return async () => {
+        await stopClaimLoop();
+        await polls.waitForTasks();
+        await stopFlushLoop();
+        // Unsaved outcomes leave the state unchanged, so the next process finds the same changes.
+        await buffer
+          .flushOutcomes()
+          .catch((error) => logger.error({ err: error }, 'Final poll outcomes not saved'));
+      };
+    },
+  };
+}

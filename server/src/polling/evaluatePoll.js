@@ -1,0 +1,177 @@
+/**
+ * @import { AlertSettings, AlertState, Machine, MachineEvent } from '@rackyield/core'
+ * @import { Push } from '../push/enqueuePushes.js'
+ * @import { UptimeSample } from '../uptime/uptimeQueries.js'
+ * @import { ClaimedKey } from './claimDueKeys.js'
+ */
+import {
+  createAlertMessage,
+  createNoticeMessage,
+  DAY_MS,
+  evaluateAlerts,
+  getBackoffDelayMs,
+  isAnyAlertEnabled,
+  MINUTE_MS,
+  UPTIME_SLOTS_PER_DAY,
+} from '@rackyield/core';
+import { createPush } from '../push/enqueuePushes.js';
+import { createUptimeSamples } from '../uptime/uptimeQueries.js';
+
+const INVALID_KEY_DROP_DELAY_MS = 10 * MINUTE_MS;
+const STATUS_UNKNOWN_DELAY_MS = 10 * MINUTE_MS;
+const UPTIME_SLOT_MS = DAY_MS / UPTIME_SLOTS_PER_DAY;
+
+/**
+ * New values for a `marketplace_key` row. Among the optional ones, an absent value is unchanged.
+ * @typedef {object} KeyUpdate
+ * @property {number} failureCount
+ * @property {string | null} pollingError
+ * @property {Date | null} invalidKeySince
+ * @property {boolean} isStatusUnknown
+ * @property {Date} [nextPollAt]
+ * @property {Date} [lastSuccessAt]
+ * @property {Date} [lastSampledAt]
+ * @property {string[]} [machineIds]
+ */
+
+/**
+ * @typedef {object} RegistrationUpdate
+ * @property {string} id
+ * @property {number} revision
+ * @property {string} alertStateJson
+ * @property {(MachineEvent & { registrationId: string })[]} events
+ * @property {Push[]} pushes
+ */
+
+/**
+ * Everything that one poll writes.
+ * @typedef {object} PollOutcome
+ * @property {ClaimedKey} key
+ * @property {Date} completedAt
+ * @property {KeyUpdate} keyUpdate
+ * @property {RegistrationUpdate[]} registrationUpdates Only registrations whose state changed.
+ * @property {UptimeSample[]} uptimeSamples
+ * @property {Push[]} notices
+ * @property {boolean} isKeyDropped
+ */
+
+/**
+ * Returns the machines' ids in the order in which they are stored.
+ * @param {Machine[]} machines
+ * @returns {string[]}
+ */
+export function listMachineIds(machines) {
+  return machines.map(({ id }) => id).sort();
+}
+
+/**
+ * Applies the alert rules to one registration, and combines its alerts into at most one push.
+ * @param {object} input
+ * @param {string} input.registrationId
+ * @param {AlertState | null} input.previousState
+ * @param {AlertSettings} input.alertSettings
+ * @param {Machine[]} input.machines
+ * @param {Date} input.currentTime
+ * @returns {Pick<RegistrationUpdate, 'alertStateJson' | 'events' | 'pushes'>}
+ */
+export function evaluateRegistration(input) {
+  const { registrationId, alertSettings, currentTime } = input;
+  const { alerts, events, nextState } = evaluateAlerts(input);
+  const message = alerts.length > 0 && createAlertMessage({ alerts, alertSettings, currentTime });
+  return {
+    alertStateJson: JSON.stringify(nextState),
+    events: events.map((event) => ({ registrationId, ...event })),
+    pushes: message ? [createPush({ registrationId, message, currentTime })] : [],
+  };
+}
+
+/**
+ * Computes the outcome of a poll that returned a machine list.
+ * @param {ClaimedKey} key
+ * @param {Machine[]} machines
+ * @param {Date} currentTime
+ * @returns {PollOutcome}
+ */
+export function evaluateSuccessfulPoll(key, machines, currentTime) {
+  const registrationUpdates = [];
+  for (const { id, revision, alertSettings, alertStateJson } of key.registrations) {
+    const previousState = JSON.parse(alertStateJson);
+    const input = { registrationId: id, previousState, alertSettings, machines, currentTime };
+    const update = evaluateRegistration(input);
+    // Every event and alert changes the state, so unchanged state leaves nothing to write.
+    if (update.alertStateJson !== alertStateJson) {
+      registrationUpdates.push({ id, revision, ...update });
+    }
+  }
+
+  const machineIds = listMachineIds(machines);
+  const slotStartMs = currentTime.getTime() - (currentTime.getTime() % UPTIME_SLOT_MS);
+  const isSampleDue = (key.lastSampledAtMs ?? 0) < slotStartMs;
+  return {
+    key,
+    completedAt: currentTime,
+    keyUpdate: {
+      failureCount: 0,
+      pollingError: null,
+      invalidKeySince: null,
+      isStatusUnknown: false,
+      lastSuccessAt: currentTime,
+      lastSampledAt: isSampleDue ? currentTime : undefined,
+      machineIds: machineIds.join() === key.machineIdList ? undefined : machineIds,
+    },
+    registrationUpdates,
+    uptimeSamples: isSampleDue ? createUptimeSamples(machines, currentTime) : [],
+    notices: key.isStatusUnknown
+      ? createNotices(key, { kind: 'status_recovered', currentTime })
+      : [],
+    isKeyDropped: false,
+  };
+}
+
+/**
+ * Computes the outcome of a failed poll, which says nothing about any machine.
+ * @param {ClaimedKey} key
+ * @param {{ kind: string, retryAfterMs?: number | null }} failure A `MarketplaceErrorKind`.
+ * @param {Date} currentTime
+ * @returns {PollOutcome}
+ */
+export function evaluateFailedPoll(key, { kind, retryAfterMs }, currentTime) {
+  const currentMs = currentTime.getTime();
+  const failureCount = key.failureCount + 1;
+  const delayMs = getBackoffDelayMs(failureCount, retryAfterMs);
+  const isKeyInvalid = kind === 'invalid_key';
+  const invalidKeySinceMs = key.invalidKeySinceMs ?? currentMs;
+
+  // A long Retry-After already decides the matter, and waiting for it would delay the notice.
+  const outageMs = Math.max(currentMs - key.lastSuccessAtMs, delayMs);
+  // An invalid key gets its own notice when it is dropped.
+  const isNoticeDue = !key.isStatusUnknown && !isKeyInvalid && outageMs >= STATUS_UNKNOWN_DELAY_MS;
+  const notice = { kind: 'status_unknown', currentTime, occurredAt: new Date(key.lastSuccessAtMs) };
+  return {
+    key,
+    completedAt: currentTime,
+    keyUpdate: {
+      failureCount,
+      pollingError: kind,
+      invalidKeySince: isKeyInvalid ? new Date(invalidKeySinceMs) : null,
+      isStatusUnknown: key.isStatusUnknown || isNoticeDue,
+      nextPollAt: new Date(currentMs + delayMs),
+    },
+    registrationUpdates: [],
+    uptimeSamples: [],
+    notices: isNoticeDue ? createNotices(key, notice) : [],
+    isKeyDropped: isKeyInvalid && currentMs - invalidKeySinceMs >= INVALID_KEY_DROP_DELAY_MS,
+  };
+}
+
+function createNotices({ registrations }, notice) {
+  return registrations
+    .filter(({ alertSettings }) => isAnyAlertEnabled(alertSettings))
+    .map(({ id, alertSettings }) =>
+      createPush({
+        registrationId: id,
+        message: createNoticeMessage({ ...notice, alertSettings }),
+        currentTime: notice.currentTime,
+      }),
+    );
+}

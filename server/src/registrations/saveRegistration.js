@@ -1,0 +1,149 @@
+/**
+ * @import { Services } from '../createServices.js'
+ * @import { StoredRegistration } from './registrationQueries.js'
+ */
+import { ApiError } from '../api/ApiError.js';
+import { runTransaction } from '../database/pool.js';
+import { insertEvents } from '../events/eventQueries.js';
+import { evaluateRegistration, listMachineIds } from '../polling/evaluatePoll.js';
+import { enqueuePushes } from '../push/enqueuePushes.js';
+import { hashSecret } from '../secrets/createCipher.js';
+import { getNextCheckTime } from '../subscriptions/checkDueSubscriptions.js';
+import { deleteRegistrations, deleteUnusedKeys, lockKeys } from './deleteRegistrations.js';
+import { findRegistration } from './registrationQueries.js';
+import { verifyRegistration } from './verifyRegistration.js';
+
+/**
+ * Verifies a `RegistrationRequest`, then creates or replaces the installation's registration.
+ * @param {Services} services
+ * @param {Buffer} installationHash
+ * @param {object} request
+ * @returns {Promise<StoredRegistration>}
+ * @throws {ApiError}
+ */
+export async function saveRegistration(services, installationHash, request) {
+  const { subscription, machines } = await verifyRegistration(services, installationHash, request);
+  const input = { ...request, installationHash, subscription, machines };
+  return runTransaction(services.pool, (client) =>
+    writeRegistration(client, services, { ...input, currentTime: services.clock.now() }),
+  );
+}
+
+async function writeRegistration(client, services, input) {
+  const { installationHash, apiKey, pushToken, subscription, machines } = input;
+  const { existing, reinstalled } = await lockRegistrations(client, installationHash, pushToken);
+  // Another request can have deleted or changed what the verification relied on.
+  const isSameKey = existing?.key_hash.equals(hashSecret(apiKey));
+  if (!subscription && !existing) throw new ApiError('store_unavailable');
+  if (!machines && !isSameKey) throw new ApiError('marketplace_unavailable');
+
+  await deleteRegistrations(client, reinstalled);
+  const keyId = machines ? await upsertKey(client, services, input) : existing.key_id;
+  const registrationId = await upsertRegistration(client, services, { ...input, keyId, existing });
+  if (!isSameKey) {
+    await setBaseline(client, services, { ...input, registrationId, existing });
+    if (existing) await deleteUnusedKeys(client, [existing.key_id]);
+  }
+  return findRegistration(client, installationHash);
+}
+
+// `reinstalled` is another installation's registration for the same device.
+async function lockRegistrations(client, installationHash, pushToken) {
+  const { rows: matches } = await client.query(
+    `SELECT id, NULL AS revision, installation_hash <> $1 AS is_reinstalled FROM registration
+     WHERE installation_hash = $1 OR push_token_hash = $2`,
+    [installationHash, hashSecret(pushToken)],
+  );
+  await lockKeys(
+    client,
+    matches.map(({ id }) => id),
+  );
+  const { rows } = await client.query(
+    `SELECT registration.*, (SELECT key_hash FROM marketplace_key WHERE id = key_id)
+     FROM registration WHERE installation_hash = $1 FOR UPDATE`,
+    [installationHash],
+  );
+  return { existing: rows[0], reinstalled: matches.filter((match) => match.is_reinstalled) };
+}
+
+// The marketplace has just accepted the key, which ends any rejection and any long backoff.
+async function upsertKey(client, { cipher, config }, { apiKey, machines, currentTime }) {
+  const nextPollAt = new Date(currentTime.getTime() + config.pollIntervalMs);
+  const { rows } = await client.query(
+    `INSERT INTO marketplace_key (key_hash, key_ciphertext, machine_ids, next_poll_at, last_success_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (key_hash) DO UPDATE SET
+       key_ciphertext = excluded.key_ciphertext,
+       machine_ids = excluded.machine_ids,
+       next_poll_at = least(marketplace_key.next_poll_at, excluded.next_poll_at),
+       polling_error = NULL,
+       invalid_key_since = NULL
+     RETURNING id`,
+    [hashSecret(apiKey), cipher.encrypt(apiKey), listMachineIds(machines), nextPollAt, currentTime],
+  );
+  return rows[0].id;
+}
+
+async function upsertRegistration(client, { cipher }, input) {
+  const { subscription, existing, pushToken, currentTime } = input;
+  const subscriptionValues = subscription
+    ? [
+        input.proofOfPurchase.store,
+        cipher.encrypt(JSON.stringify(subscription.reference)),
+        getNextCheckTime(subscription.entitledUntil, currentTime),
+        null,
+      ]
+    : [
+        existing.store,
+        existing.subscription_ciphertext,
+        existing.next_subscription_check_at,
+        existing.store_unavailable_since,
+      ];
+  const { rows } = await client.query(
+    `INSERT INTO registration (installation_hash, key_id, saved_at, platform, apns_environment,
+       push_token_hash, push_token_ciphertext, alert_settings, alert_state,
+       store, subscription_ciphertext, next_subscription_check_at, store_unavailable_since)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'null', $9, $10, $11, $12)
+     ON CONFLICT (installation_hash) DO UPDATE SET
+       key_id = $2, saved_at = $3, platform = $4, apns_environment = $5, push_token_hash = $6,
+       push_token_ciphertext = $7, alert_settings = $8, store = $9, subscription_ciphertext = $10,
+       next_subscription_check_at = $11, store_unavailable_since = $12,
+       delivery_error = NULL, delivery_error_at = NULL, revision = registration.revision + 1
+     RETURNING id`,
+    [
+      input.installationHash,
+      input.keyId,
+      currentTime,
+      input.platform,
+      input.apnsEnvironment ?? 'production',
+      hashSecret(pushToken),
+      cipher.encrypt(pushToken),
+      JSON.stringify(input.alertSettings),
+      ...subscriptionValues,
+    ],
+  );
+  return rows[0].id;
+}
+
+// The key check is the first report, so a change before the first poll is not missed. After a
+// replaced key, machines that the new key also lists keep their state; the others are not missing.
+async function setBaseline(client, { jobQueue }, input) {
+  const { registrationId, existing, alertSettings, machines, currentTime } = input;
+  const listedIds = new Set(listMachineIds(machines));
+  const keptStates = Object.entries(existing?.alert_state?.machines ?? {}).filter(([machineId]) =>
+    listedIds.has(machineId),
+  );
+  const { alertStateJson, events, pushes } = evaluateRegistration({
+    registrationId,
+    previousState: { machines: Object.fromEntries(keptStates) },
+    alertSettings,
+    machines,
+    currentTime,
+  });
+  await client.query('UPDATE registration SET alert_state = $2 WHERE id = $1', [
+    registrationId,
+    alertStateJson,
+  ]);
+  await insertEvents(client, events);
+  await enqueuePushes(client, jobQueue, pushes);
+}

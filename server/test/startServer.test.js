@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import supertest from 'supertest';
+import { createDatabaseIfMissing, createTemporaryDatabase, startServer } from '../src/index.js';
+import { buildMachineRow } from './support/machineRows.js';
+import { createListResponse } from './support/startMarketplaceServer.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { createDeferred, waitUntil } from './support/waitUntil.js';
+
+const server = setUpTestServer();
+
+async function startRunningServer(configOverrides) {
+  const config = { ...server.dependencies.config, ...configOverrides };
+  const runningServer = await startServer({ ...server.dependencies, config });
+  server.addCleanup(runningServer.stop);
+  return runningServer;
+}
+
+test('a rental reaches the push sender through the running loops', async () => {
+  const host = await server.registerHost();
+  await startRunningServer();
+
+  host.setMachine({ gpu_occupancy: 'D D D x ' });
+  server.advanceClock(30_000);
+
+  await waitUntil(() => server.pushes.length > 0);
+  assert.deepEqual(server.listPushKinds(), ['rented']);
+});
+
+test('a key whose request hangs delays no other key', async () => {
+  const slowHost = await server.registerHost();
+  const host = await server.registerHost();
+  const slowResponse = createDeferred();
+  slowHost.setResponse(slowResponse.promise);
+  host.setMachine({ gpu_occupancy: 'D D D x ' });
+  await startRunningServer();
+  server.addCleanup(() => slowResponse.resolve(createListResponse([])));
+
+  server.advanceClock(30_000);
+
+  await waitUntil(() => server.pushes.length > 0);
+  assert.equal(server.pushes[0].pushToken, host.pushToken);
+});
+
+test('stop saves a poll that is in progress', async () => {
+  const host = await server.registerHost();
+  const response = createDeferred();
+  host.setResponse(response.promise);
+  const runningServer = await startRunningServer();
+  server.advanceClock(30_000);
+  await waitUntil(() => server.marketplace.countRequests(host.apiKey) === 2);
+
+  const stopPromise = runningServer.stop();
+  response.resolve(createListResponse([buildMachineRow({ gpu_occupancy: 'D D D x ' })]));
+  await stopPromise;
+
+  await server.pushWorker.deliverDuePushes();
+  assert.deepEqual(server.listPushKinds(), ['rented']);
+});
+
+test('stop answers a request that is in progress', async () => {
+  const host = server.createHost();
+  const response = createDeferred();
+  host.setResponse(response.promise);
+  const { url, stop } = await startRunningServer();
+  const request = supertest(url).put('/registration').auth(host.token, { type: 'bearer' });
+  const statusPromise = request.send(host.body).then(({ status }) => status);
+  await waitUntil(() => server.marketplace.countRequests(host.apiKey) === 1);
+
+  const stopPromise = stop();
+  response.resolve(createListResponse([]));
+  await stopPromise;
+
+  assert.equal(await statusPromise, 200);
+});
+
+test('two processes that start together on an empty database both migrate and serve', async () => {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  server.addCleanup(drop);
+
+  const runningServers = await Promise.all(
+    [1, 2].map(() => startRunningServer({ databaseUrl, migrateOnStart: true })),
+  );
+
+  for (const { url } of runningServers) await supertest(url).get('/health/ready').expect(200);
+});
+
+test('createDatabaseIfMissing creates a database once', async () => {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  await drop();
+  server.addCleanup(drop);
+
+  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl);
+
+  const { url } = await startRunningServer({ databaseUrl, migrateOnStart: true });
+  await supertest(url).get('/health/ready').expect(200, { status: 'ok' });
+});
+
+test('startServer rejects when its port is in use', async () => {
+  const { url } = await startRunningServer();
+
+  const secondStart = startRunningServer({ port: Number(new URL(url).port) });
+
+  await assert.rejects(secondStart, { code: 'EADDRINUSE' });
+});
+
+test('the metrics listener reports poll lag, poll results and push results', async () => {
+  const host = await server.registerHost();
+  host.setMachine({ gpu_occupancy: 'D D D x ' });
+  const { metricsUrl } = await startRunningServer({ metricsPort: 0 });
+  server.advanceClock(32_000);
+
+  const metrics = await waitUntil(async () => {
+    const text = await (await fetch(metricsUrl)).text();
+    return text.includes('rackyield_pushes_total{outcome="sent"} 1') && text;
+  });
+
+  assert.match(metrics, /^rackyield_polls_total{result="success"} 1$/m);
+  assert.match(metrics, /^rackyield_poll_lag_seconds_sum 2$/m);
+});
+
+test('the public port serves no metrics', async () => {
+  const host = server.createHost();
+  const { url } = await startRunningServer({ metricsPort: 0 });
+
+  const response = await supertest(url).get('/metrics').auth(host.token, { type: 'bearer' });
+
+  assert.equal(response.status, 404);
+});
+
+test('the scheduled jobs run once although two processes are running', async () => {
+  await Promise.all([startRunningServer(), startRunningServer()]);
+
+  await waitUntil(() =>
+    server.countRows("pgboss.job WHERE name = 'prune' AND state = 'completed'"),
+  );
+
+  assert.equal(await server.countRows("pgboss.job WHERE name = 'prune'"), 1);
+});

@@ -39,6 +39,8 @@ export const PERSISTENT_STATES = {
     isRegistered: false,
     /** @type {object | null} Identifies what was last registered, to detect a change. */
     registeredInputs: null,
+    /** @type {string | null} Set before a PUT is sent, because one that times out can still succeed. */
+    submittedInstallationToken: null,
   },
   costs: {
     /** @type {string | null} USD per kWh. */

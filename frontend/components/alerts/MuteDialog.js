@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import Dialog from '@/components/ui/Dialog';
+import { describeAlertFailure } from '@/domain/alertFailure';
+import { MUTE_DURATIONS } from '@/domain/mutes';
+import { useMuteAction } from '@/hooks/useMutes';
+import { useIsPremium, useStoreValue } from '@/hooks/useRuntime';
+import { space } from '@/styles/tokens';
+
+const FREE_PLAN_NOTICE = {
+  title: 'Alerts are part of Premium',
+  message: 'The free plan sends no alerts, so there is nothing to mute.',
+  label: 'See Premium',
+  route: ['Paywall'],
+};
+const NOT_SET_UP_NOTICE = {
+  title: 'Alerts are not set up',
+  message: 'You get no alerts yet, so there is nothing to mute.',
+  label: 'Set up alerts',
+  route: ['Tabs', { screen: 'Alerts' }, { pop: true }],
+};
+
+/**
+ * Asks how long to mute a machine, or explains why there is nothing to mute.
+ * @param {{ machine: { id: string, name: string }, onClose: () => void }} props
+ */
+export default function MuteDialog({ machine, onClose }) {
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const isSetUp = useStoreValue('alerts', (alerts) => alerts.savedSettings !== null);
+  const mute = useMuteAction(machine.id, { onSuccess: onClose });
+  const [chosenLabel, setChosenLabel] = useState(null);
+
+  if (!isPremium || !isSetUp) {
+    const { title, message, label, route } = isPremium ? NOT_SET_UP_NOTICE : FREE_PLAN_NOTICE;
+    const openRoute = () => {
+      onClose();
+      navigation.navigate(...route);
+    };
+    return (
+      <Dialog
+        icon="notifications-off"
+        title={title}
+        message={message}
+        closeLabel="Close"
+        confirmButton={{ label, onPress: openRoute }}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Dialog
+      icon="notifications-off"
+      title={`Mute ${machine.name}`}
+      message="You get no alerts for this machine, even if it goes offline. Activity still records what happens."
+      // Closing during the request would hide its failure.
+      onClose={() => mute.isPending || onClose()}
+    >
+      <View style={{ gap: space.sm }}>
+        {MUTE_DURATIONS.map(({ label, durationMs }) => (
+          <Button
+            key={label}
+            variant="inset"
+            label={label}
+            isBusy={mute.isPending && label === chosenLabel}
+            isDisabled={mute.isPending}
+            onPress={() => {
+              setChosenLabel(label);
+              mute.run(durationMs);
+            }}
+          />
+        ))}
+      </View>
+      {mute.error && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title="Not muted"
+          message={describeAlertFailure(mute.error)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -19,6 +19,7 @@ import { startWidgetSync } from './widgetSync';
  * @property {import('@tanstack/react-query').QueryClient} queryClient
  * @property {Record<'machines' | 'earnings' | 'market', import('./createBackoff').Backoff>} backoffs
  * @property {number} [refreshIntervalMs] Overrides the user's refresh interval.
+ * @property {number} [earningsSpacingMs] Overrides the minimum time between earnings requests.
  * @property {AbortController} [sessionController] Owned by `session.js`.
  */
 
@@ -39,7 +40,7 @@ const runtimesByServices = new WeakMap();
  * a JavaScript process with the app; sharing its runtime too means that neither can overwrite the
  * other's data. It makes no network request.
  * @param {Services} services
- * @param {Pick<Runtime, 'refreshIntervalMs'>} [options]
+ * @param {Pick<Runtime, 'refreshIntervalMs' | 'earningsSpacingMs'>} [options]
  * @returns {Promise<Runtime>} Rejects if storage is unavailable; a later call tries again.
  */
 export function loadRuntime(services, options) {

@@ -1,0 +1,161 @@
+/** @import { EarningsReport } from '@rackyield/core' */
+import Decimal from 'decimal.js';
+import { listMonthDates } from './calendar';
+import { getDateOfDay, getMonthOfDay, getMonthStartDay } from './dayRange';
+
+const EARLY_ESTIMATE_DAY_COUNT = 3;
+const COMPONENT_NAMES = ['gpu', 'storage', 'bandwidth', 'adjustment'];
+const AMOUNT_NAMES = [...COMPONENT_NAMES, 'total'];
+
+/**
+ * USD as decimal strings with two decimals. `total` is the exact sum of the other four.
+ * @typedef {Record<'gpu' | 'storage' | 'bandwidth' | 'adjustment' | 'total', string>} Amounts
+ */
+
+/**
+ * @typedef {object} MachineTotals
+ * @property {(Amounts & { machineId: string })[]} rows By descending total.
+ * @property {Amounts} totals The exact sum of each column.
+ */
+
+/**
+ * @typedef {object} EarningsTable
+ * @property {(Amounts & { machineId: string, name: string })[]} rows
+ * @property {Amounts} totals
+ */
+
+/**
+ * Sums `amounts` and rounds the result to cents, half away from zero.
+ * @param {Decimal.Value[]} amounts
+ * @returns {string}
+ */
+export function sumMoney(amounts) {
+  const sum = amounts.reduce((total, amount) => total.plus(amount), new Decimal(0));
+  // Rounding before toFixed turns -0.004 into "0.00" instead of "-0.00".
+  return sum.toDecimalPlaces(2).toFixed(2);
+}
+
+/**
+ * Reports whether `amount` is zero.
+ * @param {Decimal.Value} amount
+ * @returns {boolean}
+ */
+export function isZeroAmount(amount) {
+  return new Decimal(amount).isZero();
+}
+
+function roundAmounts(reportRows) {
+  const sumFields = (...fieldNames) =>
+    sumMoney(reportRows.flatMap((row) => fieldNames.map((fieldName) => row[fieldName])));
+  const components = {
+    gpu: sumFields('gpu'),
+    storage: sumFields('storage'),
+    bandwidth: sumFields('upload', 'download'),
+    adjustment: sumFields('adjustment'),
+  };
+  return { ...components, total: sumMoney(Object.values(components)) };
+}
+
+/** @type {Amounts} */
+export const ZERO_AMOUNTS = roundAmounts([]);
+
+function groupRows(rows, fieldName) {
+  const groups = new Map();
+  rows.forEach((row) => groups.set(row[fieldName], [...(groups.get(row[fieldName]) ?? []), row]));
+  return groups;
+}
+
+/**
+ * Rounds each machine's components to cents, then sums them, so that every row and column adds up.
+ * The dashboard, the PDF and the CSV all derive from this result.
+ * @param {EarningsReport['byMachine']} reportRows
+ * @returns {MachineTotals}
+ */
+export function totalByMachine(reportRows) {
+  const rows = [...groupRows(reportRows, 'machineId')]
+    .map(([machineId, group]) => ({ machineId, ...roundAmounts(group) }))
+    .sort((a, b) => Decimal.sub(b.total, a.total).toNumber() || a.machineId - b.machineId);
+  const totals = AMOUNT_NAMES.map((name) => [name, sumMoney(rows.map((row) => row[name]))]);
+  return { rows, totals: Object.fromEntries(totals) };
+}
+
+/**
+ * Adds each machine's name to its row. A machine that `fleet` does not list is labelled by id.
+ * @param {MachineTotals} machineTotals
+ * @param {{ id: string, name: string }[] | null} fleet
+ * @returns {EarningsTable}
+ */
+export function buildEarningsTable({ rows, totals }, fleet) {
+  const namesById = new Map(fleet?.map((machine) => [machine.id, machine.name]));
+  const getName = (machineId) => namesById.get(machineId) ?? `Machine #${machineId}`;
+  return { rows: rows.map((row) => ({ ...row, name: getName(row.machineId) })), totals };
+}
+
+/**
+ * Reports whether any row has an adjustment. Their total can be zero although a row's is not.
+ * @param {Amounts[]} rows
+ * @returns {boolean}
+ */
+export function hasAdjustments(rows) {
+  return rows.some((row) => !isZeroAmount(row.adjustment));
+}
+
+/**
+ * Returns the total of each day of `range` in order; a day that the report omits is "0.00".
+ * @param {EarningsReport['byDay']} reportRows
+ * @param {import('./dayRange').DayRange} range
+ * @returns {{ date: string, total: string }[]}
+ */
+export function totalByDay(reportRows, { startDay, endDay }) {
+  const groups = groupRows(reportRows, 'dayNumber');
+  return Array.from({ length: endDay - startDay + 1 }, (_, index) => ({
+    date: getDateOfDay(startDay + index),
+    total: roundAmounts(groups.get(startDay + index) ?? []).total,
+  }));
+}
+
+/**
+ * Projects the month as `monthToDate` ÷ elapsed days × days in the month.
+ * @param {string} monthToDate
+ * @param {number} dayNumber The last day that `monthToDate` covers.
+ * @returns {{ month: string, amount: string, elapsedDayCount: number, dayCount: number, isEarlyEstimate: boolean }}
+ */
+export function projectMonth(monthToDate, dayNumber) {
+  const month = getMonthOfDay(dayNumber);
+  const elapsedDayCount = dayNumber - getMonthStartDay(month) + 1;
+  const dayCount = listMonthDates(month).length;
+  return {
+    month,
+    amount: sumMoney([new Decimal(monthToDate).times(dayCount).dividedBy(elapsedDayCount)]),
+    elapsedDayCount,
+    dayCount,
+    isEarlyEstimate: elapsedDayCount <= EARLY_ESTIMATE_DAY_COUNT,
+  };
+}
+
+/**
+ * Returns the figures of the 30-day report. `today` is null once the report's last day has ended.
+ * @param {{ days: { total: string }[], balance: string | null, endDay: number, fetchedAt: string }} recent
+ * @param {number} currentDay
+ * @returns {{ today: string | null, last30: string, balance: string | null, dayNumber: number, fetchedAt: string }}
+ */
+export function summarizeRecentEarnings({ days, balance, endDay, fetchedAt }, currentDay) {
+  return {
+    today: endDay === currentDay ? days.at(-1).total : null,
+    last30: sumMoney(days.map((day) => day.total)),
+    balance,
+    dayNumber: endDay,
+    fetchedAt,
+  };
+}
+
+/**
+ * Returns the all-time total: earlier months, which are cached for hours, plus the month's report.
+ * @param {{ endDay: number, total: string } | undefined} history
+ * @param {{ startDay: number, totals: Amounts } | undefined} month
+ * @returns {string | null} Null unless the two ranges are adjacent.
+ */
+export function getAllTimeTotal(history, month) {
+  if (!history || history.endDay + 1 !== month?.startDay) return null;
+  return sumMoney([history.total, month.totals.total]);
+}

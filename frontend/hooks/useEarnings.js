@@ -1,0 +1,79 @@
+/** @import { EarningsQuery } from '@/runtime/earningsQueries' */
+import { getBackoffDelayMs, SECOND_MS } from '@rackyield/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { getMonthOfDay, getMonthToDateRange } from '@/domain/dayRange';
+import { buildEarningsTable } from '@/domain/earnings';
+import { isMissingBillingScope } from '@/domain/earningsFailure';
+import {
+  getEarningsQueryOptions,
+  MONTH_QUERY,
+  refreshVisibleEarnings,
+} from '@/runtime/earningsQueries';
+import { useAction } from './useAction';
+import { useCurrentDay } from './useCurrentDay';
+import { useFleet } from './useFleet';
+import { useIsPremium, useRuntime, useStoreValue } from './useRuntime';
+
+/**
+ * Returns an earnings query's cached data, which can be of an earlier range. It refreshes only
+ * while the caller's screen is focused, and has no data on the free plan.
+ * @param {EarningsQuery} earningsQuery
+ * @param {{ isEnabled?: boolean }} [options]
+ * @returns {{ data: object | undefined, error: import('@rackyield/core').MarketplaceError | null }}
+ */
+export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
+  const runtime = useRuntime();
+  const isPremium = useIsPremium();
+  const isFocused = useIsFocused();
+  const options = getEarningsQueryOptions(runtime, earningsQuery);
+
+  function getRefetchInterval(query) {
+    const { error } = query.state;
+    // An outdated range has a stale time of 0, so it is requested after the minimum interval.
+    if (!error) return Math.max(options.staleTime(query), SECOND_MS);
+    if (isMissingBillingScope(error)) return false;
+    return runtime.backoffs.earnings.getRetryDelayMs() ?? getBackoffDelayMs(1);
+  }
+
+  const { data, error } = useQuery({
+    ...options,
+    enabled: isPremium && isFocused && isEnabled,
+    refetchInterval: getRefetchInterval,
+    // react-query defaults this to false under networkMode "always".
+    refetchOnReconnect: true,
+  });
+  return isPremium ? { data, error } : { data: undefined, error: null };
+}
+
+/**
+ * Returns this UTC month's earnings by machine. `table` is null while loading, after a failure
+ * without a cache, on the free plan, and when the cache is of an earlier month.
+ * @returns {{
+ *   table: (import('@/domain/earnings').EarningsTable & { month: string, endDay: number, fetchedAt: string }) | null,
+ *   error: import('@rackyield/core').MarketplaceError | null,
+ * }} `endDay` is the last UTC day that the table covers.
+ */
+export function useMonthEarnings() {
+  const { data, error } = useEarningsQuery(MONTH_QUERY);
+  const currentDay = useCurrentDay();
+  const fleet = useFleet();
+  if (data?.startDay !== getMonthToDateRange(currentDay).startDay) return { table: null, error };
+  const { endDay, fetchedAt } = data;
+  const month = getMonthOfDay(endDay);
+  return { table: { ...buildEarningsTable(data, fleet), month, endDay, fetchedAt }, error };
+}
+
+/**
+ * Reports whether the marketplace refused the key's last earnings request for lack of permission.
+ * @returns {boolean}
+ */
+export function useIsBillingScopeMissing() {
+  return useStoreValue('credential', (credential) => credential.hasBillingScope === false);
+}
+
+/** Returns the action that refreshes the earnings on screen at the user's request. */
+export function useEarningsRefresh() {
+  const runtime = useRuntime();
+  return useAction(() => refreshVisibleEarnings(runtime));
+}

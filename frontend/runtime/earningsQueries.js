@@ -1,0 +1,165 @@
+/**
+ * @import { DayRange } from '@/domain/dayRange'
+ * @import { Runtime } from './loadRuntime'
+ */
+import { getDayNumber, HOUR_MS, MINUTE_MS } from '@rackyield/core';
+import {
+  getHistoryRange,
+  getMonthToDateRange,
+  getRecentRange,
+  isSameRange,
+  splitByYear,
+} from '@/domain/dayRange';
+import { sumMoney, summarizeRecentEarnings, totalByDay, totalByMachine } from '@/domain/earnings';
+import { isRangeRefusal } from '@/domain/earningsFailure';
+import { selectIsPremium } from '@/stores/storeDefinitions';
+import { requestEarnings } from './earningsRequests';
+
+const EARNINGS_QUERY_KEY = ['earnings'];
+export const RECENT_EARNINGS_QUERY_KEY = [...EARNINGS_QUERY_KEY, 'recent'];
+const HISTORY_MAX_AGE_MS = 6 * HOUR_MS;
+
+/**
+ * A cached earnings request. Its data is the result of `fetchData` plus `startDay`, `endDay` and
+ * `fetchedAt`, so that a cached figure is never attributed to another range.
+ * @typedef {object} EarningsQuery
+ * @property {unknown[]} queryKey
+ * @property {(currentDay: number) => DayRange} getRange
+ * @property {(runtime: Runtime, request: { range: DayRange, signal: AbortSignal }) => Promise<object>} fetchData
+ * @property {object} cacheOptions Further react-query options.
+ * @property {number} [maxAgeMs] Defaults to the user's refresh interval.
+ */
+
+const PERSISTENT = { meta: { persist: true } };
+
+/** Requests `request.range` and totals it by machine. */
+async function fetchMachineTotals(runtime, request) {
+  return totalByMachine((await requestEarnings(runtime, request)).byMachine);
+}
+
+/** @type {EarningsQuery} The balance and the last 30 days by day. */
+export const RECENT_QUERY = {
+  queryKey: RECENT_EARNINGS_QUERY_KEY,
+  getRange: getRecentRange,
+  cacheOptions: PERSISTENT,
+  async fetchData(runtime, request) {
+    const { balance, byDay } = await requestEarnings(runtime, request);
+    return { balance, days: totalByDay(byDay, request.range) };
+  },
+};
+
+/** @type {EarningsQuery} The month to date by machine. */
+export const MONTH_QUERY = {
+  queryKey: [...EARNINGS_QUERY_KEY, 'month'],
+  getRange: getMonthToDateRange,
+  cacheOptions: PERSISTENT,
+  fetchData: fetchMachineTotals,
+};
+
+/** @type {EarningsQuery} The total of all earlier months. */
+export const HISTORY_QUERY = {
+  queryKey: [...EARNINGS_QUERY_KEY, 'history'],
+  getRange: getHistoryRange,
+  cacheOptions: PERSISTENT,
+  maxAgeMs: HISTORY_MAX_AGE_MS,
+  async fetchData(runtime, { range, signal }) {
+    const report = await requestEarnings(runtime, {
+      range,
+      signal,
+      isExpectedError: isRangeRefusal,
+    });
+    if (report) return { total: totalByMachine(report.byMachine).totals.total };
+    const yearTotals = [];
+    for (const yearRange of splitByYear(range)) {
+      const { totals } = await fetchMachineTotals(runtime, { range: yearRange, signal });
+      yearTotals.push(totals.total);
+    }
+    return { total: sumMoney(yearTotals) };
+  },
+};
+
+/**
+ * Returns the query of `range` by machine. The month to date is the dashboard's own query, so a
+ * statement for it has the dashboard's totals.
+ * @param {DayRange} range
+ * @param {number} currentDay
+ * @returns {EarningsQuery}
+ */
+export function getRangeQuery(range, currentDay) {
+  if (isSameRange(range, getMonthToDateRange(currentDay))) return MONTH_QUERY;
+  return {
+    queryKey: [...EARNINGS_QUERY_KEY, 'range', range.startDay, range.endDay],
+    getRange: () => range,
+    cacheOptions: { gcTime: 5 * MINUTE_MS },
+    fetchData: fetchMachineTotals,
+  };
+}
+
+/**
+ * Returns the react-query options of `earningsQuery`. Data of an outdated range is always stale.
+ * @param {Runtime} runtime
+ * @param {EarningsQuery} earningsQuery
+ * @returns {object}
+ */
+export function getEarningsQueryOptions(runtime, earningsQuery) {
+  const { queryKey, getRange, fetchData, cacheOptions, maxAgeMs } = earningsQuery;
+  const { clock } = runtime.services;
+  const getCurrentRange = () => getRange(getDayNumber(clock.now()));
+  return {
+    ...cacheOptions,
+    queryKey,
+    async queryFn({ signal }) {
+      const range = getCurrentRange();
+      const data = await fetchData(runtime, { range, signal });
+      return { ...data, ...range, fetchedAt: clock.now().toISOString() };
+    },
+    staleTime({ state }) {
+      if (!isSameRange(state.data, getCurrentRange())) return 0;
+      return maxAgeMs ?? runtime.stores.preferences.getState().refreshMinutes * MINUTE_MS;
+    },
+  };
+}
+
+function canReadEarnings({ stores }) {
+  return stores.auth.getState().session !== null && selectIsPremium(stores.plan.getState());
+}
+
+/**
+ * Requests the last 30 days, unless the cache is fresh, a backoff applies or the plan is free. It
+ * needs no user interface and never rejects.
+ * @param {Runtime} runtime
+ * @returns {Promise<void>}
+ */
+export async function refreshRecentEarnings(runtime) {
+  if (!canReadEarnings(runtime) || !runtime.backoffs.earnings.allowsRequest()) return;
+  await runtime.queryClient.prefetchQuery(getEarningsQueryOptions(runtime, RECENT_QUERY));
+}
+
+/**
+ * Returns the cached 30-day figures, or null without a cache, a session or Premium.
+ * @param {Runtime} runtime
+ * @returns {ReturnType<typeof summarizeRecentEarnings> | null}
+ */
+export function getRecentEarnings(runtime) {
+  const recent = runtime.queryClient.getQueryData(RECENT_EARNINGS_QUERY_KEY);
+  if (!recent?.days || !canReadEarnings(runtime)) return null;
+  return summarizeRecentEarnings(recent, getDayNumber(runtime.services.clock.now()));
+}
+
+/**
+ * Refreshes the earnings on screen at the user's request, which ends a backoff. Earlier months are
+ * requested again only if they are stale.
+ * @param {Runtime} runtime
+ * @returns {Promise<void>} Resolves when the other requests have an outcome.
+ */
+export async function refreshVisibleEarnings({ queryClient, backoffs }) {
+  const refetch = (filters) =>
+    queryClient.refetchQueries({ type: 'active', ...filters }, { cancelRefetch: false });
+  backoffs.earnings.reset();
+  const refresh = refetch({
+    queryKey: EARNINGS_QUERY_KEY,
+    predicate: ({ queryKey }) => queryKey[1] !== HISTORY_QUERY.queryKey[1],
+  });
+  refetch({ queryKey: HISTORY_QUERY.queryKey, stale: true });
+  await refresh;
+}

@@ -1,4 +1,8 @@
-/** The Terms screen. */
+import LegalDocument from '@/components/legal/LegalDocument';
+import { TERMS_OF_USE } from '@/data/termsOfUse';
+
+/** The terms of use. */
 export default function TermsScreen() {
-  return null;
+  const link = { label: 'Read the privacy policy', routeName: 'Privacy' };
+  return <LegalDocument text={TERMS_OF_USE} link={link} />;
 }

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/ui/AppText';
+import Figure from '@/components/ui/Figure';
+import SkeletonBar from '@/components/ui/SkeletonBar';
+import { layout } from '@/styles/layout';
+import { textStyles } from '@/styles/tokens';
+
+/**
+ * The monthly price and its renewal terms. `price` is undefined while it loads.
+ * @param {{ price: string | undefined }} props
+ */
+export default function PriceLabel({ price }) {
+  return (
+    <View style={layout.centered}>
+      {price ? (
+        <Figure variant="hero" value={price} unit=" a month" />
+      ) : (
+        <View accessible role="progressbar" aria-label="Loading the price" style={styles.skeleton}>
+          <SkeletonBar width={170} height={30} />
+        </View>
+      )}
+      <AppText variant="caption" isCentered>
+        Renews automatically each month. Cancel at any time.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { height: textStyles.hero.lineHeight, justifyContent: 'center' },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import TextButton from '@/components/ui/TextButton';
+import { usePurchase, useRestore, useStorePrice } from '@/hooks/useBilling';
+import { space } from '@/styles/tokens';
+import BillingNotice from './BillingNotice';
+import PriceLabel from './PriceLabel';
+
+const LEGAL_ROUTE_NAMES = ['Terms', 'Privacy'];
+
+/** The price, Subscribe, Restore, the outcome of the last attempt, and the legal links. */
+export default function PurchasePanel() {
+  const navigation = useNavigation();
+  const { price, isUnavailable, retry } = useStorePrice();
+  const purchase = usePurchase();
+  const restore = useRestore();
+
+  function startPurchase() {
+    restore.reset();
+    purchase.run();
+  }
+
+  function startRestore() {
+    purchase.reset();
+    restore.run();
+  }
+
+  return (
+    <View style={styles.panel}>
+      {isUnavailable ? (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title="The store is not answering"
+          message="Check your connection to see the price."
+          action={{ label: 'Retry', onPress: retry }}
+        />
+      ) : (
+        <PriceLabel price={price} />
+      )}
+      <BillingNotice outcome={purchase.result ?? restore.result} />
+      <Button
+        label={purchase.isPending ? 'Waiting for the store' : 'Subscribe'}
+        onPress={startPurchase}
+        isBusy={purchase.isPending}
+        isDisabled={!price || restore.isPending}
+      />
+      <View>
+        <View style={styles.links}>
+          <TextButton
+            label={restore.isPending ? 'Restoring…' : 'Restore purchases'}
+            onPress={startRestore}
+            disabled={purchase.isPending || restore.isPending}
+          />
+          {LEGAL_ROUTE_NAMES.map((routeName) => (
+            <TextButton
+              key={routeName}
+              label={routeName}
+              color="secondaryText"
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        </View>
+        <AppText variant="footnote" isCentered>
+          Billed to your store account. One machine is always free.
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.md, paddingTop: space.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    marginTop: -space.sm,
+  },
+});

@@ -46,7 +46,8 @@ export function createRecordStorage(storage, onChangeSettled) {
     let record = parseRecord(text);
     if (record?.partCount > 0) {
       const keys = Array.from({ length: record.partCount }, (_, index) => getPartKey(name, index));
-      record = parseRecord((await readTexts(keys)).join(''));
+      const joinedText = (await readTexts(keys)).join('');
+      record = joinedText.length === record.length ? parseRecord(joinedText) : null;
     }
     return record?.data ?? null;
   }
@@ -95,9 +96,10 @@ function encodeRecord(name, data) {
   const text = JSON.stringify({ version: FORMAT_VERSION, data });
   if (text.length <= MAX_ROW_LENGTH) return [[KEY_PREFIX + name, text]];
   const parts = splitText(text);
+  const header = { version: FORMAT_VERSION, partCount: parts.length, length: text.length };
   return [
     ...parts.map((part, index) => [getPartKey(name, index), part]),
-    [KEY_PREFIX + name, JSON.stringify({ version: FORMAT_VERSION, partCount: parts.length })],
+    [KEY_PREFIX + name, JSON.stringify(header)],
   ];
 }
 

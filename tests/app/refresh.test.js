@@ -1,0 +1,116 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@rackyield/core';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  API_KEY,
+  buildMachineRow,
+  launchApp,
+  launchSignedIn,
+  openTab,
+  press,
+  pullToRefresh,
+  setAirplaneMode,
+  setAppState,
+} from '../support/app/driver';
+
+let services;
+let marketplace;
+beforeEach(async () => {
+  const machines = [buildMachineRow({ id: 1, hostname: 'rig-a', slots: 'DDxx' })];
+  services = await launchSignedIn({ machines });
+  marketplace = services.fakeMarketplace;
+  marketplace.clearRequests();
+});
+
+function getRequestSeconds() {
+  const signedInAt = Date.parse('2026-11-18T14:02:00Z');
+  const requests = marketplace.getRequests('machines');
+  return requests.map(({ receivedAt }) => (receivedAt - signedInAt) / SECOND_MS);
+}
+
+test('a pull to refresh is one request and shows the change', async () => {
+  marketplace.rentGpu(API_KEY, 1);
+
+  await pullToRefresh();
+
+  expect(screen.getByText('3/4 rented')).toBeOnTheScreen();
+  expect(marketplace.getRequests()).toHaveLength(1);
+});
+
+test('the default interval is 5 minutes', async () => {
+  await advanceTime(10 * MINUTE_MS);
+
+  expect(getRequestSeconds()).toEqual([300, 600]);
+});
+
+test('the interval chosen in Settings applies at once', async () => {
+  await openTab('Settings');
+  await press('1 min', 'radio');
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(getRequestSeconds()).toEqual([60, 120]);
+});
+
+test('a launch refreshes even a recent cache', async () => {
+  await launchApp(services);
+
+  expect(getRequestSeconds()).toEqual([0]);
+});
+
+test('the schedule pauses in the background and refreshes on resume', async () => {
+  await setAppState('background');
+  await advanceTime(11 * MINUTE_MS);
+
+  await setAppState('active');
+
+  expect(getRequestSeconds()).toEqual([660]);
+});
+
+test('a reconnect refreshes at once and removes the offline banner', async () => {
+  await setAirplaneMode(services, true);
+  await pullToRefresh();
+
+  await setAirplaneMode(services, false);
+
+  expect(screen.queryByText('No connection')).toBeNull();
+});
+
+test.each(['rateLimited', 'serverError'])('%s backs off 30, 60, then 120 s', async (failure) => {
+  marketplace.setFailure('machines', failure);
+  await pullToRefresh();
+
+  await advanceTime(330 * SECOND_MS);
+
+  expect(getRequestSeconds()).toEqual([0, 30, 90, 210, 330]);
+});
+
+test('a success ends the backoff', async () => {
+  marketplace.setFailure('machines', 'serverError', { requestCount: 1 });
+  await pullToRefresh();
+
+  await advanceTime(330 * SECOND_MS);
+
+  expect(getRequestSeconds()).toEqual([0, 30, 330]);
+});
+
+test('a resume during the backoff sends no request', async () => {
+  marketplace.setFailure('machines', 'rateLimited');
+  await pullToRefresh();
+  await setAppState('background');
+  await advanceTime(29 * SECOND_MS);
+
+  await setAppState('active');
+
+  expect(getRequestSeconds()).toEqual([0]);
+});
+
+test('cached data shows its age and never ages into offline', async () => {
+  await setAirplaneMode(services, true);
+  jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+
+  await launchApp(services);
+
+  expect(screen.getByText('Running')).toBeOnTheScreen();
+  expect(screen.getByText(/Updated 3 h ago/)).toBeOnTheScreen();
+});

@@ -1,0 +1,117 @@
+import { expect, generateMachineRows, test, TEST_KEYS } from '../support/browser/fixtures.js';
+import { dragOnto, getMachineItem, longPress } from '../support/browser/fleet.js';
+
+// The grid positions cards with transforms, so the document's order says nothing.
+async function expectFirstMachine(page, expectedName) {
+  const getFirstLabel = () =>
+    page
+      .getByRole('button', { name: /, (Running|Stopped|Offline|.*locked)/ })
+      .evaluateAll((items) => {
+        const getOffset = (item) => item.getBoundingClientRect().y + item.getBoundingClientRect().x;
+        return items.sort((first, second) => getOffset(first) - getOffset(second))[0]?.ariaLabel;
+      });
+  await expect.poll(getFirstLabel).toMatch(new RegExp(`^${expectedName}, `));
+}
+
+async function dragSecondCardToTop(page) {
+  await dragOnto(page, getMachineItem(page, 'atlas-02'), getMachineItem(page, 'atlas-01'));
+}
+
+test('a rejected key can be corrected to sign in', async ({ app, page }) => {
+  await app.open();
+  await app.submitKey('not-a-key');
+  await expect(page.getByText('Key rejected')).toBeVisible();
+
+  await app.submitKey(`Bearer ${TEST_KEYS.fleet} `);
+
+  await expect(page.getByText('8/8 rented')).toBeVisible();
+});
+
+test('a restart draws the cached fleet before any response', async ({ app, page, backend }) => {
+  await app.signIn();
+  await expect(page.getByText('8/8 rented')).toBeVisible();
+  backend.marketplace.holdResponses();
+
+  await page.reload();
+
+  await expect(page.getByText('8/8 rented')).toBeVisible();
+});
+
+for (const [orientation, viewport] of Object.entries({
+  portrait: { width: 390, height: 844 },
+  landscape: { width: 844, height: 390 },
+})) {
+  test(`a drag in ${orientation} reorders and survives a restart`, async ({ app, page }) => {
+    await page.setViewportSize(viewport);
+    await app.signInAsPremium();
+    await expect(page.getByText('4 of 6 running')).toBeVisible();
+
+    await dragSecondCardToTop(page);
+    await expectFirstMachine(page, 'atlas-02');
+    await page.reload();
+
+    await expectFirstMachine(page, 'atlas-02');
+  });
+}
+
+test('a cancelled change of the live machine moves the card back', async ({ app, page }) => {
+  await app.signIn();
+  await dragSecondCardToTop(page);
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await expectFirstMachine(page, 'atlas-01');
+});
+
+test('a drag in the Reorder list reorders 600 machines', async ({ app, page, backend }) => {
+  const [firstRow, secondRow] = backend.marketplace.getMachineRows(TEST_KEYS.large);
+  await app.signInAsPremium(TEST_KEYS.large);
+  await expect(page.getByText('GPUs rented')).toBeVisible();
+  await longPress(page, getMachineItem(page, secondRow.hostname));
+  await page.mouse.up();
+
+  await dragOnto(
+    page,
+    page.getByLabel(`${secondRow.hostname}, position 2`),
+    page.getByLabel(`${firstRow.hostname}, position 1`),
+  );
+
+  await expect(page.getByLabel(`${secondRow.hostname}, position 1`)).toBeVisible();
+});
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 1366, height: 1024 },
+]) {
+  test(`scrolling 600 machines ${viewport.width} wide mounts at most 40 cards`, async ({
+    app,
+    page,
+    backend,
+  }) => {
+    const machines = generateMachineRows({ machineCount: 600, seed: 7 });
+    backend.marketplace.addAccount({ apiKey: 'test-scroll', machines });
+    await page.setViewportSize(viewport);
+    await app.signInAsPremium('test-scroll');
+    await page.getByText('GPUs rented').hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 400);
+      await expect(getMachineItem(page, machines[60].hostname)).toBeAttached({ timeout: 100 });
+    }).toPass({ intervals: [50] });
+
+    expect(await page.getByTestId('machine-card').count()).toBeLessThanOrEqual(40);
+  });
+}
+
+test('the chosen theme overrides the system’s and survives a restart', async ({ app, page }) => {
+  await app.signIn();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Light' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
+    'color',
+    'rgb(15, 23, 42)',
+  );
+});

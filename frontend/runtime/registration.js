@@ -15,9 +15,10 @@ export const REGISTRATION_STATUS_QUERY_KEY = ['registrationStatus'];
 export const PUSH_TOKEN_QUERY_KEY = ['pushToken'];
 
 /**
- * Returns the values that a registration depends on, except the API key and the alert settings.
+ * Returns the values that a registration depends on, except the alert settings. They are kept in
+ * storage, so the API key is identified only by the time of its validation.
  * @param {Runtime} runtime
- * @returns {Promise<{ device: object, proofOfPurchase: object | undefined, timeZone: string }>}
+ * @returns {Promise<{ device: object, keyValidatedAt: string, proofOfPurchase: object, timeZone: string }>}
  * @throws {NotificationServerError} `push_token_unavailable`.
  */
 export async function readRegistrationInputs({ services, stores, queryClient }) {
@@ -32,6 +33,7 @@ export async function readRegistrationInputs({ services, stores, queryClient }) 
   if (!device) throw new NotificationServerError({ code: 'push_token_unavailable' });
   return {
     device,
+    keyValidatedAt: stores.credential.getState().validatedAt,
     proofOfPurchase: stores.plan.getState().entitlement?.proof,
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   };

@@ -1,4 +1,52 @@
-/** The Alerts screen. */
+import { useState } from 'react';
+import ActivityList from '@/components/activity/ActivityList';
+import AlertSettings from '@/components/alerts/AlertSettings';
+import AlertsHeader from '@/components/alerts/AlertsHeader';
+import LockedFeature from '@/components/premium/LockedFeature';
+import Dialog from '@/components/ui/Dialog';
+import Screen from '@/components/ui/Screen';
+import ScreenHeader from '@/components/ui/ScreenHeader';
+import { describeAlertFailure } from '@/domain/alertFailure';
+import { useAlertForm } from '@/hooks/useAlertForm';
+import { useIsPremium } from '@/hooks/useRuntime';
+
+function AlertSegments() {
+  const form = useAlertForm();
+  const [segment, setSegment] = useState(form.isSetUp ? 'activity' : 'settings');
+  const header = <AlertsHeader form={form} segment={segment} onSegmentChange={setSegment} />;
+  return (
+    <>
+      {segment === 'activity' ? (
+        <ActivityList header={header} onOpenSettings={() => setSegment('settings')} />
+      ) : (
+        <AlertSettings header={header} form={form} />
+      )}
+      {form.save.error && (
+        <Dialog
+          icon="alert-circle"
+          tone="danger"
+          title="Alerts were not saved"
+          message={describeAlertFailure(form.save.error)}
+          closeLabel="Close"
+          confirmButton={{ label: 'Try again', onPress: form.save.run }}
+          onClose={form.save.reset}
+        />
+      )}
+    </>
+  );
+}
+
+/** The alert settings and the activity history. */
 export default function AlertsScreen() {
-  return null;
+  if (useIsPremium()) return <AlertSegments />;
+  return (
+    <Screen>
+      <ScreenHeader title="Alerts" />
+      <LockedFeature
+        icon="notifications"
+        title="Know the moment it happens"
+        message="Premium checks your machines day and night, and tells you when one is rented, stops, goes offline or runs hot."
+      />
+    </Screen>
+  );
 }

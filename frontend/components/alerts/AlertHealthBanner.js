@@ -1,4 +1,21 @@
-/** Says that alerts are on but not working. */
+import { useNavigation } from '@react-navigation/native';
+import Banner from '@/components/ui/Banner';
+import { useAlertHealth } from '@/hooks/useAlertHealth';
+import { useDemoMode } from '@/hooks/useRuntime';
+
+/** Says on Fleet that alerts are on but not working, and opens the Alerts screen. */
 export default function AlertHealthBanner() {
-  return null;
+  const navigation = useNavigation();
+  const { isDemo } = useDemoMode();
+  const { message } = useAlertHealth();
+  if (isDemo || !message) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="notifications-off"
+      title="Alerts are not working"
+      message={message}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
 }

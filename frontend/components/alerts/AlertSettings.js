@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '@/components/ui/Button';
+import Columns from '@/components/ui/Columns';
+import Screen from '@/components/ui/Screen';
+import SectionLabel from '@/components/ui/SectionLabel';
+import { layout } from '@/styles/layout';
+import AlertToggles from './AlertToggles';
+import MonitoringNote from './MonitoringNote';
+import MutedMachines from './MutedMachines';
+import QuietHoursCard from './QuietHoursCard';
+import TemperatureCard from './TemperatureCard';
+import TestAlertButton from './TestAlertButton';
+import UnsavedEditsBar from './UnsavedEditsBar';
+
+/**
+ * The Settings segment of the Alerts screen.
+ * @param {{ header: import('react').ReactNode, form: import('@/hooks/useAlertForm').AlertForm }} props
+ */
+export default function AlertSettings({ header, form }) {
+  const [barHeight, setBarHeight] = useState(0);
+  const { hasUnsavedEdits, save } = form;
+  return (
+    <View style={layout.fill}>
+      <Screen>
+        {header}
+        <SectionLabel>Tell me when a machine</SectionLabel>
+        <Columns>
+          <AlertToggles form={form} />
+          <>
+            <TemperatureCard form={form} />
+            <QuietHoursCard form={form} />
+          </>
+        </Columns>
+        <MutedMachines />
+        {!hasUnsavedEdits && (
+          <Button
+            label="Save"
+            icon={form.isSetUp && save.result ? 'checkmark' : undefined}
+            isDisabled={!form.canSave}
+            isBusy={save.isPending}
+            onPress={save.run}
+          />
+        )}
+        <TestAlertButton isDisabled={!form.isSetUp} />
+        <MonitoringNote form={form} />
+        {hasUnsavedEdits && <View style={{ height: barHeight }} />}
+      </Screen>
+      {hasUnsavedEdits && <UnsavedEditsBar form={form} onHeightChange={setBarHeight} />}
+    </View>
+  );
+}

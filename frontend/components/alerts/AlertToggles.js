@@ -1,0 +1,44 @@
+import RowGroup from '@/components/ui/RowGroup';
+import SwitchRow from '@/components/ui/SwitchRow';
+
+const TOGGLES = {
+  rented: {
+    icon: 'flash',
+    tone: 'accent',
+    title: 'Is rented',
+    caption: 'A free GPU gets a renter',
+  },
+  stopped: { icon: 'pause', title: 'Stops', caption: 'Its last rental ends' },
+  offline: {
+    icon: 'cloud-offline',
+    tone: 'danger',
+    title: 'Goes offline',
+    caption: 'And when it comes back',
+  },
+  health: {
+    icon: 'medkit',
+    tone: 'warning',
+    title: 'Has a health problem',
+    caption: 'Error, deverified, low disk, missing GPU or listing ending',
+  },
+  idle: { icon: 'hourglass', tone: 'info', title: 'Sits idle', caption: 'No renter for 6 hours' },
+};
+
+/**
+ * The switches of the alerts that have no further setting.
+ * @param {{ form: import('@/hooks/useAlertForm').AlertForm }} props
+ */
+export default function AlertToggles({ form }) {
+  return (
+    <RowGroup>
+      {Object.entries(TOGGLES).map(([name, rowProps]) => (
+        <SwitchRow
+          key={name}
+          {...rowProps}
+          isOn={form.settings[name]}
+          onChange={(isOn) => form.updateSettings({ [name]: isOn })}
+        />
+      ))}
+    </RowGroup>
+  );
+}

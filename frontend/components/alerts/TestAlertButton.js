@@ -1,0 +1,51 @@
+import AppText from '@/components/ui/AppText';
+import Button from '@/components/ui/Button';
+import { describeAlertFailure } from '@/domain/alertFailure';
+import { useAction } from '@/hooks/useAction';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useRuntime } from '@/hooks/useRuntime';
+
+function describeOutcome({ error, result: permission }) {
+  if (error) return `No test alert was sent. ${describeAlertFailure(error)}`;
+  if (!permission) return null;
+  return permission === 'granted'
+    ? 'Sent. It should arrive in a few seconds.'
+    : 'Sent, but your phone will not show it while notifications are off.';
+}
+
+/**
+ * Asks the server for a test push and reports the outcome.
+ * @param {{ isDisabled: boolean }} props
+ */
+export default function TestAlertButton({ isDisabled }) {
+  const { services, stores } = useRuntime();
+  const { requestPermission } = useNotificationPermission();
+  const sendTestAlert = useAction(async () => {
+    const { installationToken } = stores.auth.getState().session;
+    const permission = await requestPermission();
+    await services.notificationServer.sendTestAlert(installationToken);
+    return permission;
+  });
+  const outcome = describeOutcome(sendTestAlert);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label="Send a test alert"
+        isDisabled={isDisabled}
+        isBusy={sendTestAlert.isPending}
+        onPress={sendTestAlert.run}
+      />
+      {outcome && (
+        <AppText
+          variant="caption"
+          color={sendTestAlert.error ? 'danger' : 'secondaryText'}
+          aria-live="polite"
+          isCentered
+        >
+          {outcome}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/ui/AppText';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import TextButton from '@/components/ui/TextButton';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { layout } from '@/styles/layout';
+import { useTheme } from '@/styles/ThemeContext';
+import { space } from '@/styles/tokens';
+
+/**
+ * Floats above the tab bar, so that an unsaved switch cannot pass for a saved one while the end
+ * of the form is scrolled out of view.
+ * @param {{ form: import('@/hooks/useAlertForm').AlertForm, onHeightChange: (height: number) => void }} props
+ */
+export default function UnsavedEditsBar({ form, onHeightChange }) {
+  const theme = useTheme();
+  const { paddingLeft, paddingRight, paddingBottom } = useScreenLayout().contentPadding;
+  return (
+    <Card
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[
+        layout.row,
+        styles.bar,
+        { left: paddingLeft, right: paddingRight, bottom: paddingBottom - space.lg },
+        { borderColor: theme.tints.warning.border, boxShadow: `0 4px 24px ${theme.shadow}` },
+      ]}
+    >
+      <AppText variant="smallLabel" color="warning" aria-live="polite" style={layout.fill}>
+        {form.canSave ? 'Unsaved changes' : 'Turn on an alert to save'}
+      </AppText>
+      <View style={layout.tightRow}>
+        <TextButton
+          label="Undo"
+          color="secondaryText"
+          disabled={form.save.isPending}
+          onPress={form.discardEdits}
+        />
+        <Button
+          label="Save"
+          isCompact
+          isDisabled={!form.canSave}
+          isBusy={form.save.isPending}
+          onPress={form.save.run}
+          style={styles.saveButton}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', padding: space.sm, paddingLeft: space.lg, gap: space.xs },
+  saveButton: { minWidth: 96 },
+});

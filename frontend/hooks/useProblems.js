@@ -1,6 +1,72 @@
-const NO_PROBLEMS = [];
+import { SECOND_MS } from '@rackyield/core';
+import { useQuery } from '@tanstack/react-query';
+import { createProblemSelector } from '@/domain/problems';
+import { refreshFleet } from '@/runtime/fleetQuery';
+import { useAction } from './useAction';
+import { useTemperatureThreshold } from './useFleet';
+import { useRuntime, useStoreValue } from './useRuntime';
+import { useServerQuery } from './useServerQuery';
 
-/** Returns the live machines' problems. */
+const PROBLEMS_QUERY_KEY = ['problems'];
+// The server's default polling interval.
+const FRESH_DURATION_MS = 30 * SECOND_MS;
+
+// One selector per runtime, so that every caller shares one evaluation of the rules.
+const selectorsByRuntime = new WeakMap();
+
+function getProblemSelector(runtime) {
+  if (!selectorsByRuntime.has(runtime)) {
+    selectorsByRuntime.set(runtime, createProblemSelector(runtime.services.clock));
+  }
+  return selectorsByRuntime.get(runtime);
+}
+
+function useServerProblems() {
+  const { isRegistered, refreshIntervalMs, notificationServer, getToken } = useServerQuery();
+  const query = useQuery({
+    queryKey: PROBLEMS_QUERY_KEY,
+    queryFn: async () => (await notificationServer.getProblems(getToken())).problems,
+    enabled: isRegistered,
+    staleTime: FRESH_DURATION_MS,
+    refetchInterval: refreshIntervalMs,
+    refetchOnReconnect: true,
+    meta: { persist: true },
+  });
+  return { isRegistered, query };
+}
+
+/**
+ * Returns the live machines' problems, by severity and then by revenue at risk. The caller renders
+ * again only when the problems change.
+ * @returns {import('@/domain/problems').RankedProblem[]}
+ */
 export function useProblems() {
-  return NO_PROBLEMS;
+  const selectProblems = getProblemSelector(useRuntime());
+  const tempThresholdC = useTemperatureThreshold();
+  const { isRegistered, query } = useServerProblems();
+  const serverProblems = isRegistered ? query.data : undefined;
+  return useStoreValue('fleet', ({ machines, fetchedAt }) =>
+    selectProblems({ machines, fetchedAt, serverProblems, tempThresholdC }),
+  );
+}
+
+/**
+ * Returns whether the problems that only the server can find are current.
+ * @returns {'current' | 'notRegistered' | 'failed'}
+ */
+export function useServerProblemStatus() {
+  const { isRegistered, query } = useServerProblems();
+  if (!isRegistered) return 'notRegistered';
+  return query.isError ? 'failed' : 'current';
+}
+
+/** Returns the action that refreshes the fleet and the server's problems. */
+export function useProblemRefresh() {
+  const runtime = useRuntime();
+  return useAction(() =>
+    Promise.all([
+      refreshFleet(runtime),
+      runtime.queryClient.refetchQueries({ queryKey: PROBLEMS_QUERY_KEY, type: 'active' }),
+    ]),
+  );
 }

@@ -1,4 +1,23 @@
-/** Opens the Needs attention screen. */
+import { useNavigation } from '@react-navigation/native';
+import Banner from '@/components/ui/Banner';
+import { describeRisk } from '@/domain/describeProblem';
+import { formatCount } from '@/domain/formatNumber';
+import { summarizeProblems } from '@/domain/problems';
+import { useProblems } from '@/hooks/useProblems';
+
+/** Fleet's link to Needs attention. Renders nothing without a problem. */
 export default function AttentionBanner() {
-  return null;
+  const navigation = useNavigation();
+  const { machineCount, dailyRiskDollars } = summarizeProblems(useProblems());
+  if (machineCount === 0) return null;
+  const verb = machineCount === 1 ? 'needs' : 'need';
+  return (
+    <Banner
+      tone="warning"
+      icon="warning"
+      title={`${formatCount(machineCount, 'machine')} ${verb} attention`}
+      message={describeRisk(dailyRiskDollars) ?? 'See what to do'}
+      onPress={() => navigation.navigate('Attention')}
+    />
+  );
 }

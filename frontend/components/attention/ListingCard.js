@@ -1,4 +1,25 @@
-/** A machine's listing end and maintenance. */
-export default function ListingCard() {
-  return null;
+import { MINUTE_MS } from '@rackyield/core';
+import ListRow from '@/components/ui/ListRow';
+import RowGroup from '@/components/ui/RowGroup';
+import { describeListing, describeMaintenance } from '@/domain/listing';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+
+/**
+ * The end of a machine's listing, and its scheduled maintenance.
+ * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ */
+export default function ListingCard({ machine }) {
+  const currentTime = useCurrentTime(MINUTE_MS);
+  return (
+    <RowGroup>
+      <ListRow
+        icon="pricetag"
+        tone={machine.listed ? 'accent' : 'neutral'}
+        {...describeListing(machine, currentTime)}
+      />
+      {describeMaintenance(machine, currentTime).map((text, index) => (
+        <ListRow key={index} icon="construct" tone="info" {...text} />
+      ))}
+    </RowGroup>
+  );
 }

@@ -1,4 +1,12 @@
-/** A machine's problems. */
-export default function MachineProblems() {
-  return null;
+import { useProblems } from '@/hooks/useProblems';
+import ProblemCard from './ProblemCard';
+
+/**
+ * One card for each of the machine's problems.
+ * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ */
+export default function MachineProblems({ machine }) {
+  return useProblems()
+    .filter((problem) => problem.machineId === machine.id)
+    .map((problem) => <ProblemCard key={problem.kind} problem={problem} machine={machine} />);
 }

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { FlatList, Modal, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import AppText from '@/components/ui/AppText';
+import GroupedCell from '@/components/ui/GroupedCell';
+import IconButton from '@/components/ui/IconButton';
+import ListRow from '@/components/ui/ListRow';
+import ScreenFrame from '@/components/ui/ScreenFrame';
+import TextField from '@/components/ui/TextField';
+import { formatGpuModel } from '@/domain/fleet';
+import { searchMachines } from '@/domain/fleetFilter';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+
+/**
+ * A searchable, virtualised choice of one machine, shown while it is mounted.
+ * @param {{ machines: import('@/domain/fleet').FleetMachine[], onSelect: (machineId: string) => void, onClose: () => void }} props
+ */
+export default function MachinePicker({ machines, onSelect, onClose }) {
+  const { contentPadding } = useScreenLayout();
+  const isMotionReduced = useReducedMotion();
+  const [query, setQuery] = useState('');
+  const matches = searchMachines(machines, query);
+  const header = (
+    <View style={[layout.stack, styles.header]}>
+      <View style={layout.row}>
+        <AppText variant="title" role="heading" style={layout.fill}>
+          Choose a machine
+        </AppText>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      <TextField
+        isLabelHidden
+        label="Find a machine"
+        placeholder="Name, ID or GPU model"
+        returnKeyType="search"
+        maxLength={100}
+        value={query}
+        onChangeText={setQuery}
+      />
+    </View>
+  );
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'slide'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <ScreenFrame>
+        <FlatList
+          data={matches}
+          renderItem={({ item, index }) => (
+            <GroupedCell isFirst={index === 0} isLast={index === matches.length - 1}>
+              <ListRow
+                title={item.name}
+                caption={`${formatGpuModel(item)} · #${item.id}`}
+                onPress={() => onSelect(item.id)}
+              />
+            </GroupedCell>
+          )}
+          windowSize={5}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <AppText color="secondaryText" isCentered>
+              No machine matches. Try part of its name or its ID.
+            </AppText>
+          }
+          contentContainerStyle={contentPadding}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        />
+      </ScreenFrame>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginBottom: space.md } });

@@ -1,11 +1,17 @@
 /** @import { EarningsReport } from '@rackyield/core' */
 import Decimal from 'decimal.js';
 import { listMonthDates } from './calendar';
-import { getDateOfDay, getMonthOfDay, getMonthStartDay } from './dayRange';
+import { getDateOfDay, getMonthOfDay, getMonthStartDay, getMonthToDateRange } from './dayRange';
 
 const EARLY_ESTIMATE_DAY_COUNT = 3;
-const COMPONENT_NAMES = ['gpu', 'storage', 'bandwidth', 'adjustment'];
-const AMOUNT_NAMES = [...COMPONENT_NAMES, 'total'];
+/** The parts of a total, in display order. */
+export const COMPONENTS = [
+  { name: 'gpu', label: 'GPU' },
+  { name: 'storage', label: 'Storage' },
+  { name: 'bandwidth', label: 'Bandwidth' },
+  { name: 'adjustment', label: 'Adjustments' },
+];
+const AMOUNT_NAMES = [...COMPONENTS.map(({ name }) => name), 'total'];
 
 /**
  * USD as decimal strings with two decimals. `total` is the exact sum of the other four.
@@ -92,12 +98,43 @@ export function buildEarningsTable({ rows, totals }, fleet) {
 }
 
 /**
- * Reports whether any row has an adjustment. Their total can be zero although a row's is not.
- * @param {Amounts[]} rows
- * @returns {boolean}
+ * `endDay` is the last UTC day that the table covers.
+ * @typedef {EarningsTable & { month: string, endDay: number, fetchedAt: string }} MonthTable
  */
-export function hasAdjustments(rows) {
-  return rows.some((row) => !isZeroAmount(row.adjustment));
+
+/**
+ * Returns the table of the month that contains `currentDay`, or null if `report` is of another.
+ * @param {(MachineTotals & import('./dayRange').DayRange & { fetchedAt: string }) | undefined} report
+ * @param {number} currentDay
+ * @param {{ id: string, name: string }[] | null} fleet
+ * @returns {MonthTable | null}
+ */
+export function buildMonthTable(report, currentDay, fleet) {
+  if (report?.startDay !== getMonthToDateRange(currentDay).startDay) return null;
+  const { endDay, fetchedAt } = report;
+  return { ...buildEarningsTable(report, fleet), month: getMonthOfDay(endDay), endDay, fetchedAt };
+}
+
+/**
+ * Returns the components to show for `rows`: adjustments only if some row has one.
+ * @param {Amounts[]} rows
+ * @returns {typeof COMPONENTS}
+ */
+export function getVisibleComponents(rows) {
+  const hasAdjustment = rows.some((row) => !isZeroAmount(row.adjustment));
+  return COMPONENTS.filter(({ name }) => name !== 'adjustment' || hasAdjustment);
+}
+
+/**
+ * Lists the visible components of `amounts` with their values.
+ * @param {Amounts} amounts
+ * @returns {{ name: string, label: string, amount: string }[]}
+ */
+export function listComponents(amounts) {
+  return getVisibleComponents([amounts]).map((component) => ({
+    ...component,
+    amount: amounts[component.name],
+  }));
 }
 
 /**
@@ -158,4 +195,15 @@ export function summarizeRecentEarnings({ days, balance, endDay, fetchedAt }, cu
 export function getAllTimeTotal(history, month) {
   if (!history || history.endDay + 1 !== month?.startDay) return null;
   return sumMoney([history.total, month.totals.total]);
+}
+
+/**
+ * Reports whether the account is known to have earned nothing. An absent figure is not zero.
+ * @param {string | null} allTimeTotal
+ * @param {{ total: string }[] | undefined} days
+ * @returns {boolean}
+ */
+export function hasNoEarnings(allTimeTotal, days) {
+  if (allTimeTotal === null || !days) return false;
+  return [allTimeTotal, ...days.map((day) => day.total)].every(isZeroAmount);
 }

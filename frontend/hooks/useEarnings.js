@@ -2,8 +2,7 @@
 import { getBackoffDelayMs, SECOND_MS } from '@rackyield/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { getMonthOfDay, getMonthToDateRange } from '@/domain/dayRange';
-import { buildEarningsTable } from '@/domain/earnings';
+import { buildMonthTable } from '@/domain/earnings';
 import { isMissingBillingScope } from '@/domain/earningsFailure';
 import {
   getEarningsQueryOptions,
@@ -20,18 +19,23 @@ import { useIsPremium, useRuntime, useStoreValue } from './useRuntime';
  * while the caller's screen is focused, and has no data on the free plan.
  * @param {EarningsQuery} earningsQuery
  * @param {{ isEnabled?: boolean }} [options]
- * @returns {{ data: object | undefined, error: import('@rackyield/core').MarketplaceError | null }}
+ * @returns {{ data: object | undefined, error: import('@rackyield/core').MarketplaceError | null, currentDay: number }}
  */
 export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
   const runtime = useRuntime();
   const isPremium = useIsPremium();
   const isFocused = useIsFocused();
+  // The render at UTC midnight makes react-query recompute the refetch interval.
+  const currentDay = useCurrentDay();
   const options = getEarningsQueryOptions(runtime, earningsQuery);
 
   function getRefetchInterval(query) {
-    const { error } = query.state;
-    // An outdated range has a stale time of 0, so it is requested after the minimum interval.
-    if (!error) return Math.max(options.staleTime(query), SECOND_MS);
+    const { data, error } = query.state;
+    if (!error) {
+      // An outdated range has a stale time of 0, so it is requested after the minimum interval.
+      const ageMs = Math.abs(runtime.services.clock.now() - new Date(data?.fetchedAt ?? 0));
+      return Math.max(options.staleTime(query) - ageMs, SECOND_MS);
+    }
     if (isMissingBillingScope(error)) return false;
     return runtime.backoffs.earnings.getRetryDelayMs() ?? getBackoffDelayMs(1);
   }
@@ -43,25 +47,17 @@ export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
     // react-query defaults this to false under networkMode "always".
     refetchOnReconnect: true,
   });
-  return isPremium ? { data, error } : { data: undefined, error: null };
+  return isPremium ? { data, error, currentDay } : { data: undefined, error: null, currentDay };
 }
 
 /**
  * Returns this UTC month's earnings by machine. `table` is null while loading, after a failure
  * without a cache, on the free plan, and when the cache is of an earlier month.
- * @returns {{
- *   table: (import('@/domain/earnings').EarningsTable & { month: string, endDay: number, fetchedAt: string }) | null,
- *   error: import('@rackyield/core').MarketplaceError | null,
- * }} `endDay` is the last UTC day that the table covers.
+ * @returns {{ table: import('@/domain/earnings').MonthTable | null, error: import('@rackyield/core').MarketplaceError | null }}
  */
 export function useMonthEarnings() {
-  const { data, error } = useEarningsQuery(MONTH_QUERY);
-  const currentDay = useCurrentDay();
-  const fleet = useFleet();
-  if (data?.startDay !== getMonthToDateRange(currentDay).startDay) return { table: null, error };
-  const { endDay, fetchedAt } = data;
-  const month = getMonthOfDay(endDay);
-  return { table: { ...buildEarningsTable(data, fleet), month, endDay, fetchedAt }, error };
+  const { data, error, currentDay } = useEarningsQuery(MONTH_QUERY);
+  return { table: buildMonthTable(data, currentDay, useFleet()), error };
 }
 
 /**

@@ -1,0 +1,38 @@
+import { MINUTE_MS } from '@rackyield/core';
+import { useNavigation } from '@react-navigation/native';
+import Banner from '@/components/ui/Banner';
+import { formatLocalDateTime } from '@/domain/formatTime';
+import { describeMarketplaceError, OFFLINE_FAILURE } from '@/domain/marketplaceFailure';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useEarningsRefresh } from '@/hooks/useEarnings';
+import { useStoreValue } from '@/hooks/useRuntime';
+
+/**
+ * Says why earnings are missing or out of date. Renders nothing while they are not.
+ * @param {{ error: import('@rackyield/core').MarketplaceError | null, fetchedAt?: string }} props
+ *   `fetchedAt` is that of the cached figures on screen.
+ */
+export default function EarningsFailureBanner({ error, fetchedAt }) {
+  const navigation = useNavigation();
+  const refresh = useEarningsRefresh();
+  const currentTime = useCurrentTime(MINUTE_MS);
+  const isConnected = useStoreValue('device', (device) => device.isConnected);
+  if (isConnected && !error) return null;
+  const { icon, title, message, needsNewKey } = isConnected
+    ? describeMarketplaceError(error)
+    : OFFLINE_FAILURE;
+  const retryAction = { label: 'Retry', onPress: refresh.run, isBusy: refresh.isPending };
+  const replaceKeyAction = {
+    label: 'Replace key',
+    onPress: () => navigation.navigate('ReplaceKey'),
+  };
+  return (
+    <Banner
+      tone="warning"
+      icon={icon}
+      title={title}
+      message={fetchedAt ? `Last updated ${formatLocalDateTime(fetchedAt, currentTime)}` : message}
+      action={needsNewKey ? replaceKeyAction : retryAction}
+    />
+  );
+}

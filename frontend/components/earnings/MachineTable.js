@@ -1,0 +1,50 @@
+import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Divider from '@/components/ui/Divider';
+import TextButton from '@/components/ui/TextButton';
+import { formatQuantity } from '@/domain/formatNumber';
+import { space } from '@/styles/tokens';
+import AmountsRow from './AmountsRow';
+
+const INITIAL_ROW_COUNT = 10;
+const ROW_COUNT_INCREMENT = 50;
+
+/**
+ * Earnings by machine, disclosed in steps. The total always covers every machine.
+ * @param {object} props
+ * @param {import('@/domain/earnings').EarningsTable} props.table
+ * @param {(machineId: string) => (() => void) | undefined} props.getPressHandler
+ */
+export default function MachineTable({ table: { rows, totals }, getPressHandler }) {
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  const hiddenCount = rows.length - visibleCount;
+  const nextCount = Math.min(hiddenCount, ROW_COUNT_INCREMENT);
+  const remainder = hiddenCount > nextCount ? ` of ${formatQuantity(hiddenCount)}` : '';
+  return (
+    <View style={styles.table}>
+      {rows.slice(0, visibleCount).map((row) => (
+        <Fragment key={row.machineId}>
+          <AmountsRow
+            testID="earnings-row"
+            name={row.name}
+            amounts={row}
+            onPress={getPressHandler(row.machineId)}
+          />
+          <Divider />
+        </Fragment>
+      ))}
+      {hiddenCount > 0 && (
+        <>
+          <TextButton
+            label={`Show ${nextCount} more${remainder}`}
+            onPress={() => setVisibleCount(visibleCount + nextCount)}
+          />
+          <Divider />
+        </>
+      )}
+      <AmountsRow testID="earnings-total-row" name="Total" amounts={totals} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ table: { marginVertical: -space.md } });

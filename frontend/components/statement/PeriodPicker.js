@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import AppText from '@/components/ui/AppText';
+import RowGroup from '@/components/ui/RowGroup';
+import SectionLabel from '@/components/ui/SectionLabel';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { getDateOfDay, getDayOfDate } from '@/domain/dayRange';
+import { PERIOD_PRESETS } from '@/domain/statementPeriod';
+import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useRuntime } from '@/hooks/useRuntime';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+
+const PRESET_GROUPS = [
+  { label: 'Current period', options: PERIOD_PRESETS.filter(({ offset }) => offset === 0) },
+  { label: 'Previous period', options: PERIOD_PRESETS.filter(({ offset }) => offset < 0) },
+];
+
+function DateRow({ label, dayNumber, onChange }) {
+  const { DatePicker } = useRuntime().services;
+  const currentDay = useCurrentDay();
+  return (
+    <View style={[layout.spread, { paddingVertical: space.sm }]}>
+      <AppText variant="label">{label}</AppText>
+      <DatePicker
+        label={label}
+        value={getDateOfDay(dayNumber)}
+        maximumDate={getDateOfDay(currentDay)}
+        onChange={(date) => onChange(getDayOfDate(date))}
+      />
+    </View>
+  );
+}
+
+/**
+ * The presets and the two dates of a statement. Changing a date makes the range custom.
+ * @param {object} props
+ * @param {string | null} props.presetValue
+ * @param {import('@/domain/dayRange').DayRange} props.range
+ * @param {(presetValue: string) => void} props.onSelectPreset
+ * @param {(range: import('@/domain/dayRange').DayRange) => void} props.onSelectRange
+ */
+export default function PeriodPicker({ presetValue, range, onSelectPreset, onSelectRange }) {
+  return (
+    <>
+      <SectionLabel>Period</SectionLabel>
+      <View style={{ gap: space.sm }}>
+        {PRESET_GROUPS.map((group) => (
+          <SegmentedControl
+            key={group.label}
+            {...group}
+            value={presetValue}
+            onChange={onSelectPreset}
+          />
+        ))}
+      </View>
+      <RowGroup>
+        <DateRow
+          label="Start date"
+          dayNumber={range.startDay}
+          onChange={(startDay) => onSelectRange({ ...range, startDay })}
+        />
+        <DateRow
+          label="End date"
+          dayNumber={range.endDay}
+          onChange={(endDay) => onSelectRange({ ...range, endDay })}
+        />
+      </RowGroup>
+    </>
+  );
+}

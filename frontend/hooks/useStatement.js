@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { isSameRange } from '@/domain/dayRange';
+import { buildEarningsTable } from '@/domain/earnings';
+import { getPresetRange, validatePeriod } from '@/domain/statementPeriod';
+import { getRangeQuery } from '@/runtime/earningsQueries';
+import { useCurrentDay } from './useCurrentDay';
+import { useEarningsQuery } from './useEarnings';
+import { useFleet } from './useFleet';
+import { useDemoMode } from './useRuntime';
+
+/**
+ * Holds the statement's period and loads its earnings. `presetValue` is null for a custom range;
+ * `statement` is null unless the data covers exactly `range`.
+ */
+export function useStatement() {
+  const currentDay = useCurrentDay();
+  const fleet = useFleet();
+  const { isDemo } = useDemoMode();
+  const [selection, setSelection] = useState({ presetValue: 'thisMonth', customRange: null });
+  const range = selection.customRange ?? getPresetRange(selection.presetValue, currentDay);
+  const periodError = validatePeriod(range);
+  const { data, error } = useEarningsQuery(getRangeQuery(range, currentDay), {
+    isEnabled: !periodError,
+  });
+  /** @type {import('@/domain/statement').Statement | null} */
+  const statement = isSameRange(data, range)
+    ? { ...buildEarningsTable(data, fleet), range, fetchedAt: data.fetchedAt, isSample: isDemo }
+    : null;
+  return {
+    presetValue: selection.presetValue,
+    range,
+    periodError,
+    statement,
+    error,
+    selectPreset: (presetValue) => setSelection({ presetValue, customRange: null }),
+    selectRange: (customRange) => setSelection({ presetValue: null, customRange }),
+  };
+}

@@ -1,0 +1,21 @@
+import { openStatementDocument } from '../support/browser/earnings.js';
+import { generateMachineRows, test, TEST_KEYS } from '../support/browser/fixtures.js';
+
+const STATEMENTS = [
+  { name: 'statement-2-machines', apiKey: 'test-two-machines' },
+  { name: 'statement-600-machines', apiKey: TEST_KEYS.large },
+  { name: 'statement-adjustments', apiKey: TEST_KEYS.quirks },
+];
+
+for (const { name, apiKey } of STATEMENTS) {
+  test(`${name} as a PDF`, async ({ app, page, backend }) => {
+    const machines = generateMachineRows({ machineCount: 2 });
+    backend.marketplace.addAccount({ apiKey: 'test-two-machines', machines });
+    await app.signInAsPremium(apiKey);
+    await page.getByRole('tab', { name: 'Earnings' }).click();
+    await page.getByRole('button', { name: 'Export statement' }).click();
+    await page.getByRole('radio', { name: 'Last year' }).click();
+    const documentPage = await openStatementDocument(page);
+    await documentPage.pdf({ path: `screenshots/${name}.pdf`, preferCSSPageSize: true });
+  });
+}

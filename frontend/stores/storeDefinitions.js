@@ -45,7 +45,7 @@ export const PERSISTENT_STATES = {
   costs: {
     /** @type {string | null} USD per kWh. */
     electricityPrice: null,
-    /** @type {Record<string, object>} */
+    /** @type {Record<string, import('@/domain/costs').MachineCosts>} */
     byMachineId: {},
   },
   deregistrations: {

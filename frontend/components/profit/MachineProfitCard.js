@@ -1,4 +1,115 @@
-/** A machine's estimated profit. */
-export default function MachineProfitCard() {
-  return null;
+import { UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
+import Card from '@/components/ui/Card';
+import Divider from '@/components/ui/Divider';
+import Stat from '@/components/ui/Stat';
+import TextButton from '@/components/ui/TextButton';
+import { getCosts } from '@/domain/costs';
+import { formatCount, formatMoney, formatPercent, formatQuantity } from '@/domain/formatNumber';
+import { estimateDailyProfit, OCCUPANCY_WINDOW_DAY_COUNT } from '@/domain/profit';
+import { useRecentOccupancy } from '@/hooks/useRecentOccupancy';
+import { useStoreValue } from '@/hooks/useRuntime';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+import AddCostsCard from './AddCostsCard';
+import ProfitSkeleton from './ProfitSkeleton';
+import ProfitSummary from './ProfitSummary';
+
+function describeBreakEven({ price, assumesFullOccupancy }, { ratio }) {
+  const condition = assumesFullOccupancy
+    ? 'Even fully rented'
+    : `Rented ${formatPercent(ratio)} of the time`;
+  return `${condition}, this machine needs ${formatMoney(price)} per GPU-hour to cover its costs.`;
 }
+
+function describeBasis({ net, breakEven }, { sampleCount }) {
+  const isRough = sampleCount < UPTIME_SLOTS_PER_DAY;
+  return [
+    `${isRough ? 'A rough estimate' : 'Estimated'} from ${formatCount(sampleCount, 'check')} in the last ${OCCUPANCY_WINDOW_DAY_COUNT} days.`,
+    breakEven?.assumesFullOccupancy && 'None found a rental, so break-even assumes fully rented.',
+    net === null && 'Vast.ai reports no average earnings for this machine.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function Estimate({ machine, costs }) {
+  const { month, isLoading, occupancy } = useRecentOccupancy(machine.id);
+  if (isLoading) return <ProfitSkeleton />;
+  if (occupancy === null) {
+    return (
+      <AppText variant="caption">
+        Your costs are saved. The estimate appears once Vast.ai reports which GPUs are rented.
+      </AppText>
+    );
+  }
+  const profit = estimateDailyProfit({ machine, costs, occupancy, month });
+  const { breakEven } = profit;
+  return (
+    <>
+      <ProfitSummary breakdown={profit} caption="net per day" earningsLabel="Avg earnings" />
+      <Divider />
+      <View style={layout.spread}>
+        <Stat
+          label="Break-even per GPU"
+          value={formatMoney(breakEven?.price)}
+          unit="/h"
+          color={breakEven?.isAboveListedPrice ? 'warning' : undefined}
+        />
+        <Stat label="Time rented" value={formatPercent(occupancy.ratio)} />
+        <Stat label="Avg power" value={formatQuantity(profit.averageWatts, 'W')} />
+      </View>
+      {breakEven?.isAboveListedPrice && (
+        <Banner
+          tone="warning"
+          icon="warning"
+          title="Your price is below break-even"
+          message={describeBreakEven(breakEven, occupancy)}
+        />
+      )}
+      <AppText variant="footnote">{describeBasis(profit, occupancy)}</AppText>
+    </>
+  );
+}
+
+/**
+ * A machine's estimated net per day and break-even price.
+ * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ */
+export default function MachineProfitCard({ machine }) {
+  const navigation = useNavigation();
+  const costsState = useStoreValue('costs', (state) => state);
+  const costs = getCosts(costsState, machine.id);
+  if (costs === null) {
+    return (
+      <AddCostsCard
+        machineId={machine.id}
+        message="See whether this machine pays for its power, and its break-even price."
+      />
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <View style={[layout.spread, styles.header]}>
+        <AppText variant="overline" role="heading">
+          Estimated profit
+        </AppText>
+        <TextButton
+          label="Edit costs"
+          onPress={() => navigation.navigate('Costs', { machineId: machine.id })}
+          style={styles.editButton}
+        />
+      </View>
+      <Estimate machine={machine} costs={costs} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs },
+  header: { marginBottom: -space.md },
+  editButton: { marginHorizontal: -space.sm },
+});

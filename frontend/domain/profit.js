@@ -1,0 +1,188 @@
+/**
+ * @import { Machine } from '@rackyield/core'
+ * @import { Costs, CostsState } from './costs'
+ * @import { MonthRecords, UptimeDay } from './uptime'
+ */
+import { DAY_MS, getUtcDate } from '@rackyield/core';
+import Decimal from 'decimal.js';
+import { listMonthDates } from './calendar';
+import { getCosts } from './costs';
+import { isZeroAmount, sumMoney } from './earnings';
+import { getMachineDays, summarizeUptime } from './uptime';
+
+// docs/profit.md explains these formulas. Money is returned as decimal strings in USD.
+
+export const OCCUPANCY_WINDOW_DAY_COUNT = 7;
+const HOURS_PER_DAY = 24;
+const WATTS_PER_KILOWATT = 1000;
+
+/**
+ * @typedef {object} Occupancy
+ * @property {Decimal} ratio Rented share of all GPU time, from 0 to 1.
+ * @property {number} sampleCount
+ */
+
+/**
+ * Computes occupancy from daily samples. Offline time counts as not rented.
+ * @param {UptimeDay[]} days
+ * @returns {Occupancy | null} Null if no sample reports occupancy.
+ */
+export function computeOccupancy(days) {
+  const { onlineSamples, totalSamples, occupancySamples, rentedSlotSum, knownSlotSum } =
+    summarizeUptime(days);
+  const sampleCount = occupancySamples + totalSamples - onlineSamples;
+  if (totalSamples === 0) return null;
+  if (onlineSamples === 0) return { ratio: new Decimal(0), sampleCount };
+  if (knownSlotSum === 0) return null;
+  const ratio = new Decimal(rentedSlotSum)
+    .times(onlineSamples)
+    .dividedBy(new Decimal(knownSlotSum).times(totalSamples));
+  return { ratio, sampleCount };
+}
+
+/**
+ * Returns the first UTC date of the occupancy window that ends on the date of `currentTime`.
+ * @param {Date} currentTime
+ * @returns {string}
+ */
+export function getWindowStartDate(currentTime) {
+  return getUtcDate(new Date(currentTime.getTime() - (OCCUPANCY_WINDOW_DAY_COUNT - 1) * DAY_MS));
+}
+
+function computeAverageWatts({ idleWatts, fullLoadWatts }, occupancyRatio) {
+  return new Decimal(fullLoadWatts).minus(idleWatts).times(occupancyRatio).plus(idleWatts);
+}
+
+function computeDailyCosts(costs, occupancyRatio, month) {
+  return {
+    electricity: computeAverageWatts(costs, occupancyRatio)
+      .times(HOURS_PER_DAY)
+      .dividedBy(WATTS_PER_KILOWATT)
+      .times(costs.electricityPrice),
+    fixed: new Decimal(costs.fixedMonthlyCost ?? 0).dividedBy(listMonthDates(month).length),
+  };
+}
+
+// Each term is rounded to cents before the subtraction, so that the displayed figures add up.
+function computeBreakdown(earnings, dailyCosts, dayCount) {
+  const electricity = dailyCosts.electricity.times(dayCount).toFixed(2);
+  const fixed = dailyCosts.fixed.times(dayCount).toFixed(2);
+  if (earnings === null) return { earnings, electricity, fixed, net: null };
+  const roundedEarnings = new Decimal(earnings).toDecimalPlaces(2);
+  const net = roundedEarnings.minus(electricity).minus(fixed).toFixed(2);
+  return { earnings: roundedEarnings.toFixed(2), electricity, fixed, net };
+}
+
+/**
+ * @typedef {object} ProfitBreakdown
+ * @property {string | null} earnings
+ * @property {string} electricity
+ * @property {string} fixed
+ * @property {string | null} net Null when `earnings` is.
+ */
+
+/**
+ * @typedef {object} BreakEven
+ * @property {string} price Per GPU-hour, rounded up to a cent.
+ * @property {boolean} assumesFullOccupancy True at zero occupancy, where no price covers the costs.
+ * @property {boolean} isAboveListedPrice
+ */
+
+function computeBreakEven({ machine, costs, occupancy, month }) {
+  if (!machine.gpuCount) return null;
+  const assumesFullOccupancy = occupancy.ratio.isZero();
+  const ratio = assumesFullOccupancy ? new Decimal(1) : occupancy.ratio;
+  const { electricity, fixed } = computeDailyCosts(costs, ratio, month);
+  const rentedGpuHours = ratio.times(machine.gpuCount).times(HOURS_PER_DAY);
+  // Nine decimals discard the residue of repeating fractions, which would round up a whole cent.
+  const price = electricity.plus(fixed).dividedBy(rentedGpuHours).toDecimalPlaces(9);
+  return {
+    price: price.toFixed(2, Decimal.ROUND_UP),
+    assumesFullOccupancy,
+    isAboveListedPrice: machine.pricePerHour !== null && price.gt(machine.pricePerHour),
+  };
+}
+
+/**
+ * Estimates one machine's profit per day.
+ * @param {object} inputs
+ * @param {Pick<Machine, 'gpuCount' | 'pricePerHour' | 'avgEarnPerDay'>} inputs.machine
+ * @param {Costs} inputs.costs
+ * @param {Occupancy} inputs.occupancy
+ * @param {string} inputs.month The fixed cost is divided by the length of this month.
+ * @returns {ProfitBreakdown & { averageWatts: number, breakEven: BreakEven | null }} `breakEven` is
+ *   null without a GPU count.
+ */
+export function estimateDailyProfit({ machine, costs, occupancy, month }) {
+  const dailyCosts = computeDailyCosts(costs, occupancy.ratio, month);
+  return {
+    ...computeBreakdown(machine.avgEarnPerDay, dailyCosts, 1),
+    averageWatts: computeAverageWatts(costs, occupancy.ratio).round().toNumber(),
+    breakEven: computeBreakEven({ machine, costs, occupancy, month }),
+  };
+}
+
+function computeElapsedDays(month, fetchedAt) {
+  const elapsedMs = Date.parse(fetchedAt) - Date.parse(`${month}-01`);
+  return new Decimal(elapsedMs).dividedBy(DAY_MS).clampedTo(0, listMonthDates(month).length);
+}
+
+function sumBreakdowns(rows) {
+  const sumField = (field) => sumMoney(rows.map((row) => row[field]));
+  return Object.fromEntries(
+    ['earnings', 'electricity', 'fixed', 'net'].map((field) => [field, sumField(field)]),
+  );
+}
+
+/**
+ * @typedef {object} FleetProfit
+ * @property {(ProfitBreakdown & { machineId: string, name: string })[]} rows Lowest net first.
+ * @property {ProfitBreakdown | null} totals Null without rows.
+ * @property {number} sampleCount
+ * @property {number} unsampledCount Machines that have costs and no occupancy.
+ * @property {number} removedCount Machines that have earnings and are no longer in the fleet.
+ */
+
+/**
+ * Estimates profit from the start of the month until the earnings were fetched. A machine without
+ * costs or occupancy is excluded together with its earnings.
+ * @param {object} inputs
+ * @param {Pick<Machine, 'id' | 'name'>[]} inputs.machines
+ * @param {CostsState} inputs.costsState
+ * @param {{ month: string, fetchedAt: string, rows: { machineId: string, total: string }[] }} inputs.earningsTable
+ * @param {MonthRecords} inputs.monthRecords Of the table's month.
+ * @returns {FleetProfit}
+ */
+export function estimateFleetProfit({ machines, costsState, earningsTable, monthRecords }) {
+  const { month, fetchedAt } = earningsTable;
+  const elapsedDays = computeElapsedDays(month, fetchedAt);
+  const earningsById = new Map(earningsTable.rows.map((row) => [row.machineId, row.total]));
+  const rows = [];
+  let sampleCount = 0;
+  let unsampledCount = 0;
+  for (const { id, name } of machines) {
+    const costs = getCosts(costsState, id);
+    const occupancy = costs && computeOccupancy(getMachineDays(monthRecords, id));
+    if (occupancy) {
+      const dailyCosts = computeDailyCosts(costs, occupancy.ratio, month);
+      // The marketplace can omit a machine that earned nothing.
+      const breakdown = computeBreakdown(earningsById.get(id) ?? 0, dailyCosts, elapsedDays);
+      rows.push({ machineId: id, name, ...breakdown });
+      sampleCount += occupancy.sampleCount;
+    } else if (costs) {
+      unsampledCount += 1;
+    }
+  }
+  rows.sort((first, second) => new Decimal(first.net).comparedTo(second.net));
+  const fleetIds = new Set(machines.map(({ id }) => id));
+  const removedRows = earningsTable.rows.filter(
+    ({ machineId, total }) => !fleetIds.has(machineId) && !isZeroAmount(total),
+  );
+  return {
+    rows,
+    totals: rows.length === 0 ? null : sumBreakdowns(rows),
+    sampleCount,
+    unsampledCount,
+    removedCount: removedRows.length,
+  };
+}

@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { createInstallationToken } from '@/platform/installationToken';
-import { createInstallationToken } from '@/platform/installationToken';
 import { createNotificationServerClient } from '@/services/createNotificationServerClient';
 import { createListenerSet } from '../fakes/createListenerSet';
 import { TextDatePicker } from '../fakes/TextDatePicker';

@@ -1,4 +1,41 @@
-/** The Widgets screen. */
+import { useNavigation } from '@react-navigation/native';
+import Banner from '@/components/ui/Banner';
+import Columns from '@/components/ui/Columns';
+import Screen from '@/components/ui/Screen';
+import ScreenHeader from '@/components/ui/ScreenHeader';
+import WidgetGallery from '@/components/widgets/WidgetGallery';
+import WidgetInstructions from '@/components/widgets/WidgetInstructions';
+import { useDemoMode, useIsPremium } from '@/hooks/useRuntime';
+
+/** A preview of each home-screen widget, and the steps to add one. */
 export default function WidgetsScreen() {
-  return null;
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const { isDemo } = useDemoMode();
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBackButton
+        title="Widgets"
+        subtitle={
+          isDemo ? 'Connect a key to use them on your home screen' : 'Previews with your own data'
+        }
+      />
+      <Columns>
+        <WidgetGallery />
+        <>
+          {!isPremium && (
+            <Banner
+              tone="accent"
+              icon="diamond"
+              title="More with Premium"
+              message="Up to four machines and the earnings widget"
+              onPress={() => navigation.navigate('Paywall')}
+            />
+          )}
+          <WidgetInstructions />
+        </>
+      </Columns>
+    </Screen>
+  );
 }

@@ -1,0 +1,52 @@
+import { Mutex } from 'async-mutex';
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
+import { refreshInBackground } from '@/runtime/backgroundRefresh';
+import { loadRuntime } from '@/runtime/loadRuntime';
+import { drawStoredSnapshot } from './widgetsAndroid';
+
+const TASK_NAME = 'refresh-fleet';
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+/**
+ * Defines the tasks that run without a user interface. Call it at module scope: a background launch
+ * mounts no component.
+ * @param {import('@/services/interfaces').Services} services
+ */
+export function registerBackgroundWork(services) {
+  const runRefresh = () =>
+    refreshInBackground(services).then(
+      () => BackgroundTask.BackgroundTaskResult.Success,
+      () => BackgroundTask.BackgroundTaskResult.Failed,
+    );
+  TaskManager.defineTask(TASK_NAME, runRefresh);
+
+  if (Platform.OS === 'android') {
+    registerWidgetTaskHandler(async (task) => {
+      if (task.widgetAction === 'WIDGET_DELETED') return;
+      // A handler that rejects holds its worker until the timeout. The refresh draws again.
+      await drawStoredSnapshot(task).catch(() => {});
+      if (task.widgetAction !== 'WIDGET_RESIZED') await runRefresh();
+    });
+  }
+
+  // The system keeps the schedule between launches, so a failure here leaves the last one in place.
+  loadRuntime(services).then(scheduleWhileSignedIn, () => {});
+}
+
+function scheduleWhileSignedIn({ stores }) {
+  const mutex = new Mutex();
+  function updateSchedule({ session, isKeychainLocked }) {
+    if (isKeychainLocked) return;
+    const applySchedule = () =>
+      session
+        ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
+        : BackgroundTask.unregisterTaskAsync(TASK_NAME);
+    // Background refresh is best effort, and the next launch tries again.
+    mutex.runExclusive(applySchedule).catch(() => {});
+  }
+  updateSchedule(stores.auth.getState());
+  stores.auth.subscribe(updateSchedule);
+}

@@ -11,6 +11,7 @@ import { parseMarketMetrics } from './parseMarketMetrics.js';
 
 export const MARKETPLACE_ORIGIN = 'https://console.vast.ai';
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const MIN_FAILURE_STATUS = 300;
 const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
 // Bounds how long one response can suspend monitoring.
 const MAX_RETRY_AFTER_MS = HOUR_MS;
@@ -82,7 +83,8 @@ export function createMarketplaceClient({ httpClient, clock = { now: () => new D
 }
 
 function createResponseError(response) {
-  const status = response?.status || null;
+  // axios rejects a 2xx response only if its body did not arrive, which is a network failure.
+  const status = response?.status >= MIN_FAILURE_STATUS ? response.status : null;
   const retryAfterMs = Number(response?.headers?.['retry-after']) * SECOND_MS;
   return new MarketplaceError({
     kind: classifyMarketplaceError({ status, body: response?.data }),

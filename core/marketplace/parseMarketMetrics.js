@@ -11,7 +11,8 @@ import { readMoney, readQuantity, readText } from './fields.js';
  */
 
 /**
- * Converts a current GPU metrics response, skipping a model without a name or a full price range.
+ * Converts a current GPU metrics response, skipping a model without a name or without positive
+ * prices in ascending order.
  * @param {unknown} body
  * @returns {GpuMarket[]}
  * @throws {TypeError} If `body.gpus` is not an array.
@@ -28,5 +29,11 @@ export function parseMarketMetrics(body) {
       priceP90: readMoney(row?.price_p90),
       utilizationPercent: readQuantity(row?.usage, 100),
     }))
-    .filter((market) => market.gpuName && market.priceP10 && market.priceMedian && market.priceP90);
+    .filter((market) => market.gpuName !== null && hasValidPriceRange(market));
+}
+
+function hasValidPriceRange({ priceP10, priceMedian, priceP90 }) {
+  // A missing price converts to 0 and fails the same comparisons.
+  const [p10, median, p90] = [priceP10, priceMedian, priceP90].map(Number);
+  return p10 > 0 && p10 <= median && median <= p90;
 }

@@ -1,5 +1,6 @@
 /** @import { EventKind, MachineEvent } from './alertState.js' */
 import { IDLE_DURATION_MS } from '../problems/problemRules.js';
+import { DAY_MS } from '../time.js';
 import { formatDuration } from './formatTime.js';
 
 const RENTAL_TYPE_LABELS = {
@@ -55,7 +56,7 @@ export const EVENT_TEXTS = {
     plural: 'will be unlisted soon',
     describeOne: ({ listingEndsAt }, { occurredAt }) => [
       'will be unlisted soon',
-      `Its listing had ${formatDuration(Date.parse(listingEndsAt) - Date.parse(occurredAt))} left`,
+      `Listing ends in ${formatRemainingTime(Date.parse(listingEndsAt) - Date.parse(occurredAt))}`,
     ],
   },
   stopped: { plural: 'stopped', describeOne: () => ['stopped', 'Its last rental ended'] },
@@ -85,6 +86,12 @@ export function describeEvent(event) {
 
 function formatGpuCount(gpuCount, qualifier = '') {
   return `${gpuCount} ${qualifier}${gpuCount === 1 ? 'GPU' : 'GPUs'}`;
+}
+
+// The event usually comes seconds after the 7-day mark, where "6 d 23 h" would read oddly.
+function formatRemainingTime(remainingMs) {
+  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
+  return `${Math.round(remainingMs / DAY_MS)} days`;
 }
 
 function describeLastRentals(rentedGpuCount) {

@@ -9,8 +9,9 @@ import pino from 'pino';
  * @param {Error & { code?: string, syscall?: string }} error
  */
 export function serializeError(error) {
-  const isMessageSafe =
-    error instanceof MarketplaceError || error instanceof pg.DatabaseError || error?.syscall;
+  // An outage produces one of these per key, and its stack says nothing.
+  if (error instanceof MarketplaceError) return { type: error.name, message: error.message };
+  const isMessageSafe = error instanceof pg.DatabaseError || error?.syscall;
   const stackAfterMessage = String(error?.stack).replace(error?.message, '');
   return {
     type: error?.constructor?.name,

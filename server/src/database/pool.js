@@ -69,7 +69,7 @@ export async function runTransaction(pool, callback) {
 export function isDatabaseUnavailable(error) {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_CODE_PATTERN.test(error.code);
   // pg reports a closed connection and its own timeouts as plain errors without a code.
-  const isConnectionMessage = /connection|timeout/i.test(error?.message);
+  const isConnectionMessage = error?.name === 'Error' && /connection|timeout/i.test(error.message);
   return Boolean(error?.syscall) || error instanceof AggregateError || isConnectionMessage;
 }
 

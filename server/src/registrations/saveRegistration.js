@@ -49,6 +49,8 @@ async function writeRegistration(client, services, input) {
 
 // `reinstalled` is another installation's registration for the same device.
 async function lockRegistrations(client, installationHash, pushToken) {
+  // A first registration has no row to lock, and two at once would both set a baseline.
+  await client.query('SELECT pg_advisory_xact_lock($1)', [installationHash.readBigInt64BE()]);
   const { rows: matches } = await client.query(
     `SELECT id, NULL AS revision, installation_hash <> $1 AS is_reinstalled FROM registration
      WHERE installation_hash = $1 OR push_token_hash = $2`,

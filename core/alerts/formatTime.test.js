@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
+import { formatDuration, formatEventTime } from './formatTime.js';
+
+const DURATIONS = [
+  [MINUTE_MS - 1, 'less than 1 min'],
+  [MINUTE_MS, '1 min'],
+  [HOUR_MS - 1, '59 min'],
+  [HOUR_MS, '1 h'],
+  [DAY_MS - 1, '23 h 59 min'],
+  [DAY_MS, '1 d'],
+  [3 * DAY_MS + 4 * HOUR_MS + MINUTE_MS, '3 d 4 h'],
+];
+
+for (const [durationMs, expected] of DURATIONS) {
+  test(`${durationMs} ms is "${expected}"`, () =>
+    assert.equal(formatDuration(durationMs), expected));
+}
+
+const EVENT_TIME = new Date('2027-03-10T23:05:00Z');
+const formatAfter = (ageMs, timeZone) =>
+  formatEventTime(EVENT_TIME, { timeZone, currentTime: new Date(EVENT_TIME.getTime() + ageMs) });
+
+test('an event up to 12 hours old has only its local time', () => {
+  assert.equal(formatAfter(12 * HOUR_MS, 'Europe/Berlin'), '00:05');
+});
+
+test('an event over 12 hours old also has its local date', () => {
+  assert.equal(formatAfter(12 * HOUR_MS + 1, 'Europe/Berlin'), 'Mar 11, 00:05');
+});
+
+test('a time without a zone is labelled UTC', () => {
+  assert.equal(formatAfter(0), '23:05 UTC');
+});

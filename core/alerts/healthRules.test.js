@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS, HOUR_MS } from '../time.js';
+import { listTrackedProblems } from './alertState.js';
+import { ABSENT, evaluateReports, getTimestamp, listAlertKinds, OFFLINE } from './testSupport.js';
+
+const HEALTHY = { listingEndsAt: getTimestamp(90 * DAY_MS) };
+const VACANT = { occupancy: 'xxxx' };
+const vacantAt = (atMs) => ({ ...VACANT, atMs });
+const listProblems = (reports) => listTrackedProblems(evaluateReports(reports).state);
+
+// Each kind with a report that has the problem, and one that lacks the deciding field.
+const HEALTH_PROBLEMS = [
+  ['error', { errorText: 'GPU fell off the bus' }, { errorText: null }],
+  ['deverified', { verified: 'deverified' }, { verified: null }],
+  ['low_disk', { diskFreeGb: 50 }, { diskTotalGb: null }],
+  ['listing_ending', { listingEndsAt: getTimestamp(DAY_MS) }, { listingEndsAt: null }],
+  ['gpu_missing', { occupancy: 'DDx' }, { gpuCount: null }],
+];
+
+for (const [kind, problem, unknown] of HEALTH_PROBLEMS) {
+  test(`${kind} is sent once when it starts`, () => {
+    assert.deepEqual(listAlertKinds([HEALTHY, problem, problem]), [kind]);
+  });
+
+  test(`${kind} is sent again after it has ended`, () => {
+    assert.deepEqual(listAlertKinds([HEALTHY, problem, HEALTHY, problem]), [kind, kind]);
+  });
+
+  test(`${kind} does not end when its field is missing`, () => {
+    assert.deepEqual(listAlertKinds([HEALTHY, problem, unknown, problem]), [kind]);
+  });
+
+  test(`${kind} in the first report sends nothing`, () => {
+    assert.deepEqual(listAlertKinds([problem, problem]), []);
+  });
+
+  test(`${kind} is not sent when the health toggle is omitted`, () => {
+    assert.deepEqual(listAlertKinds([HEALTHY, problem], { health: undefined }), []);
+  });
+}
+
+const IDLE_CASES = [
+  ['just under 6 vacant hours sends nothing', [VACANT, vacantAt(6 * HOUR_MS - 1)], []],
+  ['6 vacant hours sends idle once', [VACANT, vacantAt(6 * HOUR_MS), VACANT], ['idle']],
+  [
+    'a rental restarts the idle period',
+    [VACANT, { occupancy: 'Dxxx' }, VACANT, vacantAt(6 * HOUR_MS)],
+    ['rented', 'stopped'],
+  ],
+  [
+    'unlisting restarts the idle period',
+    [VACANT, { ...VACANT, listed: false }, vacantAt(DAY_MS)],
+    [],
+  ],
+  [
+    'an outage restarts the idle period',
+    [VACANT, OFFLINE, OFFLINE, vacantAt(6 * HOUR_MS)],
+    ['offline', 'online'],
+  ],
+  ['one offline report keeps the idle period', [VACANT, OFFLINE, vacantAt(6 * HOUR_MS)], ['idle']],
+  [
+    'a missing machine restarts the idle period',
+    [VACANT, ABSENT, { ...ABSENT, atMs: HOUR_MS }, vacantAt(6 * HOUR_MS)],
+    ['missing'],
+  ],
+  [
+    'a machine that is not known to be listed is never idle',
+    [0, DAY_MS].map((atMs) => ({ ...vacantAt(atMs), listed: null })),
+    [],
+  ],
+];
+
+for (const [name, reports, expectedKinds] of IDLE_CASES) {
+  test(name, () => assert.deepEqual(listAlertKinds(reports), expectedKinds));
+}
+
+test('idle is not sent when the idle toggle is off', () => {
+  assert.deepEqual(listAlertKinds([VACANT, vacantAt(6 * HOUR_MS)], { idle: false }), []);
+});
+
+test('a problem of a machine that was offline at its baseline sends nothing', () => {
+  assert.deepEqual(listAlertKinds([OFFLINE, { verified: 'deverified' }]), []);
+});
+
+test('a tracked problem keeps the time at which it started', () => {
+  const problem = { verified: 'deverified' };
+
+  assert.equal(listProblems([HEALTHY, problem, problem])[0].since, getTimestamp(30_000));
+});
+
+test('a problem from the first report has no start time', () => {
+  assert.equal(listProblems([{ verified: 'deverified' }])[0].since, null);
+});
+
+test('an idle problem starts when the machine became vacant', () => {
+  assert.equal(listProblems([VACANT, vacantAt(7 * HOUR_MS)])[0].since, getTimestamp(0));
+});
+
+test('an absent machine has no tracked problems', () => {
+  assert.deepEqual(listProblems([{ verified: 'deverified' }, ABSENT]), []);
+});
+
+test('a lower GPU count is a problem for just under 7 days', () => {
+  const reports = [HEALTHY, ...[1, 7 * DAY_MS].map((atMs) => ({ occupancy: 'DDx', atMs }))];
+
+  assert.deepEqual(listProblems(reports)[0].details, { gpuCount: 3, expectedGpuCount: 4 });
+});
+
+test('a lower GPU count becomes the expected count after 7 days', () => {
+  const reports = [HEALTHY, ...[1, 7 * DAY_MS + 1].map((atMs) => ({ occupancy: 'DDx', atMs }))];
+
+  assert.deepEqual(listProblems(reports), []);
+});

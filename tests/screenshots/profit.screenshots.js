@@ -1,0 +1,108 @@
+import { buildMachineRow, captureScreen, expect, test } from '../support/browser/fixtures.js';
+import { getMachineItem } from '../support/browser/fleet.js';
+
+const API_KEY = 'test-profit';
+const VALID_TEXTS = { 'Electricity price': '0,15', 'Idle power': '200', 'Full-load power': '1800' };
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+async function fillForm(page, textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await page.getByLabel(label, { exact: true }).fill(text);
+  }
+}
+
+async function captureSection(page, heading, name) {
+  const locator = page.getByRole('heading', { name: heading });
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await locator.hover();
+  await page.mouse.wheel(0, -60);
+  await captureScreen(page, name);
+}
+
+async function openOwnMachine({ app, page, backend }, fields) {
+  const machines = [buildMachineRow({ id: 1, hostname: 'rig-a', ...fields })];
+  backend.marketplace.addAccount({ apiKey: API_KEY, machines });
+  await app.signInAsPremium(API_KEY);
+  await expect(page.getByText('GPUs rented')).toBeVisible();
+  await getMachineItem(page, 'rig-a').click();
+}
+
+test('profit and market context in Demo Mode', async ({ app, page }) => {
+  await app.enterDemoMode();
+  await getMachineItem(page, 'atlas-02').click();
+  await expect(page.getByText(/Estimated from [\d,]{3,} checks/)).toBeVisible();
+  await captureSection(page, 'Estimated profit', 'profit-machine');
+  await pressButton(page, 'Back');
+  await getMachineItem(page, 'lab-01').click();
+  await expect(page.getByText('Your price is below break-even')).toBeVisible();
+  await captureSection(page, 'Estimated profit', 'profit-below-break-even');
+});
+
+test('cost form and its dialogs', async ({ app, page }) => {
+  await app.enterDemoMode();
+  await getMachineItem(page, 'atlas-02').click();
+  await pressButton(page, 'Edit costs');
+  await fillForm(page, { 'Idle power': '240 W' });
+  await page.getByRole('checkbox').click();
+  await captureScreen(page, 'costs-filled');
+  for (const [buttonName, name, closeLabel] of [
+    ['Save costs', 'costs-overwrite', 'Cancel'],
+    ['Remove costs', 'costs-remove', 'Cancel'],
+    ['Back', 'costs-discard', 'Keep editing'],
+  ]) {
+    await pressButton(page, buttonName);
+    await captureScreen(page, name);
+    await pressButton(page, closeLabel);
+  }
+  await fillForm(page, {
+    'Electricity price': '15',
+    'Idle power': '2400',
+    'Fixed cost (optional)': '€40',
+  });
+  await captureScreen(page, 'costs-errors');
+});
+
+test('first costs of an idle machine', async ({ app, page, backend }) => {
+  await openOwnMachine({ app, page, backend }, { slots: 'xx', earn_day: 0, listed_gpu_cost: 0.09 });
+  await captureSection(page, 'Profit after electricity', 'profit-add-costs');
+  await pressButton(page, 'Add costs');
+  await captureScreen(page, 'costs-empty');
+  await fillForm(page, VALID_TEXTS);
+  await pressButton(page, 'Save costs');
+  await captureSection(page, 'Estimated profit', 'profit-zero-occupancy');
+});
+
+for (const [name, fields] of [
+  ['profit-no-samples', { gpu_occupancy: null, listed_gpu_cost: 2.4 }],
+  ['profit-missing-values', { earn_day: null, listed_gpu_cost: null }],
+]) {
+  test(name, async ({ app, page, backend }) => {
+    await openOwnMachine({ app, page, backend }, fields);
+    await pressButton(page, 'Add costs');
+    await fillForm(page, VALID_TEXTS);
+    await pressButton(page, 'Save costs');
+    await captureSection(page, 'Estimated profit', name);
+  });
+}
+
+test('cost form after a lapse', async ({ app, page, backend }) => {
+  await openOwnMachine({ app, page, backend });
+  await pressButton(page, 'Add costs');
+  backend.billing.lapse();
+  await expect(page.getByText('See profit after electricity')).toBeVisible();
+  await captureScreen(page, 'costs-locked');
+});
+
+test('fleet profit in Demo Mode', async ({ app, page }) => {
+  await app.enterDemoMode();
+  await page.getByRole('tab', { name: 'Earnings' }).click();
+  await expect(page.getByText('Least profitable')).toBeVisible();
+  await captureSection(page, 'Estimated profit', 'profit-fleet');
+});
+
+test('fleet profit without costs', async ({ app, page }) => {
+  await app.signInAsPremium();
+  await page.getByRole('tab', { name: 'Earnings' }).click();
+  await captureSection(page, 'Profit after electricity', 'profit-fleet-add-costs');
+});

@@ -34,7 +34,8 @@ const POLLING_MESSAGES = {
   two_factor_required: describeAlertFailure({ code: 'key_two_factor_required' }),
   unauthorized: 'Vast.ai is refusing the alert server’s requests. It keeps trying.',
 };
-const DELIVERY_MESSAGE = 'The last alert could not be delivered to this phone.';
+const DELIVERY_MESSAGE =
+  'The last alert could not be delivered to this phone. Save your alerts again and send a test alert.';
 const OUTAGE_MESSAGE = 'The alert server is not answering. Rackyield keeps trying.';
 
 function findServerProblem({ checkedAt, lastSuccessfulPollAt, pollingError, deliveryError }) {
@@ -48,8 +49,8 @@ function findServerProblem({ checkedAt, lastSuccessfulPollAt, pollingError, deli
 
 function findRequestProblem({ checkedAt, failure }, { isRegistered, fleetFetchedAt }) {
   const { status, since } = failure;
-  const isRefusal = status === 403 || status === 422;
-  if (!isRegistered || (isRefusal && failure.code !== 'unreachable')) {
+  const isRefusal = failure.code !== 'unreachable' && status >= 400 && status < 500;
+  if (!isRegistered || (isRefusal && failure.code !== 'rate_limited')) {
     return describeAlertFailure(failure);
   }
   // A 5xx response, or a machine list between two failures, shows that the phone is online.
@@ -80,7 +81,7 @@ export function getAlertHealth(inputs) {
     const message = 'Notifications are turned off for Rackyield.';
     return { state: 'blocked', message, lastSuccessfulPollAt };
   }
-  if (!isCurrent) return { state: 'checking' };
+  if (!isCurrent || !(inputs.isRegistered || status.failure)) return { state: 'checking' };
   const message = status.failure ? findRequestProblem(status, inputs) : findServerProblem(status);
   if (message) return { state: 'failing', message, lastSuccessfulPollAt };
   return { state: status.failure ? 'unknown' : 'active', lastSuccessfulPollAt };

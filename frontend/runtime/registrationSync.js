@@ -2,6 +2,7 @@
 import { SECOND_MS } from '@rackyield/core';
 import { hashKey } from '@tanstack/react-query';
 import { selectIsPremium } from '@/stores/storeDefinitions';
+import { queueDeregistration } from './deregistration';
 import { refreshFleet } from './fleetQuery';
 import {
   PUSH_TOKEN_QUERY_KEY,
@@ -10,6 +11,7 @@ import {
   REGISTRATION_STATUS_QUERY_KEY,
   saveRegistration,
 } from './registration';
+import { enqueueRegistrationRequest } from './registrationQueue';
 import { startRetryingTask } from './startRetryingTask';
 
 // The server's default poll interval.
@@ -47,6 +49,7 @@ function refreshServerData(runtime) {
 export function startRegistrationSync(runtime, { installationToken, signal }) {
   const { services, stores } = runtime;
   const resubmittedPushTokens = new Set();
+  const isSetUp = () => stores.alerts.getState().savedSettings !== null;
 
   // A PUT clears the delivery error, so repeating it for a token that is refused again would hide
   // the problem from the user.
@@ -81,9 +84,16 @@ export function startRegistrationSync(runtime, { installationToken, signal }) {
     if (!signal.aborted) recordRegistrationStatus(runtime, registration);
   }
 
+  // A first save that failed on the phone may still have succeeded on the server.
+  function discardUnsavedRegistration() {
+    return enqueueRegistrationRequest(runtime, installationToken, async () => {
+      if (!signal.aborted && !isSetUp()) queueDeregistration(runtime);
+    });
+  }
+
   async function runTask() {
-    const isSetUp = stores.alerts.getState().savedSettings !== null;
-    if (!isSetUp || !selectIsPremium(stores.plan.getState())) return;
+    if (!isSetUp()) await discardUnsavedRegistration();
+    if (signal.aborted || !isSetUp() || !selectIsPremium(stores.plan.getState())) return;
     try {
       await reconcileRegistration();
     } catch (error) {

@@ -1,0 +1,56 @@
+import { focusManager } from '@tanstack/react-query';
+import { loadRuntime } from '@/runtime/loadRuntime';
+import { saveRegistration } from '@/runtime/registration';
+import { connectKey } from '@/runtime/session';
+import { startForegroundTasks } from '@/runtime/startForegroundTasks';
+import { API_KEY, createTestServices } from './createTestServices';
+
+let stopTasks = null;
+
+/** Advances the clock and runs the work that becomes due. */
+export function runTimers(durationMs = 0) {
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Stops the foreground tasks of the last launch. */
+export function stopRuntime() {
+  stopTasks?.();
+  stopTasks = null;
+}
+
+/** Starts a new process without a user interface. Only what `services` hold survives. */
+export async function launchRuntime(services) {
+  stopRuntime();
+  const runtime = await loadRuntime({ ...services });
+  stopTasks = startForegroundTasks(runtime);
+  await runTimers();
+  return runtime;
+}
+
+/** Launches a runtime on new services and signs in with Premium. */
+export async function launchPremiumRuntime() {
+  const runtime = await launchRuntime(createTestServices({ isPremium: true }));
+  await connectKey(runtime, API_KEY);
+  await runTimers();
+  return runtime;
+}
+
+/** Saves the offline alert. */
+export function saveOfflineAlert(runtime) {
+  return saveRegistration(runtime, (saved) => ({ ...saved, offline: true }));
+}
+
+/** Like `launchPremiumRuntime`, with the offline alert saved. */
+export async function launchRegisteredRuntime() {
+  const runtime = await launchPremiumRuntime();
+  await saveOfflineAlert(runtime);
+  await runTimers();
+  return runtime;
+}
+
+/** Moves the app to the background and back. */
+export function resumeRuntime() {
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+  return runTimers();
+}

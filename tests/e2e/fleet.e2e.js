@@ -94,12 +94,21 @@ for (const viewport of [
     await app.signInAsPremium('test-scroll');
     await page.getByText('GPUs rented').hover();
 
-    await expect(async () => {
+    const cards = page.getByTestId('machine-card');
+    const cardCounts = [];
+    async function scrollAndGetLastNumber() {
       await page.mouse.wheel(0, 400);
-      await expect(getMachineItem(page, machines[60].hostname)).toBeAttached({ timeout: 100 });
-    }).toPass({ intervals: [50] });
+      const texts = await cards.allInnerTexts();
+      cardCounts.push(texts.length);
+      // A generated hostname ends in the machine's position.
+      return Number(texts.at(-1).match(/-(\d{3})/)[1]);
+    }
 
-    expect(await page.getByTestId('machine-card').count()).toBeLessThanOrEqual(40);
+    await expect
+      .poll(scrollAndGetLastNumber, { intervals: [50], timeout: 60_000 })
+      .toBeGreaterThan(60);
+
+    expect(Math.max(...cardCounts)).toBeLessThanOrEqual(40);
   });
 }
 

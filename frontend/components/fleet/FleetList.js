@@ -8,6 +8,8 @@ import { space } from '@/styles/tokens';
 import FleetItem from './FleetItem';
 
 const COLUMN_INSET = space.md / 2;
+// In viewport heights. Wider layouts fit more cards in each, so they keep fewer mounted.
+const WINDOW_SIZES_BY_COLUMN_COUNT = { 1: 5, 2: 2, 3: 1.4 };
 
 /**
  * The virtualised fleet, for a large fleet, the compact list and search results. A long press opens
@@ -64,8 +66,7 @@ export default function FleetList({ machines, isCompact, header, emptyState, ref
       columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
       initialNumToRender={isCompact ? 10 : 3}
       maxToRenderPerBatch={isCompact ? 10 : 3}
-      // In viewport heights. Wider layouts fit more cards in each, so they keep fewer.
-      windowSize={columnCount > 1 ? 2 : 5}
+      windowSize={WINDOW_SIZES_BY_COLUMN_COUNT[columnCount]}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}

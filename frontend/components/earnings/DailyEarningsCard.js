@@ -33,7 +33,7 @@ export default function DailyEarningsCard({ recent: { value, error } }) {
         </View>
         {featuredDay && (
           <View style={styles.readout}>
-            <AppText variant="footnote" style={styles.readoutText}>
+            <AppText variant="footnote" maxFontSizeMultiplier={1.2} style={styles.readoutText}>
               {`${isSelected ? '' : 'Best day '}${formatDate(featuredDay.date)}`}
             </AppText>
             <AppText

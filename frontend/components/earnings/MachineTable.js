@@ -6,7 +6,7 @@ import { formatQuantity } from '@/domain/formatNumber';
 import { space } from '@/styles/tokens';
 import AmountsRow from './AmountsRow';
 
-const INITIAL_ROW_COUNT = 10;
+const INITIAL_ROW_COUNT = 15;
 const ROW_COUNT_INCREMENT = 50;
 
 /**

@@ -1,0 +1,67 @@
+import { SECOND_MS } from '@rackyield/core';
+import { screen } from '@testing-library/react-native';
+import { getDayOfDate } from '@/domain/dayRange';
+import { advanceTime, buildMachineRows, launchSignedIn, openTab, press } from './driver';
+
+const REQUEST_SPACING_MS = 2.5 * SECOND_MS;
+/** Jest delays a zero-delay timer by 1 ms if another timer set it, as react-query's updates do. */
+export const NOTIFICATION_DELAY_MS = 10;
+
+/** Builds what one machine earned on a UTC date. `amounts` uses the marketplace's field names. */
+export function buildEarningsRow(machineId, date, amounts) {
+  return { machine_id: machineId, day: getDayOfDate(date), ...amounts };
+}
+
+/** On November 18: 30.50 today, 143.75 this month, 163.75 in 30 days and 1,163.75 in total. */
+export const EARNINGS_ROWS = [
+  buildEarningsRow(1, '2025-03-05', { gpu_earn: 1000 }),
+  buildEarningsRow(1, '2026-10-25', { gpu_earn: 20 }),
+  buildEarningsRow(1, '2026-11-02', { gpu_earn: 100, sto_earn: 10, bwu_earn: 1, bwd_earn: 2.25 }),
+  buildEarningsRow(2, '2026-11-18', { gpu_earn: 28, sto_earn: 2, bwd_earn: 0.5 }),
+];
+
+/** Signs in on Premium with the machines rig-a and rig-b. Takes the options of `launchSignedIn`. */
+export function launchWithEarnings(options) {
+  return launchSignedIn({
+    isPremium: true,
+    machines: buildMachineRows('rig-a', 'rig-b'),
+    earnings: EARNINGS_ROWS,
+    balance: 55.5,
+    ...options,
+  });
+}
+
+/** Advances the clock until `requestCount` more queued requests have been sent. */
+export async function advanceRequests(requestCount) {
+  for (let index = 0; index < requestCount; index += 1) {
+    await advanceTime(REQUEST_SPACING_MS);
+    await advanceTime(NOTIFICATION_DELAY_MS);
+  }
+}
+
+/** Opens the Earnings tab and lets its three requests finish. */
+export async function openDashboard() {
+  await openTab('Earnings');
+  await advanceRequests(2);
+}
+
+/** Opens Statement Export from the dashboard. */
+export async function openStatement() {
+  await openDashboard();
+  await press('Export PDF');
+}
+
+/** Returns the element whose `testID` is `earnings-<name>`. */
+export function getSection(name) {
+  return screen.getByTestId(`earnings-${name}`);
+}
+
+/** Asserts that the text of the element `earnings-<name>` contains `expectedText`. */
+export function expectSectionText(name, expectedText) {
+  expect(getSection(name)).toHaveTextContent(expectedText, { exact: false });
+}
+
+/** Returns the amount cells of the total row of a statement's HTML. */
+export function getHtmlTotals(html) {
+  return html.match(/<tr class="totals">.*?<\/tr>/)[0].match(/-?\$[\d,.]+/g);
+}

@@ -27,6 +27,7 @@ import { createCipher } from './secrets/createCipher.js';
 /**
  * @typedef {object} Resources
  * @property {import('pg').Pool} pool
+ * @property {import('pg').Pool} apiPool Separate, so that a burst of requests cannot delay alerts.
  * @property {import('pg-boss')} jobQueue
  * @property {Cipher} cipher
  * @property {Metrics} metrics
@@ -51,9 +52,11 @@ export async function createServices(dependencies) {
     await pool.end();
     throw error;
   });
+  const apiPool = createPool({ databaseUrl, poolSize: databasePoolSize, logger });
+  const metrics = createMetrics();
   async function close() {
     await jobQueue.stop({ graceful: false });
-    await pool.end();
+    await Promise.all([pool.end(), apiPool.end()]);
   }
-  return { ...dependencies, logger, pool, jobQueue, cipher, metrics: createMetrics(), close };
+  return { ...dependencies, logger, pool, apiPool, jobQueue, cipher, metrics, close };
 }

@@ -162,3 +162,16 @@ for (const path of ['/health/live', '/health/ready']) {
     assert.deepEqual([status, body], [200, { status: 'ok' }]);
   });
 }
+
+test('polling and delivery continue while requests hold every API connection', async () => {
+  const host = await server.registerHost();
+  host.setMachine({ gpu_occupancy: 'D D D x ' });
+  const { apiPool, config } = server.services;
+  for (let index = 0; index < config.databasePoolSize; index += 1) {
+    server.addCleanup((await apiPool.connect()).release);
+  }
+
+  await server.runPollCycle();
+
+  assert.deepEqual(server.listPushKinds(), ['rented']);
+});

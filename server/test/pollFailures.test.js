@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { describe, test } from 'node:test';
-import { HOUR_MS, MAX_MACHINE_COUNT, MINUTE_MS } from '@rackyield/core';
+import { HOUR_MS, MarketplaceError, MAX_MACHINE_COUNT, MINUTE_MS } from '@rackyield/core';
 import { BAD_GATEWAY_RESPONSE, INVALID_KEY_RESPONSE } from './support/machineRows.js';
 import { setUpTestServer } from './support/setUpTestServer.js';
 import { createListResponse } from './support/startMarketplaceServer.js';
+import { createDeferred } from './support/waitUntil.js';
 
 const server = setUpTestServer();
 
@@ -51,6 +53,25 @@ test('a longer Retry-After replaces the backoff', async () => {
   const host = await registerFailingHost({ status: 429, headers: { 'Retry-After': '200' } });
 
   assert.deepEqual(await listPollSeconds(host, 240), [30, 230]);
+});
+
+test('a poll is aborted after 30 seconds and not earlier', async (context) => {
+  await server.registerHost();
+  const requestSignal = createDeferred();
+  server.dependencies.marketplace.fetchMachines = async ({ signal }) => {
+    requestSignal.resolve(signal);
+    await once(signal, 'abort');
+    throw new MarketplaceError({ kind: 'transient' });
+  };
+  context.mock.timers.enable({ apis: ['setTimeout'] });
+  const cyclePromise = server.runPollCycle();
+  const signal = await requestSignal.promise;
+
+  context.mock.timers.tick(29_999);
+  assert.equal(signal.aborted, false);
+  context.mock.timers.tick(1);
+  assert.equal(signal.aborted, true);
+  await cyclePromise;
 });
 
 test('a redirect is a failure and is not followed', async () => {

@@ -18,7 +18,7 @@ export const MAX_BODY_BYTES = 512 * 1024;
  * @returns {import('express').Express}
  */
 export function createApp(services) {
-  const { pool, config, logger } = services;
+  const { apiPool: pool, config, logger } = services;
   const app = express().set('trust proxy', config.trustedProxyCount).set('etag', false);
   app.use(helmet(), (request, response, next) => {
     response.set('Cache-Control', 'no-store');
@@ -44,7 +44,7 @@ export function createApp(services) {
       validateResponses: config.validateResponses,
     }),
   );
-  app.use(createRouter(services));
+  app.use(createRouter({ ...services, pool }));
   app.use((request, response, next) => next(new ApiError('not_found')));
   app.use(createErrorHandler(logger));
   return app;

@@ -2,7 +2,7 @@
 import { MarketplaceError, SECOND_MS } from '@rackyield/core';
 import { createTaskSet } from '../jobs/createTaskSet.js';
 import { startLoop } from '../jobs/startLoop.js';
-import { claimDueKeys } from './claimDueKeys.js';
+import { claimDueKeys, LEASE_DURATION_MS } from './claimDueKeys.js';
 import { createOutcomeBuffer } from './createOutcomeBuffer.js';
 import { createTokenBucket } from './createTokenBucket.js';
 import { evaluateFailedPoll, evaluateSuccessfulPoll } from './evaluatePoll.js';
@@ -12,6 +12,7 @@ const CLAIM_INTERVAL_MS = 50;
 const IDLE_CLAIM_INTERVAL_MS = 250;
 const FLUSH_INTERVAL_MS = 200;
 const MAX_UNSAVED_POLLS = 2000;
+const POLL_TIMEOUT_MS = LEASE_DURATION_MS - 5 * SECOND_MS;
 
 /**
  * Creates the poller. Each key is fetched on its own, outside any transaction, and results are
@@ -23,11 +24,21 @@ export function createPoller(services) {
   const buffer = createOutcomeBuffer(services);
   const polls = createTaskSet((error) => logger.error({ err: error }, 'Poll abandoned'));
 
+  // The client's own timeout restarts with every byte, so a trickling response would outlast the lease.
+  async function fetchMachines(apiKey) {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), POLL_TIMEOUT_MS);
+    try {
+      return (await marketplace.fetchMachines({ apiKey, signal: controller.signal })).machines;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
   async function pollKey(key) {
     let outcome;
     try {
-      const apiKey = cipher.decrypt(key.keyCiphertext);
-      const { machines } = await marketplace.fetchMachines({ apiKey });
+      const machines = await fetchMachines(cipher.decrypt(key.keyCiphertext));
       outcome = evaluateSuccessfulPoll(key, machines, clock.now());
     } catch (error) {
       const isMarketplaceError = error instanceof MarketplaceError;
@@ -58,7 +69,10 @@ export function createPoller(services) {
       if (limit < 1) return CLAIM_INTERVAL_MS;
       const claimedCount = await startPolls(limit);
       tokenBucket.takeTokens(claimedCount);
-      return claimedCount > 0 ? CLAIM_INTERVAL_MS : IDLE_CLAIM_INTERVAL_MS;
+      if (claimedCount === 0) return IDLE_CLAIM_INTERVAL_MS;
+      // With a backlog, waiting while the bucket is full would lower the rate below the cap.
+      const isBacklogged = claimedCount === limit && tokenBucket.countTokens() >= limit / 2;
+      return isBacklogged ? 0 : CLAIM_INTERVAL_MS;
     }
     return startLoop({ name: 'claim', runIteration, logger });
   }

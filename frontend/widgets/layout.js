@@ -15,8 +15,8 @@ import { buildMachineList, buildSingleMachine } from './machineLayout';
 /** The dimensions in points at which each layout has a scale of 1. */
 export const BASE_DIMENSIONS = {
   small: { width: 158, height: 158 },
-  medium: { width: 300, height: 158 },
-  large: { width: 300, height: 290 },
+  medium: { width: 330, height: 158 },
+  large: { width: 330, height: 290 },
   earnings: { width: 158, height: 158 },
 };
 const MAX_SCALE = 1.3;

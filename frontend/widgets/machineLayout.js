@@ -22,8 +22,8 @@ export function buildSingleMachine(machine, { theme, width }) {
     createText(machine.name, { fontSize: 15, color: theme.text, isBold: true }),
     !machine.isOffline &&
       createRow({}, [
-        createText(hasTemperature ? `${machine.status} · ` : machine.status, captionStyle),
-        hasTemperature && buildTemperature(machine, theme),
+        createText(hasTemperature ? `${machine.status} ·` : machine.status, captionStyle),
+        hasTemperature && createRow({ marginLeft: 4 }, [buildTemperature(machine, theme)]),
       ]),
     createSpacer(),
     buildSquares(machine.slotStates, { theme, width, height: 32, maxSize: 22 }),
@@ -101,7 +101,7 @@ function buildSquares(slotStates, { theme, width, height, maxSize }) {
       return { rowCount: rows, columnCount: columns, size: Math.floor(fittingSize) };
     })
     .reduce((best, grid) => (grid.size > best.size ? grid : best));
-  const gap = Math.floor(size * GAP_RATIO);
+  const gap = size * GAP_RATIO;
   const rows = Array.from({ length: rowCount }, (_, rowIndex) =>
     createRow(
       { marginTop: rowIndex > 0 ? gap : 0 },

@@ -7,7 +7,7 @@ import SectionLabel from '@/components/ui/SectionLabel';
 const IS_ANDROID = Platform.OS === 'android';
 const STEPS = [
   {
-    icon: 'finger-print-outline',
+    icon: 'hand-left-outline',
     title: '1. Hold your home screen',
     caption: 'Touch and hold an empty area.',
   },

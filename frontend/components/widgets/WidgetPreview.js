@@ -1,5 +1,8 @@
+import { useLinkTo } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
+import Touchable from '@/components/ui/Touchable';
+import { LINK_PREFIX } from '@/domain/links';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { buildWidgetLayout } from '@/widgets/layout';
@@ -8,23 +11,24 @@ import { buildWidgetLayout } from '@/widgets/layout';
 const LINE_HEIGHT_EM = 1.45;
 
 /**
- * A picture of one widget, drawn from the layout of the Android widget.
+ * One widget, drawn from the layout of the Android widget. A tap opens the same screen.
  * @param {Omit<Parameters<typeof buildWidgetLayout>[0], 'theme'> & { caption: string }} props
  */
 export default function WidgetPreview({ caption, ...options }) {
   const theme = useTheme();
+  const linkTo = useLinkTo();
+  const openLink = (link) => linkTo(link.replace(LINK_PREFIX, '/'));
   const root = buildWidgetLayout({ ...options, theme });
   return (
     <View style={[layout.tightStack, { width: options.dimensions.width }]}>
-      <View
-        accessible
-        role="img"
+      <Touchable
+        onPress={() => openLink(root.link)}
         aria-label={`${caption} widget. ${root.accessibilityLabel}`}
         testID={`widget-${options.kind}`}
         style={{ borderRadius: root.style.borderRadius, boxShadow: `0 0 0 1px ${theme.border}` }}
       >
-        <PreviewNode node={root} />
-      </View>
+        <PreviewNode node={{ ...root, link: undefined }} onOpenLink={openLink} />
+      </Touchable>
       <AppText variant="footnote" isCentered aria-hidden>
         {caption}
       </AppText>
@@ -32,16 +36,18 @@ export default function WidgetPreview({ caption, ...options }) {
   );
 }
 
-function PreviewNode({ node: { style, children, text, lineCount } }) {
-  if (children) {
+function PreviewNode({ node: { style, children, text, lineCount, link }, onOpenLink }) {
+  const content = children?.map((child, index) => (
+    <PreviewNode key={index} node={child} onOpenLink={onOpenLink} />
+  ));
+  if (link) {
     return (
-      <View style={style}>
-        {children.map((child, index) => (
-          <PreviewNode key={index} node={child} />
-        ))}
-      </View>
+      <Touchable role="link" style={style} onPress={() => onOpenLink(link)}>
+        {content}
+      </Touchable>
     );
   }
+  if (content) return <View style={style}>{content}</View>;
   return (
     <Text
       allowFontScaling={false}

@@ -1,0 +1,24 @@
+import { loadRuntime } from '@/runtime/loadRuntime';
+import { refreshEntitlement } from '@/runtime/planSync';
+import { connectKey } from '@/runtime/session';
+import { buildMachineRow } from '../../../dev/fakes/createFakeMarketplace';
+import { API_KEY, createTestServices } from './createTestServices';
+
+/** Runs the promises and zero-delay timers that are due. */
+export function settleRuntime() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+/** Signs a Premium user with two machines in, without a user interface. */
+export async function createSignedInRuntime(options) {
+  const machines = ['rig-a', 'rig-b'].map((hostname, index) =>
+    buildMachineRow({ id: index + 1, hostname }),
+  );
+  const services = createTestServices({ isPremium: true, machines, ...options });
+  const runtime = await loadRuntime(services);
+  await connectKey(runtime, API_KEY);
+  await refreshEntitlement(runtime);
+  await settleRuntime();
+  services.fakeMarketplace.clearRequests();
+  return { services, runtime };
+}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Columns from '@/components/ui/Columns';
 import Screen from '@/components/ui/Screen';
@@ -36,11 +37,15 @@ export default function AlertSettings({ header, form }) {
         {!hasUnsavedEdits && (
           <Button
             label="Save"
-            icon={form.isSetUp && save.result ? 'checkmark' : undefined}
             isDisabled={!form.canSave}
             isBusy={save.isPending}
             onPress={save.run}
           />
+        )}
+        {!hasUnsavedEdits && form.isSetUp && save.result && (
+          <AppText variant="caption" isCentered>
+            Your alerts are saved.
+          </AppText>
         )}
         <TestAlertButton isDisabled={!form.isSetUp} />
         <MonitoringNote form={form} />

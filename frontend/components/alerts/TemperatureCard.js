@@ -37,6 +37,7 @@ export default function TemperatureCard({ form }) {
         maximumValue={MAX_TEMP_THRESHOLD_C}
         step={1}
         tapToSeek
+        thumbSize={26}
         value={tempThresholdC}
         // The native slider reports a float, and the API requires an integer.
         onValueChange={(value) => form.updateSettings({ tempThresholdC: Math.round(value) })}

@@ -1,0 +1,94 @@
+import { captureScreen, expect, test } from '../support/browser/fixtures.js';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const openAlerts = (page) => page.getByRole('tab', { name: 'Alerts' }).click();
+
+async function enableAlerts(page, ...names) {
+  for (const name of names) await page.getByRole('switch', { name }).click();
+}
+
+async function saveAlerts(page, ...names) {
+  await openAlerts(page);
+  await enableAlerts(page, ...names);
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Machines checked')).toBeVisible();
+}
+
+test('alerts on the free plan', async ({ app, page }) => {
+  await app.signIn();
+  await openAlerts(page);
+  await captureScreen(page, 'alerts-locked');
+});
+
+test('alerts before the first save', async ({ app, page, backend }) => {
+  await app.signInAsPremium();
+  await openAlerts(page);
+  await captureScreen(page, 'alerts-not-set-up');
+  await enableAlerts(page, 'Quiet hours', 'Temperature', 'Is rented');
+  await captureScreen(page, 'alerts-unsaved');
+  backend.notificationServer.setUnreachable();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Alerts were not saved')).toBeVisible();
+  await captureScreen(page, 'alerts-save-failed');
+});
+
+test('alerts that are active, then all off', async ({ app, page }) => {
+  const names = ['Temperature', 'Goes offline', 'Stops', 'Is rented'];
+  await app.signInAsPremium();
+  await saveAlerts(page, ...names);
+  await captureScreen(page, 'alerts');
+  await saveAlerts(page, ...names);
+  await expect(page.getByText('Off', { exact: true })).toBeVisible();
+  await captureScreen(page, 'alerts-all-off');
+  await getButton(page, 'Stop checking my machines').click();
+  await captureScreen(page, 'alerts-stop-checking');
+});
+
+test('alerts without permission', async ({ app, page, backend }) => {
+  backend.pushGateway.setPermissionAnswer('denied');
+  await app.signInAsPremium();
+  await saveAlerts(page, 'Goes offline');
+  await captureScreen(page, 'alerts-permission-denied');
+});
+
+test('alerts that are not working', async ({ app, page, backend }) => {
+  await app.signInAsPremium();
+  await saveAlerts(page, 'Goes offline');
+  backend.notificationServer.setPollStatus({ pollingError: 'unauthorized' });
+  await app.open();
+  const banner = page.getByRole('button', { name: /Alerts are not working/ });
+  await expect(banner).toBeVisible();
+  await captureScreen(page, 'fleet-alerts-not-working');
+  await banner.click();
+  await page.getByRole('radio', { name: 'Settings' }).click();
+  await captureScreen(page, 'alerts-not-working');
+});
+
+test('a muted machine', async ({ app, page, backend }) => {
+  await app.signInAsPremium();
+  await saveAlerts(page, 'Goes offline');
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await page.getByTestId('machine-card').first().click();
+  await getButton(page, 'Mute').last().click();
+  await captureScreen(page, 'mute-dialog');
+  await getButton(page, 'For 8 hours').click();
+  await expect.poll(() => backend.notificationServer.getCalls('putRegistration')).toHaveLength(2);
+  await getButton(page, 'Back').click();
+  await openAlerts(page);
+  await getButton(page, 'Unmute').evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'alerts-muted');
+});
+
+test('muting before alerts are set up', async ({ app, page }) => {
+  await app.signInAsPremium();
+  await page.getByTestId('machine-card').first().click();
+  await getButton(page, 'Mute').last().click();
+  await captureScreen(page, 'mute-not-set-up');
+});
+
+test('alerts in Demo Mode', async ({ app, page }) => {
+  await app.enterDemoMode();
+  await openAlerts(page);
+  await page.getByRole('radio', { name: 'Settings' }).click();
+  await captureScreen(page, 'alerts-demo');
+});

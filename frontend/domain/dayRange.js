@@ -1,4 +1,5 @@
 import { DAY_MS, getDayNumber, getUtcDate } from '@rackyield/core';
+import { addMonths } from './calendar';
 
 const RECENT_DAY_COUNT = 30;
 /** The marketplace has no earnings before this date. */
@@ -75,15 +76,29 @@ export function getHistoryRange(currentDay) {
   };
 }
 
+function splitAtMonths({ startDay, endDay }, getNextMonth) {
+  const nextStartDay = getMonthStartDay(getNextMonth(getMonthOfDay(startDay)));
+  if (endDay < nextStartDay) return [{ startDay, endDay }];
+  const laterRanges = splitAtMonths({ startDay: nextStartDay, endDay }, getNextMonth);
+  return [{ startDay, endDay: nextStartDay - 1 }, ...laterRanges];
+}
+
 /**
- * Splits `range` at each January 1.
+ * Splits `range` into calendar years.
  * @param {DayRange} range
  * @returns {DayRange[]}
  */
-export function splitByYear({ startDay, endDay }) {
-  const yearEndDay = getDayOfDate(`${getDateOfDay(startDay).slice(0, 4)}-12-31`);
-  if (endDay <= yearEndDay) return [{ startDay, endDay }];
-  return [{ startDay, endDay: yearEndDay }, ...splitByYear({ startDay: yearEndDay + 1, endDay })];
+export function splitByYear(range) {
+  return splitAtMonths(range, (month) => `${Number(month.slice(0, 4)) + 1}-01`);
+}
+
+/**
+ * Splits `range` into calendar months.
+ * @param {DayRange} range
+ * @returns {DayRange[]}
+ */
+export function splitByMonth(range) {
+  return splitAtMonths(range, (month) => addMonths(month, 1));
 }
 
 /**

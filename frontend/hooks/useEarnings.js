@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { buildMonthTable } from '@/domain/earnings';
 import { isMissingBillingScope } from '@/domain/earningsFailure';
 import {
+  getEarningsIntervalMs,
   getEarningsQueryOptions,
   MONTH_QUERY,
   refreshVisibleEarnings,
@@ -37,6 +38,7 @@ export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
       return Math.max(options.staleTime(query) - ageMs, SECOND_MS);
     }
     if (isMissingBillingScope(error)) return false;
+    if (error.kind !== 'transient') return getEarningsIntervalMs(runtime);
     return runtime.backoffs.earnings.getRetryDelayMs() ?? getBackoffDelayMs(1);
   }
 

@@ -8,9 +8,10 @@ import {
   getMonthToDateRange,
   getRecentRange,
   isSameRange,
+  splitByMonth,
   splitByYear,
 } from '@/domain/dayRange';
-import { sumMoney, summarizeRecentEarnings, totalByDay, totalByMachine } from '@/domain/earnings';
+import { summarizeRecentEarnings, totalByDay, totalByMachine } from '@/domain/earnings';
 import { isRangeRefusal } from '@/domain/earningsFailure';
 import { selectIsPremium } from '@/stores/storeDefinitions';
 import { requestEarnings } from './earningsRequests';
@@ -32,9 +33,16 @@ const HISTORY_MAX_AGE_MS = 6 * HOUR_MS;
 
 const PERSISTENT = { meta: { persist: true } };
 
-/** Requests `request.range` and totals it by machine. */
-async function fetchMachineTotals(runtime, request) {
-  return totalByMachine((await requestEarnings(runtime, request)).byMachine);
+/** Totals `range` by machine. If the marketplace refuses it, requests each part of `splitRange`. */
+async function fetchMachineTotals(runtime, { range, signal }, splitRange = splitByMonth) {
+  const parts = splitRange(range);
+  const isExpectedError = (error) => parts.length > 1 && isRangeRefusal(error);
+  const report = await requestEarnings(runtime, { range, signal, isExpectedError });
+  if (report) return totalByMachine(report.byMachine);
+  const partReports = [];
+  for (const part of parts)
+    partReports.push(await requestEarnings(runtime, { range: part, signal }));
+  return totalByMachine(partReports.flatMap(({ byMachine }) => byMachine));
 }
 
 /** @type {EarningsQuery} The balance and the last 30 days by day. */
@@ -62,19 +70,9 @@ export const HISTORY_QUERY = {
   getRange: getHistoryRange,
   cacheOptions: PERSISTENT,
   maxAgeMs: HISTORY_MAX_AGE_MS,
-  async fetchData(runtime, { range, signal }) {
-    const report = await requestEarnings(runtime, {
-      range,
-      signal,
-      isExpectedError: isRangeRefusal,
-    });
-    if (report) return { total: totalByMachine(report.byMachine).totals.total };
-    const yearTotals = [];
-    for (const yearRange of splitByYear(range)) {
-      const { totals } = await fetchMachineTotals(runtime, { range: yearRange, signal });
-      yearTotals.push(totals.total);
-    }
-    return { total: sumMoney(yearTotals) };
+  async fetchData(runtime, request) {
+    const { totals } = await fetchMachineTotals(runtime, request, splitByYear);
+    return { total: totals.total };
   },
 };
 
@@ -93,6 +91,15 @@ export function getRangeQuery(range, currentDay) {
     cacheOptions: { gcTime: 5 * MINUTE_MS },
     fetchData: fetchMachineTotals,
   };
+}
+
+/**
+ * Returns the user's refresh interval.
+ * @param {Runtime} runtime
+ * @returns {number}
+ */
+export function getEarningsIntervalMs({ stores }) {
+  return stores.preferences.getState().refreshMinutes * MINUTE_MS;
 }
 
 /**
@@ -115,7 +122,7 @@ export function getEarningsQueryOptions(runtime, earningsQuery) {
     },
     staleTime({ state }) {
       if (!isSameRange(state.data, getCurrentRange())) return 0;
-      return maxAgeMs ?? runtime.stores.preferences.getState().refreshMinutes * MINUTE_MS;
+      return maxAgeMs ?? getEarningsIntervalMs(runtime);
     },
   };
 }

@@ -3,6 +3,7 @@ import { getDayOfDate } from '@/domain/dayRange';
 import { API_KEY, createTestServices } from '../../tests/support/app/createTestServices';
 import {
   getEarningsQueryOptions,
+  getRangeQuery,
   getRecentEarnings,
   HISTORY_QUERY,
   MONTH_QUERY,
@@ -185,4 +186,17 @@ describe('the total of earlier months', () => {
 
     expect(marketplace.getRequests('earnings')).toHaveLength(expectedCount);
   });
+});
+
+test('a refused statement period is requested one month at a time', async () => {
+  const { runtime, marketplace } = await createRuntime();
+  marketplace.setMaxEarningsDayCount(31);
+  const range = { startDay: getDayOfDate('2025-12-15'), endDay: getDayOfDate('2026-02-01') };
+
+  const { data } = await runQuery(runtime, getRangeQuery(range, getDayOfDate('2026-11-18')));
+
+  expect(data.totals.total).toBe('20.00');
+  expect(marketplace.getRequests('earnings').map(({ status }) => status)).toEqual([
+    400, 200, 200, 200,
+  ]);
 });

@@ -48,11 +48,15 @@ h1 { font-size: 24px; line-height: 30px; letter-spacing: -0.5px; }
 table { width: 100%; border-collapse: collapse; }
 tr { height: 27px; page-break-inside: avoid; break-inside: avoid; }
 th, td { padding: 0 8px; border-bottom: 1px solid ${border}; text-align: right; white-space: nowrap; }
-th { background: ${page}; }
+th { width: 13%; background: ${page}; }
 th:nth-child(-n + 2), td:nth-child(-n + 2) { text-align: left; }
-th:first-child { width: 30%; }
+th:first-child { width: auto; }
+th:nth-child(2) { width: 8%; }
 td:last-child { font-weight: 700; }
-.name { max-height: 24px; overflow: hidden; line-height: 12px; white-space: normal; overflow-wrap: anywhere; }
+.name {
+  display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
+  line-height: 12px; white-space: normal; word-break: break-all;
+}
 .totals td { border-top: 2px solid ${text}; background: ${page}; font-weight: 700; }
 td.empty { height: 54px; font-weight: 400; text-align: center; }
 

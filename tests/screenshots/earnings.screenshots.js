@@ -13,6 +13,7 @@ test('earnings and statement in Demo Mode', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
   await captureScreen(page, 'statement');
   await page.getByLabel('Start date').fill('2020-01-01');
+  await expect(page.getByText('A statement covers 366 days at most')).toBeVisible();
   await captureScreen(page, 'statement-invalid-period');
 });
 
@@ -77,6 +78,9 @@ test('earnings on the free plan', async ({ app, page }) => {
 test('earnings of one machine', async ({ app, page }) => {
   await app.enterDemoMode();
   await getMachineItem(page, 'atlas-02').click();
-  await page.getByTestId('machine-earnings').getByText('Storage').scrollIntoViewIfNeeded();
+  await page
+    .getByTestId('machine-earnings')
+    .getByText('Storage')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'earnings-machine');
 });

@@ -24,7 +24,7 @@ export default function DailyEarningsCard({ recent: { value, error } }) {
   const featuredDay = value?.days[selectedIndex ?? bestIndex];
   return (
     <Card>
-      <View accessible testID="earnings-last-30" style={[layout.spread, styles.header]}>
+      <View accessible testID="earnings-last-30" style={layout.spread}>
         <View>
           <AppText variant="overline">
             {isOutdated ? `30 days to ${formatDate(value.days.at(-1).date)}` : 'Last 30 days'}
@@ -66,8 +66,7 @@ export default function DailyEarningsCard({ recent: { value, error } }) {
 }
 
 const styles = StyleSheet.create({
-  // No wrapping, so that the chart does not move under the finger when the readout's width changes.
-  header: { flexWrap: 'nowrap' },
-  readout: { flexShrink: 1, gap: 2 },
+  // The minimum width keeps the header from wrapping differently as the selection moves.
+  readout: { minWidth: 100, marginLeft: 'auto', gap: 2 },
   readoutText: { textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import RowGroup from '@/components/ui/RowGroup';
 import SectionLabel from '@/components/ui/SectionLabel';
@@ -19,14 +19,18 @@ function DateRow({ label, dayNumber, onChange }) {
   const { DatePicker } = useRuntime().services;
   const currentDay = useCurrentDay();
   return (
-    <View style={[layout.spread, { paddingVertical: space.sm }]}>
-      <AppText variant="label">{label}</AppText>
-      <DatePicker
-        label={label}
-        value={getDateOfDay(dayNumber)}
-        maximumDate={getDateOfDay(currentDay)}
-        onChange={(date) => onChange(getDayOfDate(date))}
-      />
+    <View style={[layout.row, styles.dateRow]}>
+      <AppText variant="label" style={layout.fill}>
+        {label}
+      </AppText>
+      <View style={styles.datePicker}>
+        <DatePicker
+          label={label}
+          value={getDateOfDay(dayNumber)}
+          maximumDate={getDateOfDay(currentDay)}
+          onChange={(date) => onChange(getDayOfDate(date))}
+        />
+      </View>
     </View>
   );
 }
@@ -43,7 +47,7 @@ export default function PeriodPicker({ presetValue, range, onSelectPreset, onSel
   return (
     <>
       <SectionLabel>Period</SectionLabel>
-      <View style={{ gap: space.sm }}>
+      <View style={styles.presets}>
         {PRESET_GROUPS.map((group) => (
           <SegmentedControl
             key={group.label}
@@ -68,3 +72,9 @@ export default function PeriodPicker({ presetValue, range, onSelectPreset, onSel
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  presets: { gap: space.sm },
+  dateRow: { paddingVertical: space.sm },
+  datePicker: { maxWidth: '65%' },
+});

@@ -3,7 +3,7 @@
  * @import { Costs, CostsState } from './costs'
  * @import { MonthRecords, UptimeDay } from './uptime'
  */
-import { DAY_MS, getUtcDate } from '@rackyield/core';
+import { DAY_MS, getUtcDate, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
 import Decimal from 'decimal.js';
 import { listMonthDates } from './calendar';
 import { getCosts } from './costs';
@@ -49,17 +49,27 @@ export function getWindowStartDate(currentTime) {
   return getUtcDate(new Date(currentTime.getTime() - (OCCUPANCY_WINDOW_DAY_COUNT - 1) * DAY_MS));
 }
 
+/**
+ * Reports whether an estimate rests on less than one day of samples per machine.
+ * @param {number} sampleCount
+ * @param {number} [machineCount]
+ * @returns {boolean}
+ */
+export function isRoughEstimate(sampleCount, machineCount = 1) {
+  return sampleCount < machineCount * UPTIME_SLOTS_PER_DAY;
+}
+
 function computeAverageWatts({ idleWatts, fullLoadWatts }, occupancyRatio) {
   return new Decimal(fullLoadWatts).minus(idleWatts).times(occupancyRatio).plus(idleWatts);
 }
 
-function computeDailyCosts(costs, occupancyRatio, month) {
+function computeDailyCosts(costs, occupancyRatio, monthDayCount) {
   return {
     electricity: computeAverageWatts(costs, occupancyRatio)
       .times(HOURS_PER_DAY)
       .dividedBy(WATTS_PER_KILOWATT)
       .times(costs.electricityPrice),
-    fixed: new Decimal(costs.fixedMonthlyCost ?? 0).dividedBy(listMonthDates(month).length),
+    fixed: new Decimal(costs.fixedMonthlyCost ?? 0).dividedBy(monthDayCount),
   };
 }
 
@@ -88,11 +98,11 @@ function computeBreakdown(earnings, dailyCosts, dayCount) {
  * @property {boolean} isAboveListedPrice
  */
 
-function computeBreakEven({ machine, costs, occupancy, month }) {
+function computeBreakEven({ machine, costs, occupancy, monthDayCount }) {
   if (!machine.gpuCount) return null;
   const assumesFullOccupancy = occupancy.ratio.isZero();
   const ratio = assumesFullOccupancy ? new Decimal(1) : occupancy.ratio;
-  const { electricity, fixed } = computeDailyCosts(costs, ratio, month);
+  const { electricity, fixed } = computeDailyCosts(costs, ratio, monthDayCount);
   const rentedGpuHours = ratio.times(machine.gpuCount).times(HOURS_PER_DAY);
   // Nine decimals discard the residue of repeating fractions, which would round up a whole cent.
   const price = electricity.plus(fixed).dividedBy(rentedGpuHours).toDecimalPlaces(9);
@@ -114,11 +124,12 @@ function computeBreakEven({ machine, costs, occupancy, month }) {
  *   null without a GPU count.
  */
 export function estimateDailyProfit({ machine, costs, occupancy, month }) {
-  const dailyCosts = computeDailyCosts(costs, occupancy.ratio, month);
+  const monthDayCount = listMonthDates(month).length;
+  const dailyCosts = computeDailyCosts(costs, occupancy.ratio, monthDayCount);
   return {
     ...computeBreakdown(machine.avgEarnPerDay, dailyCosts, 1),
     averageWatts: computeAverageWatts(costs, occupancy.ratio).round().toNumber(),
-    breakEven: computeBreakEven({ machine, costs, occupancy, month }),
+    breakEven: computeBreakEven({ machine, costs, occupancy, monthDayCount }),
   };
 }
 
@@ -155,6 +166,7 @@ function sumBreakdowns(rows) {
  */
 export function estimateFleetProfit({ machines, costsState, earningsTable, monthRecords }) {
   const { month, fetchedAt } = earningsTable;
+  const monthDayCount = listMonthDates(month).length;
   const elapsedDays = computeElapsedDays(month, fetchedAt);
   const earningsById = new Map(earningsTable.rows.map((row) => [row.machineId, row.total]));
   const rows = [];
@@ -164,7 +176,7 @@ export function estimateFleetProfit({ machines, costsState, earningsTable, month
     const costs = getCosts(costsState, id);
     const occupancy = costs && computeOccupancy(getMachineDays(monthRecords, id));
     if (occupancy) {
-      const dailyCosts = computeDailyCosts(costs, occupancy.ratio, month);
+      const dailyCosts = computeDailyCosts(costs, occupancy.ratio, monthDayCount);
       // The marketplace can omit a machine that earned nothing.
       const breakdown = computeBreakdown(earningsById.get(id) ?? 0, dailyCosts, elapsedDays);
       rows.push({ machineId: id, name, ...breakdown });
@@ -173,7 +185,7 @@ export function estimateFleetProfit({ machines, costsState, earningsTable, month
       unsampledCount += 1;
     }
   }
-  rows.sort((first, second) => new Decimal(first.net).comparedTo(second.net));
+  rows.sort((first, second) => Number(first.net) - Number(second.net));
   const fleetIds = new Set(machines.map(({ id }) => id));
   const removedRows = earningsTable.rows.filter(
     ({ machineId, total }) => !fleetIds.has(machineId) && !isZeroAmount(total),

@@ -5,6 +5,7 @@ import {
   estimateDailyProfit,
   estimateFleetProfit,
   getWindowStartDate,
+  isRoughEstimate,
 } from './profit';
 
 // The inputs of the worked examples in docs/profit.md.
@@ -69,6 +70,13 @@ describe('occupancy', () => {
   test('the window starts in the previous month on the first days of a month', () => {
     expect(getWindowStartDate(new Date('2026-12-02T00:01:00Z'))).toBe('2026-11-26');
   });
+});
+
+test.each([
+  [575, true],
+  [576, false],
+])('an estimate from %d samples of two machines is rough: %s', (sampleCount, expected) => {
+  expect(isRoughEstimate(sampleCount, 2)).toBe(expected);
 });
 
 describe('daily profit', () => {

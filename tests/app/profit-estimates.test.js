@@ -32,7 +32,7 @@ describe('Machine Detail', () => {
     await launchWithCosts();
 
     expect(screen.getByText('$12.64')).toBeOnTheScreen();
-    expect(screen.getByText('$0.12/h')).toBeOnTheScreen();
+    expect(screen.getByText('$0.12/GPU-h')).toBeOnTheScreen();
     expect(screen.getByText(/^A rough estimate from 1 check/)).toBeOnTheScreen();
   });
 
@@ -80,13 +80,13 @@ describe('Machine Detail', () => {
 });
 
 describe('Earnings', () => {
-  async function addCostsFromEarnings() {
+  async function addCostsFromEarnings(rowOverrides) {
     const currentTime = '2026-11-11T12:00:00Z';
     const day = getDayNumber(new Date(currentTime));
     await launchSignedIn({
       currentTime,
       isPremium: true,
-      machines: [buildProfitRow(1, 'rig-a'), buildProfitRow(2, 'rig-b')],
+      machines: [buildProfitRow(1, 'rig-a', rowOverrides), buildProfitRow(2, 'rig-b')],
       earnings: [
         { machine_id: 1, day, gpu_earn: 190 },
         { machine_id: 2, day, gpu_earn: 40 },
@@ -103,6 +103,12 @@ describe('Earnings', () => {
     expect(screen.getByText('$131.20')).toBeOnTheScreen();
     expect(screen.getByText('net so far · 1 of 2 machines')).toBeOnTheScreen();
     expect(screen.getByText(/Leaves out 1 machine without costs/)).toBeOnTheScreen();
+  });
+
+  test('gives no estimate while no machine has occupancy samples', async () => {
+    await addCostsFromEarnings({ gpu_occupancy: null });
+
+    expect(screen.getByText(/^Your costs are saved/)).toBeOnTheScreen();
   });
 
   test('shows the fleet net and lists the least profitable machine first', async () => {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@rackyield/core';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addCosts, buildProfitRow, fillCostForm, launchOnMachine } from '../support/app/costs';
 import {
   advanceTime,
@@ -51,6 +51,16 @@ describe('validation', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/For 15 cents, enter 0\.15/);
     expect(screen.getByLabelText('Full-load power')).toHaveDisplayValue('1 800');
   });
+});
+
+test('a double tap on Save closes only the form', async () => {
+  await launchOnMachine();
+  await press('Add costs');
+  await fillCostForm();
+  const button = screen.getByRole('button', { name: 'Save costs' });
+  await applyChange(() => [button, button].forEach((element) => fireEvent.press(element)));
+
+  expect(screen.getByRole('button', { name: 'Edit costs' })).toBeOnTheScreen();
 });
 
 describe('leaving the form', () => {

@@ -12,19 +12,27 @@ async function fillForm(page, textsByLabel) {
   }
 }
 
+async function addCosts(page) {
+  await pressButton(page, 'Add costs');
+  await fillForm(page, VALID_TEXTS);
+  await pressButton(page, 'Save costs');
+  await expect(page.getByLabel('Idle power')).toBeHidden();
+}
+
 async function captureSection(page, heading, name) {
-  const locator = page.getByRole('heading', { name: heading });
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  await locator.hover();
-  await page.mouse.wheel(0, -60);
+  // Each variant changes the layout, so the scroll position is restored continuously.
+  const timerId = await page.getByRole('heading', { name: heading }).evaluate((element) => {
+    element.style.scrollMarginTop = '40px';
+    return setInterval(() => element.scrollIntoView({ block: 'start' }), 20);
+  });
   await captureScreen(page, name);
+  await page.evaluate((id) => clearInterval(id), timerId);
 }
 
 async function openOwnMachine({ app, page, backend }, fields) {
   const machines = [buildMachineRow({ id: 1, hostname: 'rig-a', ...fields })];
   backend.marketplace.addAccount({ apiKey: API_KEY, machines });
   await app.signInAsPremium(API_KEY);
-  await expect(page.getByText('GPUs rented')).toBeVisible();
   await getMachineItem(page, 'rig-a').click();
 }
 
@@ -79,9 +87,7 @@ for (const [name, fields] of [
 ]) {
   test(name, async ({ app, page, backend }) => {
     await openOwnMachine({ app, page, backend }, fields);
-    await pressButton(page, 'Add costs');
-    await fillForm(page, VALID_TEXTS);
-    await pressButton(page, 'Save costs');
+    await addCosts(page);
     await captureSection(page, 'Estimated profit', name);
   });
 }
@@ -105,4 +111,22 @@ test('fleet profit without costs', async ({ app, page }) => {
   await app.signInAsPremium();
   await page.getByRole('tab', { name: 'Earnings' }).click();
   await captureSection(page, 'Profit after electricity', 'profit-fleet-add-costs');
+});
+
+test('fleet profit without samples', async ({ app, page, backend }) => {
+  await openOwnMachine({ app, page, backend }, { gpu_occupancy: null });
+  await addCosts(page);
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Earnings' }).click();
+  await captureSection(page, 'Estimated profit ·', 'profit-fleet-no-samples');
+});
+
+test('cost form of a removed machine', async ({ app, page, backend }) => {
+  await page.clock.install();
+  await openOwnMachine({ app, page, backend });
+  await pressButton(page, 'Add costs');
+  backend.marketplace.removeMachine(API_KEY, 1);
+  await page.clock.fastForward('05:00');
+  await expect(page.getByText(/no longer lists this machine/)).toBeVisible();
+  await captureScreen(page, 'costs-not-found');
 });

@@ -53,7 +53,7 @@ export default function CostForm({ machine }) {
           ref={(input) => registerInput('electricityPrice', input)}
           label="Electricity price"
           unit="$ per kWh"
-          hint="One price for all your machines. Enter 0 if power is included."
+          hint="One price for all your machines."
         />
       </Card>
       <Card style={{ gap: space.lg }}>

@@ -12,7 +12,7 @@ import { sumMoney } from '@/domain/earnings';
 import { getLiveMachines } from '@/domain/fleet';
 import { formatCount, formatMoney, formatQuantity } from '@/domain/formatNumber';
 import { formatMonthName } from '@/domain/formatTime';
-import { estimateFleetProfit } from '@/domain/profit';
+import { estimateFleetProfit, isRoughEstimate } from '@/domain/profit';
 import { useMonthEarnings } from '@/hooks/useEarnings';
 import { useFleet } from '@/hooks/useFleet';
 import { useStoreValue } from '@/hooks/useRuntime';
@@ -32,7 +32,7 @@ function describeCoverage(coveredCount, machineCount) {
     : `${formatQuantity(coveredCount)} of ${machineCountText}`;
 }
 
-function describeBasis({ sampleCount, unsampledCount, removedCount }, missingCostsCount) {
+function describeBasis({ rows, sampleCount, unsampledCount, removedCount }, missingCostsCount) {
   const exclusions = [
     [missingCostsCount, 'without costs'],
     [unsampledCount, 'without checks'],
@@ -40,7 +40,8 @@ function describeBasis({ sampleCount, unsampledCount, removedCount }, missingCos
   ]
     .filter(([count]) => count > 0)
     .map(([count, reason]) => `${formatCount(count, 'machine')} ${reason}`);
-  const basis = `Earnings and costs since the 1st, estimated from ${formatCount(sampleCount, 'check')}.`;
+  const qualifier = isRoughEstimate(sampleCount, rows.length) ? 'roughly estimated' : 'estimated';
+  const basis = `Since the 1st, with power ${qualifier} from ${formatCount(sampleCount, 'check')}.`;
   return exclusions.length === 0 ? basis : `${basis} Leaves out ${exclusions.join(' and ')}.`;
 }
 

@@ -1,15 +1,13 @@
-import { UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Card from '@/components/ui/Card';
 import Divider from '@/components/ui/Divider';
-import Stat from '@/components/ui/Stat';
 import TextButton from '@/components/ui/TextButton';
 import { getCosts } from '@/domain/costs';
 import { formatCount, formatMoney, formatPercent, formatQuantity } from '@/domain/formatNumber';
-import { estimateDailyProfit, OCCUPANCY_WINDOW_DAY_COUNT } from '@/domain/profit';
+import { estimateDailyProfit, isRoughEstimate, OCCUPANCY_WINDOW_DAY_COUNT } from '@/domain/profit';
 import { useRecentOccupancy } from '@/hooks/useRecentOccupancy';
 import { useStoreValue } from '@/hooks/useRuntime';
 import { layout } from '@/styles/layout';
@@ -17,6 +15,7 @@ import { space } from '@/styles/tokens';
 import AddCostsCard from './AddCostsCard';
 import ProfitSkeleton from './ProfitSkeleton';
 import ProfitSummary from './ProfitSummary';
+import StatRow from './StatRow';
 
 function describeBreakEven({ price, assumesFullOccupancy }, { ratio }) {
   const condition = assumesFullOccupancy
@@ -26,7 +25,7 @@ function describeBreakEven({ price, assumesFullOccupancy }, { ratio }) {
 }
 
 function describeBasis({ net, breakEven }, { sampleCount }) {
-  const isRough = sampleCount < UPTIME_SLOTS_PER_DAY;
+  const isRough = isRoughEstimate(sampleCount);
   return [
     `${isRough ? 'A rough estimate' : 'Estimated'} from ${formatCount(sampleCount, 'check')} in the last ${OCCUPANCY_WINDOW_DAY_COUNT} days.`,
     breakEven?.assumesFullOccupancy && 'None found a rental, so break-even assumes fully rented.',
@@ -52,16 +51,18 @@ function Estimate({ machine, costs }) {
     <>
       <ProfitSummary breakdown={profit} caption="net per day" earningsLabel="Avg earnings" />
       <Divider />
-      <View style={layout.spread}>
-        <Stat
-          label="Break-even per GPU"
-          value={formatMoney(breakEven?.price)}
-          unit="/h"
-          color={breakEven?.isAboveListedPrice ? 'warning' : undefined}
-        />
-        <Stat label="Time rented" value={formatPercent(occupancy.ratio)} />
-        <Stat label="Avg power" value={formatQuantity(profit.averageWatts, 'W')} />
-      </View>
+      <StatRow
+        stats={[
+          {
+            label: 'Break-even',
+            value: formatMoney(breakEven?.price),
+            unit: '/GPU-h',
+            color: breakEven?.isAboveListedPrice ? 'warning' : undefined,
+          },
+          { label: 'Time rented', value: formatPercent(occupancy.ratio) },
+          { label: 'Avg power', value: formatQuantity(profit.averageWatts, 'W') },
+        ]}
+      />
       {breakEven?.isAboveListedPrice && (
         <Banner
           tone="warning"

@@ -2,10 +2,10 @@ import Decimal from 'decimal.js';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Figure from '@/components/ui/Figure';
-import Stat from '@/components/ui/Stat';
 import { isZeroAmount } from '@/domain/earnings';
 import { formatMoney, MISSING_VALUE } from '@/domain/formatNumber';
 import { layout } from '@/styles/layout';
+import StatRow from './StatRow';
 
 /**
  * Returns the theme colour of a net amount; only a loss has one.
@@ -29,11 +29,13 @@ export default function ProfitSummary({ breakdown, caption, earningsLabel }) {
         <Figure variant="figure" value={formatMoney(net)} color={getNetColor(net)} />
         <AppText variant="caption">{caption}</AppText>
       </View>
-      <View style={layout.spread}>
-        <Stat label={earningsLabel} value={formatMoney(earnings)} />
-        <Stat label="Electricity" value={formatCost(electricity)} />
-        <Stat label="Fixed costs" value={isZeroAmount(fixed) ? MISSING_VALUE : formatCost(fixed)} />
-      </View>
+      <StatRow
+        stats={[
+          { label: earningsLabel, value: formatMoney(earnings) },
+          { label: 'Electricity', value: formatCost(electricity) },
+          { label: 'Fixed costs', value: isZeroAmount(fixed) ? MISSING_VALUE : formatCost(fixed) },
+        ]}
+      />
     </>
   );
 }

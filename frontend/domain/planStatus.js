@@ -32,8 +32,8 @@ function describeSubscription({ source, expiresAt, willRenew, inGracePeriod }, c
     expiresAt && new Date(expiresAt) > currentTime ? formatDate(getLocalDate(expiresAt)) : null;
   if (inGracePeriod) {
     return {
-      caption: `Update your payment method${endDate ? ` by ${endDate}` : ''} to keep Premium`,
-      chip: { label: 'Payment due', tone: 'warning' },
+      caption: endDate ? `Update payment by ${endDate}` : 'Update your payment method',
+      chip: { label: 'Unpaid', tone: 'warning' },
     };
   }
   if (willRenew === false) {

@@ -1,19 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import PremiumFeatures from '@/components/premium/PremiumFeatures';
 import PurchasePanel from '@/components/premium/PurchasePanel';
-import Columns from '@/components/ui/Columns';
 import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import { useIsPremium } from '@/hooks/useRuntime';
-import { space } from '@/styles/tokens';
+import { layout } from '@/styles/layout';
+import { MIN_TOUCH_SIZE, space } from '@/styles/tokens';
 
 /** Sells Premium. Once the plan is Premium it continues to `route.params.nextRoute`, or goes back. */
 export default function PaywallScreen({ navigation, route }) {
   const nextRoute = route.params?.nextRoute;
   const isPremium = useIsPremium();
   const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
 
   // Following the plan covers a purchase, a restore and an approval that arrives later.
   useEffect(() => {
@@ -25,18 +27,25 @@ export default function PaywallScreen({ navigation, route }) {
   }, [isPremium, isFocused, navigation, nextRoute]);
 
   return (
-    <Screen>
+    <Screen isNarrow={!isLandscape}>
       <View style={styles.closeButton}>
         <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
       </View>
-      <Columns>
-        <PremiumFeatures />
-        <PurchasePanel />
-      </Columns>
+      <View style={isLandscape ? styles.landscape : styles.portrait}>
+        <View style={[layout.stack, isLandscape && layout.fill]}>
+          <PremiumFeatures hasLogo={!isLandscape} />
+        </View>
+        <View style={isLandscape && styles.sidePanel}>
+          <PurchasePanel />
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  closeButton: { alignSelf: 'flex-end', marginBottom: -space.xl, zIndex: 1 },
+  closeButton: { position: 'absolute', top: 0, right: 0, zIndex: 1 },
+  portrait: { gap: space.md, paddingTop: space.xxl },
+  landscape: { flexDirection: 'row', gap: space.xl },
+  sidePanel: { flex: 1, justifyContent: 'center', paddingTop: MIN_TOUCH_SIZE + space.sm },
 });

@@ -23,13 +23,16 @@ const FEATURES = [
   { icon: 'apps', title: 'Earnings widget', caption: 'Today’s total on your home screen' },
 ];
 
-/** The subscription's name and what it includes. */
-export default function PremiumFeatures() {
+/**
+ * The subscription's name and what it includes.
+ * @param {{ hasLogo: boolean }} props
+ */
+export default function PremiumFeatures({ hasLogo }) {
   return (
     <>
       <View style={[layout.centered, styles.brand]}>
-        <Logo size={52} />
-        <AppText variant="screenTitle" role="heading" isCentered style={styles.title}>
+        {hasLogo && <Logo size={52} />}
+        <AppText variant="screenTitle" role="heading" isCentered style={hasLogo && styles.title}>
           Rackyield Premium
         </AppText>
         <AppText color="secondaryText" isCentered>

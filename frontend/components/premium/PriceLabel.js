@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
-import Figure from '@/components/ui/Figure';
 import SkeletonBar from '@/components/ui/SkeletonBar';
 import { layout } from '@/styles/layout';
 import { textStyles } from '@/styles/tokens';
@@ -13,7 +12,12 @@ export default function PriceLabel({ price }) {
   return (
     <View style={layout.centered}>
       {price ? (
-        <Figure variant="hero" value={price} unit=" a month" />
+        <AppText variant="hero" isCentered>
+          {price}
+          <AppText variant="label" color="secondaryText" style={styles.period}>
+            {' a month'}
+          </AppText>
+        </AppText>
       ) : (
         <View accessible role="progressbar" aria-label="Loading the price" style={styles.skeleton}>
           <SkeletonBar width={170} height={30} />
@@ -27,5 +31,6 @@ export default function PriceLabel({ price }) {
 }
 
 const styles = StyleSheet.create({
+  period: { letterSpacing: 0 },
   skeleton: { height: textStyles.hero.lineHeight, justifyContent: 'center' },
 });

@@ -35,7 +35,7 @@ export default function PurchasePanel() {
           tone="warning"
           icon="cloud-offline"
           title="The store is not answering"
-          message="Check your connection to see the price."
+          message="Check your connection."
           action={{ label: 'Retry', onPress: retry }}
         />
       ) : (

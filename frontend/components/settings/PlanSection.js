@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@rackyield/core';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import BillingNotice from '@/components/premium/BillingNotice';
 import Chip from '@/components/ui/Chip';
@@ -29,8 +30,13 @@ export default function PlanSection() {
   const restore = useRestore();
   const { title, caption, chip } = describePlan(entitlement, useCurrentTime(HOUR_MS));
   const hasStore = entitlement?.source !== 'demo';
-  // Settings stays mounted, so a later purchase or lapse can contradict the last restore.
+  // A later purchase or lapse can contradict the last restore.
   const isRestoreResultOutdated = restore.result === (isPremium ? 'nothingToRestore' : 'restored');
+
+  // A tab stays mounted, so its notices would otherwise never clear.
+  useEffect(() => navigation.addListener('blur', restore.reset), [navigation, restore.reset]);
+  useEffect(() => navigation.addListener('blur', manage.reset), [navigation, manage.reset]);
+
   return (
     <>
       <RowGroup>

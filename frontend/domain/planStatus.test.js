@@ -1,0 +1,32 @@
+import { describePlan } from './planStatus';
+
+const CURRENT_TIME = new Date(2026, 10, 18, 14);
+const SUBSCRIPTION = {
+  premium: true,
+  expiresAt: new Date(2026, 11, 4, 23, 30).toISOString(),
+  willRenew: true,
+  inGracePeriod: false,
+  source: 'store',
+};
+
+test.each([[null], [{ premium: false }]])('the entitlement %j is the free plan', (entitlement) => {
+  expect(describePlan(entitlement, CURRENT_TIME).title).toBe('Free plan');
+});
+
+test.each([
+  [{}, 'Renews on Dec 4', 'Active'],
+  [{ expiresAt: null }, 'Renews monthly', 'Active'],
+  [{ expiresAt: CURRENT_TIME.toISOString() }, 'Renews monthly', 'Active'],
+  [{ willRenew: false }, 'Ends on Dec 4', 'Ending'],
+  [{ willRenew: false, expiresAt: null }, 'Ends after the month you paid for', 'Ending'],
+  [{ willRenew: null }, 'Paid until Dec 4', 'Active'],
+  [{ willRenew: null, expiresAt: null }, 'Billed monthly', 'Active'],
+  [{ inGracePeriod: true }, 'Update payment by Dec 4', 'Unpaid'],
+  [{ source: 'demo' }, 'Included in Demo Mode', 'Demo'],
+])('a subscription with %j reads "%s"', (fields, caption, chipLabel) => {
+  expect(describePlan({ ...SUBSCRIPTION, ...fields }, CURRENT_TIME)).toMatchObject({
+    title: 'Premium',
+    caption,
+    chip: { label: chipLabel },
+  });
+});

@@ -19,6 +19,7 @@ import { space } from '@/styles/tokens';
 import ActivityEmptyState from './ActivityEmptyState';
 import EventRow from './EventRow';
 import MachineFilter from './MachineFilter';
+import MachinePicker from './MachinePicker';
 
 function DayHeader({ date }) {
   const label = formatDayLabel(date, useCurrentTime(MINUTE_MS));
@@ -76,12 +77,18 @@ export default function ActivityList({ header, onOpenSettings }) {
   const machines = useFleet() ?? [];
   const machinesById = new Map(machines.map((machine) => [machine.id, machine]));
   const [selectedMachineId, setSelectedMachineId] = useState();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedMachine = machinesById.get(selectedMachineId);
   const feed = useEvents(selectedMachine?.id);
   const { status, events, refresh, nextPage } = feed;
   const hasFilter = selectedMachine
     ? status !== 'notRegistered'
     : machines.length > 1 && events.length > 0;
+
+  function selectMachine(machineId) {
+    setIsPickerOpen(false);
+    setSelectedMachineId(machineId);
+  }
 
   const listHeader = (
     <View style={layout.stack}>
@@ -97,9 +104,9 @@ export default function ActivityList({ header, onOpenSettings }) {
       )}
       {hasFilter && (
         <MachineFilter
-          machines={machines}
-          selectedMachine={selectedMachine}
-          onChange={setSelectedMachineId}
+          machineName={selectedMachine?.name}
+          onOpenPicker={() => setIsPickerOpen(true)}
+          onClear={() => selectMachine(undefined)}
         />
       )}
     </View>
@@ -133,10 +140,15 @@ export default function ActivityList({ header, onOpenSettings }) {
         ListFooterComponent={nextPage && <NextPageFooter nextPage={nextPage} />}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={[styles.content, contentPadding]}
-        // The picker's modal is a descendant, and without this its first tap only closes the keyboard.
-        keyboardShouldPersistTaps="handled"
         refreshControl={<PullToRefresh refresh={refresh} />}
       />
+      {isPickerOpen && (
+        <MachinePicker
+          machines={machines}
+          onSelect={selectMachine}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </ScreenFrame>
   );
 }

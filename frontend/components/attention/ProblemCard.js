@@ -41,7 +41,7 @@ export default function ProblemCard({ problem, machine, style, children }) {
         {problem.dailyRiskDollars > 0 && (
           <View accessible aria-label={`An estimated ${risk} a day at risk`} style={layout.end}>
             <Figure value={risk} unit="/day" />
-            <AppText variant="caption">at risk</AppText>
+            <AppText variant="caption">est. at risk</AppText>
           </View>
         )}
       </View>

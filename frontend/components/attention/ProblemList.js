@@ -8,7 +8,6 @@ import PullToRefresh from '@/components/ui/PullToRefresh';
 import { getProblemKey } from '@/domain/problems';
 import { useMachine } from '@/hooks/useFleet';
 import { useProblemRefresh } from '@/hooks/useProblems';
-import { useIsPremium } from '@/hooks/useRuntime';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -19,12 +18,11 @@ const CELL_INSET = space.md / 2;
 
 function ProblemItem({ problem }) {
   const navigation = useNavigation();
-  const isPremium = useIsPremium();
   const machine = useMachine(problem.machineId);
   return (
     <ProblemCard problem={problem} machine={machine} style={styles.card}>
       <View style={styles.buttons}>
-        {isPremium && <MuteButton machine={machine} style={styles.button} />}
+        <MuteButton machine={machine} style={styles.button} />
         <Button
           variant="inset"
           label="Open machine"

@@ -96,7 +96,10 @@ function listAndroidExpectations() {
       ]),
     ),
     'android/gradle.properties': [/^AsyncStorage_db_size_in_MB=512$/m],
-    [`${WIDGET_LIBRARY_SOURCES}/RNWidget.java`]: [/UUID\.randomUUID\(\) \+ "\.png"/],
+    [`${WIDGET_LIBRARY_SOURCES}/RNWidget.java`]: [
+      /UUID\.randomUUID\(\) \+ "\.png"/,
+      /intent\.setData\(/,
+    ],
     [`${WIDGET_LIBRARY_SOURCES}/RNWidgetImageProvider.java`]: [/if \(!file\.isFile\(\)\)/],
   };
 }

@@ -13,6 +13,34 @@ import CostField from './CostField';
 import CostFormDialog from './CostFormDialog';
 
 const MAX_LISTED_NAME_COUNT = 3;
+const FLEET_FIELDS = [
+  {
+    name: 'electricityPrice',
+    label: 'Electricity price',
+    unit: '$ per kWh',
+    hint: 'One price for all your machines.',
+  },
+];
+const MACHINE_FIELDS = [
+  {
+    name: 'idleWatts',
+    label: 'Idle power',
+    unit: 'watts',
+    hint: 'The whole machine, with no GPU rented.',
+  },
+  {
+    name: 'fullLoadWatts',
+    label: 'Full-load power',
+    unit: 'watts',
+    hint: 'The whole machine, with every GPU working.',
+  },
+  {
+    name: 'fixedMonthlyCost',
+    label: 'Fixed cost (optional)',
+    unit: '$ per month',
+    hint: 'Rack space, internet or financing for this machine.',
+  },
+];
 
 function describeIdenticalMachines(machines, overwrittenCount) {
   const names = machines.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
@@ -30,14 +58,18 @@ export default function CostForm({ machine }) {
   const form = useCostForm(machine);
   const inputsRef = useRef({});
 
-  const getFieldProps = (field) => ({
-    value: form.texts[field],
-    errorMessage: form.errorMessages[field],
-    onChangeText: (text) => form.setText(field, text),
-  });
-  const registerInput = (field, input) => {
-    inputsRef.current[field] = input;
-  };
+  const renderField = ({ name, ...fieldProps }) => (
+    <CostField
+      key={name}
+      {...fieldProps}
+      ref={(input) => {
+        inputsRef.current[name] = input;
+      }}
+      value={form.texts[name]}
+      errorMessage={form.errorMessages[name]}
+      onChangeText={(text) => form.setText(name, text)}
+    />
+  );
 
   function submitForm() {
     // Focus scrolls the invalid field into view.
@@ -47,38 +79,8 @@ export default function CostForm({ machine }) {
 
   return (
     <>
-      <Card>
-        <CostField
-          {...getFieldProps('electricityPrice')}
-          ref={(input) => registerInput('electricityPrice', input)}
-          label="Electricity price"
-          unit="$ per kWh"
-          hint="One price for all your machines."
-        />
-      </Card>
-      <Card style={{ gap: space.lg }}>
-        <CostField
-          {...getFieldProps('idleWatts')}
-          ref={(input) => registerInput('idleWatts', input)}
-          label="Idle power"
-          unit="watts"
-          hint="The whole machine, with no GPU rented."
-        />
-        <CostField
-          {...getFieldProps('fullLoadWatts')}
-          ref={(input) => registerInput('fullLoadWatts', input)}
-          label="Full-load power"
-          unit="watts"
-          hint="The whole machine, with every GPU working."
-        />
-        <CostField
-          {...getFieldProps('fixedMonthlyCost')}
-          ref={(input) => registerInput('fixedMonthlyCost', input)}
-          label="Fixed cost (optional)"
-          unit="$ per month"
-          hint="Rack space, internet or financing for this machine."
-        />
-      </Card>
+      <Card>{FLEET_FIELDS.map(renderField)}</Card>
+      <Card style={{ gap: space.lg }}>{MACHINE_FIELDS.map(renderField)}</Card>
       {form.identicalMachines.length > 0 && (
         <RowGroup>
           <ListRow

@@ -25,6 +25,7 @@ test('alerts before the first save', async ({ app, page, backend }) => {
   await openAlerts(page);
   await captureScreen(page, 'alerts-not-set-up');
   await enableAlerts(page, 'Quiet hours', 'Temperature', 'Is rented');
+  await page.getByRole('heading', { name: 'Alerts' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'alerts-unsaved');
   backend.notificationServer.setUnreachable();
   await getButton(page, 'Save').click();
@@ -62,6 +63,16 @@ test('alerts that are not working', async ({ app, page, backend }) => {
   await banner.click();
   await page.getByRole('radio', { name: 'Settings' }).click();
   await captureScreen(page, 'alerts-not-working');
+});
+
+test('alerts whose status cannot be read', async ({ app, page, backend }) => {
+  await app.signInAsPremium();
+  await saveAlerts(page, 'Goes offline');
+  backend.notificationServer.setUnreachable();
+  await app.open('/alerts');
+  await page.getByRole('radio', { name: 'Settings' }).click();
+  await expect(page.getByText('Unknown', { exact: true })).toBeVisible();
+  await captureScreen(page, 'alerts-status-unknown');
 });
 
 test('a muted machine', async ({ app, page, backend }) => {

@@ -25,11 +25,21 @@ export default function AlertSettings({ header, form }) {
     <View style={layout.fill}>
       <Screen>
         {header}
-        <SectionLabel>Tell me when a machine</SectionLabel>
+        {!form.isSetUp && (
+          <AppText variant="caption">
+            Saving sends your API key to Rackyield’s alert server, which stores it encrypted and
+            checks your machines.
+          </AppText>
+        )}
         <Columns>
-          <AlertToggles form={form} />
           <>
+            <SectionLabel>Tell me when a machine</SectionLabel>
+            <AlertToggles names={['rented', 'stopped', 'offline']} form={form} />
             <TemperatureCard form={form} />
+          </>
+          <>
+            <SectionLabel>And when it</SectionLabel>
+            <AlertToggles names={['health', 'idle']} form={form} />
             <QuietHoursCard form={form} />
           </>
         </Columns>
@@ -48,7 +58,7 @@ export default function AlertSettings({ header, form }) {
           </AppText>
         )}
         <TestAlertButton isDisabled={!form.isSetUp} />
-        <MonitoringNote form={form} />
+        {form.isSetUp && !form.hasEnabledAlert && <MonitoringNote form={form} />}
         {hasUnsavedEdits && <View style={{ height: barHeight }} />}
       </Screen>
       {hasUnsavedEdits && <UnsavedEditsBar form={form} onHeightChange={setBarHeight} />}

@@ -25,16 +25,16 @@ const TOGGLES = {
 };
 
 /**
- * The switches of the alerts that have no further setting.
- * @param {{ form: import('@/hooks/useAlertForm').AlertForm }} props
+ * A group of switches for alerts that have no further setting.
+ * @param {{ names: (keyof typeof TOGGLES)[], form: import('@/hooks/useAlertForm').AlertForm }} props
  */
-export default function AlertToggles({ form }) {
+export default function AlertToggles({ names, form }) {
   return (
     <RowGroup>
-      {Object.entries(TOGGLES).map(([name, rowProps]) => (
+      {names.map((name) => (
         <SwitchRow
           key={name}
-          {...rowProps}
+          {...TOGGLES[name]}
           isOn={form.settings[name]}
           onChange={(isOn) => form.updateSettings({ [name]: isOn })}
         />

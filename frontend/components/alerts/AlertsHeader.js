@@ -39,6 +39,7 @@ function Subtitle({ health: { state, lastSuccessfulPollAt }, isSetUp }) {
  */
 export default function AlertsHeader({ form, segment, onSegmentChange }) {
   const health = useAlertHealth();
+  const hasHiddenEdits = form.hasUnsavedEdits && segment !== 'settings';
   return (
     <View style={layout.stack}>
       <ScreenHeader title="Alerts" subtitle={<Subtitle health={health} isSetUp={form.isSetUp} />}>
@@ -48,7 +49,7 @@ export default function AlertsHeader({ form, segment, onSegmentChange }) {
         label="Alerts section"
         options={[
           { value: 'activity', label: 'Activity' },
-          { value: 'settings', label: form.hasUnsavedEdits ? 'Settings (unsaved)' : 'Settings' },
+          { value: 'settings', label: hasHiddenEdits ? 'Settings (unsaved)' : 'Settings' },
         ]}
         value={segment}
         onChange={onSegmentChange}

@@ -66,6 +66,7 @@ export default function MuteDialog({ machine, onClose }) {
             key={label}
             variant="inset"
             label={label}
+            isCompact
             isBusy={mute.isPending && label === chosenLabel}
             isDisabled={mute.isPending}
             onPress={() => {

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
@@ -8,21 +9,30 @@ import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { space } from '@/styles/tokens';
 
+// In a lower window the bar and the tab bar together would cover the switches.
+const MIN_BOTTOM_BAR_WINDOW_HEIGHT = 500;
+const CORNER_BAR_WIDTH = 340;
+
 /**
- * Floats above the tab bar, so that an unsaved switch cannot pass for a saved one while the end
+ * Floats over the form, so that an unsaved switch cannot pass for a saved one while the end
  * of the form is scrolled out of view.
  * @param {{ form: import('@/hooks/useAlertForm').AlertForm, onHeightChange: (height: number) => void }} props
  */
 export default function UnsavedEditsBar({ form, onHeightChange }) {
   const theme = useTheme();
   const { paddingLeft, paddingRight, paddingBottom } = useScreenLayout().contentPadding;
+  const insets = useSafeAreaInsets();
+  const position =
+    useWindowDimensions().height >= MIN_BOTTOM_BAR_WINDOW_HEIGHT
+      ? { left: paddingLeft, right: paddingRight, bottom: paddingBottom - space.lg }
+      : { top: insets.top + space.xs, right: paddingRight, width: CORNER_BAR_WIDTH };
   return (
     <Card
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[
         layout.row,
         styles.bar,
-        { left: paddingLeft, right: paddingRight, bottom: paddingBottom - space.lg },
+        position,
         { borderColor: theme.tints.warning.border, boxShadow: `0 4px 24px ${theme.shadow}` },
       ]}
     >

@@ -16,16 +16,11 @@ import {
   getSection,
   launchWithEarnings,
   openDashboard,
+  openLoadedDashboard,
 } from '../support/app/earnings';
 
 const getChart = () => screen.getByLabelText('Daily earnings, Oct 20 to Nov 18');
 const getRows = () => screen.getAllByTestId('earnings-row');
-
-async function openLoadedDashboard(options) {
-  const services = await launchWithEarnings(options);
-  await openDashboard();
-  return services;
-}
 
 describe('figures', () => {
   test('the dashboard shows the balance and the four totals', async () => {
@@ -57,7 +52,9 @@ describe('figures', () => {
   });
 
   test('the free plan is locked and makes no earnings request', async () => {
-    const { fakeMarketplace } = await openLoadedDashboard({ isPremium: false });
+    const { fakeMarketplace } = await launchWithEarnings({ isPremium: false });
+
+    await openDashboard();
 
     expect(screen.getByRole('button', { name: 'Unlock with Premium' })).toBeOnTheScreen();
     expect(fakeMarketplace.getRequests('earnings')).toEqual([]);
@@ -133,7 +130,8 @@ describe('table by machine', () => {
   test('600 machines take three requests and are disclosed in steps', async () => {
     const machines = generateMachineRows({ machineCount: 600 });
     const earnings = machines.map(({ id }) => buildEarningsRow(id, '2026-11-02', { gpu_earn: 1 }));
-    const { fakeMarketplace } = await openLoadedDashboard({ machines, earnings });
+    const { fakeMarketplace } = await launchWithEarnings({ machines, earnings });
+    await openDashboard();
     expect(getRows()).toHaveLength(15);
 
     await press('Show 50 more of 585');

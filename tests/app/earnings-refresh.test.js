@@ -19,16 +19,10 @@ import {
   getSection,
   launchWithEarnings,
   openDashboard,
+  openLoadedDashboard,
 } from '../support/app/earnings';
 
 const countRequests = ({ fakeMarketplace }) => fakeMarketplace.getRequests('earnings').length;
-
-async function openLoadedDashboard(options) {
-  const services = await launchWithEarnings(options);
-  await openDashboard();
-  services.fakeMarketplace.clearRequests();
-  return services;
-}
 
 async function relaunchOffline(services, currentTime) {
   await setAirplaneMode(services, true);

@@ -45,6 +45,14 @@ export async function openDashboard() {
   await advanceRequests(2);
 }
 
+/** Signs in, loads the dashboard and clears the marketplace's request log. */
+export async function openLoadedDashboard(options) {
+  const services = await launchWithEarnings(options);
+  await openDashboard();
+  services.fakeMarketplace.clearRequests();
+  return services;
+}
+
 /** Opens Statement Export from the dashboard. */
 export async function openStatement() {
   await openDashboard();

@@ -1,8 +1,10 @@
+import { TextDatePicker } from '../fakes/TextDatePicker';
+
 const KEYCHAIN_ENTRY_NAME = 'dev-keychain';
 
 /**
  * Creates the browser preview's stand-ins for the services that need a phone.
- * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents'>}
+ * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'DatePicker'>}
  */
 export function createBrowserServices() {
   return {
@@ -13,6 +15,7 @@ export function createBrowserServices() {
     },
     network: { onChange: subscribeToConnection },
     documents: createBrowserDocuments(),
+    DatePicker: TextDatePicker,
   };
 }
 

@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 import { createInstallationToken } from '@/platform/installationToken';
 import { createNotificationServerClient } from '@/services/createNotificationServerClient';
 import { createListenerSet } from '../fakes/createListenerSet';
-import { TextDatePicker } from '../fakes/TextDatePicker';
 import { connectToBackend } from './connectToBackend';
 import { createDevPushGateway } from './createDevPushGateway';
 
@@ -37,7 +36,6 @@ export function createDevServices({ backendUrl, notificationTray }) {
     pushGateway: createDevPushGateway({ backend, notificationTray }),
     localNotifier: createOverlayNotifier(notificationTray),
     widgets: { publish: async () => {} },
-    DatePicker: TextDatePicker,
     ...createPlatformServices(),
   };
 }

@@ -1,13 +1,14 @@
 import * as SecureStore from 'expo-secure-store';
+import DatePicker from '@/platform/DatePicker';
+import { createDocuments } from '@/platform/documents';
 import { createNetwork } from '@/platform/network';
-import { createFakeDocuments } from '../fakes/createFakeDocuments';
 
 // Separate from the production entry, so that a test key never replaces a real one.
 const KEYCHAIN_ENTRY_NAME = 'dev-keychain';
 
 /**
  * Creates the services of a development build that use the phone itself.
- * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents'>}
+ * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'DatePicker'>}
  */
 export function createPhoneServices() {
   return {
@@ -17,6 +18,7 @@ export function createPhoneServices() {
       deleteKey: () => SecureStore.deleteItemAsync(KEYCHAIN_ENTRY_NAME),
     },
     network: createNetwork(),
-    documents: createFakeDocuments(),
+    documents: createDocuments(),
+    DatePicker,
   };
 }

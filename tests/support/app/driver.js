@@ -43,7 +43,7 @@ export async function advanceTime(durationMs) {
 
 /** Starts a new process: only what `services` hold survives from an earlier launch. */
 export async function launchApp(services) {
-  if (screen.isDetached === false) screen.unmount();
+  if (!screen.isDetached) screen.unmount();
   [AppState, Linking].forEach(captureListeners);
   render(<App services={{ ...services }} />);
   await settle();

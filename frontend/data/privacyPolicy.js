@@ -9,7 +9,7 @@ export const PRIVACY_POLICY = {
     {
       heading: 'On your phone',
       paragraphs: [
-        'Your Vast.ai API key is kept in the phone’s secure storage. The app sends it to Vast.ai to read your machines and earnings, and to our server only if you turn on alerts.',
+        'Your Vast.ai API key is kept in the phone’s secure storage. The app sends it to Vast.ai to read your machines, earnings and market prices, and to our server only if you turn on alerts.',
         'The app also keeps your latest machine and earnings data, uptime, recent activity, machine order, nicknames, costs and settings. Widgets show part of this data on your home screen.',
         'Your balance, earnings history, costs and nicknames are never sent to our server. A statement leaves your phone only when you share it.',
       ],
@@ -19,7 +19,7 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         'To check your machines while your phone sleeps, the server stores your API key, your phone’s notification token and the store’s reference for your subscription, all encrypted.',
         'It also stores a random identifier for this installation, whether the phone uses iOS or Android, your alert settings and time zone, and your machines’ IDs, names, latest state, activity and uptime.',
-        'The server uses your key only to read your machine list. It sees your IP address when the app connects, and uses it to limit abuse.',
+        'The server uses your key only to read your machine list. It sees your IP address when the app connects, uses it to limit abuse, and does not store it.',
       ],
     },
     {
@@ -33,13 +33,14 @@ export const PRIVACY_POLICY = {
       heading: 'How long the server keeps it',
       paragraphs: [
         'Activity is kept for 90 days. Uptime is kept by machine ID for the current month and the 24 before it, and is deleted 30 days after the machine was last checked.',
-        'Everything else, and your activity, is deleted when you sign out, when Premium ends or when Vast.ai no longer accepts your key. A key that several phones use is deleted with the last of them.',
+        'Your key, your activity and the rest are deleted when you sign out, when Premium ends or cannot be confirmed for three days, or when Vast.ai no longer accepts your key. An alert that is waiting to be sent is kept for up to 6 more hours.',
+        'Turning every alert off keeps them, so that Activity and uptime continue. A key that several phones use is deleted with the last of them.',
       ],
     },
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Sign out in Settings to delete your data from the phone and the server. Without a connection, the app asks the server again the next time it is open and online.',
+        'Sign out in Settings to delete your data from the phone and the server; uptime follows 30 days later. Without a connection, the app asks the server again the next time it is open and online.',
         'Sign out before you uninstall. Otherwise the server keeps your data until Premium ends, or until 30 days after it learns that alerts cannot reach your phone. You can also delete the key at Vast.ai at any time, which ends all access.',
       ],
     },

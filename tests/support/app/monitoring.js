@@ -1,11 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
-import { API_KEY, applyChange, launchSignedIn, openTab, press } from './driver';
+import { launchOnAlertsTab, toggleSwitch } from './alerts';
+import { API_KEY, applyChange, press } from './driver';
 
 /** Signs in with Premium and saves the health alert, which ends on the Alerts tab's settings. */
 export async function launchRegistered(options) {
-  const services = await launchSignedIn({ isPremium: true, ...options });
-  await openTab('Alerts');
-  await press('Has a health problem', 'switch');
+  const services = await launchOnAlertsTab(options);
+  await toggleSwitch('Has a health problem');
   await press('Save');
   return services;
 }

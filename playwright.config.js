@@ -49,5 +49,13 @@ module.exports = defineConfig({
       timeout: 240_000,
       use: { deviceScaleFactor: 2 },
     },
+    {
+      name: 'benchmark',
+      testDir: 'tests/benchmarks',
+      testMatch: '*.benchmark.js',
+      timeout: 600_000,
+      // A browser animates skeletons on the main thread, which would count a wait as CPU time.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
 });

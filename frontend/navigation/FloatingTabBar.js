@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
+import PageFade from '@/components/ui/PageFade';
 import Touchable from '@/components/ui/Touchable';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
@@ -31,7 +32,10 @@ export default function FloatingTabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, space.sm) + space.xs }]}>
+    <View
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, space.sm) + space.xs }]}
+    >
+      <PageFade />
       <View role="tablist" style={[styles.capsule, surface]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -50,12 +54,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
                 size={21}
                 color={color}
               />
-              <AppText
-                variant="chip"
-                color={color}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}
-              >
+              <AppText variant="smallChip" color={color} maxFontSizeMultiplier={1.2}>
                 {route.name}
               </AppText>
               <View style={[styles.indicator, isSelected && { backgroundColor: theme.accent }]} />
@@ -70,8 +69,10 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: 14,
-    right: 14,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 14,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -85,6 +86,5 @@ const styles = StyleSheet.create({
     borderRadius: TAB_BAR_HEIGHT / 2,
   },
   tab: { gap: 2, paddingTop: space.xs },
-  label: { fontSize: 11 },
   indicator: { width: 14, height: 2.5, borderRadius: 2 },
 });

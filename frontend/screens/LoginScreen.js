@@ -57,11 +57,16 @@ export default function LoginScreen({ navigation }) {
           No account, no tracking. Your key goes only to Vast.ai and, for alerts, to our server.
         </AppText>
         <IndependenceNotice />
-        <TextButton
-          label="Privacy"
-          color="secondaryText"
-          onPress={() => navigation.navigate('Privacy')}
-        />
+        <View style={layout.row}>
+          {['Privacy', 'Terms'].map((routeName) => (
+            <TextButton
+              key={routeName}
+              label={routeName}
+              color="secondaryText"
+              onPress={() => navigation.navigate(routeName)}
+            />
+          ))}
+        </View>
       </View>
     </Screen>
   );

@@ -101,5 +101,6 @@ export const textStyles = {
   caption: defineTextStyle('regular', 13, 18),
   footnote: defineTextStyle('regular', 12, 16),
   chip: defineTextStyle('bold', 12, 16),
+  smallChip: defineTextStyle('bold', 11, 16),
   overline: defineTextStyle('bold', 11, 16, { letterSpacing: 0.8, textTransform: 'uppercase' }),
 };

@@ -4,7 +4,7 @@ import { getMachineItem } from '../support/browser/fleet.js';
 test('machine in Demo Mode', async ({ app, page }) => {
   await app.enterDemoMode();
   await getMachineItem(page, 'atlas-02').click();
-  await expect(page.getByText(/[\d,]{3,} checks/)).toBeVisible();
+  await expect(page.getByText(/· [\d,]{3,} checks/)).toBeVisible();
   await captureScreen(page, 'machine-demo');
   await page.getByRole('button', { name: /Nickname/ }).click();
   await page.getByLabel('Nickname', { exact: true }).fill('Basement rack');

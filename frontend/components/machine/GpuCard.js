@@ -1,21 +1,17 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import Divider from '@/components/ui/Divider';
 import Stat from '@/components/ui/Stat';
-import { getSlotStates } from '@/domain/fleet';
 import { formatMoney, formatPercent, formatTemperature } from '@/domain/formatNumber';
 import { useTemperatureThreshold } from '@/hooks/useFleet';
 import { useDemoMode } from '@/hooks/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
-import GpuTile from './GpuTile';
+import GpuGrid from './GpuGrid';
 import OccupancyText from './OccupancyText';
 import { getTemperatureColor } from './statusAppearance';
-
-const MIN_CELL_WIDTH = 78;
 
 /**
  * Machine Detail's first card: each GPU, then the averages, price and reliability.
@@ -23,12 +19,9 @@ const MIN_CELL_WIDTH = 78;
  */
 export default function GpuCard({ machine }) {
   const { isDemo } = useDemoMode();
-  const { fontScale } = useWindowDimensions();
-  const [gridWidth, setGridWidth] = useState(Infinity);
   const isOffline = machine.status === 'offline';
   const temperatureContext = { isOffline, tempThresholdC: useTemperatureThreshold() };
   const isHot = getTemperatureColor(machine.maxTempC, temperatureContext) === 'warning';
-  const cellWidth = gridWidth >= 4 * MIN_CELL_WIDTH * fontScale ? '25%' : '50%';
   return (
     <Card>
       <View style={layout.spread}>
@@ -38,20 +31,10 @@ export default function GpuCard({ machine }) {
         <Chip
           icon="thermometer-outline"
           tone={isHot ? 'warning' : 'neutral'}
-          label={`Hottest GPU ${formatTemperature(machine.maxTempC)}`}
+          label={`${isOffline ? 'Last reading' : 'Hottest GPU'} ${formatTemperature(machine.maxTempC)}`}
         />
       </View>
-      <View style={styles.grid} onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
-        {getSlotStates(machine).map((state, index) => (
-          <View key={index} style={[styles.cell, { width: cellWidth }]}>
-            <GpuTile
-              gpu={machine.gpus[index]}
-              state={state}
-              temperatureColor={getTemperatureColor(machine.gpus[index].tempC, temperatureContext)}
-            />
-          </View>
-        ))}
-      </View>
+      <GpuGrid machine={machine} temperatureContext={temperatureContext} />
       {machine.gpus.length > 1 && (
         <AppText variant="footnote">
           {isDemo
@@ -60,17 +43,40 @@ export default function GpuCard({ machine }) {
         </AppText>
       )}
       <Divider />
-      <View style={layout.spread}>
-        <Stat label="Avg per hour" value={formatMoney(machine.avgEarnPerHour)} />
-        <Stat label="Avg per day" value={formatMoney(machine.avgEarnPerDay)} />
-        <Stat label="Per GPU" value={formatMoney(machine.pricePerHour)} unit="/h" />
-        <Stat label="Reliability" value={formatPercent(machine.reliability)} />
+      <View style={styles.stats}>
+        <View style={styles.statPair}>
+          <Stat
+            label="Avg per hour"
+            value={formatMoney(machine.avgEarnPerHour)}
+            style={styles.stat}
+          />
+          <Stat
+            label="Avg per day"
+            value={formatMoney(machine.avgEarnPerDay)}
+            style={styles.stat}
+          />
+        </View>
+        <View style={styles.statPair}>
+          <Stat
+            label="Per GPU"
+            value={formatMoney(machine.pricePerHour)}
+            unit="/h"
+            style={styles.stat}
+          />
+          <Stat
+            label="Reliability"
+            value={formatPercent(machine.reliability)}
+            style={styles.stat}
+          />
+        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { padding: space.xs },
+  // Pairs wrap together, so a narrow screen gets two even rows.
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  statPair: { flexDirection: 'row', flexGrow: 1, gap: space.sm },
+  stat: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { radii } from '@/styles/tokens';
 
-const RENTAL_LABELS = { on_demand: 'On demand', interruptible: 'Bid', reserved: 'Reserved' };
+export const RENTAL_LABELS = { on_demand: 'On demand', interruptible: 'Bid', reserved: 'Reserved' };
 const STATE_LABELS = { free: 'Free', offline: 'Offline', unknown: 'Unknown' };
 
 /**
@@ -17,7 +17,6 @@ export default function GpuTile({ gpu, state, temperatureColor }) {
   const theme = useTheme();
   const isRented = state === 'rented';
   const color = isRented ? 'accent' : 'secondaryText';
-  const textProps = { color, numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <Tinted
       accessible
@@ -28,15 +27,14 @@ export default function GpuTile({ gpu, state, temperatureColor }) {
         !isRented && { backgroundColor: theme.inset, borderColor: theme.border },
       ]}
     >
-      <AppText variant="chip" {...textProps} style={styles.label}>{`GPU ${gpu.index}`}</AppText>
+      <AppText variant="smallChip" color={color}>{`GPU ${gpu.index}`}</AppText>
       <AppText
         variant="heading"
-        {...textProps}
         color={gpu.tempC === null ? 'secondaryText' : (temperatureColor ?? 'text')}
       >
         {formatTemperature(gpu.tempC)}
       </AppText>
-      <AppText variant="chip" {...textProps} style={styles.label}>
+      <AppText variant="smallChip" color={color}>
         {isRented ? RENTAL_LABELS[gpu.rentalType] : STATE_LABELS[state]}
       </AppText>
     </Tinted>
@@ -45,5 +43,4 @@ export default function GpuTile({ gpu, state, temperatureColor }) {
 
 const styles = StyleSheet.create({
   tile: { gap: 3, paddingVertical: 10, paddingHorizontal: 2, borderRadius: radii.tile },
-  label: { fontSize: 11 },
 });

@@ -34,8 +34,13 @@ export default function HardwareCard({ machine }) {
         <Chip {...(VERIFICATION_APPEARANCES[machine.verified] ?? UNKNOWN_VERIFICATION)} />
       </View>
       <View style={styles.grid}>
-        {facts.map(([label, value]) => (
-          <Stat key={label} label={label} value={value} style={styles.fact} />
+        {facts.map(([label, value], index) => (
+          <Stat
+            key={label}
+            label={label}
+            value={value}
+            style={index % 2 === 0 ? styles.wideFact : styles.fact}
+          />
         ))}
       </View>
     </Card>
@@ -44,5 +49,7 @@ export default function HardwareCard({ machine }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  fact: { width: '50%', paddingRight: space.sm },
+  // The left column holds the model names.
+  wideFact: { width: '60%', paddingRight: space.md },
+  fact: { width: '40%' },
 });

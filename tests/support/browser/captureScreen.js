@@ -108,7 +108,7 @@ function waitForStableLayout(page) {
   );
 }
 
-// Runs in the page. Icons are glyphs of the private use area and keep their size, as on a phone.
+// Runs in the page. Widgets and icons (private-use glyphs) keep their size, as on a phone.
 // Returns whether any element changed.
 function scaleText(scale) {
   const previousStyles = globalThis.unscaledTextStyles ?? new Map();
@@ -120,6 +120,7 @@ function scaleText(scale) {
     [...element.childNodes].some((node) => /[^\s\p{Co}]/u.test(node.nodeValue ?? ''));
   const measurements = [...document.body.querySelectorAll('*:not(script, style)')]
     .filter((element) => element.matches('input') || hasText(element))
+    .filter((element) => !element.closest('[data-testid^="widget-"]'))
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, sizes: { fontSize, lineHeight } };

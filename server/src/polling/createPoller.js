@@ -8,7 +8,8 @@ import { createTokenBucket } from './createTokenBucket.js';
 import { evaluateFailedPoll, evaluateSuccessfulPoll } from './evaluatePoll.js';
 
 // Frequent small claims spread the responses, so parsing them never blocks API requests for long.
-const CLAIM_INTERVAL_MS = 50;
+const CLAIM_INTERVAL_MS = 25;
+const MAX_CLAIM_SIZE = 16;
 const IDLE_CLAIM_INTERVAL_MS = 250;
 const FLUSH_INTERVAL_MS = 200;
 const MAX_UNSAVED_POLLS = 2000;
@@ -65,14 +66,12 @@ export function createPoller(services) {
     const tokenBucket = createTokenBucket(config.maxPollsPerSecond);
     async function runIteration() {
       const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - buffer.countOutcomes();
-      const limit = Math.min(capacity, tokenBucket.countTokens());
+      const limit = Math.min(MAX_CLAIM_SIZE, capacity, tokenBucket.countTokens());
       if (limit < 1) return CLAIM_INTERVAL_MS;
       const claimedCount = await startPolls(limit);
       tokenBucket.takeTokens(claimedCount);
       if (claimedCount === 0) return IDLE_CLAIM_INTERVAL_MS;
-      // With a backlog, waiting while the bucket is full would lower the rate below the cap.
-      const isBacklogged = claimedCount === limit && tokenBucket.countTokens() >= limit / 2;
-      return isBacklogged ? 0 : CLAIM_INTERVAL_MS;
+      return claimedCount === MAX_CLAIM_SIZE ? 0 : CLAIM_INTERVAL_MS;
     }
     return startLoop({ name: 'claim', runIteration, logger });
   }

@@ -59,8 +59,12 @@ function listIosExpectations() {
     ],
     'targets/widgets/Info.plist': [/com\.apple\.widgetkit-extension/],
     'ios/.targets/RackyieldWidgets/generated.entitlements': [APP_GROUP_PATTERN],
-    'ios/Rackyield/Rackyield.entitlements': [APP_GROUP_PATTERN],
+    'ios/Rackyield/Rackyield.entitlements': [APP_GROUP_PATTERN, /<key>aps-environment</],
+    'ios/Rackyield/PrivacyInfo.xcprivacy': [/1C8F\.1/, /NSPrivacyCollectedDataTypeUserID/],
+    'ios/Rackyield/AppDelegate.swift': [/ExpoAppDelegate, ExpoReactNativeFactoryProvider/],
     'ios/Rackyield/Info.plist': [
+      // An app built with the iOS 27 SDK terminates at launch without a scene delegate.
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
       /UIBackgroundModes<\/key>\s*<array>(\s*<string>[^<]*<\/string>)*\s*<string>processing</,
       /BGTaskSchedulerPermittedIdentifiers<\/key>\s*<array>\s*<string>com\.expo\.modules\.backgroundtask\.processing</,
       /CFBundleURLSchemes<\/key>\s*<array>\s*<string>rackyield</,
@@ -81,6 +85,8 @@ function listAndroidExpectations() {
   return {
     [`${ANDROID_SOURCES}/AndroidManifest.xml`]: [
       /<data android:scheme="rackyield"/,
+      /default_notification_channel_id" android:value="alerts"/,
+      /firebase_messaging_auto_init_enabled" android:value="false"/,
       ...widgets.map(
         ({ name }) =>
           new RegExp(`<receiver android:name=".widget.${name}" android:exported="false"`),

@@ -7,6 +7,7 @@ import RecoveryScreen from '@/components/app/RecoveryScreen';
 import ThemeProvider from '@/components/app/ThemeProvider';
 import { DemoContext } from '@/hooks/RuntimeContext';
 import { useRuntimeLoader } from '@/hooks/useRuntimeLoader';
+import { createLinking } from '@/navigation/linking';
 import RuntimeRoot from '@/navigation/RuntimeRoot';
 import { startDemo } from '@/runtime/startDemo';
 import { fontAssets } from '@/styles/fonts';
@@ -20,6 +21,7 @@ export default function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const { runtime, error, retry } = useRuntimeLoader(services);
   const [demo, setDemo] = useState(null);
+  const [linking] = useState(createLinking);
   const isReady = Boolean((areFontsLoaded || fontError) && (runtime || error));
 
   useEffect(() => {
@@ -38,7 +40,11 @@ export default function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {runtime ? (
           <DemoContext value={demoMode}>
-            <RuntimeRoot key={demo ? 'demo' : 'own'} runtime={demo?.runtime ?? runtime} />
+            <RuntimeRoot
+              key={demo ? 'demo' : 'own'}
+              runtime={demo?.runtime ?? runtime}
+              linking={linking}
+            />
           </DemoContext>
         ) : (
           <ThemeProvider preference="system">

@@ -15,13 +15,15 @@ import StatementScreen from '@/screens/StatementScreen';
 import TermsScreen from '@/screens/TermsScreen';
 import WidgetsScreen from '@/screens/WidgetsScreen';
 import { useTheme } from '@/styles/ThemeContext';
-import { linking } from './linking';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-/** Every screen, split by whether the user is signed in. */
-export default function RootNavigator() {
+/**
+ * Every screen, split by whether the user is signed in.
+ * @param {{ linking: import('@react-navigation/native').LinkingOptions<object> }} props
+ */
+export default function RootNavigator({ linking }) {
   const theme = useTheme();
   const isSignedIn = useStoreValue('auth', (auth) => auth.session !== null);
   const animation = useReducedMotion() ? 'none' : 'default';

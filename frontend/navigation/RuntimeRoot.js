@@ -19,9 +19,9 @@ function discardCachedResponses(runtime) {
 
 /**
  * Shows the app for one runtime, and runs that runtime's foreground tasks while mounted.
- * @param {{ runtime: import('@/runtime/loadRuntime').Runtime }} props
+ * @param {{ runtime: import('@/runtime/loadRuntime').Runtime, linking: object }} props
  */
-export default function RuntimeRoot({ runtime }) {
+export default function RuntimeRoot({ runtime, linking }) {
   const themePreference = useStore(runtime.stores.preferences, (state) => state.theme);
   const isKeychainLocked = useStore(runtime.stores.auth, (auth) => auth.isKeychainLocked);
   useEffect(() => startForegroundTasks(runtime), [runtime]);
@@ -38,7 +38,7 @@ export default function RuntimeRoot({ runtime }) {
             {isKeychainLocked ? (
               <RecoveryScreen reason="keychain" onRetry={() => restoreSession(runtime)} />
             ) : (
-              <RootNavigator />
+              <RootNavigator linking={linking} />
             )}
           </ErrorBoundary>
         </ThemeProvider>

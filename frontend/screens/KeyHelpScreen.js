@@ -1,5 +1,6 @@
 import * as Linking from 'expo-linking';
 import AppText from '@/components/ui/AppText';
+import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
@@ -45,9 +46,9 @@ export default function KeyHelpScreen() {
       </RowGroup>
       <Button icon="open-outline" label="Open Vast.ai keys" onPress={openKeysPage.run} />
       {openKeysPage.error && (
-        <AppText variant="caption" color="danger" role="alert" selectable isCentered>
+        <LiveText variant="caption" color="danger" role="alert" selectable isCentered>
           {`No browser could be opened. Visit ${KEYS_PAGE_URL}`}
-        </AppText>
+        </LiveText>
       )}
       <AppText variant="caption" isCentered>
         Keep the key private. Even a read-only key can list your instances and add SSH keys.

@@ -81,7 +81,8 @@ export default function MachineDetailScreen({ route }) {
           message="The free plan shows one live machine. Premium shows them all."
         />
       )}
-      {machine?.isLocked === false && <MachineSections machine={machine} />}
+      {/* A notification can switch the machine, and an open dialog must not follow. */}
+      {machine?.isLocked === false && <MachineSections key={machine.id} machine={machine} />}
     </Screen>
   );
 }

@@ -26,15 +26,23 @@ export async function loadPersistentStores(records) {
   const storedStates = await records.read(names);
   return Object.fromEntries(
     names.map((name, index) => {
-      const initialState = PERSISTENT_STATES[name];
-      const store = createStore(() => mergeState(initialState, storedStates[index]));
-      store.subscribe((state) => {
-        if (state === initialState) records.remove((recordName) => recordName === name);
-        else records.write(name, state);
-      });
+      const store = createStore(() => mergeState(PERSISTENT_STATES[name], storedStates[index]));
+      store.subscribe((state) => saveState(records, name, state));
       return [name, store];
     }),
   );
+}
+
+/**
+ * After a failed write, writes every store that changed since launch again.
+ * @param {{ stores: Stores, records: import('@/services/createRecordStorage').RecordStorage }} runtime
+ */
+export function retryFailedWrites({ stores, records }) {
+  if (!stores.device.getState().hasFailedWrite) return;
+  stores.device.setState({ hasFailedWrite: false });
+  Object.keys(PERSISTENT_STATES)
+    .filter((name) => stores[name].getState() !== stores[name].getInitialState())
+    .forEach((name) => saveState(records, name, stores[name].getState()));
 }
 
 /**
@@ -46,6 +54,11 @@ export function resetStores(stores, names = Object.keys(PERSISTENT_STATES)) {
   names
     .filter((name) => name !== RETAINED_STORE_NAME)
     .forEach((name) => stores[name].setState(PERSISTENT_STATES[name], true));
+}
+
+function saveState(records, name, state) {
+  if (state === PERSISTENT_STATES[name]) records.remove((recordName) => recordName === name);
+  else records.write(name, state);
 }
 
 // A field of the wrong type falls back to its initial value without discarding the others.

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { FlatList, Modal, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { FlatList, StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import GroupedCell from '@/components/ui/GroupedCell';
 import IconButton from '@/components/ui/IconButton';
 import ListRow from '@/components/ui/ListRow';
 import ScreenFrame from '@/components/ui/ScreenFrame';
+import ScreenModal from '@/components/ui/ScreenModal';
 import TextField from '@/components/ui/TextField';
 import { formatGpuModel } from '@/domain/fleet';
 import { searchMachines } from '@/domain/fleetFilter';
@@ -19,7 +19,6 @@ import { space } from '@/styles/tokens';
  */
 export default function MachinePicker({ machines, onSelect, onClose }) {
   const { contentPadding } = useScreenLayout();
-  const isMotionReduced = useReducedMotion();
   const [query, setQuery] = useState('');
   const matches = searchMachines(machines, query);
   const header = (
@@ -42,13 +41,7 @@ export default function MachinePicker({ machines, onSelect, onClose }) {
     </View>
   );
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'slide'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ScreenModal animationType="slide" onRequestClose={onClose}>
       <ScreenFrame>
         <FlatList
           data={matches}
@@ -73,7 +66,7 @@ export default function MachinePicker({ machines, onSelect, onClose }) {
           keyboardShouldPersistTaps="handled"
         />
       </ScreenFrame>
-    </Modal>
+    </ScreenModal>
   );
 }
 

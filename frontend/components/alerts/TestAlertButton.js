@@ -1,4 +1,4 @@
-import AppText from '@/components/ui/AppText';
+import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
 import { describeAlertFailure } from '@/domain/alertFailure';
 import { useAction } from '@/hooks/useAction';
@@ -37,14 +37,13 @@ export default function TestAlertButton({ isDisabled }) {
         onPress={sendTestAlert.run}
       />
       {outcome && (
-        <AppText
+        <LiveText
           variant="caption"
           color={sendTestAlert.error ? 'danger' : 'secondaryText'}
-          aria-live="polite"
           isCentered
         >
           {outcome}
-        </AppText>
+        </LiveText>
       )}
     </>
   );

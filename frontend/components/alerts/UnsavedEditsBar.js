@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '@/components/ui/AppText';
+import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import TextButton from '@/components/ui/TextButton';
@@ -36,9 +36,9 @@ export default function UnsavedEditsBar({ form, onHeightChange }) {
         { borderColor: theme.tints.warning.border, boxShadow: `0 4px 24px ${theme.shadow}` },
       ]}
     >
-      <AppText variant="smallLabel" color="warning" aria-live="polite" style={layout.fill}>
+      <LiveText variant="smallLabel" color="warning" style={layout.fill}>
         {form.canSave ? 'Unsaved changes' : 'Turn on an alert to save'}
-      </AppText>
+      </LiveText>
       <View style={layout.tightRow}>
         <TextButton
           label="Undo"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import AppText from '@/components/ui/AppText';
+import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
 import Dialog from '@/components/ui/Dialog';
 import { useAction } from '@/hooks/useAction';
@@ -34,9 +34,9 @@ export default function SignOutButton() {
           onClose={() => setIsConfirming(false)}
         >
           {action.error && (
-            <AppText variant="caption" color="danger" role="alert">
+            <LiveText variant="caption" color="danger" role="alert">
               The key could not be removed from secure storage. Nothing was deleted. Try again.
-            </AppText>
+            </LiveText>
           )}
         </Dialog>
       )}

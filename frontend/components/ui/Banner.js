@@ -4,6 +4,7 @@ import { useTheme } from '@/styles/ThemeContext';
 import { radii, space } from '@/styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
+import LiveText from './LiveText';
 import TextButton from './TextButton';
 import Tinted from './Tinted';
 import Touchable from './Touchable';
@@ -21,13 +22,15 @@ import Touchable from './Touchable';
  */
 export default function Banner({ tone, icon, title, message, action, onPress }) {
   const theme = useTheme();
+  // A link and the Demo banner are part of the screen; any other banner reports an outcome.
+  const Title = onPress || tone === 'info' ? AppText : LiveText;
   const content = (
-    <Tinted tone={tone} aria-live="polite" style={[layout.row, styles.banner]}>
+    <Tinted tone={tone} style={[layout.row, styles.banner]}>
       <Icon name={icon} color={tone} />
       <View style={[layout.fill, styles.text]}>
-        <AppText variant="label" color={tone}>
+        <Title variant="label" color={tone}>
           {title}
-        </AppText>
+        </Title>
         {message ? <AppText variant="caption">{message}</AppText> : null}
       </View>
       {action?.isBusy && <ActivityIndicator color={theme[tone]} style={styles.spinner} />}

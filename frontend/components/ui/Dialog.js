@@ -1,5 +1,4 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { space } from '@/styles/tokens';
@@ -7,6 +6,7 @@ import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
 import IconTile from './IconTile';
+import ScreenModal from './ScreenModal';
 
 /**
  * A modal question or notice, shown while it is mounted.
@@ -31,16 +31,8 @@ export default function Dialog({
   onClose,
 }) {
   const theme = useTheme();
-  const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ScreenModal transparent animationType="fade" onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[layout.fill, { backgroundColor: theme.backdrop }]}
@@ -71,7 +63,7 @@ export default function Dialog({
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -7,21 +7,18 @@ import Touchable from './Touchable';
 
 /**
  * A square icon button. `label` is what a screen reader announces.
- * @param {import('react-native').PressableProps & { icon: string, label: string, isPlain?: boolean, isActive?: boolean }} props
+ * @param {import('react-native').PressableProps & { icon: string, label: string, isPlain?: boolean }} props
  */
-export default function IconButton({ icon, label, isPlain, isActive, ...touchableProps }) {
+export default function IconButton({ icon, label, isPlain, ...touchableProps }) {
   const theme = useTheme();
-  const colors = isActive
-    ? { backgroundColor: theme.tints.accent.fill, borderColor: theme.tints.accent.border }
-    : { backgroundColor: theme.card, borderColor: theme.border };
-  const idleColor = isPlain ? 'secondaryText' : 'text';
+  const colors = { backgroundColor: theme.card, borderColor: theme.border };
   return (
     <Touchable
       aria-label={label}
       {...touchableProps}
       style={[layout.centered, styles.button, !isPlain && [styles.bordered, colors]]}
     >
-      <Icon name={icon} color={isActive ? 'accent' : idleColor} />
+      <Icon name={icon} color={isPlain ? 'secondaryText' : 'text'} />
     </Touchable>
   );
 }

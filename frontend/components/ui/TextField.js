@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '@/styles/ThemeContext';
 import { fontFamilies, radii, space } from '@/styles/tokens';
 import AppText from './AppText';
+import LiveText from './LiveText';
 
 /**
  * A labelled text input with its error beneath. `children` go inside it, on the right.
@@ -40,9 +41,9 @@ export default function TextField({
         {children}
       </View>
       {errorMessage ? (
-        <AppText variant="caption" color="danger" role="alert" aria-live="assertive">
+        <LiveText variant="caption" color="danger" role="alert">
           {errorMessage}
-        </AppText>
+        </LiveText>
       ) : null}
       {hint && !errorMessage ? <AppText variant="footnote">{hint}</AppText> : null}
     </View>

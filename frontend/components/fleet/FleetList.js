@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
 import GroupedCell from '@/components/ui/GroupedCell';
 import PullToRefresh from '@/components/ui/PullToRefresh';
+import { useFleet } from '@/hooks/useFleet';
 import { playDragFeedback } from '@/hooks/useReorder';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { space } from '@/styles/tokens';
@@ -10,6 +11,8 @@ import FleetItem from './FleetItem';
 const COLUMN_INSET = space.md / 2;
 // In viewport heights. Wider layouts fit more cards in each, so they keep fewer mounted.
 const WINDOW_SIZES_BY_COLUMN_COUNT = { 1: 5, 2: 2, 3: 1.4 };
+// A keystroke can change every mounted card, so a search keeps few beyond the visible ones.
+const MAX_FILTERED_WINDOW_SIZE = 1.4;
 
 /**
  * The virtualised fleet, for a large fleet, the compact list and search results. A long press opens
@@ -25,6 +28,8 @@ const WINDOW_SIZES_BY_COLUMN_COUNT = { 1: 5, 2: 2, 3: 1.4 };
 export default function FleetList({ machines, isCompact, header, emptyState, refresh, onMove }) {
   const navigation = useNavigation();
   const { contentPadding, columnCount } = useScreenLayout();
+  const fleet = useFleet();
+  const maxWindowSize = machines.length < fleet.length ? MAX_FILTERED_WINDOW_SIZE : Infinity;
 
   function openReorderScreen(machineId) {
     playDragFeedback();
@@ -61,12 +66,15 @@ export default function FleetList({ machines, isCompact, header, emptyState, ref
       // FlatList cannot change its column count in place.
       key={columnCount}
       data={machines}
+      // The machine's own id in the whole fleet. A filtered list reuses the same keys in the same
+      // order, so that a keystroke updates the mounted cards instead of mounting new ones.
+      keyExtractor={(_machine, index) => fleet[index].id}
       renderItem={renderMachine}
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
       initialNumToRender={isCompact ? 10 : 3}
       maxToRenderPerBatch={isCompact ? 10 : 3}
-      windowSize={WINDOW_SIZES_BY_COLUMN_COUNT[columnCount]}
+      windowSize={Math.min(WINDOW_SIZES_BY_COLUMN_COUNT[columnCount], maxWindowSize)}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}

@@ -36,9 +36,22 @@ const AMOUNT_NAMES = [...COMPONENTS.map(({ name }) => name), 'total'];
  * @returns {string}
  */
 export function sumMoney(amounts) {
-  const sum = amounts.reduce((total, amount) => total.plus(amount), new Decimal(0));
+  const sum = amounts
+    .slice(1)
+    .reduce((total, amount) => total.plus(amount), new Decimal(amounts[0] ?? 0));
   // Rounding before toFixed turns -0.004 into "0.00" instead of "-0.00".
   return sum.toDecimalPlaces(2).toFixed(2);
+}
+
+/**
+ * Sums amounts that are already rounded to cents. Integer cents are exact below 2^53, and cost a
+ * fraction of `sumMoney` in a loop over the fleet.
+ * @param {(string | number)[]} amounts With at most two decimals.
+ * @returns {string}
+ */
+export function sumRoundedMoney(amounts) {
+  const cents = amounts.reduce((total, amount) => total + Math.round(Number(amount) * 100), 0);
+  return (cents / 100).toFixed(2);
 }
 
 /**
@@ -47,7 +60,7 @@ export function sumMoney(amounts) {
  * @returns {boolean}
  */
 export function isZeroAmount(amount) {
-  return new Decimal(amount).isZero();
+  return Number(amount) === 0;
 }
 
 function roundAmounts(reportRows) {
@@ -59,7 +72,7 @@ function roundAmounts(reportRows) {
     bandwidth: sumFields('upload', 'download'),
     adjustment: sumFields('adjustment'),
   };
-  return { ...components, total: sumMoney(Object.values(components)) };
+  return { ...components, total: sumRoundedMoney(Object.values(components)) };
 }
 
 /** @type {Amounts} */
@@ -80,8 +93,8 @@ function groupRows(rows, fieldName) {
 export function totalByMachine(reportRows) {
   const rows = [...groupRows(reportRows, 'machineId')]
     .map(([machineId, group]) => ({ machineId, ...roundAmounts(group) }))
-    .sort((a, b) => Decimal.sub(b.total, a.total).toNumber() || a.machineId - b.machineId);
-  const totals = AMOUNT_NAMES.map((name) => [name, sumMoney(rows.map((row) => row[name]))]);
+    .sort((a, b) => Number(b.total) - Number(a.total) || a.machineId - b.machineId);
+  const totals = AMOUNT_NAMES.map((name) => [name, sumRoundedMoney(rows.map((row) => row[name]))]);
   return { rows, totals: Object.fromEntries(totals) };
 }
 
@@ -179,7 +192,7 @@ export function projectMonth(monthToDate, dayNumber) {
 export function summarizeRecentEarnings({ days, balance, endDay, fetchedAt }, currentDay) {
   return {
     today: endDay === currentDay ? days.at(-1).total : null,
-    last30: sumMoney(days.map((day) => day.total)),
+    last30: sumRoundedMoney(days.map((day) => day.total)),
     balance,
     dayNumber: endDay,
     fetchedAt,

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { getDayOfDate, getMonthToDateRange } from './dayRange';
 import {
   buildEarningsTable,
@@ -8,6 +9,7 @@ import {
   projectMonth,
   summarizeRecentEarnings,
   sumMoney,
+  sumRoundedMoney,
   totalByDay,
   totalByMachine,
 } from './earnings';
@@ -31,6 +33,22 @@ describe('sumMoney', () => {
     [[], '0.00'],
   ])('%j is %s', (amounts, expected) => {
     expect(sumMoney(amounts)).toBe(expected);
+  });
+});
+
+describe('sumRoundedMoney', () => {
+  test('equals sumMoney for amounts with two decimals', () => {
+    const amount = fc.integer({ min: -1e13, max: 1e13 }).map((cents) => sumMoney([`${cents}e-2`]));
+    fc.assert(
+      fc.property(fc.array(amount), (amounts) => {
+        expect(sumRoundedMoney(amounts)).toBe(sumMoney(amounts));
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test('gives an unsigned zero for amounts that cancel', () => {
+    expect(sumRoundedMoney(['-0.30', '0.10', '0.20', '-0.00'])).toBe('0.00');
   });
 });
 

@@ -2,6 +2,7 @@
 import { countRentedGpus, MINUTE_MS } from '@rackyield/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import Decimal from 'decimal.js';
+import { sumRoundedMoney } from './earnings';
 import { appendNewIds } from './order';
 
 /**
@@ -96,9 +97,7 @@ export function summarizeFleet(machines) {
     avgEarnPerDay:
       averages.length === 0
         ? null
-        : averages
-            .reduce((total, average) => total.plus(new Decimal(average).toFixed(2)), new Decimal(0))
-            .toFixed(2),
+        : sumRoundedMoney(averages.map((average) => new Decimal(average).toFixed(2))),
   };
 }
 

@@ -15,8 +15,8 @@ function groupThousands(digits) {
  */
 export function formatMoney(amount, decimalCount = 2) {
   if (amount === null || amount === undefined) return MISSING_VALUE;
-  const rounded = new Decimal(amount).toDecimalPlaces(decimalCount);
-  return `${rounded.lessThan(0) ? '-' : ''}$${groupThousands(rounded.abs().toFixed(decimalCount))}`;
+  const rounded = new Decimal(amount).toFixed(decimalCount);
+  return `${Number(rounded) < 0 ? '-' : ''}$${groupThousands(rounded.replace('-', ''))}`;
 }
 
 /**

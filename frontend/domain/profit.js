@@ -7,7 +7,7 @@ import { DAY_MS, getUtcDate, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
 import Decimal from 'decimal.js';
 import { listMonthDates } from './calendar';
 import { getCosts } from './costs';
-import { isZeroAmount, sumMoney } from './earnings';
+import { isZeroAmount, sumMoney, sumRoundedMoney } from './earnings';
 import { getMachineDays, summarizeUptime } from './uptime';
 
 // docs/profit.md explains these formulas. Money is returned as decimal strings in USD.
@@ -78,9 +78,9 @@ function computeBreakdown(earnings, dailyCosts, dayCount) {
   const electricity = dailyCosts.electricity.times(dayCount).toFixed(2);
   const fixed = dailyCosts.fixed.times(dayCount).toFixed(2);
   if (earnings === null) return { earnings, electricity, fixed, net: null };
-  const roundedEarnings = new Decimal(earnings).toDecimalPlaces(2);
-  const net = roundedEarnings.minus(electricity).minus(fixed).toFixed(2);
-  return { earnings: roundedEarnings.toFixed(2), electricity, fixed, net };
+  const roundedEarnings = sumMoney([earnings]);
+  const net = sumRoundedMoney([roundedEarnings, -electricity, -fixed]);
+  return { earnings: roundedEarnings, electricity, fixed, net };
 }
 
 /**
@@ -139,7 +139,7 @@ function computeElapsedDays(month, fetchedAt) {
 }
 
 function sumBreakdowns(rows) {
-  const sumField = (field) => sumMoney(rows.map((row) => row[field]));
+  const sumField = (field) => sumRoundedMoney(rows.map((row) => row[field]));
   return Object.fromEntries(
     ['earnings', 'electricity', 'fixed', 'net'].map((field) => [field, sumField(field)]),
   );

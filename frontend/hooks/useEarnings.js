@@ -12,7 +12,7 @@ import {
 } from '@/runtime/earningsQueries';
 import { useAction } from './useAction';
 import { useCurrentDay } from './useCurrentDay';
-import { useFleet } from './useFleet';
+import { useMachineNames } from './useFleet';
 import { useIsPremium, useRuntime, useStoreValue } from './useRuntime';
 
 /**
@@ -59,7 +59,9 @@ export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
  */
 export function useMonthEarnings() {
   const { data, error, currentDay } = useEarningsQuery(MONTH_QUERY);
-  return { table: buildMonthTable(data, currentDay, useFleet()), error };
+  const machineNames = useMachineNames();
+  const table = buildMonthTable(data, currentDay, machineNames);
+  return { table, error };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { buildMonthTable, getAllTimeTotal, summarizeRecentEarnings } from '@/domain/earnings';
 import { HISTORY_QUERY, MONTH_QUERY, RECENT_QUERY } from '@/runtime/earningsQueries';
 import { useEarningsQuery } from './useEarnings';
-import { useFleet } from './useFleet';
+import { useMachineNames } from './useFleet';
 
 /**
  * The outcome of one request. `value` is null while loading and after a failure without a cache.
@@ -18,11 +18,11 @@ import { useFleet } from './useFleet';
  * }}
  */
 export function useEarningsDashboard() {
-  const fleet = useFleet();
+  const machineNames = useMachineNames();
   // The order of these hooks is the order of the requests.
   const recent = useEarningsQuery(RECENT_QUERY);
   const month = useEarningsQuery(MONTH_QUERY);
-  const table = buildMonthTable(month.data, month.currentDay, fleet);
+  const table = buildMonthTable(month.data, month.currentDay, machineNames);
   const history = useEarningsQuery(HISTORY_QUERY, { isEnabled: table !== null && !month.error });
   return {
     recent: {

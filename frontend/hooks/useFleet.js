@@ -1,5 +1,6 @@
 /** @import { FleetMachine } from '@/domain/fleet' */
 import { DEFAULT_ALERT_SETTINGS } from '@rackyield/core';
+import { useShallow } from 'zustand/react/shallow';
 import { describeMarketplaceError, OFFLINE_FAILURE } from '@/domain/marketplaceFailure';
 import { refreshFleet } from '@/runtime/fleetQuery';
 import { useAction } from './useAction';
@@ -11,6 +12,22 @@ import { useRuntime, useStoreValue } from './useRuntime';
  */
 export function useFleet() {
   return useStoreValue('fleet', (fleet) => fleet.machines);
+}
+
+function useMachineField(fieldName) {
+  const selectValues = ({ machines }) => (machines ?? []).map((machine) => machine[fieldName]);
+  return useStoreValue('fleet', useShallow(selectValues));
+}
+
+/**
+ * Returns each machine's id and name in the user's order. Unlike the result of `useFleet`, it does
+ * not change when only readings do.
+ * @returns {Pick<FleetMachine, 'id' | 'name'>[]}
+ */
+export function useMachineNames() {
+  const ids = useMachineField('id');
+  const names = useMachineField('name');
+  return ids.map((id, index) => ({ id, name: names[index] }));
 }
 
 /**

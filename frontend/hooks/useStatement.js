@@ -5,7 +5,7 @@ import { getPresetRange, validatePeriod } from '@/domain/statementPeriod';
 import { getRangeQuery } from '@/runtime/earningsQueries';
 import { useCurrentDay } from './useCurrentDay';
 import { useEarningsQuery } from './useEarnings';
-import { useFleet } from './useFleet';
+import { useMachineNames } from './useFleet';
 import { useDemoMode } from './useRuntime';
 
 /**
@@ -14,7 +14,7 @@ import { useDemoMode } from './useRuntime';
  */
 export function useStatement() {
   const currentDay = useCurrentDay();
-  const fleet = useFleet();
+  const machineNames = useMachineNames();
   const { isDemo } = useDemoMode();
   const [selection, setSelection] = useState({ presetValue: 'thisMonth', customRange: null });
   const range = selection.customRange ?? getPresetRange(selection.presetValue, currentDay);
@@ -24,7 +24,12 @@ export function useStatement() {
   });
   /** @type {import('@/domain/statement').Statement | null} */
   const statement = isSameRange(data, range)
-    ? { ...buildEarningsTable(data, fleet), range, fetchedAt: data.fetchedAt, isSample: isDemo }
+    ? {
+        ...buildEarningsTable(data, machineNames),
+        range,
+        fetchedAt: data.fetchedAt,
+        isSample: isDemo,
+      }
     : null;
   return {
     presetValue: selection.presetValue,

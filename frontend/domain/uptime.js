@@ -73,6 +73,21 @@ export function groupServerTotalsByDate({ machines }) {
 }
 
 /**
+ * Overwrites the machines' totals with those of `updates`. Returns `dayRecord` itself when they are
+ * equal, as they are for every day that ended before the previous import.
+ * @param {DayRecord | null} dayRecord
+ * @param {DayRecord} updates
+ * @returns {DayRecord | null}
+ */
+export function mergeDayRecord(dayRecord, updates) {
+  const isUnchanged = Object.entries(updates).every(([machineId, totals]) => {
+    const storedTotals = getTotals(dayRecord, machineId);
+    return totals.every((value, index) => value === storedTotals[index]);
+  });
+  return isUnchanged ? dayRecord : { ...dayRecord, ...updates };
+}
+
+/**
  * Returns a machine's totals for each date of the month. The server's totals for a day replace the
  * phone's when the server has any.
  * @param {MonthRecords} monthRecords

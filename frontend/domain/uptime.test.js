@@ -1,6 +1,6 @@
 import { parseMachineList } from '@rackyield/core';
 import fc from 'fast-check';
-import { addSamples, getMachineDays, summarizeUptime } from './uptime';
+import { addSamples, getMachineDays, mergeDayRecord, summarizeUptime } from './uptime';
 
 const parseRow = (fields) => parseMachineList({ machines: [{ id: 1, ...fields }] }, new Date());
 const ONLINE = parseRow({ timeout: 0, gpu_occupancy: 'D x x x ' });
@@ -49,4 +49,22 @@ test('a slot never counts twice, in any order of refreshes', () => {
     expect(summarizeDays([dayRecord]).totalSamples).toBeLessThanOrEqual(new Set(slotIndexes).size);
   });
   fc.assert(property, { seed: 1 });
+});
+
+describe('mergeDayRecord', () => {
+  const dayRecord = { 1: [5, 6, 5, 10, 20], 2: [6, 6, 6, 0, 24] };
+
+  test('returns the same record when the totals are equal', () => {
+    expect(mergeDayRecord(dayRecord, { 1: [5, 6, 5, 10, 20] })).toBe(dayRecord);
+  });
+
+  test('overwrites changed totals and keeps the other machines', () => {
+    const updates = { 1: [5, 7, 5, 10, 20] };
+
+    expect(mergeDayRecord(dayRecord, updates)).toEqual({ ...updates, 2: dayRecord[2] });
+  });
+
+  test('creates an absent record', () => {
+    expect(mergeDayRecord(null, dayRecord)).toEqual(dayRecord);
+  });
 });

@@ -1,7 +1,7 @@
 /** @import { Runtime } from './loadRuntime' */
 import { getUptimeSlot } from '@rackyield/core';
 import { listMonthDates } from '@/domain/calendar';
-import { addSamples, groupServerTotalsByDate } from '@/domain/uptime';
+import { addSamples, groupServerTotalsByDate, mergeDayRecord } from '@/domain/uptime';
 import { FLEET_QUERY_HASH } from './fleetQuery';
 import { onQuerySuccess } from './queryCache';
 
@@ -66,9 +66,8 @@ export async function importServerUptime({ services, stores, records, queryClien
   if (signal.aborted) return;
   const recordsByDate = groupServerTotalsByDate(monthlyUptime);
   const dates = Object.keys(recordsByDate);
-  await records.update(dates.map(getServerRecordName), (dayRecord, index) => ({
-    ...dayRecord,
-    ...recordsByDate[dates[index]],
-  }));
+  await records.update(dates.map(getServerRecordName), (dayRecord, index) =>
+    mergeDayRecord(dayRecord, recordsByDate[dates[index]]),
+  );
   await queryClient.invalidateQueries({ queryKey: getUptimeQueryKey(query.month) });
 }

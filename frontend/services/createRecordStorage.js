@@ -57,16 +57,14 @@ export function createRecordStorage(storage, onChangeSettled) {
     return Promise.all(names.map((name, index) => decodeRecord(name, texts[index])));
   }
 
-  async function listKeys() {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  async function listKeys(namePrefix = '') {
+    const keyPrefix = KEY_PREFIX + namePrefix;
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   }
 
   return {
     read: (names) => mutex.runExclusive(() => readRecords(names)),
-    listNames: async (namePrefix) => {
-      const names = new Set((await listKeys()).map(getRecordName));
-      return [...names].filter((name) => name.startsWith(namePrefix));
-    },
+    listNames: async (namePrefix) => [...new Set((await listKeys(namePrefix)).map(getRecordName))],
     write: (name, data) => applyChange(() => storage.multiSet(encodeRecord(name, data))),
     update: (names, getNextData) =>
       applyChange(async () => {

@@ -11,7 +11,7 @@ import { SECOND_MS } from '@rackyield/core';
  * @property {boolean} migrateOnStart
  * @property {number} databasePoolSize
  * @property {number} pollIntervalMs
- * @property {number} maxPollsPerSecond Cap on this process's polls, across all keys.
+ * @property {number} maxPollsPerSecond Cap on this process's polls across all keys; 0 polls none.
  * @property {number} trustedProxyCount Reverse proxies between a client and this process.
  * @property {number} requestsPerMinute Per client address.
  * @property {number} registrationsPerMinute `PUT /registration` requests per client address.

@@ -81,7 +81,7 @@ export const SERVER_VARIABLES = {
   MIGRATE_ON_START: bool({ default: DEFAULT_CONFIG.migrateOnStart, desc: 'true or false' }),
   DATABASE_POOL_SIZE: createIntegerValidator(4, 100, DEFAULT_CONFIG.databasePoolSize),
   POLL_INTERVAL_SECONDS: createIntegerValidator(10, 300, DEFAULT_CONFIG.pollIntervalMs / SECOND_MS),
-  MAX_POLLS_PER_SECOND: createIntegerValidator(1, 10_000, DEFAULT_CONFIG.maxPollsPerSecond),
+  MAX_POLLS_PER_SECOND: createIntegerValidator(0, 10_000, DEFAULT_CONFIG.maxPollsPerSecond),
   TRUSTED_PROXY_COUNT: createIntegerValidator(0, 10, DEFAULT_CONFIG.trustedProxyCount),
   REQUESTS_PER_MINUTE: createIntegerValidator(1, 1e6, DEFAULT_CONFIG.requestsPerMinute),
   REGISTRATIONS_PER_MINUTE: createIntegerValidator(1, 1e6, DEFAULT_CONFIG.registrationsPerMinute),

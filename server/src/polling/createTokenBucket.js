@@ -3,12 +3,12 @@ import { SECOND_MS } from '@rackyield/core';
 const BURST_SECONDS = 0.2;
 
 /**
- * Creates a token bucket that holds a fifth of a second's tokens, and at least one.
+ * Creates a token bucket that holds a fifth of a second's tokens, rounded up.
  * @param {number} tokensPerSecond
  * @param {() => number} [getMonotonicMs]
  */
 export function createTokenBucket(tokensPerSecond, getMonotonicMs = () => performance.now()) {
-  const capacity = Math.max(1, tokensPerSecond * BURST_SECONDS);
+  const capacity = Math.ceil(tokensPerSecond * BURST_SECONDS);
   let tokenCount = capacity;
   let refilledAtMs = getMonotonicMs();
   return {

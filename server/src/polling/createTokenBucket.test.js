@@ -26,3 +26,7 @@ test('a rate below one token per step still gives tokens', () => {
 test('a long pause saves up only one burst', () => {
   assert.equal(countTakenTokens({ tokensPerSecond: 500, stepMs: 60_000, durationMs: 60_000 }), 200);
 });
+
+test('a rate of 0 gives no token', () => {
+  assert.equal(countTakenTokens({ tokensPerSecond: 0, stepMs: 250, durationMs: 10_000 }), 0);
+});

@@ -21,6 +21,7 @@ const TOTAL_FIELDS = [
   'rentedSlotSum',
   'knownSlotSum',
 ];
+const TOTAL_SAMPLES_INDEX = TOTAL_FIELDS.indexOf('totalSamples');
 const EMPTY_TOTALS = [0, 0, 0, 0, 0, -1];
 const SLOT_DURATION_MS = DAY_MS / UPTIME_SLOTS_PER_DAY;
 
@@ -96,9 +97,12 @@ export function mergeDayRecord(dayRecord, updates) {
  */
 export function getMachineDays({ dates, phoneDays, serverDays }, machineId) {
   return dates.map((date, index) => {
-    const serverDay = decodeDay(date, getTotals(serverDays[index], machineId));
-    if (serverDay.totalSamples > 0) return serverDay;
-    return decodeDay(date, getTotals(phoneDays[index], machineId));
+    const serverTotals = getTotals(serverDays[index], machineId);
+    const hasServerSamples = serverTotals[TOTAL_SAMPLES_INDEX] > 0;
+    return decodeDay(
+      date,
+      hasServerSamples ? serverTotals : getTotals(phoneDays[index], machineId),
+    );
   });
 }
 

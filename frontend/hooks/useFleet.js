@@ -1,6 +1,5 @@
 /** @import { FleetMachine } from '@/domain/fleet' */
 import { DEFAULT_ALERT_SETTINGS } from '@rackyield/core';
-import { useShallow } from 'zustand/react/shallow';
 import { describeMarketplaceError, OFFLINE_FAILURE } from '@/domain/marketplaceFailure';
 import { refreshFleet } from '@/runtime/fleetQuery';
 import { useAction } from './useAction';
@@ -14,9 +13,9 @@ export function useFleet() {
   return useStoreValue('fleet', (fleet) => fleet.machines);
 }
 
-function useMachineField(fieldName) {
-  const selectValues = ({ machines }) => (machines ?? []).map((machine) => machine[fieldName]);
-  return useStoreValue('fleet', useShallow(selectValues));
+// A string is compared by value, so a store update with the same names causes no render.
+function serializeMachineNames({ machines }) {
+  return JSON.stringify((machines ?? []).map(({ id, name }) => ({ id, name })));
 }
 
 /**
@@ -25,9 +24,8 @@ function useMachineField(fieldName) {
  * @returns {Pick<FleetMachine, 'id' | 'name'>[]}
  */
 export function useMachineNames() {
-  const ids = useMachineField('id');
-  const names = useMachineField('name');
-  return ids.map((id, index) => ({ id, name: names[index] }));
+  const serializedNames = useStoreValue('fleet', serializeMachineNames);
+  return JSON.parse(serializedNames);
 }
 
 /**

@@ -11,6 +11,7 @@ import { createHttpClient } from '@/platform/httpClient';
 import { createInstallationToken } from '@/platform/installationToken';
 import { keychain } from '@/platform/keychain';
 import { createLocalNotifier } from '@/platform/localNotifier';
+import { applyNativeTheme } from '@/platform/nativeTheme';
 import { createNetwork } from '@/platform/network';
 import { createPushGateway } from '@/platform/pushGateway';
 import { createWidgets } from '@/platform/widgets';
@@ -34,6 +35,7 @@ const services = {
   localNotifier: createLocalNotifier(),
   documents: createDocuments(),
   widgets: createWidgets(),
+  applyNativeTheme,
   DatePicker,
 };
 

@@ -19,7 +19,7 @@ import { layout } from '@/styles/layout';
  */
 export default function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const { runtime, error, retry } = useRuntimeLoader(services);
+  const { runtime, error, retryLoad } = useRuntimeLoader(services);
   const [demo, setDemo] = useState(null);
   const [linking] = useState(createLinking);
   const isReady = Boolean((areFontsLoaded || fontError) && (runtime || error));
@@ -48,7 +48,7 @@ export default function App({ services }) {
           </DemoContext>
         ) : (
           <ThemeProvider preference="system">
-            <RecoveryScreen reason="storage" onRetry={retry} />
+            <RecoveryScreen reason="storage" onRetry={retryLoad} />
           </ThemeProvider>
         )}
       </SafeAreaProvider>

@@ -4,7 +4,7 @@ const KEYCHAIN_ENTRY_NAME = 'dev-keychain';
 
 /**
  * Creates the browser preview's stand-ins for the services that need a phone.
- * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'DatePicker'>}
+ * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'applyNativeTheme' | 'DatePicker'>}
  */
 export function createBrowserServices() {
   return {
@@ -15,6 +15,7 @@ export function createBrowserServices() {
     },
     network: { onChange: subscribeToConnection },
     documents: createBrowserDocuments(),
+    applyNativeTheme: () => {},
     DatePicker: TextDatePicker,
   };
 }

@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import DatePicker from '@/platform/DatePicker';
 import { createDocuments } from '@/platform/documents';
+import { applyNativeTheme } from '@/platform/nativeTheme';
 import { createNetwork } from '@/platform/network';
 
 // Separate from the production entry, so that a test key never replaces a real one.
@@ -8,7 +9,7 @@ const KEYCHAIN_ENTRY_NAME = 'dev-keychain';
 
 /**
  * Creates the services of a development build that use the phone itself.
- * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'DatePicker'>}
+ * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'applyNativeTheme' | 'DatePicker'>}
  */
 export function createPhoneServices() {
   return {
@@ -19,6 +20,7 @@ export function createPhoneServices() {
     },
     network: createNetwork(),
     documents: createDocuments(),
+    applyNativeTheme,
     DatePicker,
   };
 }

@@ -1,4 +1,5 @@
 /** @import { components } from '@/services/api' */
+import { groupByKey } from './collections';
 import { formatDate, getLocalDate } from './formatTime';
 
 /** @typedef {components['schemas']['Event']} ActivityEvent */
@@ -9,12 +10,7 @@ import { formatDate, getLocalDate } from './formatTime';
  * @returns {{ key: string, data: ActivityEvent[] }[]} `key` is `YYYY-MM-DD`.
  */
 export function groupEventsByDay(events) {
-  const eventsByDate = new Map();
-  for (const event of events) {
-    const date = getLocalDate(event.occurredAt);
-    if (!eventsByDate.has(date)) eventsByDate.set(date, []);
-    eventsByDate.get(date).push(event);
-  }
+  const eventsByDate = groupByKey(events, (event) => getLocalDate(event.occurredAt));
   return [...eventsByDate].map(([key, data]) => ({ key, data }));
 }
 

@@ -7,6 +7,7 @@ const MESSAGES_BY_CODE = {
   unreachable: 'The alert server could not be reached. Check your connection and try again.',
   push_token_unavailable:
     'This phone could not connect to its notification service. Check your connection and try again.',
+  storage_unavailable: 'This phone could not save the change. Free up storage and try again.',
   session_ended: 'Your API key changed in the meantime. Try again.',
   invalid_request: OUTDATED_APP_MESSAGE,
   not_found: OUTDATED_APP_MESSAGE,

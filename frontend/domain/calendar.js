@@ -2,6 +2,8 @@ import { DAY_MS, getUtcDate } from '@rackyield/core';
 
 // A month is `YYYY-MM` and a date is `YYYY-MM-DD`, both in UTC.
 
+export const HOURS_PER_DAY = 24;
+
 /**
  * Returns the UTC month of `time`.
  * @param {Date} time

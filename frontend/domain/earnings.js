@@ -1,5 +1,6 @@
 /** @import { EarningsReport } from '@rackyield/core' */
 import Decimal from 'decimal.js';
+import { groupByKey } from './collections';
 import { listMonthDates } from './calendar';
 import { getDateOfDay, getMonthOfDay, getMonthStartDay, getMonthToDateRange } from './dayRange';
 
@@ -78,12 +79,6 @@ function roundAmounts(reportRows) {
 /** @type {Amounts} */
 export const ZERO_AMOUNTS = roundAmounts([]);
 
-function groupRows(rows, fieldName) {
-  const groups = new Map();
-  rows.forEach((row) => groups.set(row[fieldName], [...(groups.get(row[fieldName]) ?? []), row]));
-  return groups;
-}
-
 /**
  * Rounds each machine's components to cents, then sums them, so that every row and column adds up.
  * The dashboard, the PDF and the CSV all derive from this result.
@@ -91,7 +86,7 @@ function groupRows(rows, fieldName) {
  * @returns {MachineTotals}
  */
 export function totalByMachine(reportRows) {
-  const rows = [...groupRows(reportRows, 'machineId')]
+  const rows = [...groupByKey(reportRows, (row) => row.machineId)]
     .map(([machineId, group]) => ({ machineId, ...roundAmounts(group) }))
     .sort((a, b) => Number(b.total) - Number(a.total) || a.machineId - b.machineId);
   const totals = AMOUNT_NAMES.map((name) => [name, sumRoundedMoney(rows.map((row) => row[name]))]);
@@ -157,7 +152,7 @@ export function listComponents(amounts) {
  * @returns {{ date: string, total: string }[]}
  */
 export function totalByDay(reportRows, { startDay, endDay }) {
-  const groups = groupRows(reportRows, 'dayNumber');
+  const groups = groupByKey(reportRows, (row) => row.dayNumber);
   return Array.from({ length: endDay - startDay + 1 }, (_, index) => ({
     date: getDateOfDay(startDay + index),
     total: roundAmounts(groups.get(startDay + index) ?? []).total,

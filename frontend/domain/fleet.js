@@ -1,8 +1,10 @@
 /** @import { Machine } from '@rackyield/core' */
-import { countRentedGpus, MINUTE_MS } from '@rackyield/core';
+import { MINUTE_MS } from '@rackyield/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import Decimal from 'decimal.js';
 import { sumRoundedMoney } from './earnings';
+import { reuseUnchangedItems } from './collections';
+import { MISSING_VALUE } from './formatNumber';
 import { appendNewIds } from './order';
 
 /**
@@ -43,12 +45,10 @@ export function buildFleet({ machines, machineIds, nicknames, isPremium }) {
  */
 export function reuseUnchangedMachines(previousFleet, nextFleet) {
   if (previousFleet === null) return nextFleet;
-  const previousById = new Map(previousFleet.map((machine) => [machine.id, machine]));
-  const fleet = nextFleet.map((machine) => reuseMachine(previousById.get(machine.id), machine));
-  const isUnchanged =
-    fleet.length === previousFleet.length &&
-    fleet.every((machine, index) => machine === previousFleet[index]);
-  return isUnchanged ? previousFleet : fleet;
+  return reuseUnchangedItems(previousFleet, nextFleet, {
+    getKey: (machine) => machine.id,
+    reuseItem: reuseMachine,
+  });
 }
 
 // lastSeenAt derives from the fetch time, so it differs in every response. It is drawn only for
@@ -117,14 +117,15 @@ export function getSlotStates(machine) {
 }
 
 /**
- * Returns "2/4 rented", with a dash for a count that the marketplace omits.
- * @param {Machine} machine
+ * Returns "2/4 rented" for an online machine, with a dash for a count that the marketplace omits.
+ * @param {SlotState[]} slotStates
  * @returns {string}
  */
-export function formatOccupancy(machine) {
-  const hasKnownSlot = machine.gpus.some((gpu) => gpu.rented !== null);
-  const rentedCount = hasKnownSlot ? countRentedGpus(machine) : '—';
-  return machine.gpus.length === 0 ? '—' : `${rentedCount}/${machine.gpus.length} rented`;
+export function formatOccupancy(slotStates) {
+  if (slotStates.length === 0) return MISSING_VALUE;
+  const isUnknown = slotStates.every((state) => state === 'unknown');
+  const rentedCount = slotStates.filter((state) => state === 'rented').length;
+  return `${isUnknown ? MISSING_VALUE : rentedCount}/${slotStates.length} rented`;
 }
 
 /**
@@ -133,5 +134,5 @@ export function formatOccupancy(machine) {
  * @returns {string}
  */
 export function formatGpuModel({ gpuCount, gpuName }) {
-  return gpuCount === null ? (gpuName ?? '—') : `${gpuCount}× ${gpuName ?? 'GPU'}`;
+  return gpuCount === null ? (gpuName ?? MISSING_VALUE) : `${gpuCount}× ${gpuName ?? 'GPU'}`;
 }

@@ -1,5 +1,11 @@
 import { parseMachineList } from '@rackyield/core';
-import { buildFleet, formatOccupancy, reuseUnchangedMachines, summarizeFleet } from './fleet';
+import {
+  buildFleet,
+  formatOccupancy,
+  getSlotStates,
+  reuseUnchangedMachines,
+  summarizeFleet,
+} from './fleet';
 
 const parseRows = (rows, fetchedAt = '2026-11-18T14:00:00Z') =>
   parseMachineList({ machines: rows }, new Date(fetchedAt));
@@ -55,7 +61,7 @@ test.each([
   [{ num_gpus: 4, gpu_occupancy: null }, '—/4 rented'],
   [{}, '—'],
 ])('the occupancy of %j is "%s"', (fields, expectedText) => {
-  expect(formatOccupancy(parseRows([{ id: 1, ...fields }])[0])).toBe(expectedText);
+  expect(formatOccupancy(getSlotStates(parseRows([{ id: 1, ...fields }])[0]))).toBe(expectedText);
 });
 
 test('an offline machine whose last contact is unchanged is reused', () => {

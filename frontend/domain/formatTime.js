@@ -43,6 +43,15 @@ export function formatDate(date) {
 }
 
 /**
+ * Returns "Nov 14, 2026".
+ * @param {string} date `YYYY-MM-DD`.
+ * @returns {string}
+ */
+export function formatDateWithYear(date) {
+  return `${formatDate(date)}, ${date.slice(0, 4)}`;
+}
+
+/**
  * Returns the date of `time` in the phone's time zone as `YYYY-MM-DD`.
  * @param {Date | string} time
  * @returns {string}

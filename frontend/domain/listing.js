@@ -1,7 +1,12 @@
 /** @import { Machine } from '@rackyield/core' */
 import { formatDuration } from '@rackyield/core';
 import { MISSING_VALUE } from './formatNumber';
-import { formatDate, formatLocalDateTime, formatLocalTime, getLocalDate } from './formatTime';
+import {
+  formatDateWithYear,
+  formatLocalDateTime,
+  formatLocalTime,
+  getLocalDate,
+} from './formatTime';
 
 /**
  * Describes whether a machine is listed, and until when.
@@ -15,7 +20,7 @@ export function describeListing({ listed, listingEndsAt }, currentTime) {
   if (listingEndsAt === null) return { title, caption: 'No end date reported' };
   // A listing can end years from now, so the date needs its year.
   const date = getLocalDate(listingEndsAt);
-  const endTime = `${formatDate(date)}, ${date.slice(0, 4)} at ${formatLocalTime(listingEndsAt)}`;
+  const endTime = `${formatDateWithYear(date)} at ${formatLocalTime(listingEndsAt)}`;
   const hasEnded = new Date(listingEndsAt) <= currentTime;
   return { title, caption: `${hasEnded ? 'Ended' : 'Ends'} ${endTime}` };
 }

@@ -5,9 +5,10 @@
 import { createMachineHistory, findMachineProblems } from '@rackyield/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import Decimal from 'decimal.js';
+import { HOURS_PER_DAY } from './calendar';
+import { groupByKey, reuseUnchangedItems } from './collections';
 import { getLiveMachines } from './fleet';
 
-const HOURS_PER_DAY = 24;
 const SEVERITY_RANKS = { critical: 0, warning: 1 };
 
 /**
@@ -56,7 +57,11 @@ export function createProblemSelector(clock) {
   return (inputs) => {
     if (Object.keys(inputs).some((name) => inputs[name] !== lastInputs[name])) {
       lastInputs = inputs;
-      problems = reuseProblems(problems, listProblems({ ...inputs, currentTime: clock.now() }));
+      const nextProblems = listProblems({ ...inputs, currentTime: clock.now() });
+      problems = reuseUnchangedItems(problems, nextProblems, {
+        getKey: getProblemKey,
+        reuseItem: replaceEqualDeep,
+      });
     }
     return problems;
   };
@@ -97,23 +102,5 @@ function estimateDailyRisk({ kind, details }, /** @type {LiveMachine} */ machine
 }
 
 function groupByMachineId(problems) {
-  const problemsByMachineId = new Map();
-  for (const problem of problems) {
-    const machineProblems = problemsByMachineId.get(problem.machineId) ?? [];
-    problemsByMachineId.set(problem.machineId, [...machineProblems, problem]);
-  }
-  return problemsByMachineId;
-}
-
-function reuseProblems(previousProblems, nextProblems) {
-  const previousByKey = new Map(
-    previousProblems.map((problem) => [getProblemKey(problem), problem]),
-  );
-  const problems = nextProblems.map((problem) =>
-    replaceEqualDeep(previousByKey.get(getProblemKey(problem)), problem),
-  );
-  const isUnchanged =
-    problems.length === previousProblems.length &&
-    problems.every((problem, index) => problem === previousProblems[index]);
-  return isUnchanged ? previousProblems : problems;
+  return groupByKey(problems, (problem) => problem.machineId);
 }

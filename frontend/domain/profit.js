@@ -5,7 +5,7 @@
  */
 import { DAY_MS, getUtcDate, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
 import Decimal from 'decimal.js';
-import { listMonthDates } from './calendar';
+import { HOURS_PER_DAY, listMonthDates } from './calendar';
 import { getCosts } from './costs';
 import { isZeroAmount, sumMoney, sumRoundedMoney } from './earnings';
 import { getMachineDays, summarizeUptime } from './uptime';
@@ -13,7 +13,6 @@ import { getMachineDays, summarizeUptime } from './uptime';
 // docs/profit.md explains these formulas. Money is returned as decimal strings in USD.
 
 export const OCCUPANCY_WINDOW_DAY_COUNT = 7;
-const HOURS_PER_DAY = 24;
 const WATTS_PER_KILOWATT = 1000;
 
 /**
@@ -133,6 +132,10 @@ export function estimateDailyProfit({ machine, costs, occupancy, month }) {
   };
 }
 
+function findFirstSampleIndex(days) {
+  return days.findIndex((day) => day.totalSamples > 0);
+}
+
 function computeElapsedDays(month, fetchedAt) {
   const elapsedMs = Date.parse(fetchedAt) - Date.parse(`${month}-01`);
   return new Decimal(elapsedMs).dividedBy(DAY_MS).clampedTo(0, listMonthDates(month).length);
@@ -169,16 +172,23 @@ export function estimateFleetProfit({ machines, costsState, earningsTable, month
   const monthDayCount = listMonthDates(month).length;
   const elapsedDays = computeElapsedDays(month, fetchedAt);
   const earningsById = new Map(earningsTable.rows.map((row) => [row.machineId, row.total]));
+  const daysById = new Map(machines.map(({ id }) => [id, getMachineDays(monthRecords, id)]));
+  const firstSampleIndexes = [...daysById.values()].map(findFirstSampleIndex);
+  const fleetStartIndex = Math.min(...firstSampleIndexes.filter((index) => index >= 0));
   const rows = [];
   let sampleCount = 0;
   let unsampledCount = 0;
   for (const { id, name } of machines) {
     const costs = getCosts(costsState, id);
-    const occupancy = costs && computeOccupancy(getMachineDays(monthRecords, id));
+    const occupancy = costs && computeOccupancy(daysById.get(id));
     if (occupancy) {
       const dailyCosts = computeDailyCosts(costs, occupancy.ratio, monthDayCount);
+      // A machine that the fleet's earlier samples lack was added on the day of its own first one.
+      const startIndex = findFirstSampleIndex(daysById.get(id));
+      const dayCount =
+        startIndex > fleetStartIndex ? Decimal.max(elapsedDays.minus(startIndex), 0) : elapsedDays;
       // The marketplace can omit a machine that earned nothing.
-      const breakdown = computeBreakdown(earningsById.get(id) ?? 0, dailyCosts, elapsedDays);
+      const breakdown = computeBreakdown(earningsById.get(id) ?? 0, dailyCosts, dayCount);
       rows.push({ machineId: id, name, ...breakdown });
       sampleCount += occupancy.sampleCount;
     } else if (costs) {

@@ -4,7 +4,8 @@ import escapeHtml from 'escape-html';
 import { STATEMENT_CSS } from '@/styles/statementStyles';
 import { getVisibleComponents } from './earnings';
 import { formatMoney, formatQuantity } from './formatNumber';
-import { countDays, formatDateWithYear, formatPeriod } from './statementPeriod';
+import { formatDateWithYear } from './formatTime';
+import { countDays, formatPeriod } from './statementPeriod';
 
 // The iOS print engine does not repeat a table's header, so each page gets its own table. These
 // counts leave room for the total and the notes on iOS, whose A4 page holds the fewest CSS pixels.

@@ -2,7 +2,7 @@
 import { addMonths } from './calendar';
 import { getDateOfDay, getMonthOfDay, getMonthStartDay } from './dayRange';
 import { formatCount } from './formatNumber';
-import { formatDate } from './formatTime';
+import { formatDateWithYear, formatDate } from './formatTime';
 
 const MAX_DAY_COUNT = 366;
 
@@ -60,15 +60,6 @@ export function validatePeriod(range) {
     title: `A statement covers ${MAX_DAY_COUNT} days at most`,
     message: `You chose ${formatCount(dayCount, 'day')}. Shorten the period, or export it in parts.`,
   };
-}
-
-/**
- * Returns "Nov 14, 2026".
- * @param {string} date `YYYY-MM-DD`.
- * @returns {string}
- */
-export function formatDateWithYear(date) {
-  return `${formatDate(date)}, ${date.slice(0, 4)}`;
 }
 
 /**

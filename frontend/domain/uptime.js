@@ -6,7 +6,7 @@ import { countFreeGpus, countRentedGpus, DAY_MS, UPTIME_SLOTS_PER_DAY } from '@r
  * rentedSlotSum, knownSlotSum and, for the phone's own samples, the index of the last slot sampled.
  * @typedef {number[]} StoredTotals
  * @typedef {Record<string, StoredTotals>} DayRecord By machine id.
- * @typedef {import('@/services/api').components['schemas']['UptimeDay']} UptimeDay
+ * @typedef {import('@/services/api').components['schemas']['UptimeDay'] & { isFromServer: boolean }} UptimeDay
  */
 
 /**
@@ -99,31 +99,41 @@ export function getMachineDays({ dates, phoneDays, serverDays }, machineId) {
   return dates.map((date, index) => {
     const serverTotals = getTotals(serverDays[index], machineId);
     const hasServerSamples = serverTotals[TOTAL_SAMPLES_INDEX] > 0;
-    return decodeDay(
-      date,
-      hasServerSamples ? serverTotals : getTotals(phoneDays[index], machineId),
-    );
+    const totals = hasServerSamples ? serverTotals : getTotals(phoneDays[index], machineId);
+    return decodeDay(date, totals, hasServerSamples);
   });
 }
 
-function decodeDay(date, totals) {
+function decodeDay(date, totals, isFromServer) {
   const [onlineSamples, totalSamples, occupancySamples, rentedSlotSum, knownSlotSum] = totals;
-  return { date, onlineSamples, totalSamples, occupancySamples, rentedSlotSum, knownSlotSum };
+  return {
+    date,
+    isFromServer,
+    onlineSamples,
+    totalSamples,
+    occupancySamples,
+    rentedSlotSum,
+    knownSlotSum,
+  };
 }
 
 /**
- * Totals the days. `ratio` is null without samples.
+ * Totals the days. `ratio` is null without samples. `downtimeMs` is null if the phone sampled any
+ * of the downtime, because its samples can be hours apart.
  * @param {UptimeDay[]} days
- * @returns {Omit<UptimeDay, 'date'> & { ratio: number | null, downtimeMs: number }}
+ * @returns {Omit<UptimeDay, 'date' | 'isFromServer'> & { ratio: number | null, downtimeMs: number | null }}
  */
 export function summarizeUptime(days) {
   const totals = Object.fromEntries(
     TOTAL_FIELDS.map((field) => [field, days.reduce((sum, day) => sum + day[field], 0)]),
   );
   const { onlineSamples, totalSamples } = totals;
+  const isDurationKnown = days.every(
+    (day) => day.isFromServer || day.onlineSamples === day.totalSamples,
+  );
   return {
     ...totals,
     ratio: totalSamples === 0 ? null : onlineSamples / totalSamples,
-    downtimeMs: (totalSamples - onlineSamples) * SLOT_DURATION_MS,
+    downtimeMs: isDurationKnown ? (totalSamples - onlineSamples) * SLOT_DURATION_MS : null,
   };
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 /**
  * Wraps an asynchronous user action. `run` ignores a call while one is in progress, so a double
@@ -11,18 +11,23 @@ import { useRef } from 'react';
  */
 export function useAction(action, { onSuccess } = {}) {
   const isRunningRef = useRef(false);
+  // react-query reports `isPending` in a later task. RefreshControl hides its spinner unless
+  // `refreshing` is true in the render that follows `onRefresh`.
+  const [isStarted, setIsStarted] = useState(false);
   const { mutate, isPending, error, data, reset } = useMutation({
     mutationFn: action,
     onSettled: () => {
       isRunningRef.current = false;
+      setIsStarted(false);
     },
   });
 
   function run(input) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    setIsStarted(true);
     mutate(input, { onSuccess });
   }
 
-  return { run, isPending, error, result: data, reset };
+  return { run, isPending: isStarted || isPending, error, result: data, reset };
 }

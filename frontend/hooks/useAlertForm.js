@@ -21,7 +21,7 @@ export function useAlertForm() {
   const baseSettings = { ...DEFAULT_ALERT_SETTINGS, ...savedSettings };
   const settings = replaceEqualDeep(baseSettings, { ...baseSettings, ...edits });
   const hasEnabledAlert = isAnyAlertEnabled(settings);
-  const save = useAction(async () => {
+  const saveAction = useAction(async () => {
     await saveRegistration(runtime, (saved) => ({ ...saved, ...edits }));
     AccessibilityInfo.announceForAccessibility('Alerts saved');
     return true;
@@ -37,9 +37,9 @@ export function useAlertForm() {
     hasEnabledAlert,
     isSetUp: savedSettings !== null,
     hasUnsavedEdits: settings !== baseSettings,
-    // The API key goes to the server only for a user who wants an alert.
+    // The API key goes to the server only if an alert is enabled.
     canSave: savedSettings !== null || hasEnabledAlert,
-    save,
+    saveAction,
     updateSettings,
     discardEdits: () => setEdits({}),
   };

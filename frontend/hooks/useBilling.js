@@ -6,7 +6,7 @@ import { useRuntime } from './useRuntime';
 /**
  * Returns the store's formatted monthly price. It is not cached, because it depends on the store
  * account's country.
- * @returns {{ price: string | undefined, isUnavailable: boolean, retry: () => void }}
+ * @returns {{ price: string | undefined, isUnavailable: boolean, refetchPrice: () => void }}
  */
 export function useStorePrice() {
   const { billing } = useRuntime().services;
@@ -16,7 +16,7 @@ export function useStorePrice() {
     gcTime: 0,
     refetchOnReconnect: true,
   });
-  return { price: data, isUnavailable: isLoadingError, retry: () => refetch() };
+  return { price: data, isUnavailable: isLoadingError, refetchPrice: () => refetch() };
 }
 
 /** Returns the purchase action. Its `result` is `purchased`, `cancelled`, `pending` or `failed`. */

@@ -24,13 +24,13 @@ export function useFleetView(machines) {
   const matches = searchMachines(machines, isSearching ? deferredQuery : '');
   const machinesByFilter = groupByFilter(matches, problemMachineIds);
 
-  function showAll() {
+  function clearFilters() {
     setQuery('');
     setFilter('all');
   }
 
   function toggleSearch() {
-    showAll();
+    clearFilters();
     setIsSearchOpen(!isSearching);
   }
 
@@ -43,7 +43,7 @@ export function useFleetView(machines) {
     machinesByFilter,
     setQuery,
     setFilter,
-    showAll,
+    clearFilters,
     toggleSearch,
   };
 }

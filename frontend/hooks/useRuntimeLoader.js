@@ -4,7 +4,7 @@ import { loadRuntime } from '@/runtime/loadRuntime';
 /**
  * Loads the runtime of `services` from storage.
  * @param {import('@/services/interfaces').Services} services
- * @returns {{ runtime?: import('@/runtime/loadRuntime').Runtime, error?: Error, retry: () => void }}
+ * @returns {{ runtime?: import('@/runtime/loadRuntime').Runtime, error?: Error, retryLoad: () => void }}
  */
 export function useRuntimeLoader(services) {
   const [result, setResult] = useState({});
@@ -17,5 +17,5 @@ export function useRuntimeLoader(services) {
     );
   }, [services, attemptCount]);
 
-  return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
+  return { ...result, retryLoad: () => setAttemptCount(attemptCount + 1) };
 }

@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 import { isSameRange } from '@/domain/dayRange';
 import { buildEarningsTable } from '@/domain/earnings';
@@ -19,9 +20,9 @@ export function useStatement() {
   const [selection, setSelection] = useState({ presetValue: 'thisMonth', customRange: null });
   const range = selection.customRange ?? getPresetRange(selection.presetValue, currentDay);
   const periodError = validatePeriod(range);
-  const { data, error } = useEarningsQuery(getRangeQuery(range, currentDay), {
-    isEnabled: !periodError,
-  });
+  const rangeQuery = getRangeQuery(range, currentDay);
+  const { data, error } = useEarningsQuery(rangeQuery, { isEnabled: !periodError });
+  const isUpdating = useIsFetching({ queryKey: rangeQuery.queryKey }) > 0;
   /** @type {import('@/domain/statement').Statement | null} */
   const statement = isSameRange(data, range)
     ? {
@@ -36,6 +37,7 @@ export function useStatement() {
     range,
     periodError,
     statement,
+    isUpdating,
     error,
     selectPreset: (presetValue) => setSelection({ presetValue, customRange: null }),
     selectRange: (customRange) => setSelection({ presetValue: null, customRange }),

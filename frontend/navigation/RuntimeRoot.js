@@ -7,7 +7,7 @@ import ThemeProvider from '@/components/app/ThemeProvider';
 import { RuntimeContext } from '@/hooks/RuntimeContext';
 import { refreshFleet } from '@/runtime/fleetQuery';
 import { clearQueries } from '@/runtime/queryCache';
-import { restoreSession } from '@/runtime/session';
+import { discardKey, restoreSession } from '@/runtime/session';
 import { startForegroundTasks } from '@/runtime/startForegroundTasks';
 import RootNavigator from './RootNavigator';
 
@@ -25,6 +25,9 @@ export default function RuntimeRoot({ runtime, linking }) {
   const themePreference = useStore(runtime.stores.preferences, (state) => state.theme);
   const isKeychainLocked = useStore(runtime.stores.auth, (auth) => auth.isKeychainLocked);
   useEffect(() => startForegroundTasks(runtime), [runtime]);
+  useEffect(() => {
+    runtime.services.applyNativeTheme(themePreference);
+  }, [runtime, themePreference]);
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
@@ -36,7 +39,11 @@ export default function RuntimeRoot({ runtime, linking }) {
             )}
           >
             {isKeychainLocked ? (
-              <RecoveryScreen reason="keychain" onRetry={() => restoreSession(runtime)} />
+              <RecoveryScreen
+                reason="keychain"
+                onRetry={() => restoreSession(runtime)}
+                onEnterKey={() => discardKey(runtime)}
+              />
             ) : (
               <RootNavigator linking={linking} />
             )}

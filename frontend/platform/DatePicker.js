@@ -2,8 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 import Button from '@/components/ui/Button';
 import { FIRST_EARNINGS_DATE } from '@/domain/dayRange';
-import { getLocalDate } from '@/domain/formatTime';
-import { formatDateWithYear } from '@/domain/statementPeriod';
+import { getLocalDate, formatDateWithYear } from '@/domain/formatTime';
 import { useTheme } from '@/styles/ThemeContext';
 
 // The native pickers display the phone's time zone, so a calendar date is passed as local noon and

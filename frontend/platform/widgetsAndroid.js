@@ -17,7 +17,10 @@ export async function publishToAndroid(snapshot) {
   const renderWidget = (widgetInfo) => renderAndroidWidget(snapshot, widgetInfo, new Date());
   await mutex.runExclusive(() =>
     Promise.all([
-      AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot)),
+      // A deletion succeeds on a full disk, so a sign-out never leaves earnings behind.
+      snapshot === SIGNED_OUT_SNAPSHOT
+        ? AsyncStorage.removeItem(SNAPSHOT_KEY)
+        : AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot)),
       ...Object.keys(KIND_BY_WIDGET_NAME).map((widgetName) =>
         requestWidgetUpdate({ widgetName, renderWidget }),
       ),

@@ -22,7 +22,9 @@ export async function refreshInBackground(services) {
   const runtime = await loadRuntime(services);
   const { auth } = runtime.stores;
   if (auth.getState().isKeychainLocked) await restoreSession(runtime);
-  if (!auth.getState().session) return;
+  if (auth.getState().isKeychainLocked) return;
+  // This repairs widgets whose update at sign-out failed.
+  if (!auth.getState().session) return services.widgets.publish(getWidgetSnapshot(runtime));
 
   await waitUntilDeadline(
     Promise.all([refreshOutdatedFleet(runtime), refreshPlanAndEarnings(runtime)]),

@@ -3,8 +3,8 @@ import { getBackoffDelayMs, SECOND_MS } from '@rackyield/core';
 /**
  * Tracks consecutive failures of one endpoint.
  * @typedef {object} Backoff
- * @property {<Result>(request: Promise<Result>, signal?: AbortSignal) => Promise<Result>} track
- *   Records the request's outcome, unless it was aborted.
+ * @property {<Result>(request: Promise<Result>, signal?: AbortSignal, isIgnored?: (error: Error) => boolean) => Promise<Result>} track
+ *   Records the request's outcome, unless it was aborted or fails with an ignored error.
  * @property {() => number | null} getRetryDelayMs Time until the next attempt; null after a success.
  * @property {() => boolean} allowsRequest Whether a resume or a reconnect may send a request.
  * @property {() => void} reset
@@ -30,18 +30,18 @@ export function createBackoff(clock) {
   }
 
   return {
-    async track(request, signal) {
+    async track(request, signal, isIgnored) {
       try {
         const result = await request;
         if (!signal?.aborted) failure = null;
         return result;
       } catch (error) {
-        if (!signal?.aborted) recordFailure(error);
+        if (!signal?.aborted && !isIgnored?.(error)) recordFailure(error);
         throw error;
       }
     },
     getRetryDelayMs: () => failure && Math.max(getRemainingMs(), SECOND_MS),
-    // A request that got no response cost the marketplace nothing, so it may be repeated at once.
+    // A request without a response is neither a rate limit nor a 5xx, so it may be repeated now.
     allowsRequest: () => !failure?.hasResponse || getRemainingMs() <= 0,
     reset() {
       failure = null;

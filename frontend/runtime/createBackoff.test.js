@@ -25,6 +25,17 @@ test('an aborted request is not a failure', async () => {
   expect(backoff.getRetryDelayMs()).toBeNull();
 });
 
+test('an ignored error does not reset the count of failures', async () => {
+  await recordFailure({ status: 500 });
+  await backoff
+    .track(Promise.reject(new Error('Range refused')), undefined, () => true)
+    .catch(() => {});
+
+  await recordFailure({ status: 500 });
+
+  expect(backoff.getRetryDelayMs()).toBe(60_000);
+});
+
 test('a clock set back by a day does not suspend requests', async () => {
   await recordFailure({ status: 500 });
 

@@ -10,15 +10,15 @@ import { createRequestQueue } from './createRequestQueue';
 // The marketplace allows one earnings request every 2 s.
 const DEFAULT_SPACING_MS = 2.5 * SECOND_MS;
 
-const channelsByRuntime = new WeakMap();
+const queueStatesByRuntime = new WeakMap();
 
-function getChannel(runtime) {
-  if (!channelsByRuntime.has(runtime)) {
+function getQueueState(runtime) {
+  if (!queueStatesByRuntime.has(runtime)) {
     const { services, earningsSpacingMs = DEFAULT_SPACING_MS } = runtime;
     const enqueue = createRequestQueue(services.clock, earningsSpacingMs);
-    channelsByRuntime.set(runtime, { enqueue, lastError: null });
+    queueStatesByRuntime.set(runtime, { enqueue, lastError: null });
   }
-  return channelsByRuntime.get(runtime);
+  return queueStatesByRuntime.get(runtime);
 }
 
 /**
@@ -30,13 +30,13 @@ function getChannel(runtime) {
  * @param {DayRange} request.range
  * @param {AbortSignal} request.signal
  * @param {(error: MarketplaceError) => boolean} [request.isExpectedError] Selects the errors that
- *   resolve to null and start no backoff.
+ *   resolve to null and leave the backoff unchanged.
  * @returns {Promise<EarningsReport | null>}
  */
 export function requestEarnings(runtime, { range, signal, isExpectedError }) {
   const { services, stores, backoffs } = runtime;
   const { session } = stores.auth.getState();
-  const channel = getChannel(runtime);
+  const queueState = getQueueState(runtime);
 
   function saveBillingScope(hasBillingScope) {
     const isChanged = stores.credential.getState().hasBillingScope !== hasBillingScope;
@@ -50,8 +50,7 @@ export function requestEarnings(runtime, { range, signal, isExpectedError }) {
       saveBillingScope(true);
       return report;
     } catch (error) {
-      if (isExpectedError?.(error)) return null;
-      if (!signal.aborted) channel.lastError = error;
+      if (!signal.aborted && !isExpectedError?.(error)) queueState.lastError = error;
       if (isMissingBillingScope(error)) saveBillingScope(false);
       throw error;
     }
@@ -60,10 +59,14 @@ export function requestEarnings(runtime, { range, signal, isExpectedError }) {
   function assertAllowed() {
     if (!session || session.signal.aborted) throw new Error('The session has ended');
     // A refused range or an unreadable body says nothing about a request for another range.
-    const isRangeSpecific = channel.lastError?.kind === 'provider_error';
-    if (!isRangeSpecific && !backoffs.earnings.allowsRequest()) throw channel.lastError;
+    const isRangeSpecific = queueState.lastError?.kind === 'provider_error';
+    if (!isRangeSpecific && !backoffs.earnings.allowsRequest()) throw queueState.lastError;
   }
 
-  const send = () => backoffs.earnings.track(fetchReport(), signal);
-  return channel.enqueue({ send, assertAllowed, signal });
+  const send = () =>
+    backoffs.earnings.track(fetchReport(), signal, isExpectedError).catch((error) => {
+      if (isExpectedError?.(error)) return null;
+      throw error;
+    });
+  return queueState.enqueue({ send, assertAllowed, signal });
 }

@@ -71,7 +71,7 @@ export async function restorePurchases(runtime) {
 
 /**
  * Reads the entitlement now, at each resume and reconnect, when the store reports a change, and
- * while `expiresAt` is in the past.
+ * while the entitlement is unknown or its `expiresAt` is in the past.
  * @param {Runtime} runtime
  * @returns {() => void} Stops reading.
  */
@@ -79,14 +79,15 @@ export function startPlanSync(runtime) {
   const { services, stores } = runtime;
   const refreshPlan = () => refreshEntitlement(runtime);
 
-  function refreshIfExpired() {
-    const expiresAt = stores.plan.getState().entitlement?.expiresAt;
+  function refreshIfOutdated() {
+    const { entitlement } = stores.plan.getState();
+    const expiresAt = entitlement?.expiresAt;
     const isExpired = expiresAt && new Date(expiresAt) <= services.clock.now();
-    if (isExpired && focusManager.isFocused()) refreshPlan();
+    if ((entitlement === null || isExpired) && focusManager.isFocused()) refreshPlan();
   }
 
   refreshPlan();
-  const expiryTimer = setInterval(refreshIfExpired, EXPIRY_CHECK_INTERVAL_MS);
+  const expiryTimer = setInterval(refreshIfOutdated, EXPIRY_CHECK_INTERVAL_MS);
   const stopFunctions = [
     () => clearInterval(expiryTimer),
     focusManager.subscribe((isFocused) => isFocused && refreshPlan()),

@@ -10,7 +10,7 @@ import { selectIsPremium } from '@/stores/storeDefinitions';
 import { dequeueDeregistration, queueDeregistration } from './deregistration';
 import { enqueueRegistrationRequest } from './registrationQueue';
 
-/** Holds a `RegistrationStatus`, in memory only: one from an earlier launch proves nothing. */
+/** Holds a `RegistrationStatus`, in memory only: one from an earlier launch is stale. */
 export const REGISTRATION_STATUS_QUERY_KEY = ['registrationStatus'];
 export const PUSH_TOKEN_QUERY_KEY = ['pushToken'];
 
@@ -55,6 +55,16 @@ export function recordRegistrationStatus({ services, queryClient }, registration
   });
 }
 
+// Sign-out deletes only a registration that storage knows of, so the key is not sent without one.
+async function recordSubmission({ stores, records }, installationToken) {
+  const alerts = stores.alerts.getState();
+  if (alerts.submittedInstallationToken === installationToken) return;
+  const nextAlerts = { ...alerts, submittedInstallationToken: installationToken };
+  if (!(await records.write('alerts', nextAlerts))) {
+    throw new NotificationServerError({ code: 'storage_unavailable' });
+  }
+}
+
 /**
  * Registers the settings that `updateSettings` returns, and saves them once the server accepts.
  * @param {Runtime} runtime
@@ -82,6 +92,8 @@ export function saveRegistration(runtime, updateSettings) {
     const settings = updateSettings?.(savedSettings ?? DEFAULT_ALERT_SETTINGS) ?? savedSettings;
     if (settings === null) return;
 
+    await recordSubmission(runtime, installationToken);
+    requireSession();
     stores.alerts.setState({ submittedInstallationToken: installationToken });
     dequeueDeregistration(runtime, installationToken);
     const mutes = listActiveMutes(settings, services.clock.now());

@@ -47,7 +47,7 @@ function refreshServerData(runtime) {
  * @returns {() => void} Stops the synchronization.
  */
 export function startRegistrationSync(runtime, { installationToken, signal }) {
-  const { services, stores } = runtime;
+  const { services, stores, records } = runtime;
   const resubmittedPushTokens = new Set();
   const isSetUp = () => stores.alerts.getState().savedSettings !== null;
 
@@ -91,7 +91,23 @@ export function startRegistrationSync(runtime, { installationToken, signal }) {
     });
   }
 
+  // A corrupt record would otherwise show alerts as off and leave the key on the server at sign-out.
+  async function recoverCorruptSettings() {
+    const [[record], names] = await Promise.all([
+      records.read(['alerts']),
+      records.listNames('alerts'),
+    ]);
+    if (record !== null || names.length === 0 || signal.aborted) return;
+    const registration = await services.notificationServer.getRegistration(installationToken);
+    if (signal.aborted || isSetUp()) return;
+    stores.alerts.setState({
+      savedSettings: registration?.alertSettings ?? null,
+      submittedInstallationToken: registration && installationToken,
+    });
+  }
+
   async function runTask() {
+    if (!isSetUp()) await recoverCorruptSettings();
     if (!isSetUp()) await discardUnsavedRegistration();
     if (signal.aborted || !isSetUp() || !selectIsPremium(stores.plan.getState())) return;
     try {

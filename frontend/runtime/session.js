@@ -78,14 +78,15 @@ export async function discardOrphanedKey(runtime) {
  * of the current session. Nothing changes if it rejects.
  * @param {Runtime} runtime
  * @param {string} apiKey
+ * @param {AbortSignal} [signal] Abandons the attempt while the request is in flight.
  * @returns {Promise<void>}
  * @throws {Error} A `MarketplaceError`, or an error from the keychain or storage.
  */
-export async function connectKey(runtime, apiKey) {
+export async function connectKey(runtime, apiKey, signal) {
   const { services, stores, records, queryClient } = runtime;
   const previousSession = stores.auth.getState().session;
-  const response = await services.marketplace.fetchMachines({ apiKey });
-  if (stores.auth.getState().session !== previousSession) return;
+  const response = await services.marketplace.fetchMachines({ apiKey, signal });
+  if (signal?.aborted || stores.auth.getState().session !== previousSession) return;
 
   const credential = {
     installationToken: previousSession?.installationToken ?? services.createInstallationToken(),
@@ -120,18 +121,27 @@ export async function signOut(runtime) {
 }
 
 /**
- * Ends the session when the machine list rejects the key. The order, uptime and the user's own
- * inputs stay, because they cannot be fetched again.
+ * Deletes the key and the cached responses, and returns to Login. The order, uptime and the user's
+ * own inputs stay, because they cannot be fetched again.
+ * @param {Runtime} runtime
+ * @param {{ wasKeyRejected: boolean }} [authState]
+ */
+export function discardKey(runtime, authState) {
+  setSession(runtime, null, authState);
+  clearQueries(runtime);
+  resetStores(runtime.stores, [CREDENTIAL_RECORD]);
+  // If this fails the key is orphaned, and the next launch discards it.
+  runtime.services.keychain.deleteKey().catch(() => {});
+}
+
+/**
+ * Ends the session when the machine list rejects the key.
  * @param {Runtime} runtime
  */
 export function startKeyRejectionHandling(runtime) {
   runtime.stores.fleet.subscribe(({ error }, previous) => {
-    if (!error || error === previous.error || !isKeyRejection(error)) return;
-    setSession(runtime, null, { wasKeyRejected: true });
-    clearQueries(runtime);
-    resetStores(runtime.stores, [CREDENTIAL_RECORD]);
-    // If this fails the key is orphaned, and the next launch discards it.
-    runtime.services.keychain.deleteKey().catch(() => {});
+    const isNewRejection = error && error !== previous.error && isKeyRejection(error);
+    if (isNewRejection) discardKey(runtime, { wasKeyRejected: true });
   });
 }
 

@@ -1,12 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { retryFailedWrites } from '@/stores/loadStores';
 import { startDeregistrationRetry } from './deregistration';
 import { startFleetRefresh } from './fleetQuery';
 import { startPlanSync } from './planSync';
 import { startRegistrationSync } from './registrationSync';
 import { discardOrphanedKey, restoreSession, runWhileSignedIn } from './session';
+import { startUptimeImport } from './uptimeImport';
 
-const SESSION_TASKS = [startFleetRefresh, startPlanSync, startRegistrationSync];
+const SESSION_TASKS = [startFleetRefresh, startPlanSync, startRegistrationSync, startUptimeImport];
 
 /**
  * Starts the work that runs only while the user interface exists. Tasks learn of a resume or a
@@ -20,6 +22,7 @@ export function startForegroundTasks(runtime) {
   function handleAppState(appState) {
     const isActive = appState !== 'background' && appState !== 'inactive';
     focusManager.setFocused(isActive);
+    retryFailedWrites(runtime);
     if (!isActive) return;
     const checkKeychain = stores.auth.getState().isKeychainLocked
       ? restoreSession

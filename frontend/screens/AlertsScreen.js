@@ -21,15 +21,15 @@ function AlertSegments() {
       ) : (
         <AlertSettings header={header} form={form} />
       )}
-      {form.save.error && (
+      {form.saveAction.error && (
         <Dialog
           icon="alert-circle"
           tone="danger"
           title="Alerts were not saved"
-          message={describeAlertFailure(form.save.error)}
+          message={describeAlertFailure(form.saveAction.error)}
           closeLabel="Close"
-          confirmButton={{ label: 'Try again', onPress: form.save.run }}
-          onClose={form.save.reset}
+          confirmButton={{ label: 'Try again', onPress: form.saveAction.run }}
+          onClose={form.saveAction.reset}
         />
       )}
     </>

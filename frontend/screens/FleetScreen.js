@@ -39,7 +39,7 @@ function LoadedFleet({ machines }) {
               hasMachines={machines.length > 0}
               query={view.query}
               filter={view.filter}
-              onShowAll={view.showAll}
+              onClearFilters={view.clearFilters}
             />
           }
           refresh={refresh}

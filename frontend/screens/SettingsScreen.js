@@ -1,5 +1,4 @@
 import IndependenceNotice from '@/components/app/IndependenceNotice';
-import StorageFailureBanner from '@/components/app/StorageFailureBanner';
 import PlanSection from '@/components/settings/PlanSection';
 import SignOutButton from '@/components/settings/SignOutButton';
 import Button from '@/components/ui/Button';
@@ -35,7 +34,6 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title="Settings" subtitle={`Rackyield ${appConfig.expo.version}`} />
-      <StorageFailureBanner />
       <Columns>
         <>
           <PlanSection />

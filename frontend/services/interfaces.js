@@ -18,6 +18,7 @@
  * @property {LocalNotifier} localNotifier
  * @property {Documents} documents
  * @property {Widgets} widgets
+ * @property {(theme: 'system' | 'light' | 'dark') => void} applyNativeTheme For the keyboard, pickers and share sheet.
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
  */
 

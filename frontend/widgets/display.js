@@ -1,5 +1,6 @@
 /** @import { WidgetSnapshot } from './snapshot' */
 import { getDayNumber, getUtcDate, HOUR_MS } from '@rackyield/core';
+import { formatOccupancy } from '@/domain/fleet';
 import { formatCount, formatTemperature, MISSING_VALUE } from '@/domain/formatNumber';
 import { formatDate, formatLocalDateTime } from '@/domain/formatTime';
 import { EARNINGS_LINK, FLEET_LINK, LINK_PREFIX } from '@/domain/links';
@@ -7,7 +8,7 @@ import { MACHINE_COUNT_BY_SIZE } from './snapshot';
 
 // The rules that depend on the time of drawing. `targets/widgets/Display.swift` has the same ones.
 
-export const STALE_AGE_MS = HOUR_MS;
+const STALE_AGE_MS = HOUR_MS;
 export const MESSAGES = {
   signedOut: { title: 'Not signed in', detail: 'Open Rackyield to connect your key.' },
   noFleet: { title: 'No data yet', detail: 'Tap to load your machines.' },
@@ -68,7 +69,7 @@ export function getMachineDisplay({ account }, size, currentTime) {
   const isPremium = isPremiumAt(account, currentTime);
   const machines = fleet.machines
     .slice(0, isPremium ? MACHINE_COUNT_BY_SIZE[size] : 1)
-    .map((machine) => describeMachine(machine, tempThresholdC));
+    .map((machine) => buildDisplayedMachine(machine, tempThresholdC));
   const lockedCount = isPremium || size === 'small' ? 0 : fleet.machineCount - 1;
   const lockedNote =
     lockedCount > 0 ? `${formatCount(lockedCount, 'more machine')} with Premium` : null;
@@ -132,20 +133,15 @@ function buildMessageDisplay(message, link) {
   return { message, link, accessibilityLabel, footer: 'Rackyield', isStale: false };
 }
 
-function describeMachine({ name, link, reading }, tempThresholdC) {
+function buildDisplayedMachine({ name, link, reading }, tempThresholdC) {
   const { status, slotStates, tempC, earningsPerDay } = reading;
   const isOffline = status === 'offline';
-  const rentedCount = slotStates.filter((state) => state === 'rented').length;
-  const isOccupancyKnown = slotStates.some((state) => state === 'rented' || state === 'free');
-  const occupancy =
-    slotStates.length === 0
-      ? MISSING_VALUE
-      : `${isOccupancyKnown ? rentedCount : MISSING_VALUE}/${slotStates.length} rented`;
+  const occupancy = formatOccupancy(slotStates);
   const temperature = formatTemperature(tempC);
   const phrases = [
     name,
     STATUS_LABELS[status],
-    isOccupancyKnown && `${rentedCount} of ${slotStates.length} rented`,
+    !isOffline && !occupancy.includes(MISSING_VALUE) && occupancy.replace('/', ' of '),
     tempC !== null && temperature,
     earningsPerDay !== MISSING_VALUE && `${earningsPerDay} a day`,
   ];

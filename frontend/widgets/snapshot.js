@@ -67,7 +67,7 @@ export function buildWidgetSnapshot({ credential, plan, alerts, fleet, earnings 
       premiumEndsAt: plan.entitlement?.willRenew === false ? plan.entitlement.expiresAt : null,
       lacksBillingScope,
       tempThresholdC: (alerts.savedSettings ?? DEFAULT_ALERT_SETTINGS).tempThresholdC,
-      fleet: fleet.machines && buildFleet(fleet),
+      fleet: fleet.machines && buildWidgetFleet(fleet),
       earnings: isPremium && !lacksBillingScope && earnings ? buildEarnings(earnings) : null,
     },
   };
@@ -87,7 +87,7 @@ export function parseWidgetSnapshot(text) {
   }
 }
 
-function buildFleet({ machines, fetchedAt }) {
+function buildWidgetFleet({ machines, fetchedAt }) {
   return {
     fetchedAt,
     machineCount: machines.length,

@@ -127,14 +127,14 @@ test('a full disk is reported and leaves no key behind', async () => {
   expect(await services.keychain.readKey()).toBeNull();
 });
 
-test('Demo Mode stays open when a pending sign-in completes behind it', async () => {
+test('a sign-in that was abandoned for Demo Mode stores no key', async () => {
   services.fakeMarketplace.holdResponses();
   await submitKey(API_KEY);
   await press('Try Demo Mode');
 
   await applyChange(services.fakeMarketplace.releaseResponses);
 
-  expect(getMachineNames()).not.toContain('rig-a');
+  expect(await services.keychain.readKey()).toBeNull();
 });
 
 test('the read-only note opens the steps to create a key', async () => {

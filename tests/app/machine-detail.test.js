@@ -83,7 +83,7 @@ describe('uptime', () => {
     await advanceTime(5 * MINUTE_MS);
 
     expect(screen.getByText('66.7%')).toBeOnTheScreen();
-    expect(screen.getByText('5 min down · 3 checks')).toBeOnTheScreen();
+    expect(screen.getByText('Offline in 1 of 3 checks')).toBeOnTheScreen();
   });
 
   test('refreshes in one 5-minute slot count once', async () => {
@@ -143,9 +143,9 @@ describe('server uptime', () => {
     expect(screen.getByText('No downtime · 1 check')).toBeOnTheScreen();
   });
 
-  test('stays on the phone after a lapse', async () => {
+  test('stays on the phone after a lapse, although it was never opened', async () => {
     const services = await launchRegistered();
-    await openMachine('rig-a');
+    await pullToRefresh();
     services.billing.lapse();
     services.notificationServer.setUnreachable();
     await launchApp(services);

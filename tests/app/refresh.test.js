@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@rackyield/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import {
   advanceTime,
   API_KEY,
@@ -11,6 +12,7 @@ import {
   pullToRefresh,
   setAirplaneMode,
   setAppState,
+  settle,
 } from '../support/app/driver';
 
 let services;
@@ -35,6 +37,16 @@ test('a pull to refresh is one request and shows the change', async () => {
 
   expect(screen.getByText('3/4 rented')).toBeOnTheScreen();
   expect(marketplace.getRequests()).toHaveLength(1);
+});
+
+test('the refresh spinner stays on from the render that follows the pull', async () => {
+  marketplace.holdResponses();
+  const getControl = () => screen.UNSAFE_getByType(RefreshControl);
+
+  act(() => getControl().props.onRefresh());
+
+  expect(getControl().props.refreshing).toBe(true);
+  await settle();
 });
 
 test('the default interval is 5 minutes', async () => {

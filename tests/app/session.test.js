@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   API_KEY,
   applyChange,
   buildMachineRow,
@@ -60,6 +62,30 @@ describe('launch', () => {
     await launchApp(services);
 
     expect(screen.getByText('Your key is locked')).toBeOnTheScreen();
+  });
+
+  test('a key that stays unreadable can be entered again, and the order is kept', async () => {
+    const services = await launchFleet();
+    await dragMachine('rig-b', 0);
+    jest.spyOn(services.keychain, 'readKey').mockRejectedValue(new Error('Decryption failed'));
+    await launchApp(services);
+
+    await press('Enter the key again');
+    await submitKey(API_KEY);
+
+    expect(getMachineNames()).toEqual(['rig-b', 'rig-a']);
+  });
+
+  test('a store that fails at sign-in is asked again within a minute', async () => {
+    const services = createTestServices({ isPremium: true, machines: buildMachineRows('a', 'b') });
+    services.billing.setStoreAvailable(false);
+    await launchApp(services);
+    await submitKey(API_KEY);
+    services.billing.setStoreAvailable(true);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getAllByTestId('machine-card')).toHaveLength(2);
   });
 
   test('the session opens at the first resume after the keychain unlocks', async () => {

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
 import * as fleetDomain from '@/domain/fleet';
+import { toggleSwitch } from '../support/app/alerts';
 import {
   buildMachineRows,
   dragMachine,
@@ -8,8 +9,10 @@ import {
   launchApp,
   launchSignedIn,
   openMachine,
+  openTab,
   press,
   readStorage,
+  signOut,
 } from '../support/app/driver';
 
 const CACHE_KEY = 'rackyield.cache.["machines"]';
@@ -83,6 +86,46 @@ test('a write to a full disk is reported', async () => {
   await dragMachine('rig-a', 0);
 
   expect(screen.getByText('A change could not be saved')).toBeOnTheScreen();
+});
+
+test('Retry stores a change that a full disk refused', async () => {
+  const multiSet = jest
+    .spyOn(services.storage, 'multiSet')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+  await dragMachine('rig-a', 0);
+  multiSet.mockRestore();
+
+  await press('Retry');
+  await launchApp(services);
+
+  expect(getMachineNames()).toEqual(['rig-a', 'rig-b']);
+});
+
+describe('the alert registration', () => {
+  async function saveOfflineAlert() {
+    await openTab('Alerts');
+    await toggleSwitch('Goes offline');
+    await press('Save');
+  }
+
+  test('is not sent when a full disk could not record it for deletion', async () => {
+    jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await saveOfflineAlert();
+
+    expect(services.notificationServer.getRegisteredTokens()).toEqual([]);
+    expect(screen.getByText(/Free up storage and try again/)).toBeOnTheScreen();
+  });
+
+  test('is deleted at sign-out even after its record was corrupt', async () => {
+    await saveOfflineAlert();
+    await services.storage.setItem('rackyield.alerts', '{');
+    await launchApp(services);
+
+    await signOut();
+
+    expect(services.notificationServer.getRegisteredTokens()).toEqual([]);
+  });
 });
 
 test('a full disk keeps the key and the order that was saved before', async () => {

@@ -20,7 +20,7 @@ import UnsavedEditsBar from './UnsavedEditsBar';
  */
 export default function AlertSettings({ header, form }) {
   const [barHeight, setBarHeight] = useState(0);
-  const { hasUnsavedEdits, save } = form;
+  const { hasUnsavedEdits, saveAction } = form;
   return (
     <View style={layout.fill}>
       <Screen>
@@ -48,11 +48,11 @@ export default function AlertSettings({ header, form }) {
           <Button
             label="Save"
             isDisabled={!form.canSave}
-            isBusy={save.isPending}
-            onPress={save.run}
+            isBusy={saveAction.isPending}
+            onPress={saveAction.run}
           />
         )}
-        {!hasUnsavedEdits && form.isSetUp && save.result && (
+        {!hasUnsavedEdits && form.isSetUp && saveAction.result && (
           <AppText variant="caption" isCentered>
             Your alerts are saved.
           </AppText>

@@ -43,15 +43,15 @@ export default function UnsavedEditsBar({ form, onHeightChange }) {
         <TextButton
           label="Undo"
           color="secondaryText"
-          disabled={form.save.isPending}
+          disabled={form.saveAction.isPending}
           onPress={form.discardEdits}
         />
         <Button
           label="Save"
           isCompact
           isDisabled={!form.canSave}
-          isBusy={form.save.isPending}
-          onPress={form.save.run}
+          isBusy={form.saveAction.isPending}
+          onPress={form.saveAction.run}
           style={styles.saveButton}
         />
       </View>

@@ -25,14 +25,17 @@ const REASONS = {
 
 /**
  * Replaces the whole app when it cannot continue, with a way back.
- * @param {{ reason: keyof typeof REASONS, onRetry: () => void }} props
+ * @param {{ reason: keyof typeof REASONS, onRetry: () => void, onEnterKey?: () => void }} props
  */
-export default function RecoveryScreen({ reason, onRetry }) {
+export default function RecoveryScreen({ reason, onRetry, onEnterKey }) {
   const { buttonLabel, ...explanation } = REASONS[reason];
   return (
     <Screen>
       <EmptyState tone="warning" {...explanation}>
         <Button label={buttonLabel} onPress={onRetry} />
+        {onEnterKey && (
+          <Button variant="secondary" label="Enter the key again" onPress={onEnterKey} />
+        )}
       </EmptyState>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { MarketplaceError } from '@rackyield/core';
 import * as Clipboard from 'expo-clipboard';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
@@ -34,7 +34,16 @@ export default function KeyForm({ submitLabel, onConnected }) {
   const [text, setText] = useState('');
   const [isKeyVisible, setIsKeyVisible] = useState(false);
   const [inputError, setInputError] = useState(null);
-  const connect = useAction((apiKey) => connectKey(runtime, apiKey), { onSuccess: onConnected });
+  const attemptRef = useRef(null);
+  const connect = useAction(
+    (apiKey) => {
+      attemptRef.current = new AbortController();
+      return connectKey(runtime, apiKey, attemptRef.current.signal);
+    },
+    { onSuccess: onConnected },
+  );
+  // Leaving the form abandons the attempt, so that a slow response cannot change the key later.
+  useEffect(() => () => attemptRef.current?.abort(), []);
   const failure = connect.error && describeConnectError(connect.error);
 
   function changeText(nextText) {

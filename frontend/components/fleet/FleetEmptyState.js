@@ -10,9 +10,9 @@ const EMPTY_FILTER_MESSAGES = {
 
 /**
  * What shows in place of the machines: an empty account, or a search or filter without results.
- * @param {{ hasMachines: boolean, query: string, filter: import('@/domain/fleetFilter').FleetFilter, onShowAll: () => void }} props
+ * @param {{ hasMachines: boolean, query: string, filter: import('@/domain/fleetFilter').FleetFilter, onClearFilters: () => void }} props
  */
-export default function FleetEmptyState({ hasMachines, query, filter, onShowAll }) {
+export default function FleetEmptyState({ hasMachines, query, filter, onClearFilters }) {
   const refresh = useFleetRefresh();
   if (!hasMachines) {
     return (
@@ -37,7 +37,7 @@ export default function FleetEmptyState({ hasMachines, query, filter, onShowAll 
           : EMPTY_FILTER_MESSAGES[filter]
       }
     >
-      <Button variant="secondary" label="Show all machines" onPress={onShowAll} />
+      <Button variant="secondary" label="Show all machines" onPress={onClearFilters} />
     </EmptyState>
   );
 }

@@ -1,6 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
 import AlertHealthBanner from '@/components/alerts/AlertHealthBanner';
-import StorageFailureBanner from '@/components/app/StorageFailureBanner';
 import AttentionBanner from '@/components/attention/AttentionBanner';
 import IconButton from '@/components/ui/IconButton';
 import ScreenHeader from '@/components/ui/ScreenHeader';
@@ -53,7 +52,6 @@ export default function FleetHeader({ machines, view }) {
         )}
       </ScreenHeader>
       <RefreshFailureBanner />
-      <StorageFailureBanner />
       {!isSearching && <AlertHealthBanner />}
       {!hasFilters && hasRoomForSummary && liveMachines.length > 1 && (
         <FleetSummaryCard machines={liveMachines} summary={summary} />

@@ -9,13 +9,13 @@ import { useStoreValue } from '@/hooks/useRuntime';
 export default function FleetSubtitle({ machineCount, liveCount, runningCount }) {
   const fetchedAt = useStoreValue('fleet', (fleet) => fleet.fetchedAt);
   const total = formatQuantity(machineCount);
-  const counts =
-    liveCount < machineCount
-      ? `Free plan · ${liveCount} of ${total} machines live`
-      : `${formatQuantity(runningCount)} of ${total} running`;
+  const counts = machineCount > 0 ? `${formatQuantity(runningCount)} of ${total} running · ` : '';
   return (
     <>
-      {machineCount > 0 && `${counts} · `}Updated <Age time={fetchedAt} />
+      {liveCount < machineCount
+        ? `Free plan · ${liveCount} of ${total} live · `
+        : `${counts}Updated `}
+      <Age time={fetchedAt} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import Card from '@/components/ui/Card';
 import Figure from '@/components/ui/Figure';
 import { formatMoney, formatQuantity, MISSING_VALUE } from '@/domain/formatNumber';
 import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
 import FleetStrip from './FleetStrip';
 
 /**
@@ -15,13 +16,13 @@ export default function FleetSummaryCard({ machines, summary }) {
   const isKnown = gpuCounts.unknown < totalGpuCount;
   return (
     <Card testID="fleet-summary">
-      <View style={[layout.spread, styles.figures]}>
-        <View accessible>
+      <View style={styles.figures}>
+        <View accessible style={layout.shrink}>
           <AppText variant="overline">GPUs rented</AppText>
           <Figure
             variant="hero"
             value={isKnown ? formatQuantity(gpuCounts.rented) : MISSING_VALUE}
-            unit={` of ${formatQuantity(totalGpuCount)}`}
+            unit={` of\u00a0${formatQuantity(totalGpuCount)}`}
           />
         </View>
         <View accessible style={styles.earnings}>
@@ -35,6 +36,6 @@ export default function FleetSummaryCard({ machines, summary }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'stretch' },
+  figures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
   earnings: { alignItems: 'flex-end', justifyContent: 'space-between', paddingBottom: 2 },
 });

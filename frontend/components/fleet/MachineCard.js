@@ -42,10 +42,12 @@ export default function MachineCard({ machine }) {
             {machine.name}
           </AppText>
           <View style={[layout.tightRow, styles.subtitle]}>
-            <AppText variant="caption">{formatGpuModel(machine)}</AppText>
+            <AppText variant="caption">
+              {formatGpuModel(machine)}
+              {verification && ' ·'}
+            </AppText>
             {verification && (
               <View style={layout.tightRow}>
-                <AppText variant="caption">·</AppText>
                 <Icon name={verification.icon} size={13} color={verification.tone} />
                 <AppText variant="caption">{verification.label}</AppText>
               </View>

@@ -1,6 +1,6 @@
 /** @import { FleetMachine } from '@/domain/fleet' */
 import { getStatusAppearance } from '@/components/machine/statusAppearance';
-import { formatGpuModel, formatOccupancy } from '@/domain/fleet';
+import { formatGpuModel, formatOccupancy, getSlotStates } from '@/domain/fleet';
 import {
   formatMoney,
   formatPercent,
@@ -27,7 +27,7 @@ export function describeMachine(machine) {
     getStatusAppearance(machine.status).label,
     formatGpuModel(machine),
     machine.verified,
-    machine.status !== 'offline' && formatOccupancy(machine).replace('/', ' of '),
+    machine.status !== 'offline' && formatOccupancy(getSlotStates(machine)).replace('/', ' of '),
     `hottest GPU ${formatTemperature(machine.maxTempC)}`,
     formatQuantity(machine.tflops, 'teraflops'),
     `reliability ${formatPercent(machine.reliability)}`,

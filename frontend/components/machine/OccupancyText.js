@@ -1,12 +1,12 @@
 import Age from '@/components/ui/Age';
-import { formatOccupancy } from '@/domain/fleet';
+import { formatOccupancy, getSlotStates } from '@/domain/fleet';
 
 /**
  * The text "2/4 rented", or when an offline machine was last seen. Use it inside `AppText`.
  * @param {{ machine: import('@rackyield/core').Machine }} props
  */
 export default function OccupancyText({ machine }) {
-  if (machine.status !== 'offline') return formatOccupancy(machine);
+  if (machine.status !== 'offline') return formatOccupancy(getSlotStates(machine));
   if (machine.lastSeenAt === null) return 'Offline';
   return (
     <>

@@ -6,7 +6,7 @@ import Card from '@/components/ui/Card';
 import Figure from '@/components/ui/Figure';
 import IconButton from '@/components/ui/IconButton';
 import { addMonths, getUtcMonth, listMonthDates } from '@/domain/calendar';
-import { formatCount, formatPercent } from '@/domain/formatNumber';
+import { formatCount, formatPercent, formatQuantity } from '@/domain/formatNumber';
 import { formatDate, formatMonth } from '@/domain/formatTime';
 import { getMachineDays, summarizeUptime } from '@/domain/uptime';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -26,8 +26,11 @@ function getBarStyle(theme, day) {
   return { backgroundColor: theme.danger, height: '55%' };
 }
 
-function describeSamples({ totalSamples, downtimeMs }) {
+function describeSamples({ onlineSamples, totalSamples, downtimeMs }) {
   if (totalSamples === 0) return 'No checks in this month';
+  if (downtimeMs === null) {
+    return `Offline in ${formatQuantity(totalSamples - onlineSamples)} of ${formatCount(totalSamples, 'check')}`;
+  }
   const downtime = downtimeMs === 0 ? 'No downtime' : `${formatDuration(downtimeMs)} down`;
   return `${downtime} · ${formatCount(totalSamples, 'check')}`;
 }

@@ -14,7 +14,7 @@ const LEGAL_ROUTE_NAMES = ['Terms', 'Privacy'];
 /** The price, Subscribe, Restore, the outcome of the last attempt, and the legal links. */
 export default function PurchasePanel() {
   const navigation = useNavigation();
-  const { price, isUnavailable, retry } = useStorePrice();
+  const { price, isUnavailable, refetchPrice } = useStorePrice();
   const purchase = usePurchase();
   const restore = useRestore();
 
@@ -36,7 +36,7 @@ export default function PurchasePanel() {
           icon="cloud-offline"
           title="The store is not answering"
           message="Check your connection."
-          action={{ label: 'Retry', onPress: retry }}
+          action={{ label: 'Retry', onPress: refetchPrice }}
         />
       ) : (
         <PriceLabel price={price} />

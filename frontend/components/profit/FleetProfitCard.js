@@ -9,12 +9,11 @@ import Icon from '@/components/ui/Icon';
 import ListRow from '@/components/ui/ListRow';
 import { getCosts } from '@/domain/costs';
 import { sumMoney } from '@/domain/earnings';
-import { getLiveMachines } from '@/domain/fleet';
 import { formatCount, formatMoney, formatQuantity } from '@/domain/formatNumber';
 import { formatMonthName } from '@/domain/formatTime';
 import { estimateFleetProfit, isRoughEstimate } from '@/domain/profit';
 import { useMonthEarnings } from '@/hooks/useEarnings';
-import { useFleet } from '@/hooks/useFleet';
+import { useMachineNames } from '@/hooks/useFleet';
 import { useStoreValue } from '@/hooks/useRuntime';
 import { useUptimeMonth } from '@/hooks/useUptimeMonth';
 import { layout } from '@/styles/layout';
@@ -105,7 +104,7 @@ function Estimate({ machines, costsState, earningsTable, missingCostsCount }) {
  */
 export default function FleetProfitCard() {
   const navigation = useNavigation();
-  const machines = getLiveMachines(useFleet());
+  const machines = useMachineNames();
   const costsState = useStoreValue('costs', (state) => state);
   const { table } = useMonthEarnings();
   if (table === null || machines.length === 0) return null;

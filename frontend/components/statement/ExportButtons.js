@@ -11,10 +11,11 @@ const FORMATS = [
 ];
 
 /**
- * Exports `statement` in one format at a time. Disabled while `statement` is null.
- * @param {{ statement: import('@/domain/statement').Statement | null }} props
+ * Exports `statement` in one format at a time. Disabled while `statement` is null, and while newer
+ * figures are being fetched.
+ * @param {{ statement: import('@/domain/statement').Statement | null, isUpdating: boolean }} props
  */
-export default function ExportButtons({ statement }) {
+export default function ExportButtons({ statement, isUpdating }) {
   const runtime = useRuntime();
   const [activeFormat, setActiveFormat] = useState(null);
   const exportAction = useAction((format) => {
@@ -39,7 +40,7 @@ export default function ExportButtons({ statement }) {
             {...appearance}
             label={isBusy ? `Creating ${name}…` : `Share ${name}`}
             isBusy={isBusy}
-            isDisabled={!statement || exportAction.isPending}
+            isDisabled={!statement || isUpdating || exportAction.isPending}
             onPress={() => exportAction.run(format)}
           />
         );

@@ -1,6 +1,7 @@
 import BillingScopeExplainer from '@/components/earnings/BillingScopeExplainer';
 import EarningsFailureBanner from '@/components/earnings/EarningsFailureBanner';
 import TotalCard from '@/components/earnings/TotalCard';
+import Age from '@/components/ui/Age';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Columns from '@/components/ui/Columns';
@@ -20,8 +21,16 @@ function describeScope(range, statement) {
 
 /** Chooses a period, shows its totals and exports them. */
 export default function StatementForm() {
-  const { presetValue, range, periodError, statement, error, selectPreset, selectRange } =
-    useStatement();
+  const {
+    presetValue,
+    range,
+    periodError,
+    statement,
+    isUpdating,
+    error,
+    selectPreset,
+    selectRange,
+  } = useStatement();
   if (useIsBillingScopeMissing()) return <BillingScopeExplainer />;
   return (
     <Columns>
@@ -46,10 +55,21 @@ export default function StatementForm() {
               failureText="Earnings for this period could not be loaded."
             >
               <AppText variant="footnote">{describeScope(range, statement)}</AppText>
+              {statement && (
+                <AppText variant="footnote">
+                  {isUpdating ? (
+                    'Updating…'
+                  ) : (
+                    <>
+                      Updated <Age time={statement.fetchedAt} />
+                    </>
+                  )}
+                </AppText>
+              )}
             </TotalCard>
           </>
         )}
-        <ExportButtons statement={statement} />
+        <ExportButtons statement={statement} isUpdating={isUpdating} />
       </>
     </Columns>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import StorageFailureBanner from '@/components/app/StorageFailureBanner';
 import { useDemoMode } from '@/hooks/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -8,7 +9,7 @@ import Banner from './Banner';
 import IconButton from './IconButton';
 
 /**
- * A screen's title, under the Demo banner while Demo Mode is open. `children` go on the right.
+ * A screen's title, with the banners that apply to every screen. `children` go on the right.
  * @param {{ title: string, subtitle?: import('react').ReactNode, hasBackButton?: boolean, children?: import('react').ReactNode }} props
  */
 export default function ScreenHeader({ title, subtitle, hasBackButton = false, children }) {
@@ -41,6 +42,7 @@ export default function ScreenHeader({ title, subtitle, hasBackButton = false, c
         </View>
         {children ? <View style={[layout.row, styles.actions]}>{children}</View> : null}
       </View>
+      <StorageFailureBanner />
     </View>
   );
 }

@@ -50,6 +50,7 @@ export function createTestServices({
     localNotifier: createFakeLocalNotifier(),
     documents: createFakeDocuments(),
     widgets: createFakeWidgets(),
+    applyNativeTheme: jest.fn(),
     DatePicker: TextDatePicker,
   };
 }

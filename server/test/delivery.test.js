@@ -221,3 +221,39 @@ test('a queued push is not sent after sign-out', async () => {
 
   assert.deepEqual(server.pushes, []);
 });
+
+test('wrong provider credentials are reported at the fifth failed attempt', async () => {
+  const apns = await startApnsServer();
+  installSender('ios', apns, (options) => createApnsSender({ ...options, teamId: 'WRONG12345' }));
+  const host = await server.registerHost();
+  await sendTestAlert(host);
+  for (let retryCount = 0; retryCount < 3; retryCount += 1) await deliverAfter(HOUR_MS);
+  assert.equal(await readDeliveryError(host), null);
+
+  await deliverAfter(HOUR_MS);
+
+  assert.equal(await readDeliveryError(host), 'rejected');
+});
+
+test('an expired push is reported', async () => {
+  const host = await server.registerHost();
+  await host.sendRequest('post', '/test-alert').expect(202);
+
+  await deliverAfter(6 * HOUR_MS);
+
+  assert.equal(await readDeliveryError(host), 'rejected');
+});
+
+test('an expired push does not enable an invalid token', async () => {
+  const apns = await startApns();
+  const host = await server.registerHost();
+  apns.unregisterToken(host.pushToken, START_TIME);
+  await sendTestAlert(host);
+  host.setMachine({ gpu_occupancy: 'D D D x ' });
+  server.advanceClock(MINUTE_MS);
+  await server.poller.pollDueKeys();
+
+  await deliverAfter(6 * HOUR_MS);
+
+  assert.equal(await readDeliveryError(host), 'invalid_token');
+});

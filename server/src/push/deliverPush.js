@@ -9,6 +9,7 @@ import { hashSecret } from '../secrets/createCipher.js';
 
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const REPORTED_FAILURE_COUNT = 5;
 
 /**
  * Makes one delivery attempt, then deletes the job or replaces it with a later attempt. If this
@@ -24,6 +25,9 @@ export async function deliverPush(services, { id: jobId, data: push }) {
   if (outcome !== 'sent') {
     logger.warn({ registrationId: push.registrationId, outcome, reason }, 'Push not delivered');
   }
+  const isFailurePersistent =
+    outcome === 'retry' && push.failureCount + 1 >= REPORTED_FAILURE_COUNT;
+  if (outcome === 'expired' || isFailurePersistent) await recordDeliveryFailure(services, push);
   if (outcome !== 'retry') {
     await jobQueue.deleteJob(PUSH_QUEUE, jobId);
     return;
@@ -39,6 +43,15 @@ export async function deliverPush(services, { id: jobId, data: push }) {
     const nextPush = { ...push, failureCount: push.failureCount + 1 };
     await jobQueue.send(PUSH_QUEUE, nextPush, { db, startAfter: Math.ceil(delayMs / SECOND_MS) });
   });
+}
+
+// The senders retry after a credential error, so without this the host would never learn of one.
+async function recordDeliveryFailure({ pool, clock }, { registrationId }) {
+  await pool.query(
+    `UPDATE registration SET delivery_error = 'rejected', delivery_error_at = $2
+     WHERE id = $1 AND delivery_error IS NULL`,
+    [registrationId, clock.now()],
+  );
 }
 
 async function attemptDelivery({ pool, cipher, clock, pushSenders }, push) {

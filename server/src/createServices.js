@@ -9,7 +9,7 @@
 import { serializeError } from './createLogger.js';
 import { createMetrics } from './createMetrics.js';
 import { createPool } from './database/pool.js';
-import { runMigrations } from './database/runMigrations.js';
+import { runMigrations, verifySchemaExists } from './database/runMigrations.js';
 import { startJobQueue } from './jobs/jobQueue.js';
 import { createCipher } from './secrets/createCipher.js';
 
@@ -46,6 +46,7 @@ export async function createServices(dependencies) {
   const logger = dependencies.logger.child({}, { serializers: { err: serializeError } });
   const cipher = createCipher(encryptionSecrets);
   if (migrateOnStart) await runMigrations({ databaseUrl, logger });
+  else await verifySchemaExists(databaseUrl);
 
   const pool = createPool({ databaseUrl, poolSize: databasePoolSize, logger });
   const jobQueue = await startJobQueue({ pool, logger }).catch(async (error) => {

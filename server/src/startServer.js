@@ -9,6 +9,7 @@ import { createServices } from './createServices.js';
 import { startScheduledJobs } from './jobs/startScheduledJobs.js';
 import { createPoller } from './polling/createPoller.js';
 import { createPushWorker } from './push/createPushWorker.js';
+import { verifyEncryptionSecrets } from './secrets/verifyEncryptionSecrets.js';
 
 const HTTP_OPTIONS = {
   requestTimeout: 30 * SECOND_MS,
@@ -18,7 +19,8 @@ const HTTP_OPTIONS = {
 
 /**
  * Migrates if `config.migrateOnStart`, then starts the API, the poller, push delivery and the
- * scheduled jobs. Rejects if PostgreSQL is unreachable or a port is in use.
+ * scheduled jobs. Rejects if PostgreSQL is unreachable, a port is in use, or the configuration does
+ * not match the database.
  * @param {Dependencies} dependencies
  * @returns {Promise<{ url: string, metricsUrl: string | null, stop: () => Promise<void> }>} `stop`
  *   finishes the requests, polls and deliveries in progress, and can be called more than once.
@@ -29,6 +31,7 @@ export async function startServer(dependencies) {
   let apiListener;
   let metricsListener;
   try {
+    await verifyEncryptionSecrets(services);
     apiListener = await startListener(createApp(services), host, port);
     if (metricsPort !== null) {
       metricsListener = await startListener(createMetricsApp(services), metricsHost, metricsPort);

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import { generateKeyPairSync } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { createConfigFromVariables, readEnvironment } from '../src/config/readEnvironment.js';
 import { createProductionEnvironment } from './support/createProductionEnvironment.js';
@@ -38,6 +41,13 @@ for (const name of Object.keys(environment)) {
   });
 }
 
+function writeKeyFile(type, options) {
+  const path = join(dirname(environment.APNS_KEY_FILE), `${type}.p8`);
+  const { privateKey } = generateKeyPairSync(type, options);
+  writeFileSync(path, privateKey.export({ type: 'pkcs8', format: 'pem' }));
+  return path;
+}
+
 const toBase64 = (bytes) => Buffer.from(bytes).toString('base64');
 const INVALID_VALUES = [
   ['ENCRYPTION_SECRETS', 'a short secret', 'changeme'],
@@ -47,6 +57,8 @@ const INVALID_VALUES = [
   ['DATABASE_URL', 'text that is not a URL', 'password-for-database'],
   ['MARKETPLACE_URL', 'an address without TLS', 'http://127.0.0.1'],
   ['APNS_KEY_FILE', 'a file that is not a key', environment.APPLE_ROOT_CERTIFICATE_FILES],
+  ['APNS_KEY_FILE', 'an RSA key', writeKeyFile('rsa', { modulusLength: 2048 })],
+  ['APP_STORE_KEY_FILE', 'a P-384 key', writeKeyFile('ec', { namedCurve: 'secp384r1' })],
   ['GOOGLE_SERVICE_ACCOUNT_FILE', 'a file that is not JSON', environment.APNS_KEY_FILE],
   ['POLL_INTERVAL_SECONDS', 'a value below the minimum', '9'],
 ];
@@ -64,5 +76,12 @@ test('a sandbox key id requires its key file', () => {
   assert.throws(
     () => readConfig({ APNS_SANDBOX_KEY_ID: 'SANDBOX123' }),
     /APNS_SANDBOX_KEY_FILE is missing/,
+  );
+});
+
+test('a sandbox key file requires its key id', () => {
+  assert.throws(
+    () => readConfig({ APNS_SANDBOX_KEY_FILE: environment.APNS_KEY_FILE }),
+    /APNS_SANDBOX_KEY_ID is missing/,
   );
 });

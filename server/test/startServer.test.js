@@ -4,7 +4,7 @@ import supertest from 'supertest';
 import { createDatabaseIfMissing, createTemporaryDatabase, startServer } from '../src/index.js';
 import { buildMachineRow } from './support/machineRows.js';
 import { createListResponse } from './support/startMarketplaceServer.js';
-import { setUpTestServer } from './support/setUpTestServer.js';
+import { createEncryptionSecret, setUpTestServer } from './support/setUpTestServer.js';
 import { createDeferred, waitUntil } from './support/waitUntil.js';
 
 const server = setUpTestServer();
@@ -138,3 +138,68 @@ test('the scheduled jobs run once although two processes are running', async () 
 
   assert.equal(await server.countRows("pgboss.job WHERE name = 'prune'"), 1);
 });
+
+test('startServer names ENCRYPTION_SECRETS when it decrypts no stored key', async () => {
+  await server.registerHost();
+
+  const startPromise = startRunningServer({ encryptionSecrets: [createEncryptionSecret()] });
+
+  await assert.rejects(startPromise, { name: 'ConfigError', message: /^ENCRYPTION_SECRETS/ });
+});
+
+test('startServer accepts stored keys that only the second secret decrypts', async () => {
+  await server.registerHost();
+  const encryptionSecrets = [
+    createEncryptionSecret(),
+    ...server.dependencies.config.encryptionSecrets,
+  ];
+
+  const { url } = await startRunningServer({ encryptionSecrets });
+
+  await supertest(url).get('/health/ready').expect(200);
+});
+
+test('after a lost secret, allowUndecryptableKeys lets a host register again', async () => {
+  const host = await server.registerHost();
+  const encryptionSecrets = [createEncryptionSecret()];
+  const { url } = await startRunningServer({ encryptionSecrets, allowUndecryptableKeys: true });
+  await supertest(url)
+    .put('/registration')
+    .auth(host.token, { type: 'bearer' })
+    .send(host.body)
+    .expect(200);
+
+  host.setMachine({ gpu_occupancy: 'D D D x ' });
+  server.advanceClock(30_000);
+
+  await waitUntil(() => server.pushes.length > 0);
+  assert.deepEqual(server.listPushKinds(), ['rented']);
+});
+
+test('startServer names MIGRATE_ON_START when the database has no schema', async () => {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  server.addCleanup(drop);
+
+  const startPromise = startRunningServer({ databaseUrl, migrateOnStart: false });
+
+  await assert.rejects(startPromise, { name: 'ConfigError', message: /^MIGRATE_ON_START/ });
+});
+
+for (const loopName of ['push', 'prune']) {
+  test(`a failing queue query is logged by the ${loopName} loop`, async () => {
+    await server.queryRows('ALTER TABLE pgboss.job RENAME started_on TO renamed');
+    server.addCleanup(() =>
+      server.queryRows('ALTER TABLE pgboss.job RENAME renamed TO started_on'),
+    );
+
+    await startRunningServer();
+
+    const logLine = await waitUntil(() =>
+      server
+        .readLog()
+        .split('\n')
+        .find((line) => line.includes(`"loop":"${loopName}"`)),
+    );
+    assert.match(logLine, /"code":"42703"/);
+  });
+}

@@ -4,6 +4,7 @@ import { SECOND_MS } from '@rackyield/core';
  * @typedef {object} Config
  * @property {string} databaseUrl
  * @property {string[]} encryptionSecrets 32 bytes each, in base64. The first encrypts; all decrypt.
+ * @property {boolean} allowUndecryptableKeys Starts although no stored key has a configured secret.
  * @property {string} host
  * @property {number} port 0 selects a free port.
  * @property {string} metricsHost
@@ -19,6 +20,7 @@ import { SECOND_MS } from '@rackyield/core';
  */
 
 export const DEFAULT_CONFIG = Object.freeze({
+  allowUndecryptableKeys: false,
   host: '127.0.0.1',
   port: 0,
   metricsHost: '127.0.0.1',

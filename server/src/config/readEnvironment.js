@@ -51,8 +51,13 @@ const secretList = createValidator(
   'comma-separated outputs of `openssl rand -base64 32`',
   (value) => splitList(value).every(isStrongSecret) && splitList(value),
 );
-const privateKeyFile = createValidator('the path of a readable .p8 key', (path) =>
-  createPrivateKey(readFileSync(path)).export({ type: 'pkcs8', format: 'pem' }),
+const privateKeyFile = createValidator(
+  'the path of a readable P-256 (prime256v1) .p8 key',
+  (path) => {
+    const key = createPrivateKey(readFileSync(path));
+    const isP256 = key.asymmetricKeyDetails.namedCurve === 'prime256v1';
+    return isP256 && key.export({ type: 'pkcs8', format: 'pem' });
+  },
 );
 const certificateFiles = createValidator('comma-separated paths of certificates', (paths) =>
   splitList(paths).map((path) => new X509Certificate(readFileSync(path)).toString()),
@@ -69,6 +74,10 @@ export const STORAGE_VARIABLES = { ...DATABASE_VARIABLES, ENCRYPTION_SECRETS: se
 
 export const SERVER_VARIABLES = {
   ...STORAGE_VARIABLES,
+  ALLOW_UNDECRYPTABLE_KEYS: bool({
+    default: DEFAULT_CONFIG.allowUndecryptableKeys,
+    desc: 'true or false',
+  }),
   HOST: text({ default: DEFAULT_CONFIG.host }),
   PORT: createIntegerValidator(0, 65535, 8080),
   METRICS_HOST: text({ default: DEFAULT_CONFIG.metricsHost }),
@@ -91,7 +100,10 @@ export const SERVER_VARIABLES = {
   APNS_TEAM_ID: text(),
   APNS_KEY_ID: text(),
   APNS_KEY_FILE: privateKeyFile(),
-  APNS_SANDBOX_KEY_ID: text({ default: undefined }),
+  APNS_SANDBOX_KEY_ID: text({
+    default: undefined,
+    requiredWhen: (variables) => variables.APNS_SANDBOX_KEY_FILE !== undefined,
+  }),
   APNS_SANDBOX_KEY_FILE: privateKeyFile({
     default: undefined,
     requiredWhen: (variables) => variables.APNS_SANDBOX_KEY_ID !== undefined,
@@ -132,6 +144,7 @@ export function createConfigFromVariables(variables) {
   return createConfig({
     databaseUrl: variables.DATABASE_URL,
     encryptionSecrets: variables.ENCRYPTION_SECRETS,
+    allowUndecryptableKeys: variables.ALLOW_UNDECRYPTABLE_KEYS,
     host: variables.HOST,
     port: variables.PORT,
     metricsHost: variables.METRICS_HOST,

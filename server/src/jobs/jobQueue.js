@@ -22,6 +22,26 @@ export function toJobDatabase(database) {
 }
 
 /**
+ * Takes due jobs from a queue. pg-boss's `fetch` reports a failed query as an empty queue, so this
+ * captures the error through the `db` option and rejects with it.
+ * @param {{ pool: import('pg').Pool, jobQueue: PgBoss }} services
+ * @param {string} queueName
+ * @param {number} [batchSize]
+ * @returns {Promise<PgBoss.Job[]>}
+ */
+export async function fetchJobs({ pool, jobQueue }, queueName, batchSize = 1) {
+  let queryError;
+  const executeSql = (text, values) =>
+    pool.query(text, values).catch((error) => {
+      queryError = error;
+      throw error;
+    });
+  const jobs = await jobQueue.fetch(queueName, { batchSize, db: { executeSql } });
+  if (queryError) throw queryError;
+  return jobs;
+}
+
+/**
  * Creates or upgrades pg-boss's schema and the queues.
  * @param {Database} database
  * @returns {Promise<void>}
@@ -39,7 +59,7 @@ export async function installJobQueue(database) {
 /**
  * Starts pg-boss on the shared pool.
  *
- * Consume jobs with `fetch`, not with `work` or `schedule`. In pg-boss 10 those do not await the
+ * Consume jobs with `fetchJobs`, not with `work` or `schedule`. In pg-boss 10 those do not await the
  * query that completes a job, so a database outage at that moment is an unhandled rejection.
  * @param {{ pool: import('pg').Pool, logger: import('pino').Logger }} services
  * @returns {Promise<PgBoss>}

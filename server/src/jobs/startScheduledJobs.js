@@ -1,7 +1,7 @@
 /** @import { Services } from '../createServices.js' */
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import { checkDueSubscriptions } from '../subscriptions/checkDueSubscriptions.js';
-import { PRUNE_QUEUE, SUBSCRIPTION_CHECK_QUEUE } from './jobQueue.js';
+import { fetchJobs, PRUNE_QUEUE, SUBSCRIPTION_CHECK_QUEUE } from './jobQueue.js';
 import { pruneExpiredData } from './pruneExpiredData.js';
 import { startLoop } from './startLoop.js';
 
@@ -25,7 +25,7 @@ export function startScheduledJobs(services) {
       async runIteration(signal) {
         // pg-boss accepts one job per `singletonSeconds` window across all processes.
         await jobQueue.send(queueName, {}, { singletonSeconds: periodMs / SECOND_MS });
-        const [job] = await jobQueue.fetch(queueName);
+        const [job] = await fetchJobs(services, queueName);
         if (job) {
           await runJob(services, signal);
           await jobQueue.complete(queueName, job.id);

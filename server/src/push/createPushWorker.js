@@ -1,6 +1,6 @@
 /** @import { Services } from '../createServices.js' */
 import { createTaskSet } from '../jobs/createTaskSet.js';
-import { PUSH_QUEUE } from '../jobs/jobQueue.js';
+import { fetchJobs, PUSH_QUEUE } from '../jobs/jobQueue.js';
 import { startLoop } from '../jobs/startLoop.js';
 import { deliverPush } from './deliverPush.js';
 
@@ -13,12 +13,12 @@ const MAX_CONCURRENT_DELIVERIES = 500;
  * @param {Services} services
  */
 export function createPushWorker(services) {
-  const { jobQueue, logger } = services;
+  const { logger } = services;
   const deliveries = createTaskSet((error) => logger.error({ err: error }, 'Push job failed'));
 
   async function startDeliveries() {
     const batchSize = Math.min(BATCH_SIZE, MAX_CONCURRENT_DELIVERIES - deliveries.countTasks());
-    const jobs = batchSize > 0 ? await jobQueue.fetch(PUSH_QUEUE, { batchSize }) : [];
+    const jobs = batchSize > 0 ? await fetchJobs(services, PUSH_QUEUE, batchSize) : [];
     for (const job of jobs) deliveries.addTask(deliverPush(services, job));
     return jobs.length;
   }

@@ -12,6 +12,7 @@ const TAG_END = IV_END + 16;
  * @property {(ciphertext: Buffer) => string} decrypt Throws if the secret is not configured or the
  *   ciphertext was modified.
  * @property {Buffer} currentSecretId The prefix of every ciphertext that `encrypt` returns.
+ * @property {Buffer[]} secretIds The prefixes that `decrypt` accepts.
  */
 
 /**
@@ -41,6 +42,7 @@ export function createCipher(encryptionSecrets) {
 
   return {
     currentSecretId: currentSecret.id,
+    secretIds: secrets.map(({ id }) => id),
     encrypt(plaintext) {
       const iv = randomBytes(IV_END - SECRET_ID_END);
       const cipher = createCipheriv(ALGORITHM, currentSecret.key, iv);

@@ -151,6 +151,29 @@ for (const { name, startStore, createVerifier, forgedProof, states } of STORES) 
       await assertDropped('subscription_lapsed');
     });
 
+    async function checkWithWrongProductId() {
+      const { store } = await registerSubscription(30 * DAY_MS);
+      server.dependencies.subscriptionVerifiers[name] = createVerifier({
+        ...store.verifierOptions,
+        productId: 'wrong',
+      });
+      await checkAfter(DAY_MS);
+    }
+
+    test('a wrong productId keeps the registration', async () => {
+      await checkWithWrongProductId();
+
+      await assertRegistered();
+    });
+
+    test('72 hours of a wrong productId drop the registration as unverified', async () => {
+      await checkWithWrongProductId();
+
+      await checkAfter(72 * HOUR_MS);
+
+      await assertDropped('subscription_unverified');
+    });
+
     async function startOutage() {
       const subscription = await registerSubscription(HOUR_MS);
       subscription.store.setOutage(OUTAGE_RESPONSE);

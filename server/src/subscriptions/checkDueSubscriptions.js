@@ -19,8 +19,9 @@ export function getNextCheckTime(entitledUntil, currentTime) {
 }
 
 /**
- * Asks the stores about every subscription that is due. Only the store's answer, or 72 hours
- * without one, drops a registration; a date in the past never does.
+ * Asks the stores about every subscription that is due. Only `not_entitled`, or 72 hours without
+ * a confirmation, drops a registration; a date in the past never does. `invalid` counts as no
+ * answer: the reference was valid at registration, so the likely cause is a wrong `PRODUCT_ID`.
  * @param {Services} services
  * @param {AbortSignal} [signal] Ends the run after the batch in progress.
  * @returns {Promise<void>}
@@ -80,12 +81,13 @@ async function checkSubscription(services, registration) {
         getNextCheckTime(result.entitledUntil, currentTime),
       ],
     );
-  } else if (result.status !== 'unavailable') {
+  } else if (result.status === 'not_entitled') {
     await dropRegistration('subscription_lapsed');
   } else if (currentTime - (storeUnavailableSince ?? currentTime) >= MAX_STORE_OUTAGE_MS) {
     await dropRegistration('subscription_unverified');
   } else {
-    logger.warn({ registrationId: id, store, reason: result.reason }, 'Store unavailable');
+    const { status, reason = 'The reference does not match APP_ID and PRODUCT_ID' } = result;
+    logger.warn({ registrationId: id, store, status, reason }, 'Subscription not confirmed');
     await pool.query(
       'UPDATE registration SET store_unavailable_since = $3 WHERE id = $1 AND revision = $2',
       [id, revision, storeUnavailableSince ?? currentTime],

@@ -75,10 +75,10 @@ for (const statusName of ['expired', 'billingRetry', 'revoked']) {
   });
 }
 
-test('a change to another product ends the entitlement', async () => {
+test('an active subscription to another product is invalid', async () => {
   const result = await checkAfterChange({ transactionOverrides: { productId: 'other' } });
 
-  assert.deepEqual(result, { status: 'not_entitled' });
+  assert.deepEqual(result, { status: 'invalid' });
 });
 
 for (const transactionOverrides of [

@@ -64,15 +64,16 @@ export function createAppStoreVerifier({
     );
   }
 
-  // Returns null when the entry does not grant this product.
-  async function readExpiryMs({ status, signedTransactionInfo, signedRenewalInfo }, environment) {
+  // Returns null when the entry grants no product.
+  async function readGrant({ status, signedTransactionInfo, signedRenewalInfo }) {
     if (!Object.values(STATUS).includes(status)) throw new RangeError(`Unknown status ${status}`);
     if (status !== STATUS.active && status !== STATUS.gracePeriod) return null;
 
     const transaction = await verifyAppleJws(signedTransactionInfo, trustedRoots);
-    if (!matchesProduct(transaction, environment) || transaction.revocationDate) return null;
-    if (status === STATUS.active) return transaction.expiresDate;
-    return (await verifyAppleJws(signedRenewalInfo, trustedRoots)).gracePeriodExpiresDate;
+    if (transaction.revocationDate) return null;
+    if (status === STATUS.active) return { transaction, expiryMs: transaction.expiresDate };
+    const renewal = await verifyAppleJws(signedRenewalInfo, trustedRoots);
+    return { transaction, expiryMs: renewal.gracePeriodExpiresDate };
   }
 
   async function parseResponse({ status, data: body }, reference) {
@@ -81,9 +82,12 @@ export function createAppStoreVerifier({
 
     const { environment, originalTransactionId } = reference;
     const entries = body.data.flatMap((group) => group.lastTransactions);
-    const expiries = await Promise.all(entries.map((entry) => readExpiryMs(entry, environment)));
-    const entitledExpiries = expiries.filter((expiryMs) => expiryMs !== null);
-    if (entitledExpiries.length === 0) return { status: 'not_entitled' };
+    const grants = (await Promise.all(entries.map(readGrant))).filter((grant) => grant !== null);
+    if (grants.length === 0) return { status: 'not_entitled' };
+    const entitledExpiries = grants
+      .filter(({ transaction }) => matchesProduct(transaction, environment))
+      .map(({ expiryMs }) => expiryMs);
+    if (entitledExpiries.length === 0) return { status: 'invalid' };
     return {
       status: 'entitled',
       reference,

@@ -1,7 +1,7 @@
 export * from './alerts/alertSettings.js';
 export * from './alerts/alertState.js';
-export { isKnownOnline } from './alerts/availabilityRules.js';
 export { describeEvent } from './alerts/describeEvent.js';
+export * from './alerts/discardUnconfirmedPeriods.js';
 export * from './alerts/evaluateAlerts.js';
 export * from './alerts/formatTime.js';
 export * from './alerts/pushMessages.js';
@@ -13,3 +13,4 @@ export * from './marketplace/parseMachineList.js';
 export * from './marketplace/parseMarketMetrics.js';
 export * from './problems/findMachineProblems.js';
 export * from './time.js';
+export * from './uptime.js';

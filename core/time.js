@@ -3,7 +3,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const UPTIME_SLOT_MS = 5 * MINUTE_MS;
+export const UPTIME_SLOT_MS = 5 * MINUTE_MS;
 export const UPTIME_SLOTS_PER_DAY = DAY_MS / UPTIME_SLOT_MS;
 
 /**

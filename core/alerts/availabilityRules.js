@@ -63,10 +63,11 @@ export function applyOnlineRule({ state, currentTime, recordEvent, pushEvent }) 
 }
 
 /**
- * Handles a known machine that is absent from a successful response.
+ * Handles a known machine that is absent from a successful response. `missing` is not pushed after
+ * an `offline` that was pushed.
  * @param {RuleContext} context
  */
-export function applyMissingRule({ state, currentTime, emitEvent }) {
+export function applyMissingRule({ state, currentTime, recordEvent, pushEvent }) {
   state.absence ??= { since: currentTime.toISOString(), isRecorded: false };
   const { since, isRecorded } = state.absence;
   const isConfirmed = currentTime.getTime() - Date.parse(since) >= MISSING_CONFIRMATION_MS;
@@ -74,5 +75,7 @@ export function applyMissingRule({ state, currentTime, emitEvent }) {
   if (isUnderMaintenance(state, currentTime)) return;
 
   state.absence = { since, isRecorded: true };
-  emitEvent({ kind: 'missing', occurredAt: since });
+  const event = { kind: 'missing', occurredAt: since };
+  recordEvent(event);
+  if (state.outage?.phase !== 'pushed') pushEvent(event);
 }

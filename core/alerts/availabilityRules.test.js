@@ -141,3 +141,30 @@ test('the state of a machine absent for 24 hours is pruned', () => {
 
   assert.deepEqual(state.machines, {});
 });
+
+test('a row without a last contact does not end an outage', () => {
+  const reports = [ONLINE, OFFLINE, OFFLINE, { lastSeenAt: null }, OFFLINE, OFFLINE];
+
+  assert.deepEqual(listAlertKinds(reports), ['offline']);
+});
+
+test('a running machine whose lastSeenAt is undefined ends an outage', () => {
+  const reports = [ONLINE, OFFLINE, OFFLINE, { lastSeenAt: undefined }];
+
+  assert.deepEqual(listAlertKinds(reports), ['offline', 'online']);
+});
+
+test('missing is recorded without a push after an offline that was pushed', () => {
+  const reports = [ONLINE, OFFLINE, OFFLINE, ABSENT, absentAt(HOUR_MS)];
+
+  const { alertKinds, eventKinds } = evaluateReports(reports);
+
+  assert.deepEqual([alertKinds, eventKinds], [['offline'], ['offline', 'missing']]);
+});
+
+test('missing is pushed after an offline that was not pushed', () => {
+  const unpushedReport = { ...OFFLINE, settings: { offline: false } };
+  const reports = [ONLINE, OFFLINE, unpushedReport, ABSENT, absentAt(HOUR_MS)];
+
+  assert.deepEqual(listAlertKinds(reports), ['missing']);
+});

@@ -62,7 +62,8 @@ function evaluateListedMachine(machine, context) {
     return;
   }
   const isOnline = isKnownOnline(machine);
-  if (isOnline) applyOnlineRule(context);
+  // A row without `timeout` derives its status from stale rentals, so it cannot end an outage.
+  if (isOnline && machine.lastSeenAt !== null) applyOnlineRule(context);
   if (state.outage) return;
 
   applyRentedRule(machine, context);

@@ -112,3 +112,14 @@ test('a lower GPU count becomes the expected count after 7 days', () => {
 
   assert.deepEqual(listProblems(reports), []);
 });
+
+for (const [diskFreeGb, expectedKinds] of [
+  [119, ['low_disk']],
+  [120, ['low_disk', 'low_disk']],
+]) {
+  test(`low_disk alerts ${expectedKinds.length} times around a recovery to ${diskFreeGb} of 1000 GB`, () => {
+    const reports = [101, 99, diskFreeGb, 99].map((freeGb) => ({ diskFreeGb: freeGb }));
+
+    assert.deepEqual(listAlertKinds(reports), expectedKinds);
+  });
+}

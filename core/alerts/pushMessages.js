@@ -41,6 +41,10 @@ const NOTICE_TEXTS = {
     'Alerts have stopped',
     'The store has not confirmed your subscription for 3 days. Open Rackyield to try again',
   ],
+  registration_limit_exceeded: [
+    'Alerts have stopped',
+    'Your Premium subscription is in use on too many phones. Open Rackyield to get alerts on this one again',
+  ],
 };
 
 /**

@@ -8,6 +8,8 @@ import { DAY_MS, HOUR_MS } from '../time.js';
 export const IDLE_DURATION_MS = 6 * HOUR_MS;
 const LISTING_WARNING_MS = 7 * DAY_MS;
 const MIN_FREE_DISK_FRACTION = 0.1;
+// Hysteresis: free space that fluctuates around the minimum is one problem.
+const RECOVERED_FREE_DISK_FRACTION = 0.12;
 
 /**
  * @typedef {object} ProblemRule
@@ -93,8 +95,11 @@ export const PROBLEM_RULES = [
     severity: 'warning',
     isDecidable: (machine) =>
       isOnline(machine) && Number.isFinite(machine.diskFreeGb) && machine.diskTotalGb > 0,
-    detect: ({ machine: { diskFreeGb, diskTotalGb } }) =>
-      diskFreeGb / diskTotalGb < MIN_FREE_DISK_FRACTION ? { diskFreeGb, diskTotalGb } : null,
+    detect({ machine: { diskFreeGb, diskTotalGb }, history }) {
+      const isInProgress = history?.problems?.some(({ kind }) => kind === 'low_disk');
+      const threshold = isInProgress ? RECOVERED_FREE_DISK_FRACTION : MIN_FREE_DISK_FRACTION;
+      return diskFreeGb / diskTotalGb < threshold ? { diskFreeGb, diskTotalGb } : null;
+    },
   },
   {
     kind: 'listing_ending',

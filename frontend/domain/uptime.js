@@ -1,5 +1,5 @@
 /** @import { Machine } from '@rackyield/core' */
-import { countFreeGpus, countRentedGpus, DAY_MS, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
+import { measureUptime, UPTIME_SLOT_MS } from '@rackyield/core';
 
 /**
  * One machine's totals for one UTC day, as stored: onlineSamples, totalSamples, occupancySamples,
@@ -23,7 +23,6 @@ const TOTAL_FIELDS = [
 ];
 const TOTAL_SAMPLES_INDEX = TOTAL_FIELDS.indexOf('totalSamples');
 const EMPTY_TOTALS = [0, 0, 0, 0, 0, -1];
-const SLOT_DURATION_MS = DAY_MS / UPTIME_SLOTS_PER_DAY;
 
 function getTotals(dayRecord, machineId) {
   const totals = dayRecord?.[machineId];
@@ -39,22 +38,18 @@ function getTotals(dayRecord, machineId) {
  * @returns {DayRecord | null}
  */
 export function addSamples(dayRecord, machines, slotIndex) {
-  const updates = machines
-    .filter((machine) => machine.status !== null || machine.lastSeenAt !== null)
-    .filter((machine) => getTotals(dayRecord, machine.id).at(-1) < slotIndex)
-    .map((machine) => {
-      const totals = getTotals(dayRecord, machine.id);
-      const sums = measureMachine(machine).map((value, index) => totals[index] + value);
-      return [machine.id, [...sums, slotIndex]];
-    });
+  const updates = machines.flatMap((machine) => {
+    const totals = getTotals(dayRecord, machine.id);
+    const measurement = totals.at(-1) < slotIndex && measureUptime(machine);
+    if (!measurement) return [];
+    const sums = encodeMeasurement(measurement).map((value, index) => totals[index] + value);
+    return [[machine.id, [...sums, slotIndex]]];
+  });
   return updates.length === 0 ? dayRecord : { ...dayRecord, ...Object.fromEntries(updates) };
 }
 
-function measureMachine(machine) {
-  if (machine.status === 'offline') return [0, 1, 0, 0, 0];
-  const rentedCount = countRentedGpus(machine);
-  const knownCount = rentedCount + countFreeGpus(machine);
-  return [1, 1, knownCount > 0 ? 1 : 0, rentedCount, knownCount];
+function encodeMeasurement({ isOnline, rentedSlotCount, knownSlotCount }) {
+  return [Number(isOnline), 1, Number(knownSlotCount > 0), rentedSlotCount, knownSlotCount];
 }
 
 /**
@@ -134,6 +129,6 @@ export function summarizeUptime(days) {
   return {
     ...totals,
     ratio: totalSamples === 0 ? null : onlineSamples / totalSamples,
-    downtimeMs: isDurationKnown ? (totalSamples - onlineSamples) * SLOT_DURATION_MS : null,
+    downtimeMs: isDurationKnown ? (totalSamples - onlineSamples) * UPTIME_SLOT_MS : null,
   };
 }

@@ -1,19 +1,11 @@
 /**
- * @import { Machine } from '@rackyield/core'
+ * @import { Machine, UptimeMeasurement } from '@rackyield/core'
  * @import { Database } from '../database/pool.js'
  */
-import { countFreeGpus, countRentedGpus, getUptimeSlot, isKnownOnline } from '@rackyield/core';
+import { getUptimeSlot, measureUptime } from '@rackyield/core';
 import { toColumns } from '../database/pool.js';
 
-/**
- * @typedef {object} UptimeSample
- * @property {string} machineId
- * @property {string} date
- * @property {number} slotIndex
- * @property {boolean} isOnline
- * @property {number} rentedSlotCount 0 while offline.
- * @property {number} knownSlotCount 0 while offline.
- */
+/** @typedef {UptimeMeasurement & { machineId: string, date: string, slotIndex: number }} UptimeSample */
 
 /**
  * Returns a sample for each machine that the list shows to be online or offline.
@@ -23,14 +15,10 @@ import { toColumns } from '../database/pool.js';
  */
 export function createUptimeSamples(machines, sampleTime) {
   const { date, slotIndex } = getUptimeSlot(sampleTime);
-  return machines
-    .filter((machine) => machine.status === 'offline' || isKnownOnline(machine))
-    .map((machine) => {
-      const isOnline = machine.status !== 'offline';
-      const rentedSlotCount = isOnline ? countRentedGpus(machine) : 0;
-      const knownSlotCount = isOnline ? rentedSlotCount + countFreeGpus(machine) : 0;
-      return { machineId: machine.id, date, slotIndex, isOnline, rentedSlotCount, knownSlotCount };
-    });
+  return machines.flatMap((machine) => {
+    const measurement = measureUptime(machine);
+    return measurement ? [{ machineId: machine.id, date, slotIndex, ...measurement }] : [];
+  });
 }
 
 /**

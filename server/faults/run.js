@@ -78,7 +78,7 @@ async function registerDevices(serverUrl, keyIndex) {
       pushToken: createToken(),
       platform,
       alertSettings: ALERT_SETTINGS,
-      proofOfPurchase: { store: 'play_store', purchaseToken: 'purchase-token' },
+      proofOfPurchase: { store: 'play_store', purchaseToken: `purchase-${keyIndex}` },
     };
     const headers = { Authorization: `Bearer ${createToken()}` };
     await axios.put(`${serverUrl}/registration`, body, { headers });

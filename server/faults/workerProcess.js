@@ -17,9 +17,10 @@ const pushSenders = {
     clock,
   }),
 };
-const confirmSubscription = async () => ({
+const confirmSubscription = async ({ purchaseToken }) => ({
   status: 'entitled',
-  reference: {},
+  reference: { purchaseToken },
+  subscriptionId: purchaseToken,
   entitledUntil: new Date(Date.now() + DAY_MS),
 });
 

@@ -15,9 +15,7 @@ CREATE TABLE marketplace_key (
   last_sampled_at timestamptz,
   failure_count integer NOT NULL DEFAULT 0,
   polling_error text,
-  invalid_key_since timestamptz,
-  -- True from the "status is unknown" push until the next successful poll.
-  is_status_unknown boolean NOT NULL DEFAULT false
+  invalid_key_since timestamptz
 -- Each row is updated twice per poll; free space keeps the new version on the same page.
 ) WITH (fillfactor = 50);
 
@@ -39,13 +37,18 @@ CREATE TABLE registration (
   alert_settings json NOT NULL,
   -- json, not jsonb: it keeps the text, which the poller compares to skip unchanged state.
   alert_state json NOT NULL,
+  -- True from the "status is unknown" push until the next successful poll.
+  is_status_unknown boolean NOT NULL DEFAULT false,
   store text NOT NULL CHECK (store IN ('app_store', 'play_store')),
+  -- Identifies the purchase across renewals, to limit its registrations.
+  subscription_hash bytea NOT NULL,
   subscription_ciphertext bytea NOT NULL,
   next_subscription_check_at timestamptz NOT NULL,
   store_unavailable_since timestamptz
 ) WITH (fillfactor = 70);
 
 CREATE INDEX registration_key_id ON registration (key_id);
+CREATE INDEX registration_subscription_hash ON registration (subscription_hash);
 CREATE INDEX registration_next_subscription_check_at ON registration (next_subscription_check_at);
 
 CREATE TABLE machine_event (

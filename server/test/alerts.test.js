@@ -172,7 +172,7 @@ describe('GET /problems', () => {
     const host = await server.registerHost({ machines: [buildMachineRow(vacant)] });
     host.setMachine({ ...vacant, num_gpus: 3 });
 
-    await server.runPollCycle(6 * HOUR_MS);
+    await server.runPollCycles(6 * HOUR_MS, 9 * MINUTE_MS);
 
     const { problems } = await host.readJson('/problems');
     assert.deepEqual(

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { describe, test } from 'node:test';
 import { HOUR_MS, MarketplaceError, MAX_MACHINE_COUNT, MINUTE_MS } from '@rackyield/core';
 import { BAD_GATEWAY_RESPONSE, INVALID_KEY_RESPONSE } from './support/machineRows.js';
-import { setUpTestServer } from './support/setUpTestServer.js';
+import { ALERT_SETTINGS, setUpTestServer } from './support/setUpTestServer.js';
 import { createListResponse } from './support/startMarketplaceServer.js';
 import { createDeferred } from './support/waitUntil.js';
 
@@ -155,12 +155,45 @@ describe('unknown status', () => {
     assert.deepEqual(server.pushes, []);
   });
 
-  test('a registration with every toggle off gets no notice', async () => {
+  test('a Retry-After that ends 10 minutes or more after the last success sends the notice', async () => {
+    await registerFailingHost({ status: 429, headers: { 'Retry-After': '540' } });
+    await server.runPollCycle();
+    assert.deepEqual(server.pushes, []);
+
+    await server.runPollCycle(9 * MINUTE_MS);
+
+    assert.deepEqual(server.listPushKinds(), ['status_unknown']);
+  });
+
+  async function startOutageWithTogglesOff() {
     const toggles = ['rented', 'stopped', 'offline', 'tempEnabled', 'health', 'idle'];
     const alertSettings = Object.fromEntries(toggles.map((name) => [name, false]));
-    await registerFailingHost(BAD_GATEWAY_RESPONSE, { alertSettings });
-
+    const host = await registerFailingHost(BAD_GATEWAY_RESPONSE, { alertSettings });
     await server.runPollCycle(10 * MINUTE_MS);
+    return host;
+  }
+
+  test('a registration with every toggle off gets no notice', async () => {
+    await startOutageWithTogglesOff();
+
+    assert.deepEqual(server.pushes, []);
+  });
+
+  test('a host who enables alerts during the outage gets the notice once', async () => {
+    const host = await startOutageWithTogglesOff();
+    await host.putRegistration({ alertSettings: ALERT_SETTINGS }).expect(200);
+
+    await server.runPollCycles(5 * MINUTE_MS);
+
+    assert.deepEqual(server.listPushKinds(), ['status_unknown']);
+  });
+
+  test('a host who got no notice of the outage gets none of the recovery', async () => {
+    const host = await startOutageWithTogglesOff();
+    await host.putRegistration({ alertSettings: ALERT_SETTINGS }).expect(200);
+    host.setMachine({});
+
+    await server.runPollCycles(2 * MINUTE_MS);
 
     assert.deepEqual(server.pushes, []);
   });

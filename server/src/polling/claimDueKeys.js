@@ -10,6 +10,7 @@ export const LEASE_DURATION_MS = 35 * SECOND_MS;
  * @property {number} revision
  * @property {import('@rackyield/core').AlertSettings} alertSettings
  * @property {string} alertStateJson
+ * @property {boolean} isStatusUnknown
  */
 
 /**
@@ -23,7 +24,6 @@ export const LEASE_DURATION_MS = 35 * SECOND_MS;
  * @property {number | null} lastSampledAtMs
  * @property {number} failureCount
  * @property {number | null} invalidKeySinceMs
- * @property {boolean} isStatusUnknown
  * @property {ClaimedRegistration[]} registrations
  */
 
@@ -79,6 +79,7 @@ export async function claimDueKeys(pool, { currentTime, limit, pollIntervalMs })
       revision: row.revision,
       alertSettings: row.alert_settings,
       alertStateJson: row.alert_state,
+      isStatusUnknown: row.is_status_unknown,
     });
   }
   return [...keysById.values()];
@@ -96,7 +97,6 @@ function createClaimedKey(row, leaseToken) {
     lastSampledAtMs: roundMs(row.last_sampled_at_ms),
     failureCount: row.failure_count,
     invalidKeySinceMs: roundMs(row.invalid_key_since_ms),
-    isStatusUnknown: row.is_status_unknown,
     registrations: [],
   };
 }

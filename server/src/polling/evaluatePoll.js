@@ -7,19 +7,20 @@
 import {
   createAlertMessage,
   createNoticeMessage,
-  DAY_MS,
+  discardUnconfirmedPeriods,
   evaluateAlerts,
   getBackoffDelayMs,
   isAnyAlertEnabled,
   MINUTE_MS,
-  UPTIME_SLOTS_PER_DAY,
+  UPTIME_SLOT_MS,
 } from '@rackyield/core';
 import { createPush } from '../push/enqueuePushes.js';
 import { createUptimeSamples } from '../uptime/uptimeQueries.js';
 
 const INVALID_KEY_DROP_DELAY_MS = 10 * MINUTE_MS;
 const STATUS_UNKNOWN_DELAY_MS = 10 * MINUTE_MS;
-const UPTIME_SLOT_MS = DAY_MS / UPTIME_SLOTS_PER_DAY;
+// Longer than the longest poll interval and the longest backoff.
+const OBSERVATION_GAP_MS = 10 * MINUTE_MS;
 
 /**
  * New values for a `marketplace_key` row. Among the optional ones, an absent value is unchanged.
@@ -27,7 +28,6 @@ const UPTIME_SLOT_MS = DAY_MS / UPTIME_SLOTS_PER_DAY;
  * @property {number} failureCount
  * @property {string | null} pollingError
  * @property {Date | null} invalidKeySince
- * @property {boolean} isStatusUnknown
  * @property {Date} [nextPollAt]
  * @property {Date} [lastSuccessAt]
  * @property {Date} [lastSampledAt]
@@ -51,6 +51,7 @@ const UPTIME_SLOT_MS = DAY_MS / UPTIME_SLOTS_PER_DAY;
  * @property {KeyUpdate} keyUpdate
  * @property {RegistrationUpdate[]} registrationUpdates Only registrations whose state changed.
  * @property {UptimeSample[]} uptimeSamples
+ * @property {{ id: string, isStatusUnknown: boolean }[]} statusUpdates By registration id.
  * @property {Push[]} notices
  * @property {boolean} isKeyDropped
  */
@@ -93,9 +94,11 @@ export function evaluateRegistration(input) {
  * @returns {PollOutcome}
  */
 export function evaluateSuccessfulPoll(key, machines, currentTime) {
+  const isAfterGap = currentTime.getTime() - key.lastSuccessAtMs >= OBSERVATION_GAP_MS;
   const registrationUpdates = [];
   for (const { id, revision, alertSettings, alertStateJson } of key.registrations) {
-    const previousState = JSON.parse(alertStateJson);
+    const storedState = JSON.parse(alertStateJson);
+    const previousState = isAfterGap ? discardUnconfirmedPeriods(storedState) : storedState;
     const input = { registrationId: id, previousState, alertSettings, machines, currentTime };
     const update = evaluateRegistration(input);
     // Every event and alert changes the state, so unchanged state leaves nothing to write.
@@ -107,6 +110,7 @@ export function evaluateSuccessfulPoll(key, machines, currentTime) {
   const machineIds = listMachineIds(machines);
   const slotStartMs = currentTime.getTime() - (currentTime.getTime() % UPTIME_SLOT_MS);
   const isSampleDue = (key.lastSampledAtMs ?? 0) < slotStartMs;
+  const recovered = key.registrations.filter(({ isStatusUnknown }) => isStatusUnknown);
   return {
     key,
     completedAt: currentTime,
@@ -114,16 +118,17 @@ export function evaluateSuccessfulPoll(key, machines, currentTime) {
       failureCount: 0,
       pollingError: null,
       invalidKeySince: null,
-      isStatusUnknown: false,
       lastSuccessAt: currentTime,
       lastSampledAt: isSampleDue ? currentTime : undefined,
       machineIds: machineIds.join() === key.machineIdList ? undefined : machineIds,
     },
     registrationUpdates,
     uptimeSamples: isSampleDue ? createUptimeSamples(machines, currentTime) : [],
-    notices: key.isStatusUnknown
-      ? createNotices(key, { kind: 'status_recovered', currentTime })
-      : [],
+    statusUpdates: recovered.map(({ id }) => ({ id, isStatusUnknown: false })),
+    notices: createNotices(recovered.filter(hasEnabledAlert), {
+      kind: 'status_recovered',
+      currentTime,
+    }),
     isKeyDropped: false,
   };
 }
@@ -142,10 +147,13 @@ export function evaluateFailedPoll(key, { kind, retryAfterMs }, currentTime) {
   const isKeyInvalid = kind === 'invalid_key';
   const invalidKeySinceMs = key.invalidKeySinceMs ?? currentMs;
 
-  // A long Retry-After already decides the matter, and waiting for it would delay the notice.
-  const outageMs = Math.max(currentMs - key.lastSuccessAtMs, delayMs);
+  // No poll can succeed before Retry-After ends, and waiting for it would delay the notice.
+  const outageMs = currentMs + (retryAfterMs ?? 0) - key.lastSuccessAtMs;
   // An invalid key gets its own notice when it is dropped.
-  const isNoticeDue = !key.isStatusUnknown && !isKeyInvalid && outageMs >= STATUS_UNKNOWN_DELAY_MS;
+  const isNoticeDue = !isKeyInvalid && outageMs >= STATUS_UNKNOWN_DELAY_MS;
+  const recipients = key.registrations.filter(
+    (registration) => isNoticeDue && !registration.isStatusUnknown && hasEnabledAlert(registration),
+  );
   const notice = { kind: 'status_unknown', currentTime, occurredAt: new Date(key.lastSuccessAtMs) };
   return {
     key,
@@ -154,24 +162,26 @@ export function evaluateFailedPoll(key, { kind, retryAfterMs }, currentTime) {
       failureCount,
       pollingError: kind,
       invalidKeySince: isKeyInvalid ? new Date(invalidKeySinceMs) : null,
-      isStatusUnknown: key.isStatusUnknown || isNoticeDue,
       nextPollAt: new Date(currentMs + delayMs),
     },
     registrationUpdates: [],
     uptimeSamples: [],
-    notices: isNoticeDue ? createNotices(key, notice) : [],
+    statusUpdates: recipients.map(({ id }) => ({ id, isStatusUnknown: true })),
+    notices: createNotices(recipients, notice),
     isKeyDropped: isKeyInvalid && currentMs - invalidKeySinceMs >= INVALID_KEY_DROP_DELAY_MS,
   };
 }
 
-function createNotices({ registrations }, notice) {
-  return registrations
-    .filter(({ alertSettings }) => isAnyAlertEnabled(alertSettings))
-    .map(({ id, alertSettings }) =>
-      createPush({
-        registrationId: id,
-        message: createNoticeMessage({ ...notice, alertSettings }),
-        currentTime: notice.currentTime,
-      }),
-    );
+function hasEnabledAlert({ alertSettings }) {
+  return isAnyAlertEnabled(alertSettings);
+}
+
+function createNotices(registrations, notice) {
+  return registrations.map(({ id, alertSettings }) =>
+    createPush({
+      registrationId: id,
+      message: createNoticeMessage({ ...notice, alertSettings }),
+      currentTime: notice.currentTime,
+    }),
+  );
 }

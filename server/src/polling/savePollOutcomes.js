@@ -28,6 +28,10 @@ export function savePollOutcomes({ pool, jobQueue }, outcomes) {
     const notices = leased.flatMap((outcome) => outcome.notices);
     const alertPushes = updates.flatMap(({ pushes }) => pushes);
 
+    await updateStatusFlags(
+      client,
+      leased.flatMap(({ statusUpdates }) => statusUpdates),
+    );
     await insertEvents(client, events);
     await addUptimeSamples(client, samples);
     await enqueuePushes(client, jobQueue, [...notices, ...alertPushes]);
@@ -55,14 +59,13 @@ async function releaseLeases(client, outcomes) {
        failure_count = input."failureCount",
        polling_error = input."pollingError",
        invalid_key_since = input."invalidKeySince",
-       is_status_unknown = input."isStatusUnknown",
        next_poll_at = coalesce(input."nextPollAt", next_poll_at),
        last_success_at = coalesce(input."lastSuccessAt", last_success_at),
        last_sampled_at = coalesce(input."lastSampledAt", last_sampled_at),
        machine_ids = coalesce(input."machineIds", machine_ids)
      FROM json_to_recordset($1) AS input (
        id bigint, "leaseToken" uuid, "failureCount" int, "pollingError" text,
-       "invalidKeySince" timestamptz, "isStatusUnknown" boolean, "nextPollAt" timestamptz,
+       "invalidKeySince" timestamptz, "nextPollAt" timestamptz,
        "lastSuccessAt" timestamptz, "lastSampledAt" timestamptz, "machineIds" text[])
      WHERE key.id = ANY ($2) AND key.id = input.id AND key.lease_token = input."leaseToken"
      RETURNING key.id || '/' || input."leaseToken" AS lease`,
@@ -85,4 +88,14 @@ async function updateAlertStates(client, updates) {
   );
   const updatedIds = new Set(rows.map(({ id }) => id));
   return updates.filter(({ id }) => updatedIds.has(id));
+}
+
+async function updateStatusFlags(client, statusUpdates) {
+  if (statusUpdates.length === 0) return;
+  await client.query(
+    `UPDATE registration SET is_status_unknown = input.is_status_unknown
+     FROM unnest($1::bigint[], $2::boolean[]) AS input (id, is_status_unknown)
+     WHERE registration.id = input.id`,
+    toColumns(statusUpdates, ['id', 'isStatusUnknown']),
+  );
 }

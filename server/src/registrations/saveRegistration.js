@@ -10,6 +10,7 @@ import { enqueuePushes } from '../push/enqueuePushes.js';
 import { hashSecret } from '../secrets/createCipher.js';
 import { getNextCheckTime } from '../subscriptions/checkDueSubscriptions.js';
 import { deleteRegistrations, deleteUnusedKeys, lockKeys } from './deleteRegistrations.js';
+import { dropExcessRegistrations, lockSubscription } from './limitRegistrations.js';
 import { findRegistration } from './registrationQueries.js';
 import { verifyRegistration } from './verifyRegistration.js';
 
@@ -23,7 +24,8 @@ import { verifyRegistration } from './verifyRegistration.js';
  */
 export async function saveRegistration(services, installationHash, request) {
   const { subscription, machines } = await verifyRegistration(services, installationHash, request);
-  const input = { ...request, installationHash, subscription, machines };
+  const subscriptionHash = subscription && hashSecret(subscription.subscriptionId);
+  const input = { ...request, installationHash, subscription, subscriptionHash, machines };
   return runTransaction(services.pool, (client) =>
     writeRegistration(client, services, { ...input, currentTime: services.clock.now() }),
   );
@@ -31,6 +33,7 @@ export async function saveRegistration(services, installationHash, request) {
 
 async function writeRegistration(client, services, input) {
   const { installationHash, apiKey, pushToken, subscription, machines } = input;
+  if (subscription) await lockSubscription(client, input.subscriptionHash);
   const { existing, reinstalled } = await lockRegistrations(client, installationHash, pushToken);
   // Another request can have deleted or changed what the verification relied on.
   const isSameKey = existing?.key_hash.equals(hashSecret(apiKey));
@@ -44,6 +47,8 @@ async function writeRegistration(client, services, input) {
     await setBaseline(client, services, { ...input, registrationId, existing });
     if (existing) await deleteUnusedKeys(client, [existing.key_id]);
   }
+  if (subscription)
+    await dropExcessRegistrations(client, services.jobQueue, { ...input, registrationId });
   return findRegistration(client, installationHash);
 }
 
@@ -94,22 +99,25 @@ async function upsertRegistration(client, { cipher }, input) {
         cipher.encrypt(JSON.stringify(subscription.reference)),
         getNextCheckTime(subscription.entitledUntil, currentTime),
         null,
+        input.subscriptionHash,
       ]
     : [
         existing.store,
         existing.subscription_ciphertext,
         existing.next_subscription_check_at,
         existing.store_unavailable_since,
+        existing.subscription_hash,
       ];
   const { rows } = await client.query(
     `INSERT INTO registration (installation_hash, key_id, saved_at, platform, apns_environment,
        push_token_hash, push_token_ciphertext, alert_settings, alert_state,
-       store, subscription_ciphertext, next_subscription_check_at, store_unavailable_since)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'null', $9, $10, $11, $12)
+       store, subscription_ciphertext, next_subscription_check_at, store_unavailable_since,
+       subscription_hash)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'null', $9, $10, $11, $12, $13)
      ON CONFLICT (installation_hash) DO UPDATE SET
        key_id = $2, saved_at = $3, platform = $4, apns_environment = $5, push_token_hash = $6,
        push_token_ciphertext = $7, alert_settings = $8, store = $9, subscription_ciphertext = $10,
-       next_subscription_check_at = $11, store_unavailable_since = $12,
+       next_subscription_check_at = $11, store_unavailable_since = $12, subscription_hash = $13,
        delivery_error = NULL, delivery_error_at = NULL, revision = registration.revision + 1
      RETURNING id`,
     [

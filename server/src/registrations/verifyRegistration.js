@@ -22,7 +22,7 @@ const ERROR_CODE_BY_KEY_FAULT = {
  * @param {Services} services
  * @param {Buffer} installationHash
  * @param {object} request
- * @returns {Promise<{ subscription: { reference: object, entitledUntil: Date } | null, machines: Machine[] | null }>}
+ * @returns {Promise<{ subscription: { reference: object, subscriptionId: string, entitledUntil: Date } | null, machines: Machine[] | null }>}
  * @throws {ApiError}
  */
 export async function verifyRegistration(services, installationHash, request) {

@@ -61,9 +61,10 @@ async function createTestServer(databaseUrl) {
   const cleanups = [marketplace.close];
 
   const sender = { send: async (push) => pushes.push(push) && { outcome: 'sent' } };
-  const confirmSubscription = async () => ({
+  const confirmSubscription = async (proof) => ({
     status: 'entitled',
-    reference: { purchaseToken: 'purchase-token' },
+    reference: proof,
+    subscriptionId: JSON.stringify(proof),
     entitledUntil: new Date(currentMs + 30 * DAY_MS),
   });
   const verifier = { verifyProof: confirmSubscription, checkSubscription: confirmSubscription };
@@ -120,7 +121,7 @@ async function createTestServer(databaseUrl) {
       pushToken: createRandomHex(),
       platform: 'ios',
       alertSettings: { ...ALERT_SETTINGS, ...alertSettings },
-      proofOfPurchase: { store: 'play_store', purchaseToken: 'purchase-token' },
+      proofOfPurchase: { store: 'play_store', purchaseToken: createRandomHex() },
       ...overrides,
     };
     marketplace.setMachines(body.apiKey, machines);
@@ -160,9 +161,9 @@ async function createTestServer(databaseUrl) {
       return host;
     },
     /** Runs one poll cycle per interval for `durationMs`. */
-    async runPollCycles(durationMs) {
-      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += POLL_INTERVAL_MS) {
-        await mainProcess.runPollCycle();
+    async runPollCycles(durationMs, intervalMs = POLL_INTERVAL_MS) {
+      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += intervalMs) {
+        await mainProcess.runPollCycle(intervalMs);
       }
     },
     async close() {

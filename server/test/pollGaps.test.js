@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR_MS, MINUTE_MS } from '@rackyield/core';
+import { buildMachineRow } from './support/machineRows.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+
+const server = setUpTestServer();
+
+const GAP_MS = 10 * MINUTE_MS;
+const registerVacantHost = () =>
+  server.registerHost({ machines: [buildMachineRow({ gpu_occupancy: 'x x x x ' })] });
+
+for (const [elapsedMs, expectedKinds] of [
+  [GAP_MS - 1, ['offline']],
+  [GAP_MS, []],
+]) {
+  test(`two short outages ${elapsedMs} ms apart send ${expectedKinds.length} pushes`, async () => {
+    const host = await server.registerHost();
+    host.setMachine({ timeout: 12 });
+    await server.runPollCycle();
+
+    await server.runPollCycle(elapsedMs);
+
+    assert.deepEqual(server.listPushKinds(), expectedKinds);
+  });
+}
+
+test('two absences around a gap send nothing', async () => {
+  const host = await server.registerHost();
+  host.setMachines([]);
+  await server.runPollCycle();
+
+  await server.runPollCycle(GAP_MS);
+
+  assert.deepEqual(server.pushes, []);
+});
+
+test('a gap repeats no missing alert', async () => {
+  const host = await server.registerHost();
+  host.setMachines([]);
+  await server.runPollCycles(15 * MINUTE_MS, 5 * MINUTE_MS);
+
+  await server.runPollCycle(GAP_MS);
+  await server.runPollCycles(15 * MINUTE_MS, 5 * MINUTE_MS);
+
+  assert.deepEqual(server.listPushKinds(), ['missing']);
+});
+
+test('two vacant reports 6 hours apart send nothing', async () => {
+  await registerVacantHost();
+
+  await server.runPollCycle(6 * HOUR_MS);
+
+  assert.deepEqual(server.pushes, []);
+});
+
+test('an idle problem continues across a gap', async () => {
+  const host = await registerVacantHost();
+  await server.runPollCycles(6 * HOUR_MS, 9 * MINUTE_MS);
+
+  await server.runPollCycle(GAP_MS);
+
+  const { problems } = await host.readJson('/problems');
+  assert.deepEqual(
+    [problems.map(({ kind }) => kind), server.listPushKinds()],
+    [['idle'], ['idle']],
+  );
+});
+
+test('an outage that starts and one that ends during a gap are both reported', async () => {
+  const host = await server.registerHost();
+
+  for (const timeout of [1800, 0]) {
+    host.setMachine({ timeout });
+    await server.runPollCycle(HOUR_MS);
+  }
+
+  assert.deepEqual(server.listPushKinds(), ['offline', 'online']);
+});

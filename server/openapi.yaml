@@ -283,9 +283,12 @@ components:
     Registration:
       type: object
       additionalProperties: false
-      required: [alertSettings, lastSuccessfulPollAt, pollingError, deliveryError]
+      required: [alertSettings, serverTime, lastSuccessfulPollAt, pollingError, deliveryError]
       properties:
         alertSettings: { $ref: '#/components/schemas/AlertSettings' }
+        serverTime:
+          $ref: '#/components/schemas/Timestamp'
+          description: The server's clock at this response. Measure the last poll's age against it.
         lastSuccessfulPollAt:
           $ref: '#/components/schemas/Timestamp'
           description: The check at registration counts as the first poll.
@@ -305,7 +308,8 @@ components:
         deliveryError:
           description: >-
             `invalid_token`: APNs or FCM refused the push token, and nothing is sent until the next
-            PUT. `rejected`: the latest push was refused for another reason.
+            PUT. `rejected`: the latest push was refused for another reason, failed 5 times or
+            expired.
           type: [string, 'null']
           enum: [invalid_token, rejected, null]
 

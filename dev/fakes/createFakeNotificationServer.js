@@ -71,7 +71,7 @@ export function createFakeNotificationServer({ clock, pushGateway }) {
     getRegisteredTokens: () => [...server.registrations.keys()],
     addRegistration: (token, request) => void server.saveRegistration(token, request),
     dropRegistrations: () => server.registrations.clear(),
-    // `status` has any of `lastSuccessfulPollAt`, `pollingError` and `deliveryError`.
+    // `status` has any of `serverTime`, `lastSuccessfulPollAt`, `pollingError` and `deliveryError`.
     setPollStatus: (status) => void Object.assign(requireLatestRegistration().status, status),
     addEvents: (events) => server.appendEvents(requireLatestRegistration(), events),
     // Null restores the problems that the reports produce.

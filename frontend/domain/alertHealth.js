@@ -8,7 +8,7 @@ import { formatAge } from './formatTime';
  * @property {string} checkedAt
  * @property {{ code: string, status: number | null, since: string } | null} failure `since` is the
  *   time of the first consecutive failure. The properties below are absent with a failure.
- * @property {string} [lastSuccessfulPollAt]
+ * @property {string} [lastSuccessfulPollAt] On the phone's clock, like `checkedAt`.
  * @property {string | null} [pollingError]
  * @property {string | null} [deliveryError]
  */

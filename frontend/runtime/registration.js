@@ -40,15 +40,18 @@ export async function readRegistrationInputs({ services, stores, queryClient }) 
 }
 
 /**
- * Records the server's answer as the current status.
+ * Records the server's answer as the current status, with the time of the last poll converted to
+ * the phone's clock, which can differ from the server's.
  * @param {Runtime} runtime
  * @param {components['schemas']['Registration']} registration
  */
 export function recordRegistrationStatus({ services, queryClient }, registration) {
-  const { lastSuccessfulPollAt, pollingError, deliveryError } = registration;
+  const { serverTime, lastSuccessfulPollAt, pollingError, deliveryError } = registration;
+  const currentTime = services.clock.now();
+  const pollAgeMs = Date.parse(serverTime) - Date.parse(lastSuccessfulPollAt);
   queryClient.setQueryData(REGISTRATION_STATUS_QUERY_KEY, {
-    checkedAt: services.clock.now().toISOString(),
-    lastSuccessfulPollAt,
+    checkedAt: currentTime.toISOString(),
+    lastSuccessfulPollAt: new Date(currentTime.getTime() - pollAgeMs).toISOString(),
     pollingError,
     deliveryError,
     failure: null,

@@ -39,6 +39,7 @@ describe('PUT /registration', () => {
 
     assert.deepEqual(response.body, {
       alertSettings,
+      serverTime: START_TIME.toISOString(),
       lastSuccessfulPollAt: START_TIME.toISOString(),
       pollingError: null,
       deliveryError: null,

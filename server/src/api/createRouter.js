@@ -34,11 +34,11 @@ export function createRouter(services) {
   router.put('/registration', limitRegistrations, async (request, response) => {
     const { installationHash } = response.locals;
     const registration = await saveRegistration(services, installationHash, request.body);
-    response.json(toRegistrationBody(registration));
+    response.json(toRegistrationBody(registration, clock.now()));
   });
 
   router.get('/registration', async (request, response) => {
-    response.json(toRegistrationBody(await requireRegistration(response)));
+    response.json(toRegistrationBody(await requireRegistration(response), clock.now()));
   });
 
   router.delete('/registration', async (request, response) => {
@@ -76,6 +76,7 @@ export function createRouter(services) {
   return router;
 }
 
-function toRegistrationBody({ alertSettings, lastSuccessfulPollAt, pollingError, deliveryError }) {
-  return { alertSettings, lastSuccessfulPollAt, pollingError, deliveryError };
+function toRegistrationBody(registration, serverTime) {
+  const { alertSettings, lastSuccessfulPollAt, pollingError, deliveryError } = registration;
+  return { alertSettings, serverTime, lastSuccessfulPollAt, pollingError, deliveryError };
 }

@@ -6,7 +6,7 @@ import { createPush, enqueuePushes } from '../push/enqueuePushes.js';
 import { deleteInstallation } from '../registrations/deleteRegistrations.js';
 import { findRegistration, readAlertState } from '../registrations/registrationQueries.js';
 import { saveRegistration } from '../registrations/saveRegistration.js';
-import { readMonthlyUptime } from '../uptime/uptimeQueries.js';
+import { readMonthlyUptimeJson } from '../uptime/uptimeQueries.js';
 import { ApiError } from './ApiError.js';
 import { createRateLimiter } from './middleware.js';
 
@@ -58,7 +58,7 @@ export function createRouter(services) {
   router.get('/uptime', async (request, response) => {
     const { keyId } = await requireRegistration(response);
     const { month, machineId } = request.query;
-    response.json(await readMonthlyUptime(pool, { keyId, month, machineId }));
+    response.type('json').send(await readMonthlyUptimeJson(pool, { keyId, month, machineId }));
   });
 
   router.get('/problems', async (request, response) => {

@@ -59,23 +59,26 @@ export async function addUptimeSamples(database, samples) {
 }
 
 /**
- * Reads one month of the machines that a key lists, as the API's `MonthlyUptime`.
+ * Reads one month of the machines that a key lists, as the JSON text of the API's `MonthlyUptime`.
+ * A large fleet has megabytes of it, so PostgreSQL's text is passed on without being parsed.
  * @param {Database} database
  * @param {{ keyId: string, month: string, machineId?: string }} query `month` is `YYYY-MM`.
+ * @returns {Promise<string>}
  */
-export async function readMonthlyUptime(database, { keyId, month, machineId }) {
+export async function readMonthlyUptimeJson(database, { keyId, month, machineId }) {
   const { rows } = await database.query(
-    `SELECT listed.machine_id AS "machineId", month.days
+    `SELECT json_build_object('machineId', listed.machine_id, 'days', month.days)::text AS json
      FROM marketplace_key, unnest(machine_ids) AS listed (machine_id), LATERAL (
-       SELECT json_agg(day ORDER BY date) AS days FROM (
+       SELECT json_agg(day) AS days FROM (
          SELECT date, online_samples AS "onlineSamples", total_samples AS "totalSamples",
            occupancy_samples AS "occupancySamples", rented_slot_sum AS "rentedSlotSum",
            known_slot_sum AS "knownSlotSum"
          FROM uptime_day
          WHERE machine_id = listed.machine_id
-           AND date >= $2::date AND date < ($2::date + interval '1 month')::date) AS day) AS month
+           AND date >= $2::date AND date < ($2::date + interval '1 month')::date
+         ORDER BY date) AS day) AS month
      WHERE id = $1 AND ($3::text IS NULL OR listed.machine_id = $3) AND month.days IS NOT NULL`,
     [keyId, `${month}-01`, machineId],
   );
-  return { month, machines: rows };
+  return `{"month":${JSON.stringify(month)},"machines":[${rows.map(({ json }) => json).join()}]}`;
 }

@@ -47,6 +47,28 @@ function estimateMonth({
   });
 }
 
+test('a machine that joins the fleet during the month is charged from its first sample', () => {
+  const { rows } = estimateFleetProfit({
+    machines: ['1', '2'].map((id) => ({ id, name: `rig-${id}` })),
+    costsState: { electricityPrice: '0.15', byMachineId: { 1: MACHINE_COSTS, 2: MACHINE_COSTS } },
+    earningsTable: { month: '2026-11', fetchedAt: '2026-11-04T00:00:00Z', rows: [] },
+    monthRecords: {
+      dates: ['2026-11-01', '2026-11-02', '2026-11-03'],
+      phoneDays: [
+        null,
+        { 1: HALF_RENTED_TOTALS },
+        { 1: HALF_RENTED_TOTALS, 2: HALF_RENTED_TOTALS },
+      ],
+      serverDays: [],
+    },
+  });
+
+  expect(rows.map(({ name, electricity }) => [name, electricity])).toEqual([
+    ['rig-1', '10.80'],
+    ['rig-2', '3.60'],
+  ]);
+});
+
 describe('occupancy', () => {
   test.each([
     ['half of the slots rented', HALF_RENTED_TOTALS, '0.5', 288],

@@ -49,6 +49,16 @@ test('the refresh spinner stays on from the render that follows the pull', async
   await settle();
 });
 
+test('an idle Fleet screen requests no animation frames', async () => {
+  await advanceTime(SECOND_MS);
+  const requestFrame = jest.spyOn(global, 'requestAnimationFrame');
+
+  await advanceTime(SECOND_MS);
+
+  expect(requestFrame).not.toHaveBeenCalled();
+  requestFrame.mockRestore();
+});
+
 test('the default interval is 5 minutes', async () => {
   await advanceTime(10 * MINUTE_MS);
 

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
-import { applyChange, press, signOut, typeText } from '../support/app/driver';
+import { advanceTime, applyChange, press, signOut, typeText } from '../support/app/driver';
 import { advanceRequests, launchWithEarnings, openStatement } from '../support/app/earnings';
 
 const getTotals = () => screen.getByTestId('statement-totals');
@@ -82,6 +83,15 @@ describe('period', () => {
 });
 
 describe('export', () => {
+  test('is disabled while outdated totals are being fetched again', async () => {
+    const { fakeMarketplace } = await launchAtStatement();
+    fakeMarketplace.holdResponses('earnings');
+
+    await advanceTime(6 * MINUTE_MS);
+
+    expect(getButton('Share CSV')).toBeDisabled();
+  });
+
   test('Share CSV shares a file with the total on screen', async () => {
     const { documents } = await launchAtStatement();
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import PageFade from '@/components/ui/PageFade';
@@ -20,6 +20,8 @@ const TAB_ICONS = {
  */
 export default function FloatingTabBar({ state, navigation, insets }) {
   const theme = useTheme();
+  // In landscape, the content beside the capsule stays visible.
+  const { width, height } = useWindowDimensions();
   const surface = {
     backgroundColor: theme.card,
     borderColor: theme.border,
@@ -35,7 +37,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
     <View
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, space.sm) + space.xs }]}
     >
-      <PageFade />
+      {height > width && <PageFade />}
       <View role="tablist" style={[styles.capsule, surface]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;

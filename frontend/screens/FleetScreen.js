@@ -32,7 +32,8 @@ function LoadedFleet({ machines }) {
       ) : (
         <FleetList
           machines={view.machinesByFilter[view.filter]}
-          isCompact={view.isCompact}
+          // Search results are rows, so that several fit above the keyboard.
+          isCompact={view.hasFilters}
           header={header}
           emptyState={
             <FleetEmptyState

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'rackyield.';
 // Android cannot read a row of 2 MB, so a longer record is split across rows.
 const MAX_ROW_LENGTH = 256 * 1024;

@@ -14,6 +14,9 @@ async function expectFirstMachine(page, expectedName) {
 }
 
 async function dragSecondCardToTop(page) {
+  // The grid accepts a drag once it has measured its cards and positioned them absolutely.
+  const isPositioned = (item) => Boolean(item.closest('[style*="position: absolute"]'));
+  await expect.poll(() => getMachineItem(page, 'atlas-02').evaluate(isPositioned)).toBe(true);
   await dragOnto(page, getMachineItem(page, 'atlas-02'), getMachineItem(page, 'atlas-01'));
 }
 

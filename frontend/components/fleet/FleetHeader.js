@@ -43,11 +43,13 @@ export default function FleetHeader({ machines, view }) {
               label={isSearching ? 'Close search' : 'Search'}
               onPress={view.toggleSearch}
             />
-            <IconButton
-              icon={isCompact ? 'grid-outline' : 'list-outline'}
-              label={isCompact ? 'Show cards' : 'Show compact list'}
-              onPress={() => stores.preferences.setState({ isCompactList: !isCompact })}
-            />
+            {!isSearching && (
+              <IconButton
+                icon={isCompact ? 'grid-outline' : 'list-outline'}
+                label={isCompact ? 'Show cards' : 'Show compact list'}
+                onPress={() => stores.preferences.setState({ isCompactList: !isCompact })}
+              />
+            )}
           </>
         )}
       </ScreenHeader>

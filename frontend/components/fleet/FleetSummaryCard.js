@@ -37,5 +37,5 @@ export default function FleetSummaryCard({ machines, summary }) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-  earnings: { alignItems: 'flex-end', justifyContent: 'space-between', paddingBottom: 2 },
+  earnings: { alignItems: 'flex-end', gap: space.sm },
 });

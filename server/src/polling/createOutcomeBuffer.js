@@ -27,7 +27,7 @@ export function createOutcomeBuffer(services) {
     }
   }
 
-  // A failed poll backs off and eventually tells the host, where a discarded one would be silent.
+  // A failed poll backs off and later notifies the host; a discarded one would be silent.
   async function saveAsFailure({ key, completedAt }, saveError) {
     services.logger.error({ err: saveError, keyId: key.id }, 'Poll outcome not saved');
     const failure = evaluateFailedPoll(key, { kind: 'provider_error' }, completedAt);

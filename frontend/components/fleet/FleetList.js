@@ -73,8 +73,7 @@ export default function FleetList({ machines, isCompact, header, emptyState, ref
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
       initialNumToRender={isCompact ? 6 : 3}
-      // A batch must fill a tablet's screen, or the list can stall with its last rows blank.
-      maxToRenderPerBatch={isCompact ? 24 : 8}
+      maxToRenderPerBatch={isCompact ? 10 : 3}
       windowSize={Math.min(WINDOW_SIZES_BY_COLUMN_COUNT[columnCount], maxWindowSize)}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

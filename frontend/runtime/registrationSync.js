@@ -49,6 +49,7 @@ function refreshServerData(runtime) {
 export function startRegistrationSync(runtime, { installationToken, signal }) {
   const { services, stores, records } = runtime;
   const resubmittedPushTokens = new Set();
+  let isRecordChecked = false;
   const isSetUp = () => stores.alerts.getState().savedSettings !== null;
 
   // A PUT clears the delivery error, so repeating it for a token that is refused again would hide
@@ -107,7 +108,9 @@ export function startRegistrationSync(runtime, { installationToken, signal }) {
   }
 
   async function runTask() {
-    if (!isSetUp()) await recoverCorruptSettings();
+    // The store reads its record only at launch, so one completed check is enough.
+    if (!isRecordChecked && !isSetUp()) await recoverCorruptSettings();
+    isRecordChecked = true;
     if (!isSetUp()) await discardUnsavedRegistration();
     if (signal.aborted || !isSetUp() || !selectIsPremium(stores.plan.getState())) return;
     try {

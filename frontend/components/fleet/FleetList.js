@@ -11,7 +11,7 @@ import FleetItem from './FleetItem';
 const COLUMN_INSET = space.md / 2;
 // In viewport heights. Wider layouts fit more cards in each, so they keep fewer mounted.
 const WINDOW_SIZES_BY_COLUMN_COUNT = { 1: 5, 2: 2, 3: 1.4 };
-// A keystroke can change every mounted card, so a search keeps few beyond the visible ones.
+// A keystroke can change every mounted row, so a search keeps few beyond the visible ones.
 const MAX_FILTERED_WINDOW_SIZE = 1.4;
 
 /**
@@ -67,7 +67,7 @@ export default function FleetList({ machines, isCompact, header, emptyState, ref
       key={columnCount}
       data={machines}
       // The machine's own id in the whole fleet. A filtered list reuses the same keys in the same
-      // order, so that a keystroke updates the mounted cards instead of mounting new ones.
+      // order, so that a keystroke updates the mounted rows instead of mounting new ones.
       keyExtractor={(_machine, index) => fleet[index].id}
       renderItem={renderMachine}
       numColumns={columnCount}

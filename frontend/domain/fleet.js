@@ -136,3 +136,12 @@ export function formatOccupancy(slotStates) {
 export function formatGpuModel({ gpuCount, gpuName }) {
   return gpuCount === null ? (gpuName ?? MISSING_VALUE) : `${gpuCount}× ${gpuName ?? 'GPU'}`;
 }
+
+/**
+ * Returns "4× RTX 4090 · #21874".
+ * @param {Pick<Machine, 'id' | 'gpuCount' | 'gpuName'>} machine
+ * @returns {string}
+ */
+export function formatModelAndId(machine) {
+  return `${formatGpuModel(machine)} · #${machine.id}`;
+}

@@ -39,8 +39,11 @@ function getSearchText(machine) {
  */
 export function searchMachines(machines, query) {
   const words = normalizeText(query).split(/\s+/).map(removeSeparators).filter(Boolean);
-  if (words.length === 0) return machines;
-  return machines.filter((machine) => words.every((word) => getSearchText(machine).includes(word)));
+  // An empty query also visits every machine, so their texts are cached before the first keystroke.
+  return machines.filter((machine) => {
+    const searchText = getSearchText(machine);
+    return words.every((word) => searchText.includes(word));
+  });
 }
 
 /**

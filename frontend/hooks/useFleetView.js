@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { groupByFilter, searchMachines } from '@/domain/fleetFilter';
 import { useProblems } from './useProblems';
 import { useStoreValue } from './useRuntime';
@@ -10,10 +10,9 @@ import { useStoreValue } from './useRuntime';
 export function useFleetView(machines) {
   const prefersCompactList = useStoreValue('preferences', (state) => state.isCompactList);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
   const [query, setQuery] = useState('');
   const [chosenFilter, setFilter] = useState('all');
-  // The field shows a keystroke before the list is redrawn for it.
-  const deferredQuery = useDeferredValue(query);
   const problemMachineIds = new Set(useProblems().map((problem) => problem.machineId));
 
   // A fleet of one has no controls to leave these modes with.
@@ -21,7 +20,7 @@ export function useFleetView(machines) {
   const isCompact = prefersCompactList && machines.length > 1;
   const hasFilters = isSearching || isCompact;
   const filter = hasFilters ? chosenFilter : 'all';
-  const matches = searchMachines(machines, isSearching ? deferredQuery : '');
+  const matches = isSearching ? searchMachines(machines, query) : machines;
   const machinesByFilter = groupByFilter(matches, problemMachineIds);
 
   function clearFilters() {
@@ -36,11 +35,13 @@ export function useFleetView(machines) {
 
   return {
     isSearching,
+    isTyping: isSearching && isFieldFocused,
     isCompact,
     hasFilters,
     query,
     filter,
     machinesByFilter,
+    setIsFieldFocused,
     setQuery,
     setFilter,
     clearFilters,

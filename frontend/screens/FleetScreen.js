@@ -11,6 +11,11 @@ import { useFleet, useFleetRefresh } from '@/hooks/useFleet';
 import { useFleetView } from '@/hooks/useFleetView';
 import { useReorder } from '@/hooks/useReorder';
 
+function getItemVariant({ isSearching, isCompact }) {
+  if (isSearching) return 'searchResult';
+  return isCompact ? 'compactRow' : 'card';
+}
+
 function LoadedFleet({ machines }) {
   const view = useFleetView(machines);
   const refresh = useFleetRefresh();
@@ -19,7 +24,7 @@ function LoadedFleet({ machines }) {
   const header = <FleetHeader machines={machines} view={view} />;
   const fitsGrid = machines.length > 0 && machines.length <= MAX_GRID_MACHINE_COUNT;
   return (
-    <ScreenFrame>
+    <>
       {fitsGrid && !view.hasFilters ? (
         <FleetGrid
           // The grid keeps a dropped card in position, and moves it back only when its data changes.
@@ -32,8 +37,8 @@ function LoadedFleet({ machines }) {
       ) : (
         <FleetList
           machines={view.machinesByFilter[view.filter]}
-          // Search results are rows, so that several fit above the keyboard.
-          isCompact={view.hasFilters}
+          variant={getItemVariant(view)}
+          isTyping={view.isTyping}
           header={header}
           emptyState={
             <FleetEmptyState
@@ -54,14 +59,19 @@ function LoadedFleet({ machines }) {
           onCancel={cancelLiveChange}
         />
       )}
-    </ScreenFrame>
+    </>
   );
 }
 
 /** The host's machines. */
 export default function FleetScreen() {
   const machines = useFleet();
-  if (machines) return <LoadedFleet machines={machines} />;
+  if (machines)
+    return (
+      <ScreenFrame>
+        <LoadedFleet machines={machines} />
+      </ScreenFrame>
+    );
   return (
     <Screen>
       <ScreenHeader title="Fleet" subtitle="Not updated yet" />

@@ -19,7 +19,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import RowGroup from '@/components/ui/RowGroup';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { formatGpuModel } from '@/domain/fleet';
+import { formatModelAndId } from '@/domain/fleet';
 import { useFleetRefresh, useMachine } from '@/hooks/useFleet';
 import { useIsPremium, useStoreValue } from '@/hooks/useRuntime';
 
@@ -69,7 +69,7 @@ export default function MachineDetailScreen({ route }) {
       <ScreenHeader
         hasBackButton
         title={machine?.name ?? 'Machine'}
-        subtitle={machine && `${formatGpuModel(machine)} · #${machine.id}`}
+        subtitle={machine && formatModelAndId(machine)}
       >
         {machine?.isLocked === false && <Chip {...getStatusAppearance(machine.status)} />}
       </ScreenHeader>

@@ -60,6 +60,37 @@ test('chip counts follow the search', async () => {
   expect(screen.getByRole('radio', { name: 'All 2' })).toBeOnTheScreen();
 });
 
+test('a result shows the GPU model and id that a query can match', async () => {
+  await search('h100');
+
+  expect(screen.getByText('2× H100 PCIE · #12')).toBeOnTheScreen();
+});
+
+test('a result shows the occupancy of an online machine', async () => {
+  await search('oslo-01');
+
+  expect(screen.getByText('1/2 rented')).toBeOnTheScreen();
+});
+
+test('an offline machine’s result says so', async () => {
+  await search('oslo-02');
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a hot machine shows its temperature', { gpu_max_cur_temp: 95 }, true],
+  ['a cool machine omits its temperature', { gpu_max_cur_temp: 40 }, false],
+  ['an offline machine omits its old temperature', { gpu_max_cur_temp: 95, timeout: 900 }, false],
+])('the result of %s', async (_description, fields, expectsTemperature) => {
+  const machine = buildMachineRow({ id: 14, hostname: 'lima-01', ...fields });
+  await launchSignedIn({ isPremium: true, machines: [...machines, machine] });
+
+  await search('lima');
+
+  expect(screen.queryByText(/°C/) !== null).toBe(expectsTemperature);
+});
+
 test('a search without results offers all machines again', async () => {
   await search('tokyo');
   expect(screen.getByText('No machines match')).toBeOnTheScreen();

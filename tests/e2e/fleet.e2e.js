@@ -116,6 +116,37 @@ for (const viewport of [
   });
 }
 
+test('search results beyond the first screen are reached by scrolling', async ({ app, page }) => {
+  await app.signInAsPremium(TEST_KEYS.large);
+  await page.getByLabel('Search', { exact: true }).click();
+  await page.getByLabel('Search machines').fill('rtx');
+  const rows = page.getByTestId('machine-row');
+  const seenTexts = new Set();
+
+  async function scrollAndCountRows() {
+    await rows.evaluateAll((elements) => elements.at(-1).scrollIntoView({ block: 'start' }));
+    (await rows.allInnerTexts()).forEach((text) => seenTexts.add(text));
+    return seenTexts.size;
+  }
+
+  await expect.poll(scrollAndCountRows, { intervals: [50], timeout: 60_000 }).toBeGreaterThan(60);
+});
+
+test('a keystroke that widens the results fills the screen again', async ({ app, page }) => {
+  await app.signInAsPremium(TEST_KEYS.large);
+  await page.getByLabel('Search', { exact: true }).click();
+  await page.getByLabel('Search machines').fill('rtx?');
+  await expect(page.getByText('No machines match')).toBeVisible();
+
+  await page.keyboard.press('Backspace');
+
+  const getListBottom = () =>
+    page
+      .getByRole('button', { name: /, (Running|Stopped|Offline)/ })
+      .evaluateAll((rows) => rows.at(-1)?.getBoundingClientRect().bottom);
+  await expect.poll(getListBottom).toBeGreaterThanOrEqual(page.viewportSize().height);
+});
+
 test('the chosen theme overrides the system’s and survives a restart', async ({ app, page }) => {
   await app.signIn();
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,6 +1,5 @@
 import ChoiceChips from '@/components/ui/ChoiceChips';
-import IconButton from '@/components/ui/IconButton';
-import TextField from '@/components/ui/TextField';
+import SearchField from './SearchField';
 
 const FILTER_LABELS = { all: 'All', attention: 'Attention', free: 'Free GPUs', offline: 'Offline' };
 
@@ -16,25 +15,11 @@ export default function FleetFilters({ view }) {
   return (
     <>
       {view.isSearching && (
-        <TextField
-          autoFocus
-          isLabelHidden
-          label="Search machines"
-          placeholder="Name, ID or GPU model"
-          returnKeyType="search"
-          maxLength={100}
-          value={view.query}
-          onChangeText={view.setQuery}
-        >
-          {view.query !== '' && (
-            <IconButton
-              isPlain
-              icon="close-circle"
-              label="Clear search"
-              onPress={() => view.setQuery('')}
-            />
-          )}
-        </TextField>
+        <SearchField
+          query={view.query}
+          onChange={view.setQuery}
+          onFocusChange={view.setIsFieldFocused}
+        />
       )}
       <ChoiceChips label="Filter" options={options} value={view.filter} onChange={view.setFilter} />
     </>

@@ -6,28 +6,35 @@ import LockedMachineRow from './LockedMachineRow';
 import { describeMachine, getMoveActionProps } from './machineAccessibility';
 import MachineCard from './MachineCard';
 import MachineRow from './MachineRow';
+import SearchResultRow from './SearchResultRow';
 
 // Shorter than the grid's drag delay, so that releasing a dragged card is never a tap.
 export const LONG_PRESS_DELAY_MS = 300;
 
-function FleetItemContent({ machine, isCompact }) {
-  if (!machine.isLocked) {
-    return isCompact ? <MachineRow machine={machine} /> : <MachineCard machine={machine} />;
-  }
+/** @typedef {'card' | 'compactRow' | 'searchResult'} FleetItemVariant */
+
+const CONTENT_BY_VARIANT = {
+  card: MachineCard,
+  compactRow: MachineRow,
+  searchResult: SearchResultRow,
+};
+
+function LockedContent({ machine, variant }) {
   const row = <LockedMachineRow machine={machine} />;
-  return isCompact ? row : <Card style={{ paddingVertical: 0 }}>{row}</Card>;
+  return variant === 'card' ? <Card style={{ paddingVertical: 0 }}>{row}</Card> : row;
 }
 
 /**
  * A machine in the fleet, as a card or a row. A tap opens it, or the paywall if it is locked.
  * @param {object} props
  * @param {import('@/domain/fleet').FleetMachine} props.machine
- * @param {boolean} [props.isCompact]
+ * @param {FleetItemVariant} [props.variant]
  * @param {(machineId: string, offset: number) => void} props.onMove
  * @param {(machineId: string) => void} props.onLongPress
  */
-function FleetItem({ machine, isCompact = false, onMove, onLongPress }) {
+function FleetItem({ machine, variant = 'card', onMove, onLongPress }) {
   const navigation = useNavigation();
+  const LiveContent = CONTENT_BY_VARIANT[variant];
   const detailRoute = { name: 'MachineDetail', params: { machineId: machine.id } };
 
   function openMachine() {
@@ -44,7 +51,11 @@ function FleetItem({ machine, isCompact = false, onMove, onLongPress }) {
       onPress={openMachine}
       style={{ flexGrow: 1 }}
     >
-      <FleetItemContent machine={machine} isCompact={isCompact} />
+      {machine.isLocked ? (
+        <LockedContent machine={machine} variant={variant} />
+      ) : (
+        <LiveContent machine={machine} />
+      )}
     </Touchable>
   );
 }

@@ -11,25 +11,37 @@ import FleetItem from './FleetItem';
 const COLUMN_INSET = space.md / 2;
 // In viewport heights. Wider layouts fit more cards in each, so they keep fewer mounted.
 const WINDOW_SIZES_BY_COLUMN_COUNT = { 1: 5, 2: 2, 3: 1.4 };
-// A keystroke can change every mounted row, so a search keeps few beyond the visible ones.
-const MAX_FILTERED_WINDOW_SIZE = 1.4;
+// A keystroke can change every mounted row, so only the visible ones stay mounted. A drag removes
+// the field's focus, which restores the full window for scrolling.
+const TYPING_WINDOW_SIZE = 1;
+// FlatList never unmounts its initial items, so a search has no more than fit above a keyboard.
+const INITIAL_ITEM_COUNTS_BY_VARIANT = { card: 3, compactRow: 6, searchResult: 5 };
 
 /**
  * The virtualised fleet, for a large fleet, the compact list and search results. A long press opens
  * the Reorder screen, which always shows the whole fleet.
  * @param {object} props
  * @param {import('@/domain/fleet').FleetMachine[]} props.machines
- * @param {boolean} props.isCompact
+ * @param {import('./FleetItem').FleetItemVariant} props.variant
+ * @param {boolean} props.isTyping Whether the search field has the focus.
  * @param {import('react').ReactElement} props.header
  * @param {import('react').ReactElement} props.emptyState
  * @param {{ run: () => void, isPending: boolean }} props.refresh
  * @param {(machineId: string, offset: number) => void} props.onMove
  */
-export default function FleetList({ machines, isCompact, header, emptyState, refresh, onMove }) {
+export default function FleetList({
+  machines,
+  variant,
+  isTyping,
+  header,
+  emptyState,
+  refresh,
+  onMove,
+}) {
   const navigation = useNavigation();
   const { contentPadding, columnCount } = useScreenLayout();
   const fleet = useFleet();
-  const maxWindowSize = machines.length < fleet.length ? MAX_FILTERED_WINDOW_SIZE : Infinity;
+  const hasCards = variant === 'card';
 
   function openReorderScreen(machineId) {
     playDragFeedback();
@@ -38,27 +50,17 @@ export default function FleetList({ machines, isCompact, header, emptyState, ref
 
   function renderMachine({ item, index }) {
     const fleetItem = (
-      <FleetItem
-        machine={item}
-        isCompact={isCompact}
-        onMove={onMove}
-        onLongPress={openReorderScreen}
-      />
+      <FleetItem machine={item} variant={variant} onMove={onMove} onLongPress={openReorderScreen} />
     );
-    return (
-      <View style={[columnCount > 1 && styles.column, { width: `${100 / columnCount}%` }]}>
-        {isCompact ? (
-          <GroupedCell
-            isFirst={index < columnCount}
-            isLast={index + columnCount >= machines.length}
-          >
-            {fleetItem}
-          </GroupedCell>
-        ) : (
-          <View style={styles.card}>{fleetItem}</View>
-        )}
-      </View>
+    const cell = hasCards ? (
+      <View style={styles.card}>{fleetItem}</View>
+    ) : (
+      <GroupedCell isFirst={index < columnCount} isLast={index + columnCount >= machines.length}>
+        {fleetItem}
+      </GroupedCell>
     );
+    if (columnCount === 1) return cell;
+    return <View style={[styles.column, { width: `${100 / columnCount}%` }]}>{cell}</View>;
   }
 
   return (
@@ -72,9 +74,9 @@ export default function FleetList({ machines, isCompact, header, emptyState, ref
       renderItem={renderMachine}
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
-      initialNumToRender={isCompact ? 6 : 3}
-      maxToRenderPerBatch={isCompact ? 10 : 3}
-      windowSize={Math.min(WINDOW_SIZES_BY_COLUMN_COUNT[columnCount], maxWindowSize)}
+      initialNumToRender={INITIAL_ITEM_COUNTS_BY_VARIANT[variant]}
+      maxToRenderPerBatch={hasCards ? 3 : 10}
+      windowSize={isTyping ? TYPING_WINDOW_SIZE : WINDOW_SIZES_BY_COLUMN_COUNT[columnCount]}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}

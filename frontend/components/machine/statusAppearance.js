@@ -22,12 +22,22 @@ export function getStatusAppearance(status) {
 }
 
 /**
+ * Reports whether a temperature is a current reading at or above the threshold.
+ * @param {number | null} tempC
+ * @param {{ isOffline: boolean, tempThresholdC: number }} context
+ * @returns {boolean}
+ */
+export function isTemperatureHigh(tempC, { isOffline, tempThresholdC }) {
+  return !isOffline && tempC >= tempThresholdC;
+}
+
+/**
  * Returns the text colour of a temperature. An offline machine's reading is old, so it is dimmed.
  * @param {number | null} tempC
  * @param {{ isOffline: boolean, tempThresholdC: number }} context
  * @returns {string | undefined}
  */
-export function getTemperatureColor(tempC, { isOffline, tempThresholdC }) {
-  if (isOffline) return 'secondaryText';
-  return tempC >= tempThresholdC ? 'warning' : undefined;
+export function getTemperatureColor(tempC, context) {
+  if (context.isOffline) return 'secondaryText';
+  return isTemperatureHigh(tempC, context) ? 'warning' : undefined;
 }

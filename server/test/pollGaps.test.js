@@ -2,13 +2,23 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@rackyield/core';
 import { buildMachineRow } from './support/machineRows.js';
-import { setUpTestServer } from './support/setUpTestServer.js';
+import { createRandomHex, setUpTestServer } from './support/setUpTestServer.js';
+import { createListResponse } from './support/startMarketplaceServer.js';
+import { createDeferred, waitUntil } from './support/waitUntil.js';
 
 const server = setUpTestServer();
 
 const GAP_MS = 10 * MINUTE_MS;
+const SHORT_OUTAGE = { timeout: 12 };
 const registerVacantHost = () =>
   server.registerHost({ machines: [buildMachineRow({ gpu_occupancy: 'x x x x ' })] });
+
+async function registerBrieflyOfflineHost() {
+  const host = await server.registerHost();
+  host.setMachine(SHORT_OUTAGE);
+  await server.runPollCycle();
+  return host;
+}
 
 for (const [elapsedMs, expectedKinds] of [
   [GAP_MS - 1, ['offline']],
@@ -24,6 +34,43 @@ for (const [elapsedMs, expectedKinds] of [
     assert.deepEqual(server.listPushKinds(), expectedKinds);
   });
 }
+
+test('saving settings during the first poll after a gap confirms no outage', async () => {
+  const host = await registerBrieflyOfflineHost();
+  const response = createDeferred();
+  host.setResponse(response.promise);
+  const cyclePromise = server.runPollCycle(GAP_MS);
+  await waitUntil(() => server.marketplace.countRequests(host.apiKey) === 3);
+  host.setMachine(SHORT_OUTAGE);
+
+  await host.putRegistration().expect(200);
+  response.resolve(createListResponse([buildMachineRow()]));
+  await cyclePromise;
+  await server.runPollCycle();
+
+  assert.deepEqual(server.pushes, []);
+});
+
+test('replacing the key after a gap confirms no outage', async () => {
+  const host = await registerBrieflyOfflineHost();
+  const apiKey = createRandomHex();
+  server.marketplace.setMachines(apiKey, [buildMachineRow(SHORT_OUTAGE)]);
+  server.advanceClock(GAP_MS);
+
+  await host.putRegistration({ apiKey }).expect(200);
+  await server.pushWorker.deliverDuePushes();
+
+  assert.deepEqual(server.pushes, []);
+});
+
+test('saving settings without a gap does not delay an offline alert', async () => {
+  const host = await registerBrieflyOfflineHost();
+
+  await host.putRegistration().expect(200);
+  await server.runPollCycle();
+
+  assert.deepEqual(server.listPushKinds(), ['offline']);
+});
 
 test('two absences around a gap send nothing', async () => {
   const host = await server.registerHost();

@@ -66,6 +66,18 @@ export function listMachineIds(machines) {
 }
 
 /**
+ * Returns the state that a report at `currentTime` is compared with. After a gap in polling, it
+ * omits the periods that were still being timed.
+ * @param {AlertState | null} storedState
+ * @param {{ lastSuccessAtMs: number, currentTime: Date }} times
+ * @returns {AlertState | null}
+ */
+export function resumeAlertState(storedState, { lastSuccessAtMs, currentTime }) {
+  const isAfterGap = currentTime.getTime() - lastSuccessAtMs >= OBSERVATION_GAP_MS;
+  return isAfterGap ? discardUnconfirmedPeriods(storedState) : storedState;
+}
+
+/**
  * Applies the alert rules to one registration, and combines its alerts into at most one push.
  * @param {object} input
  * @param {string} input.registrationId
@@ -94,11 +106,10 @@ export function evaluateRegistration(input) {
  * @returns {PollOutcome}
  */
 export function evaluateSuccessfulPoll(key, machines, currentTime) {
-  const isAfterGap = currentTime.getTime() - key.lastSuccessAtMs >= OBSERVATION_GAP_MS;
+  const times = { lastSuccessAtMs: key.lastSuccessAtMs, currentTime };
   const registrationUpdates = [];
   for (const { id, revision, alertSettings, alertStateJson } of key.registrations) {
-    const storedState = JSON.parse(alertStateJson);
-    const previousState = isAfterGap ? discardUnconfirmedPeriods(storedState) : storedState;
+    const previousState = resumeAlertState(JSON.parse(alertStateJson), times);
     const input = { registrationId: id, previousState, alertSettings, machines, currentTime };
     const update = evaluateRegistration(input);
     // Every event and alert changes the state, so unchanged state leaves nothing to write.

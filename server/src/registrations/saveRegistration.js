@@ -5,7 +5,7 @@
 import { ApiError } from '../api/ApiError.js';
 import { runTransaction } from '../database/pool.js';
 import { insertEvents } from '../events/eventQueries.js';
-import { evaluateRegistration, listMachineIds } from '../polling/evaluatePoll.js';
+import { evaluateRegistration, listMachineIds, resumeAlertState } from '../polling/evaluatePoll.js';
 import { enqueuePushes } from '../push/enqueuePushes.js';
 import { hashSecret } from '../secrets/createCipher.js';
 import { getNextCheckTime } from '../subscriptions/checkDueSubscriptions.js';
@@ -42,9 +42,21 @@ async function writeRegistration(client, services, input) {
 
   await deleteRegistrations(client, reinstalled);
   const keyId = machines ? await upsertKey(client, services, input) : existing.key_id;
-  const registrationId = await upsertRegistration(client, services, { ...input, keyId, existing });
+  // This save voids the state update of a poll in flight, which may be the first after a gap.
+  const alertState = existing
+    ? resumeAlertState(existing.alert_state, {
+        lastSuccessAtMs: existing.last_success_at.getTime(),
+        currentTime: input.currentTime,
+      })
+    : null;
+  const registrationId = await upsertRegistration(client, services, {
+    ...input,
+    keyId,
+    existing,
+    alertState,
+  });
   if (!isSameKey) {
-    await setBaseline(client, services, { ...input, registrationId, existing });
+    await setBaseline(client, services, { ...input, registrationId, alertState });
     if (existing) await deleteUnusedKeys(client, [existing.key_id]);
   }
   if (subscription)
@@ -66,7 +78,9 @@ async function lockRegistrations(client, installationHash, pushToken) {
     matches.map(({ id }) => id),
   );
   const { rows } = await client.query(
-    `SELECT registration.*, (SELECT key_hash FROM marketplace_key WHERE id = key_id)
+    `SELECT registration.*,
+       (SELECT key_hash FROM marketplace_key WHERE id = key_id),
+       (SELECT last_success_at FROM marketplace_key WHERE id = key_id)
      FROM registration WHERE installation_hash = $1 FOR UPDATE`,
     [installationHash],
   );
@@ -113,11 +127,12 @@ async function upsertRegistration(client, { cipher }, input) {
        push_token_hash, push_token_ciphertext, alert_settings, alert_state,
        store, subscription_ciphertext, next_subscription_check_at, store_unavailable_since,
        subscription_hash)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'null', $9, $10, $11, $12, $13)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      ON CONFLICT (installation_hash) DO UPDATE SET
        key_id = $2, saved_at = $3, platform = $4, apns_environment = $5, push_token_hash = $6,
-       push_token_ciphertext = $7, alert_settings = $8, store = $9, subscription_ciphertext = $10,
-       next_subscription_check_at = $11, store_unavailable_since = $12, subscription_hash = $13,
+       push_token_ciphertext = $7, alert_settings = $8, alert_state = $9, store = $10,
+       subscription_ciphertext = $11, next_subscription_check_at = $12,
+       store_unavailable_since = $13, subscription_hash = $14,
        delivery_error = NULL, delivery_error_at = NULL, revision = registration.revision + 1
      RETURNING id`,
     [
@@ -129,6 +144,7 @@ async function upsertRegistration(client, { cipher }, input) {
       hashSecret(pushToken),
       cipher.encrypt(pushToken),
       JSON.stringify(input.alertSettings),
+      JSON.stringify(input.alertState),
       ...subscriptionValues,
     ],
   );
@@ -138,9 +154,9 @@ async function upsertRegistration(client, { cipher }, input) {
 // The key check is the first report, so a change before the first poll is not missed. After a
 // replaced key, machines that the new key also lists keep their state; the others are not missing.
 async function setBaseline(client, { jobQueue }, input) {
-  const { registrationId, existing, alertSettings, machines, currentTime } = input;
+  const { registrationId, alertState, alertSettings, machines, currentTime } = input;
   const listedIds = new Set(listMachineIds(machines));
-  const keptStates = Object.entries(existing?.alert_state?.machines ?? {}).filter(([machineId]) =>
+  const keptStates = Object.entries(alertState?.machines ?? {}).filter(([machineId]) =>
     listedIds.has(machineId),
   );
   const { alertStateJson, events, pushes } = evaluateRegistration({

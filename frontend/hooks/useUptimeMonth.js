@@ -14,7 +14,8 @@ const UNUSED_MONTH_RETENTION_MS = MINUTE_MS;
  * focused.
  * @param {string} month
  * @param {string} [machineId] Limits the server request to one machine.
- * @returns {import('@/domain/uptime').MonthRecords | undefined} Undefined while storage is read.
+ * @returns {{ monthRecords?: import('@/domain/uptime').MonthRecords, hasFailed: boolean, retry: () => void }}
+ *   `monthRecords` is undefined until a read of storage succeeds, and `hasFailed` says that it did not.
  */
 export function useUptimeMonth(month, machineId) {
   const runtime = useRuntime();
@@ -27,12 +28,13 @@ export function useUptimeMonth(month, machineId) {
     staleTime: SERVER_REFRESH_INTERVAL_MS,
     refetchInterval: SERVER_REFRESH_INTERVAL_MS,
   });
-  return useQuery({
+  const { data, isLoadingError, refetch } = useQuery({
     queryKey: getUptimeQueryKey(month),
     queryFn: () => readUptimeMonth(runtime, month),
     enabled: isFocused,
     staleTime: Infinity,
     gcTime: UNUSED_MONTH_RETENTION_MS,
     structuralSharing: false,
-  }).data;
+  });
+  return { monthRecords: data, hasFailed: isLoadingError, retry: refetch };
 }

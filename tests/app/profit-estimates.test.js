@@ -1,5 +1,5 @@
 import { DAY_MS, getDayNumber, MINUTE_MS, SECOND_MS } from '@rackyield/core';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addCosts, buildProfitRow, fillCostForm, launchOnMachine } from '../support/app/costs';
 import {
   advanceTime,
@@ -121,6 +121,40 @@ describe('Earnings', () => {
     expect(screen.getAllByRole('button', { name: /earned · / })[0]).toHaveTextContent(
       /^rig-b.*-\$18\.80/,
     );
+  });
+});
+
+describe('while the saved checks cannot be read', () => {
+  const FAILURE_TITLE = 'Saved checks did not load';
+  let readSpy;
+
+  beforeEach(async () => {
+    const services = await launchWithCosts({}, { currentTime: '2026-11-03T12:00:00Z' });
+    await launchApp(services);
+    readSpy = jest.spyOn(services.storage, 'multiGet').mockRejectedValue(new Error('SQLITE_IOERR'));
+  });
+
+  test('Machine Detail reports it on the profit and uptime cards', async () => {
+    await openMachine('rig-a');
+
+    expect(screen.getAllByText(FAILURE_TITLE)).toHaveLength(2);
+  });
+
+  test('Earnings reports it', async () => {
+    await openTab('Earnings');
+    await advanceTime(10 * SECOND_MS);
+
+    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a retry shows the estimate, whose window spans two months', async () => {
+    await openMachine('rig-a');
+    readSpy.mockRestore();
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' }).at(-1));
+    await advanceTime(SECOND_MS);
+
+    expect(screen.getByText('net per day')).toBeOnTheScreen();
   });
 });
 

@@ -92,6 +92,38 @@ for (const [name, fields] of [
   });
 }
 
+// The browser's AsyncStorage resolves to what `getItem` returns, so a promise delays or fails a read.
+function interceptUptimeReads(page, outcome) {
+  return page.addInitScript((isFailure) => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (!key.startsWith('rackyield.serverUptime.')) return getItem.call(this, key);
+      return isFailure
+        ? Promise.reject(new Error(`Cannot read key=${key}`))
+        : new Promise(() => {});
+    };
+  }, outcome === 'failed');
+}
+
+for (const [outcome, locateState] of Object.entries({
+  loading: (page) => page.getByLabel('Loading the profit estimate'),
+  failed: (page) => page.getByText('Saved checks did not load'),
+})) {
+  test(`profit with saved checks ${outcome}`, async ({ app, page, backend }) => {
+    await openOwnMachine({ app, page, backend });
+    await addCosts(page);
+    await interceptUptimeReads(page, outcome);
+    await app.open();
+    await getMachineItem(page, 'rig-a').click();
+    await expect(locateState(page).last()).toBeVisible();
+    await captureSection(page, 'Estimated profit', `profit-${outcome}`);
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Earnings' }).click();
+    await expect(locateState(page).last()).toBeVisible();
+    await captureSection(page, 'Estimated profit ·', `profit-fleet-${outcome}`);
+  });
+}
+
 test('cost form after a lapse', async ({ app, page, backend }) => {
   await openOwnMachine({ app, page, backend });
   await pressButton(page, 'Add costs');

@@ -14,6 +14,7 @@ import { useUptimeMonth } from '@/hooks/useUptimeMonth';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { space } from '@/styles/tokens';
+import HistoryFailureBanner from './HistoryFailureBanner';
 
 const MAJOR_OUTAGE_RATIO = 0.9;
 
@@ -40,17 +41,33 @@ function describeOutageDays(days) {
   return `Days with downtime: ${dates.map(formatDate).join(', ') || 'none'}`;
 }
 
+function MonthUptime({ month, monthRecords, machineId }) {
+  const theme = useTheme();
+  const days = monthRecords ? getMachineDays(monthRecords, machineId) : [];
+  const summary = summarizeUptime(days);
+  return (
+    <>
+      <View accessible style={[layout.spread, styles.figures]}>
+        <Figure variant="figure" value={formatPercent(summary.ratio)} />
+        {monthRecords && <AppText variant="caption">{describeSamples(summary)}</AppText>}
+      </View>
+      <View accessible role="img" aria-label={describeOutageDays(days)} style={styles.bars}>
+        {listMonthDates(month).map((date, index) => (
+          <View key={date} style={[styles.bar, getBarStyle(theme, days[index])]} />
+        ))}
+      </View>
+    </>
+  );
+}
+
 /**
  * A machine's uptime for one UTC month, with a bar per day and a month picker.
  * @param {{ machineId: string }} props
  */
 export default function UptimeCard({ machineId }) {
-  const theme = useTheme();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(getUtcMonth(useCurrentTime(MINUTE_MS)), monthOffset);
-  const monthRecords = useUptimeMonth(month, machineId);
-  const days = monthRecords ? getMachineDays(monthRecords, machineId) : [];
-  const summary = summarizeUptime(days);
+  const { monthRecords, hasFailed, retry } = useUptimeMonth(month, machineId);
   return (
     <Card style={styles.card}>
       <View style={layout.spread}>
@@ -76,15 +93,11 @@ export default function UptimeCard({ machineId }) {
           />
         </View>
       </View>
-      <View accessible style={[layout.spread, styles.figures]}>
-        <Figure variant="figure" value={formatPercent(summary.ratio)} />
-        {monthRecords && <AppText variant="caption">{describeSamples(summary)}</AppText>}
-      </View>
-      <View accessible role="img" aria-label={describeOutageDays(days)} style={styles.bars}>
-        {listMonthDates(month).map((date, index) => (
-          <View key={date} style={[styles.bar, getBarStyle(theme, days[index])]} />
-        ))}
-      </View>
+      {hasFailed ? (
+        <HistoryFailureBanner onRetry={retry} />
+      ) : (
+        <MonthUptime month={month} monthRecords={monthRecords} machineId={machineId} />
+      )}
     </Card>
   );
 }

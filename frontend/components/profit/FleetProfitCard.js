@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import HistoryFailureBanner from '@/components/machine/HistoryFailureBanner';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
@@ -69,7 +70,8 @@ function LeastProfitableMachines({ rows }) {
 }
 
 function Estimate({ machines, costsState, earningsTable, missingCostsCount }) {
-  const monthRecords = useUptimeMonth(earningsTable.month);
+  const { monthRecords, hasFailed, retry } = useUptimeMonth(earningsTable.month);
+  if (hasFailed) return <HistoryFailureBanner onRetry={retry} />;
   if (!monthRecords) return <ProfitSkeleton />;
   const profit = estimateFleetProfit({ machines, costsState, earningsTable, monthRecords });
   if (profit.totals === null) {

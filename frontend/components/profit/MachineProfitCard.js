@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import HistoryFailureBanner from '@/components/machine/HistoryFailureBanner';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Card from '@/components/ui/Card';
@@ -36,8 +37,9 @@ function describeBasis({ net, breakEven }, { sampleCount }) {
 }
 
 function Estimate({ machine, costs }) {
-  const { month, isLoading, occupancy } = useRecentOccupancy(machine.id);
-  if (isLoading) return <ProfitSkeleton />;
+  const { month, status, retry, occupancy } = useRecentOccupancy(machine.id);
+  if (status === 'failed') return <HistoryFailureBanner onRetry={retry} />;
+  if (status === 'loading') return <ProfitSkeleton />;
   if (occupancy === null) {
     return (
       <AppText variant="caption">

@@ -41,11 +41,34 @@ test('fleet without a cache', async ({ app, page, backend }) => {
 test('fleet search', async ({ app, page }) => {
   await app.signInAsPremium();
   await page.getByLabel('Search', { exact: true }).click();
+  await captureScreen(page, 'fleet-search-open');
   await page.getByLabel('Search machines').fill('atlas');
   await captureScreen(page, 'fleet-search');
+  await page.getByRole('radio', { name: 'Offline 0' }).click();
+  await captureScreen(page, 'fleet-no-results-under-filter');
+  await page.getByRole('radio', { name: /^All/ }).click();
   await page.getByLabel('Search machines').fill('zeus');
   await expect(page.getByText('No machines match')).toBeVisible();
   await captureScreen(page, 'fleet-no-results');
+});
+
+for (const { name, apiKey, query } of [
+  { name: 'fleet-search-600', apiKey: TEST_KEYS.large, query: '4090' },
+  { name: 'fleet-search-irregular', apiKey: TEST_KEYS.quirks, query: '' },
+]) {
+  test(name, async ({ app, page }) => {
+    await app.signInAsPremium(apiKey);
+    await page.getByLabel('Search', { exact: true }).click();
+    await page.getByLabel('Search machines').fill(query);
+    await captureScreen(page, name);
+  });
+}
+
+test('fleet search on the free plan', async ({ app, page }) => {
+  await app.signIn();
+  await page.getByLabel('Search', { exact: true }).click();
+  await page.getByLabel('Search machines').fill('atlas');
+  await captureScreen(page, 'fleet-search-free');
 });
 
 test('compact list in Demo Mode, and Reorder', async ({ app, page }) => {

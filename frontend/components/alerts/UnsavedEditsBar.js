@@ -1,16 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import TextButton from '@/components/ui/TextButton';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { space } from '@/styles/tokens';
 
-// In a lower window the bar and the tab bar together would cover the switches.
-const MIN_BOTTOM_BAR_WINDOW_HEIGHT = 500;
 const CORNER_BAR_WIDTH = 340;
 
 /**
@@ -22,10 +21,10 @@ export default function UnsavedEditsBar({ form, onHeightChange }) {
   const theme = useTheme();
   const { paddingLeft, paddingRight, paddingBottom } = useScreenLayout().contentPadding;
   const insets = useSafeAreaInsets();
-  const position =
-    useWindowDimensions().height >= MIN_BOTTOM_BAR_WINDOW_HEIGHT
-      ? { left: paddingLeft, right: paddingRight, bottom: paddingBottom - space.lg }
-      : { top: insets.top + space.xs, right: paddingRight, width: CORNER_BAR_WIDTH };
+  // In a short window the bar and the tab bar together would cover the switches.
+  const position = useIsShortWindow()
+    ? { top: insets.top + space.xs, right: paddingRight, width: CORNER_BAR_WIDTH }
+    : { left: paddingLeft, right: paddingRight, bottom: paddingBottom - space.lg };
   return (
     <Card
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}

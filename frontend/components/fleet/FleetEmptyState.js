@@ -1,6 +1,7 @@
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { useFleetRefresh } from '@/hooks/useFleet';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 const EMPTY_FILTER_MESSAGES = {
   attention: 'No machine needs attention right now.',
@@ -14,6 +15,7 @@ const EMPTY_FILTER_MESSAGES = {
  */
 export default function FleetEmptyState({ hasMachines, query, filter, onClearFilters }) {
   const refresh = useFleetRefresh();
+  const isShortWindow = useIsShortWindow();
   if (!hasMachines) {
     return (
       <EmptyState
@@ -28,7 +30,8 @@ export default function FleetEmptyState({ hasMachines, query, filter, onClearFil
   const scope = filter === 'all' ? '' : ' under this filter';
   return (
     <EmptyState
-      icon="search-outline"
+      // In landscape, the icon would push the message behind the tab bar.
+      icon={isShortWindow ? undefined : 'search-outline'}
       tone="neutral"
       title="No machines match"
       message={

@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AlertHealthBanner from '@/components/alerts/AlertHealthBanner';
 import AttentionBanner from '@/components/attention/AttentionBanner';
 import IconButton from '@/components/ui/IconButton';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { getLiveMachines, summarizeFleet } from '@/domain/fleet';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useRuntime } from '@/hooks/useRuntime';
 import { layout } from '@/styles/layout';
 import FleetFilters from './FleetFilters';
@@ -11,16 +12,14 @@ import FleetSubtitle from './FleetSubtitle';
 import FleetSummaryCard from './FleetSummaryCard';
 import RefreshFailureBanner from './RefreshFailureBanner';
 
-// A phone in landscape has room for the cards or the summary, not both.
-const MIN_SUMMARY_WINDOW_HEIGHT = 500;
-
 /**
  * Everything above the machines: the title, banners, and the summary or the filters.
  * @param {{ machines: import('@/domain/fleet').FleetMachine[], view: ReturnType<typeof import('@/hooks/useFleetView').useFleetView> }} props
  */
 export default function FleetHeader({ machines, view }) {
   const { stores } = useRuntime();
-  const hasRoomForSummary = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT;
+  // A phone in landscape has room for the cards or the summary, not both.
+  const hasRoomForSummary = !useIsShortWindow();
   const liveMachines = getLiveMachines(machines);
   const summary = summarizeFleet(liveMachines);
   const { isSearching, isCompact, hasFilters } = view;

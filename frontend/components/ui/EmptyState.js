@@ -6,12 +6,12 @@ import IconTile from './IconTile';
 
 /**
  * A centred explanation for a screen without content. `children` are its buttons.
- * @param {{ icon: string, tone?: import('@/styles/tokens').Tone, title: string, message: string, children?: import('react').ReactNode }} props
+ * @param {{ icon?: string, tone?: import('@/styles/tokens').Tone, title: string, message: string, children?: import('react').ReactNode }} props
  */
 export default function EmptyState({ icon, tone = 'accent', title, message, children }) {
   return (
     <View style={[layout.centered, styles.container]}>
-      <IconTile icon={icon} tone={tone} size={68} />
+      {icon && <IconTile icon={icon} tone={tone} size={68} />}
       <View style={styles.text}>
         <AppText variant="title" role="heading" isCentered>
           {title}

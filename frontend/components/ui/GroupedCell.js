@@ -25,7 +25,8 @@ export default function GroupedCell({ isFirst, isLast, children }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { borderLeftWidth: 1, borderRightWidth: 1, paddingHorizontal: space.lg },
+  // Grows to the height of its neighbour in another column, so that the card has no gap.
+  cell: { flexGrow: 1, borderLeftWidth: 1, borderRightWidth: 1, paddingHorizontal: space.lg },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {
     borderBottomWidth: 1,

@@ -1,4 +1,4 @@
-import { captureScreen, expect, test } from '../support/browser/fixtures.js';
+import { buildMachineRow, captureScreen, expect, test } from '../support/browser/fixtures.js';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const openAlerts = (page) => page.getByRole('tab', { name: 'Alerts' }).click();
@@ -95,6 +95,16 @@ test('muting before alerts are set up', async ({ app, page }) => {
   await page.getByTestId('machine-card').first().click();
   await getButton(page, 'Mute').last().click();
   await captureScreen(page, 'mute-not-set-up');
+});
+
+test('muting on the free plan', async ({ app, page, backend }) => {
+  const machines = [buildMachineRow({ timeout: 900 })];
+  backend.marketplace.addAccount({ apiKey: 'test-offline', machines });
+  await app.signIn('test-offline');
+  await page.getByRole('button', { name: /needs attention/ }).click();
+  await getButton(page, 'Mute').click();
+  await expect(page.getByText('Alerts are part of Premium')).toBeVisible();
+  await captureScreen(page, 'mute-free');
 });
 
 test('alerts in Demo Mode', async ({ app, page }) => {

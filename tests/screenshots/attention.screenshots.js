@@ -80,6 +80,24 @@ test('activity without events', async ({ app, page, backend }) => {
   await captureWithText(page, 'No activity yet', 'activity-empty');
 });
 
+test('activity whose older page fails', async ({ app, page, backend }) => {
+  await register({ app, page, backend });
+  const occurredAt = new Date().toISOString();
+  const event = { kind: 'stopped', machineId: '21873', machineName: 'atlas-01', occurredAt };
+  backend.notificationServer.addEvents(Array(101).fill({ ...event, details: {} }));
+  await openActivity(page);
+  await expect(page.getByText('atlas-01 stopped').first()).toBeVisible();
+  backend.notificationServer.setUnreachable('getEvents');
+  // Each variant changes the layout, so the list is scrolled to its end continuously.
+  await page.evaluate(() =>
+    setInterval(() => {
+      const lastRow = [...document.querySelectorAll('[data-testid="event-row"]')].at(-1);
+      lastRow.scrollIntoView({ block: 'start' });
+    }, 50),
+  );
+  await captureWithText(page, 'Older activity did not load', 'activity-older-failed');
+});
+
 test('activity while the server fails', async ({ app, page, backend }) => {
   await register({ app, page, backend });
   const occurredAt = new Date().toISOString();

@@ -75,6 +75,15 @@ test('earnings on the free plan', async ({ app, page }) => {
   await captureScreen(page, 'earnings-locked');
 });
 
+test('statement after a lapse', async ({ app, page, backend }) => {
+  await app.signInAsPremium();
+  await openEarnings(page);
+  await pressButton(page, 'Export statement');
+  backend.billing.lapse();
+  await expect(page.getByText('Statements are part of Premium')).toBeVisible();
+  await captureScreen(page, 'statement-locked');
+});
+
 test('earnings of one machine', async ({ app, page }) => {
   await app.enterDemoMode();
   await getMachineItem(page, 'atlas-02').click();

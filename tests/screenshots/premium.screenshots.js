@@ -62,6 +62,9 @@ test('plan status', async ({ app, page, backend: { billing } }) => {
   await captureWithText(page, 'Ends on', 'plan-ending');
   billing.startGracePeriod();
   await captureWithText(page, 'Unpaid', 'plan-grace-period');
+  billing.setStoreAvailable(false);
+  await clickButton(page, 'Manage subscription');
+  await captureWithText(page, 'The store did not open', 'plan-manage-failed');
 });
 
 test('legal screens', async ({ app, page }) => {

@@ -31,6 +31,8 @@ export function useFleetView(machines) {
   function toggleSearch() {
     clearFilters();
     setIsSearchOpen(!isSearching);
+    // The field opens with the focus, and the list is sized for typing from its first render.
+    setIsFieldFocused(!isSearching);
   }
 
   return {

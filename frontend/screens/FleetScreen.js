@@ -66,16 +66,17 @@ function LoadedFleet({ machines }) {
 /** The host's machines. */
 export default function FleetScreen() {
   const machines = useFleet();
-  if (machines)
+  if (!machines) {
     return (
-      <ScreenFrame>
-        <LoadedFleet machines={machines} />
-      </ScreenFrame>
+      <Screen>
+        <ScreenHeader title="Fleet" subtitle="Not updated yet" />
+        <FleetPending />
+      </Screen>
     );
+  }
   return (
-    <Screen>
-      <ScreenHeader title="Fleet" subtitle="Not updated yet" />
-      <FleetPending />
-    </Screen>
+    <ScreenFrame>
+      <LoadedFleet machines={machines} />
+    </ScreenFrame>
   );
 }

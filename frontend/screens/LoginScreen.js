@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import IndependenceNotice from '@/components/app/IndependenceNotice';
+import LegalLink from '@/components/app/LegalLink';
 import KeyForm from '@/components/auth/KeyForm';
 import ReadOnlyKeyNote from '@/components/auth/ReadOnlyKeyNote';
 import AppText from '@/components/ui/AppText';
@@ -8,14 +9,13 @@ import Button from '@/components/ui/Button';
 import Columns from '@/components/ui/Columns';
 import Logo from '@/components/ui/Logo';
 import Screen from '@/components/ui/Screen';
-import TextButton from '@/components/ui/TextButton';
 import { useAction } from '@/hooks/useAction';
 import { useDemoMode, useStoreValue } from '@/hooks/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /** Takes the host's API key, or opens Demo Mode. */
-export default function LoginScreen({ navigation }) {
+export default function LoginScreen() {
   const wasKeyRejected = useStoreValue('auth', (auth) => auth.wasKeyRejected);
   const demo = useAction(useDemoMode().enterDemo);
   return (
@@ -58,14 +58,8 @@ export default function LoginScreen({ navigation }) {
         </AppText>
         <IndependenceNotice />
         <View style={layout.row}>
-          {['Privacy', 'Terms'].map((routeName) => (
-            <TextButton
-              key={routeName}
-              label={routeName}
-              color="secondaryText"
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
+          <LegalLink routeName="Privacy" />
+          <LegalLink routeName="Terms" />
         </View>
       </View>
     </Screen>

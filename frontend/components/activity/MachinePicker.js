@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import MachineQueryField from '@/components/machine/MachineQueryField';
 import AppText from '@/components/ui/AppText';
 import GroupedCell from '@/components/ui/GroupedCell';
 import IconButton from '@/components/ui/IconButton';
 import ListRow from '@/components/ui/ListRow';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import ScreenModal from '@/components/ui/ScreenModal';
-import TextField from '@/components/ui/TextField';
-import { formatGpuModel } from '@/domain/fleet';
+import { formatModelAndId } from '@/domain/fleet';
 import { searchMachines } from '@/domain/fleetFilter';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { layout } from '@/styles/layout';
@@ -29,15 +29,7 @@ export default function MachinePicker({ machines, onSelect, onClose }) {
         </AppText>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <TextField
-        isLabelHidden
-        label="Find a machine"
-        placeholder="Name, ID or GPU model"
-        returnKeyType="search"
-        maxLength={100}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <MachineQueryField label="Find a machine" value={query} onChangeText={setQuery} />
     </View>
   );
   return (
@@ -49,7 +41,7 @@ export default function MachinePicker({ machines, onSelect, onClose }) {
             <GroupedCell isFirst={index === 0} isLast={index === matches.length - 1}>
               <ListRow
                 title={item.name}
-                caption={`${formatGpuModel(item)} · #${item.id}`}
+                caption={formatModelAndId(item)}
                 onPress={() => onSelect(item.id)}
               />
             </GroupedCell>

@@ -1,5 +1,5 @@
+import MachineQueryField from '@/components/machine/MachineQueryField';
 import IconButton from '@/components/ui/IconButton';
-import TextField from '@/components/ui/TextField';
 
 /**
  * The fleet's search field, with a button that clears it.
@@ -10,18 +10,14 @@ export default function SearchField({ query, onChange, onFocusChange }) {
     <IconButton isPlain icon="close-circle" label="Clear search" onPress={() => onChange('')} />
   );
   return (
-    <TextField
+    <MachineQueryField
       autoFocus
-      isLabelHidden
       label="Search machines"
-      placeholder="Name, ID or GPU model"
-      returnKeyType="search"
-      maxLength={100}
       value={query}
       onChangeText={onChange}
       onFocusChange={onFocusChange}
     >
       {query !== '' && clearButton}
-    </TextField>
+    </MachineQueryField>
   );
 }

@@ -11,7 +11,7 @@ import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import GpuGrid from './GpuGrid';
 import OccupancyText from './OccupancyText';
-import { getTemperatureColor } from './statusAppearance';
+import { isTemperatureHigh } from './statusAppearance';
 
 /**
  * Machine Detail's first card: each GPU, then the averages, price and reliability.
@@ -21,7 +21,7 @@ export default function GpuCard({ machine }) {
   const { isDemo } = useDemoMode();
   const isOffline = machine.status === 'offline';
   const temperatureContext = { isOffline, tempThresholdC: useTemperatureThreshold() };
-  const isHot = getTemperatureColor(machine.maxTempC, temperatureContext) === 'warning';
+  const isHot = isTemperatureHigh(machine.maxTempC, temperatureContext);
   return (
     <Card>
       <View style={layout.spread}>

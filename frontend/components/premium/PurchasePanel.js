@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import LegalLink from '@/components/app/LegalLink';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
@@ -9,11 +9,8 @@ import { space } from '@/styles/tokens';
 import BillingNotice from './BillingNotice';
 import PriceLabel from './PriceLabel';
 
-const LEGAL_ROUTE_NAMES = ['Terms', 'Privacy'];
-
 /** The price, Subscribe, Restore, the outcome of the last attempt, and the legal links. */
 export default function PurchasePanel() {
-  const navigation = useNavigation();
   const { price, isUnavailable, refetchPrice } = useStorePrice();
   const purchase = usePurchase();
   const restore = useRestore();
@@ -55,14 +52,8 @@ export default function PurchasePanel() {
             onPress={startRestore}
             disabled={purchase.isPending || restore.isPending}
           />
-          {LEGAL_ROUTE_NAMES.map((routeName) => (
-            <TextButton
-              key={routeName}
-              label={routeName}
-              color="secondaryText"
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
+          <LegalLink routeName="Terms" />
+          <LegalLink routeName="Privacy" />
         </View>
         <AppText variant="footnote" isCentered>
           Billed to your store account. One machine is always free.

@@ -25,9 +25,7 @@ for (const [elapsedMs, expectedKinds] of [
   [GAP_MS, []],
 ]) {
   test(`two short outages ${elapsedMs} ms apart send ${expectedKinds.length} pushes`, async () => {
-    const host = await server.registerHost();
-    host.setMachine({ timeout: 12 });
-    await server.runPollCycle();
+    await registerBrieflyOfflineHost();
 
     await server.runPollCycle(elapsedMs);
 

@@ -1,5 +1,5 @@
 import { expect, generateMachineRows, test, TEST_KEYS } from '../support/browser/fixtures.js';
-import { dragOnto, getMachineItem, longPress } from '../support/browser/fleet.js';
+import { dragOnto, getMachineItem, longPress, searchFleet } from '../support/browser/fleet.js';
 
 // The grid positions cards with transforms, so the document's order says nothing.
 async function expectFirstMachine(page, expectedName) {
@@ -118,8 +118,7 @@ for (const viewport of [
 
 test('search results beyond the first screen are reached by scrolling', async ({ app, page }) => {
   await app.signInAsPremium(TEST_KEYS.large);
-  await page.getByLabel('Search', { exact: true }).click();
-  await page.getByLabel('Search machines').fill('rtx');
+  await searchFleet(page, 'rtx');
   const rows = page.getByTestId('machine-row');
   const seenTexts = new Set();
 
@@ -134,8 +133,7 @@ test('search results beyond the first screen are reached by scrolling', async ({
 
 test('a keystroke that widens the results fills the screen again', async ({ app, page }) => {
   await app.signInAsPremium(TEST_KEYS.large);
-  await page.getByLabel('Search', { exact: true }).click();
-  await page.getByLabel('Search machines').fill('rtx?');
+  await searchFleet(page, 'rtx?');
   await expect(page.getByText('No machines match')).toBeVisible();
 
   await page.keyboard.press('Backspace');

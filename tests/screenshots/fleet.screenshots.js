@@ -1,5 +1,10 @@
 import { captureScreen, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
-import { getMachineItem, longPress, removeCachedResponses } from '../support/browser/fleet.js';
+import {
+  getMachineItem,
+  longPress,
+  removeCachedResponses,
+  searchFleet,
+} from '../support/browser/fleet.js';
 
 const FLEETS = [
   { name: 'fleet', apiKey: TEST_KEYS.fleet, text: 'GPUs rented' },
@@ -58,16 +63,14 @@ for (const { name, apiKey, query } of [
 ]) {
   test(name, async ({ app, page }) => {
     await app.signInAsPremium(apiKey);
-    await page.getByLabel('Search', { exact: true }).click();
-    await page.getByLabel('Search machines').fill(query);
+    await searchFleet(page, query);
     await captureScreen(page, name);
   });
 }
 
 test('fleet search on the free plan', async ({ app, page }) => {
   await app.signIn();
-  await page.getByLabel('Search', { exact: true }).click();
-  await page.getByLabel('Search machines').fill('atlas');
+  await searchFleet(page, 'atlas');
   await captureScreen(page, 'fleet-search-free');
 });
 

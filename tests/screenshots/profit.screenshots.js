@@ -1,10 +1,9 @@
+import { pressButton } from '../support/browser/earnings.js';
 import { buildMachineRow, captureScreen, expect, test } from '../support/browser/fixtures.js';
 import { getMachineItem } from '../support/browser/fleet.js';
 
 const API_KEY = 'test-profit';
 const VALID_TEXTS = { 'Electricity price': '0,15', 'Idle power': '200', 'Full-load power': '1800' };
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function fillForm(page, textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {

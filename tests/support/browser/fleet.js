@@ -6,6 +6,12 @@ export function getMachineItem(page, namePattern) {
   return page.getByRole('button', { name: new RegExp(`^${namePattern}, `) });
 }
 
+/** Opens the Fleet screen's search and enters `query`. */
+export async function searchFleet(page, query) {
+  await page.getByLabel('Search', { exact: true }).click();
+  await page.getByLabel('Search machines').fill(query);
+}
+
 async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return [x + width / 2, y + height / 2];

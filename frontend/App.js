@@ -5,11 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import RecoveryScreen from '@/components/app/RecoveryScreen';
 import ThemeProvider from '@/components/app/ThemeProvider';
-import { DemoContext } from '@/hooks/RuntimeContext';
-import { useRuntimeLoader } from '@/hooks/useRuntimeLoader';
+import { DemoContext } from '@/hooks/app/RuntimeContext';
+import { useRuntimeLoader } from '@/hooks/app/useRuntimeLoader';
 import { createLinking } from '@/navigation/linking';
 import RuntimeRoot from '@/navigation/RuntimeRoot';
-import { startDemo } from '@/runtime/startDemo';
+import { startDemo } from '@/runtime/app/startDemo';
 import { fontAssets } from '@/styles/fonts';
 import { layout } from '@/styles/layout';
 

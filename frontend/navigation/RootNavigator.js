@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStoreValue } from '@/hooks/useRuntime';
+import { useStoreValue } from '@/hooks/app/useRuntime';
 import AttentionScreen from '@/screens/AttentionScreen';
 import CostsScreen from '@/screens/CostsScreen';
 import KeyHelpScreen from '@/screens/KeyHelpScreen';

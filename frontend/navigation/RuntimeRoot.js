@@ -4,11 +4,11 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import RecoveryScreen from '@/components/app/RecoveryScreen';
 import ThemeProvider from '@/components/app/ThemeProvider';
-import { RuntimeContext } from '@/hooks/RuntimeContext';
-import { refreshFleet } from '@/runtime/fleetQuery';
-import { clearQueries } from '@/runtime/queryCache';
-import { discardKey, restoreSession } from '@/runtime/session';
-import { startForegroundTasks } from '@/runtime/startForegroundTasks';
+import { RuntimeContext } from '@/hooks/app/RuntimeContext';
+import { refreshFleet } from '@/runtime/fleet/fleetQuery';
+import { clearQueries } from '@/runtime/app/queryCache';
+import { discardKey, restoreSession } from '@/runtime/auth/session';
+import { startForegroundTasks } from '@/runtime/app/startForegroundTasks';
 import RootNavigator from './RootNavigator';
 
 // A cached response can be what made the screen throw, and would do so again.
@@ -19,7 +19,7 @@ function discardCachedResponses(runtime) {
 
 /**
  * Shows the app for one runtime, and runs that runtime's foreground tasks while mounted.
- * @param {{ runtime: import('@/runtime/loadRuntime').Runtime, linking: object }} props
+ * @param {{ runtime: import('@/runtime/app/loadRuntime').Runtime, linking: object }} props
  */
 export default function RuntimeRoot({ runtime, linking }) {
   const themePreference = useStore(runtime.stores.preferences, (state) => state.theme);

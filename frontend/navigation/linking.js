@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { LINK_PREFIX } from '@/domain/links';
+import { LINK_PREFIX } from '@/domain/app/links';
 
 // A linked screen opens above the tabs, so Back works.
 const CONFIG = {

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 import Button from '@/components/ui/Button';
-import { FIRST_EARNINGS_DATE } from '@/domain/dayRange';
-import { getLocalDate, formatDateWithYear } from '@/domain/formatTime';
+import { FIRST_EARNINGS_DATE } from '@/domain/app/dayRange';
+import { getLocalDate, formatDateWithYear } from '@/domain/app/formatTime';
 import { useTheme } from '@/styles/ThemeContext';
 
 // The native pickers display the phone's time zone, so a calendar date is passed as local noon and

@@ -3,8 +3,8 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import { refreshInBackground } from '@/runtime/backgroundRefresh';
-import { loadRuntime } from '@/runtime/loadRuntime';
+import { refreshInBackground } from '@/runtime/app/backgroundRefresh';
+import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { drawStoredSnapshot } from './widgetsAndroid';
 
 const TASK_NAME = 'refresh-fleet';

@@ -4,7 +4,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import { signOut } from '@/runtime/session';
+import { signOut } from '@/runtime/auth/session';
 import { createTestServices } from '../../tests/support/app/createTestServices';
 import { createSignedInRuntime, settleRuntime } from '../../tests/support/app/widgetRuntime';
 import { buildTestSnapshot, listNativeNodes, listTexts } from '../../tests/support/app/widgets';

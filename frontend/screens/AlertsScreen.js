@@ -6,9 +6,9 @@ import LockedFeature from '@/components/premium/LockedFeature';
 import Dialog from '@/components/ui/Dialog';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { describeAlertFailure } from '@/domain/alertFailure';
-import { useAlertForm } from '@/hooks/useAlertForm';
-import { useIsPremium } from '@/hooks/useRuntime';
+import { describeAlertFailure } from '@/domain/alerts/alertFailure';
+import { useAlertForm } from '@/hooks/alerts/useAlertForm';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 
 function AlertSegments() {
   const form = useAlertForm();

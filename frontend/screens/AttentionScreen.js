@@ -5,10 +5,10 @@ import RefreshFailureBanner from '@/components/fleet/RefreshFailureBanner';
 import Screen from '@/components/ui/Screen';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { describeRisk } from '@/domain/describeProblem';
-import { summarizeProblems } from '@/domain/problems';
-import { useProblems } from '@/hooks/useProblems';
-import { useStoreValue } from '@/hooks/useRuntime';
+import { describeRisk } from '@/domain/attention/describeProblem';
+import { summarizeProblems } from '@/domain/attention/problems';
+import { useProblems } from '@/hooks/attention/useProblems';
+import { useStoreValue } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 
 /** The fleet's problems, by severity and then by revenue at risk. */

@@ -3,9 +3,9 @@ import CostForm from '@/components/profit/CostForm';
 import EmptyState from '@/components/ui/EmptyState';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { formatGpuModel } from '@/domain/fleet';
-import { useMachine } from '@/hooks/useFleet';
-import { useIsPremium } from '@/hooks/useRuntime';
+import { formatGpuModel } from '@/domain/fleet/fleet';
+import { useMachine } from '@/hooks/fleet/useFleet';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 
 /** The inputs of one machine's profit estimate. */
 export default function CostsScreen({ route }) {

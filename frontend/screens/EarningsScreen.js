@@ -3,8 +3,8 @@ import LockedFeature from '@/components/premium/LockedFeature';
 import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { useEarningsRefresh, useIsBillingScopeMissing } from '@/hooks/useEarnings';
-import { useIsPremium } from '@/hooks/useRuntime';
+import { useEarningsRefresh, useIsBillingScopeMissing } from '@/hooks/earnings/useEarnings';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 
 /** What the fleet earned: today, over 30 days, this month and in total. */
 export default function EarningsScreen({ navigation }) {

@@ -7,9 +7,9 @@ import LiveChangeDialog from '@/components/fleet/LiveChangeDialog';
 import Screen from '@/components/ui/Screen';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { useFleet, useFleetRefresh } from '@/hooks/useFleet';
-import { useFleetView } from '@/hooks/useFleetView';
-import { useReorder } from '@/hooks/useReorder';
+import { useFleet, useFleetRefresh } from '@/hooks/fleet/useFleet';
+import { useFleetView } from '@/hooks/fleet/useFleetView';
+import { useReorder } from '@/hooks/fleet/useReorder';
 
 function getItemVariant({ isSearching, isCompact }) {
   if (isSearching) return 'searchResult';

@@ -6,7 +6,7 @@ import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/app/useAction';
 
 const KEYS_PAGE_URL = 'https://cloud.vast.ai/manage-keys/';
 const STEPS = [

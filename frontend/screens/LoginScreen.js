@@ -9,8 +9,8 @@ import Button from '@/components/ui/Button';
 import Columns from '@/components/ui/Columns';
 import Logo from '@/components/ui/Logo';
 import Screen from '@/components/ui/Screen';
-import { useAction } from '@/hooks/useAction';
-import { useDemoMode, useStoreValue } from '@/hooks/useRuntime';
+import { useAction } from '@/hooks/app/useAction';
+import { useDemoMode, useStoreValue } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 

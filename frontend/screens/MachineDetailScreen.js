@@ -9,7 +9,7 @@ import GpuCard from '@/components/machine/GpuCard';
 import HardwareCard from '@/components/machine/HardwareCard';
 import NicknameRow from '@/components/machine/NicknameRow';
 import { getStatusAppearance } from '@/components/machine/statusAppearance';
-import UptimeCard from '@/components/machine/UptimeCard';
+import UptimeCard from '@/components/uptime/UptimeCard';
 import MarketContextCard from '@/components/market/MarketContextCard';
 import LockedFeature from '@/components/premium/LockedFeature';
 import MachineProfitCard from '@/components/profit/MachineProfitCard';
@@ -19,9 +19,9 @@ import EmptyState from '@/components/ui/EmptyState';
 import RowGroup from '@/components/ui/RowGroup';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { formatModelAndId } from '@/domain/fleet';
-import { useFleetRefresh, useMachine } from '@/hooks/useFleet';
-import { useIsPremium, useStoreValue } from '@/hooks/useRuntime';
+import { formatModelAndId } from '@/domain/fleet/fleet';
+import { useFleetRefresh, useMachine } from '@/hooks/fleet/useFleet';
+import { useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
 
 function MachineSections({ machine }) {
   const isPremium = useIsPremium();

@@ -5,7 +5,7 @@ import PremiumFeatures from '@/components/premium/PremiumFeatures';
 import PurchasePanel from '@/components/premium/PurchasePanel';
 import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
-import { useIsPremium } from '@/hooks/useRuntime';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import { MIN_TOUCH_SIZE, space } from '@/styles/tokens';
 

@@ -5,10 +5,10 @@ import LiveChangeDialog from '@/components/fleet/LiveChangeDialog';
 import ReorderRow, { REORDER_ROW_HEIGHT } from '@/components/fleet/ReorderRow';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { moveItem } from '@/domain/order';
-import { useFleet } from '@/hooks/useFleet';
-import { playDragFeedback, useReorder } from '@/hooks/useReorder';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { moveItem } from '@/domain/fleet/order';
+import { useFleet } from '@/hooks/fleet/useFleet';
+import { playDragFeedback, useReorder } from '@/hooks/fleet/useReorder';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
 
 const ROWS_ABOVE_PRESSED_MACHINE = 2;

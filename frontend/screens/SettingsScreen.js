@@ -9,7 +9,7 @@ import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import SectionLabel from '@/components/ui/SectionLabel';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { useDemoMode, useRuntime, useStoreValue } from '@/hooks/useRuntime';
+import { useDemoMode, useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
 import appConfig from '../../app.json';
 
 const REFRESH_OPTIONS = [1, 5, 15, 30].map((value) => ({ value, label: `${value} min` }));

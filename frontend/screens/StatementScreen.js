@@ -2,7 +2,7 @@ import LockedFeature from '@/components/premium/LockedFeature';
 import StatementForm from '@/components/statement/StatementForm';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { useIsPremium } from '@/hooks/useRuntime';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 
 /** Exports the earnings of a period as PDF or CSV. */
 export default function StatementScreen() {

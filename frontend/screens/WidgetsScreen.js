@@ -5,7 +5,7 @@ import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import WidgetGallery from '@/components/widgets/WidgetGallery';
 import WidgetInstructions from '@/components/widgets/WidgetInstructions';
-import { useDemoMode, useIsPremium } from '@/hooks/useRuntime';
+import { useDemoMode, useIsPremium } from '@/hooks/app/useRuntime';
 
 /** A preview of each home-screen widget, and the steps to add one. */
 export default function WidgetsScreen() {

@@ -45,7 +45,7 @@ export const PERSISTENT_STATES = {
   costs: {
     /** @type {string | null} USD per kWh. */
     electricityPrice: null,
-    /** @type {Record<string, import('@/domain/costs').MachineCosts>} */
+    /** @type {Record<string, import('@/domain/profit/costs').MachineCosts>} */
     byMachineId: {},
   },
   deregistrations: {
@@ -74,7 +74,7 @@ export const MEMORY_STATES = {
     wasKeyRejected: false,
   },
   fleet: {
-    /** @type {import('@/domain/fleet').FleetMachine[] | null} In the user's order; null before the first response. */
+    /** @type {import('@/domain/fleet/fleet').FleetMachine[] | null} In the user's order; null before the first response. */
     machines: null,
     /** @type {string | null} */
     fetchedAt: null,

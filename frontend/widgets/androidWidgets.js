@@ -1,7 +1,7 @@
 'use no memo';
 
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
-import { LINK_PREFIX } from '@/domain/links';
+import { LINK_PREFIX } from '@/domain/app/links';
 import { darkTheme, lightTheme } from '@/styles/tokens';
 import { BASE_DIMENSIONS, buildWidgetLayout } from './layout';
 

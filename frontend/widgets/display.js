@@ -1,9 +1,9 @@
 /** @import { WidgetSnapshot } from './snapshot' */
 import { getDayNumber, getUtcDate, HOUR_MS } from '@rackyield/core';
-import { formatOccupancy } from '@/domain/fleet';
-import { formatCount, formatTemperature, MISSING_VALUE } from '@/domain/formatNumber';
-import { formatDate, formatLocalDateTime } from '@/domain/formatTime';
-import { EARNINGS_LINK, FLEET_LINK, LINK_PREFIX } from '@/domain/links';
+import { formatOccupancy } from '@/domain/fleet/fleet';
+import { formatCount, formatTemperature, MISSING_VALUE } from '@/domain/app/formatNumber';
+import { formatDate, formatLocalDateTime } from '@/domain/app/formatTime';
+import { EARNINGS_LINK, FLEET_LINK, LINK_PREFIX } from '@/domain/app/links';
 import { MACHINE_COUNT_BY_SIZE } from './snapshot';
 
 // The rules that depend on the time of drawing. `targets/widgets/Display.swift` has the same ones.
@@ -28,7 +28,7 @@ export const STATUS_LABELS = {
  * @typedef {object} DisplayedMachine
  * @property {string} name
  * @property {string} link
- * @property {import('@/domain/fleet').SlotState[]} slotStates
+ * @property {import('@/domain/fleet/fleet').SlotState[]} slotStates
  * @property {string} status
  * @property {string} temperature
  * @property {string} occupancy "Offline" for an offline machine.

@@ -2,7 +2,7 @@
  * @import { Theme } from '@/styles/tokens'
  * @import { LayoutNode } from './layoutNodes'
  */
-import { MISSING_VALUE } from '@/domain/formatNumber';
+import { MISSING_VALUE } from '@/domain/app/formatNumber';
 import { createColumn, createRow, createSpacer, createText } from './layoutNodes';
 import { MACHINE_COUNT_BY_SIZE } from './snapshot';
 

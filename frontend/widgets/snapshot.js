@@ -1,8 +1,8 @@
-/** @import { SlotState } from '@/domain/fleet' */
+/** @import { SlotState } from '@/domain/fleet/fleet' */
 import { DEFAULT_ALERT_SETTINGS } from '@rackyield/core';
-import { getLiveMachines, getSlotStates } from '@/domain/fleet';
-import { formatMoney } from '@/domain/formatNumber';
-import { getMachineLink } from '@/domain/links';
+import { getLiveMachines, getSlotStates } from '@/domain/fleet/fleet';
+import { formatMoney } from '@/domain/app/formatNumber';
+import { getMachineLink } from '@/domain/app/links';
 import { selectIsPremium } from '@/stores/storeDefinitions';
 
 export const SNAPSHOT_VERSION = 1;

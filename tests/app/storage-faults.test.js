@@ -1,6 +1,6 @@
 import { DAY_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
-import * as fleetDomain from '@/domain/fleet';
+import * as fleetDomain from '@/domain/fleet/fleet';
 import { toggleSwitch } from '../support/app/alerts';
 import {
   buildMachineRows,

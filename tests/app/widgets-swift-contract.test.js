@@ -8,8 +8,8 @@ import {
   MARKETPLACE_ORIGIN,
   parseMachineList,
 } from '@rackyield/core';
-import { getRecentRange } from '@/domain/dayRange';
-import { EARNINGS_LINK, FLEET_LINK, LINK_PREFIX } from '@/domain/links';
+import { getRecentRange } from '@/domain/app/dayRange';
+import { EARNINGS_LINK, FLEET_LINK, LINK_PREFIX } from '@/domain/app/links';
 import { APP_GROUP, KEY_ITEM_NAME } from '@/platform/keychain';
 import { EXTENSION_CACHE_KEYS, IOS_WIDGETS, SNAPSHOT_KEY } from '@/platform/widgetsIos';
 import { darkTheme, lightTheme } from '@/styles/tokens';

@@ -6,7 +6,7 @@ import EventSkeleton from './EventSkeleton';
 
 /**
  * What Activity shows without events. `machineName` is that of the filter, if one is set.
- * @param {{ feed: import('@/hooks/useEvents').EventFeed, machineName?: string, onOpenSettings: () => void }} props
+ * @param {{ feed: import('@/hooks/activity/useEvents').EventFeed, machineName?: string, onOpenSettings: () => void }} props
  */
 export default function ActivityEmptyState({ feed, machineName, onOpenSettings }) {
   if (feed.status === 'loading') {

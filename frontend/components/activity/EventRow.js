@@ -8,7 +8,7 @@ const UNKNOWN_KIND_APPEARANCE = { icon: 'ellipsis-horizontal', tone: 'neutral' }
 
 /**
  * One event. `machineName` replaces the hostname that the server recorded.
- * @param {{ event: import('@/domain/activity').ActivityEvent, machineName?: string, timeLabel: string, onPress?: () => void }} props
+ * @param {{ event: import('@/domain/activity/activity').ActivityEvent, machineName?: string, timeLabel: string, onPress?: () => void }} props
  */
 export default function EventRow({ event, machineName, timeLabel, onPress }) {
   const name = machineName ?? event.machineName;

@@ -7,15 +7,15 @@ import IconButton from '@/components/ui/IconButton';
 import ListRow from '@/components/ui/ListRow';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import ScreenModal from '@/components/ui/ScreenModal';
-import { formatModelAndId } from '@/domain/fleet';
-import { searchMachines } from '@/domain/fleetFilter';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { formatModelAndId } from '@/domain/fleet/fleet';
+import { searchMachines } from '@/domain/fleet/fleetFilter';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /**
  * A searchable, virtualised choice of one machine, shown while it is mounted.
- * @param {{ machines: import('@/domain/fleet').FleetMachine[], onSelect: (machineId: string) => void, onClose: () => void }} props
+ * @param {{ machines: import('@/domain/fleet/fleet').FleetMachine[], onSelect: (machineId: string) => void, onClose: () => void }} props
  */
 export default function MachinePicker({ machines, onSelect, onClose }) {
   const { contentPadding } = useScreenLayout();

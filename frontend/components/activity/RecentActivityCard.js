@@ -6,10 +6,10 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Divider from '@/components/ui/Divider';
 import TextButton from '@/components/ui/TextButton';
-import { formatDayLabel } from '@/domain/activity';
-import { formatLocalTime, getLocalDate } from '@/domain/formatTime';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useEvents } from '@/hooks/useEvents';
+import { formatDayLabel } from '@/domain/activity/activity';
+import { formatLocalTime, getLocalDate } from '@/domain/app/formatTime';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
+import { useEvents } from '@/hooks/activity/useEvents';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import EventRow from './EventRow';
@@ -48,7 +48,7 @@ function StatusLine({ message, actionLabel, onPress }) {
 
 /**
  * A machine's latest events.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function RecentActivityCard({ machine }) {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Banner from '@/components/ui/Banner';
-import { useAlertHealth } from '@/hooks/useAlertHealth';
-import { useDemoMode } from '@/hooks/useRuntime';
+import { useAlertHealth } from '@/hooks/alerts/useAlertHealth';
+import { useDemoMode } from '@/hooks/app/useRuntime';
 
 /** Says on Fleet that alerts are on but not working, and opens the Alerts screen. */
 export default function AlertHealthBanner() {

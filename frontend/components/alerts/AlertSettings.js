@@ -16,7 +16,7 @@ import UnsavedEditsBar from './UnsavedEditsBar';
 
 /**
  * The Settings segment of the Alerts screen.
- * @param {{ header: import('react').ReactNode, form: import('@/hooks/useAlertForm').AlertForm }} props
+ * @param {{ header: import('react').ReactNode, form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function AlertSettings({ header, form }) {
   const [barHeight, setBarHeight] = useState(0);

@@ -26,7 +26,7 @@ const TOGGLES = {
 
 /**
  * A group of switches for alerts that have no further setting.
- * @param {{ names: (keyof typeof TOGGLES)[], form: import('@/hooks/useAlertForm').AlertForm }} props
+ * @param {{ names: (keyof typeof TOGGLES)[], form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function AlertToggles({ names, form }) {
   return (

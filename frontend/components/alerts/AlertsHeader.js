@@ -4,7 +4,7 @@ import Banner from '@/components/ui/Banner';
 import Chip from '@/components/ui/Chip';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { useAlertHealth } from '@/hooks/useAlertHealth';
+import { useAlertHealth } from '@/hooks/alerts/useAlertHealth';
 import { layout } from '@/styles/layout';
 import PermissionBanner from './PermissionBanner';
 
@@ -33,7 +33,7 @@ function Subtitle({ health: { state, lastSuccessfulPollAt }, isSetUp }) {
 /**
  * The Alerts screen's title, whether alerts are working, and the choice of segment.
  * @param {object} props
- * @param {import('@/hooks/useAlertForm').AlertForm} props.form
+ * @param {import('@/hooks/alerts/useAlertForm').AlertForm} props.form
  * @param {'activity' | 'settings'} props.segment
  * @param {(segment: 'activity' | 'settings') => void} props.onSegmentChange
  */

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import AppText from '@/components/ui/AppText';
 import Dialog from '@/components/ui/Dialog';
 import TextButton from '@/components/ui/TextButton';
-import { useRuntime } from '@/hooks/useRuntime';
-import { stopMonitoring } from '@/runtime/registration';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import { stopMonitoring } from '@/runtime/alerts/registration';
 
 /**
  * Says that the registration stays with every alert off, and offers to delete it.
- * @param {{ form: import('@/hooks/useAlertForm').AlertForm }} props
+ * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function MonitoringNote({ form }) {
   const runtime = useRuntime();

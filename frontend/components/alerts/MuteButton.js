@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import Button from '@/components/ui/Button';
-import { useMachineMute } from '@/hooks/useMutes';
+import { useMachineMute } from '@/hooks/alerts/useMutes';
 import MuteDialog from './MuteDialog';
 import UnmuteButton from './UnmuteButton';
 

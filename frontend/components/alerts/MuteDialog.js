@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import Dialog from '@/components/ui/Dialog';
-import { describeAlertFailure } from '@/domain/alertFailure';
-import { MUTE_DURATIONS } from '@/domain/mutes';
-import { useMuteAction } from '@/hooks/useMutes';
-import { useIsPremium, useStoreValue } from '@/hooks/useRuntime';
+import { describeAlertFailure } from '@/domain/alerts/alertFailure';
+import { MUTE_DURATIONS } from '@/domain/alerts/mutes';
+import { useMuteAction } from '@/hooks/alerts/useMutes';
+import { useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
 import { space } from '@/styles/tokens';
 
 const FREE_PLAN_NOTICE = {

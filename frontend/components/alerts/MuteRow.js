@@ -1,10 +1,10 @@
 import ListRow from '@/components/ui/ListRow';
-import { useMachineMute } from '@/hooks/useMutes';
+import { useMachineMute } from '@/hooks/alerts/useMutes';
 import MuteButton from './MuteButton';
 
 /**
  * The row of Machine Detail that shows and changes whether the machine is muted.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MuteRow({ machine }) {
   const mute = useMachineMute(machine.id);

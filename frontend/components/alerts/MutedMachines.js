@@ -3,8 +3,8 @@ import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
 import SectionLabel from '@/components/ui/SectionLabel';
 import TextButton from '@/components/ui/TextButton';
-import { useMachine } from '@/hooks/useFleet';
-import { useActiveMutes } from '@/hooks/useMutes';
+import { useMachine } from '@/hooks/fleet/useFleet';
+import { useActiveMutes } from '@/hooks/alerts/useMutes';
 import UnmuteButton from './UnmuteButton';
 
 const PAGE_SIZE = 20;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useRuntime } from '@/hooks/app/useRuntime';
 
 /** Opens the machine of a tapped notification, or Fleet if it names none. */
 export default function NotificationRouter() {

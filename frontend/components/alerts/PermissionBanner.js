@@ -1,8 +1,8 @@
 import * as Linking from 'expo-linking';
 import Banner from '@/components/ui/Banner';
-import { useAction } from '@/hooks/useAction';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useDemoMode } from '@/hooks/useRuntime';
+import { useAction } from '@/hooks/app/useAction';
+import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
+import { useDemoMode } from '@/hooks/app/useRuntime';
 
 /** Leads to the notification permission while it is missing. */
 export default function PermissionBanner() {

@@ -3,7 +3,7 @@ import AppText from '@/components/ui/AppText';
 import IconButton from '@/components/ui/IconButton';
 import RowGroup from '@/components/ui/RowGroup';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { QUIET_HOURS_STEP_MINUTES, stepQuietHours } from '@/domain/quietHours';
+import { QUIET_HOURS_STEP_MINUTES, stepQuietHours } from '@/domain/alerts/quietHours';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
@@ -32,7 +32,7 @@ function TimeStepper({ label, time, onStep }) {
 
 /**
  * The quiet hours' switch, and their start and end while they are on.
- * @param {{ form: import('@/hooks/useAlertForm').AlertForm }} props
+ * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function QuietHoursCard({ form }) {
   const { quietHours } = form.settings;

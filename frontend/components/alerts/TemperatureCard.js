@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE, space } from '@/styles/tokens';
 /**
  * The temperature alert's switch and threshold. The slider stays enabled while the alert is off,
  * because the threshold also decides which GPUs Fleet shows as hot.
- * @param {{ form: import('@/hooks/useAlertForm').AlertForm }} props
+ * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function TemperatureCard({ form }) {
   const theme = useTheme();

@@ -1,9 +1,9 @@
 import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
-import { describeAlertFailure } from '@/domain/alertFailure';
-import { useAction } from '@/hooks/useAction';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useRuntime } from '@/hooks/useRuntime';
+import { describeAlertFailure } from '@/domain/alerts/alertFailure';
+import { useAction } from '@/hooks/app/useAction';
+import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
+import { useRuntime } from '@/hooks/app/useRuntime';
 
 function describeOutcome({ error, result: permission }) {
   if (error) return `No test alert was sent. ${describeAlertFailure(error)}`;

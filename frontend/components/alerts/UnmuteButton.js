@@ -1,7 +1,7 @@
 import Button from '@/components/ui/Button';
 import Dialog from '@/components/ui/Dialog';
-import { describeAlertFailure } from '@/domain/alertFailure';
-import { useUnmuteAction } from '@/hooks/useMutes';
+import { describeAlertFailure } from '@/domain/alerts/alertFailure';
+import { useUnmuteAction } from '@/hooks/alerts/useMutes';
 
 /**
  * Turns a muted machine's alerts back on.

@@ -4,8 +4,8 @@ import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import TextButton from '@/components/ui/TextButton';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { space } from '@/styles/tokens';
@@ -15,7 +15,7 @@ const CORNER_BAR_WIDTH = 340;
 /**
  * Floats over the form, so that an unsaved switch cannot pass for a saved one while the end
  * of the form is scrolled out of view.
- * @param {{ form: import('@/hooks/useAlertForm').AlertForm, onHeightChange: (height: number) => void }} props
+ * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm, onHeightChange: (height: number) => void }} props
  */
 export default function UnsavedEditsBar({ form, onHeightChange }) {
   const theme = useTheme();

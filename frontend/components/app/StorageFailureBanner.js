@@ -1,5 +1,5 @@
 import Banner from '@/components/ui/Banner';
-import { useRuntime, useStoreValue } from '@/hooks/useRuntime';
+import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
 import { retryFailedWrites } from '@/stores/loadStores';
 
 /** Reports a write that storage refused. Renders nothing until one fails. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Banner from '@/components/ui/Banner';
-import { describeRisk } from '@/domain/describeProblem';
-import { formatCount } from '@/domain/formatNumber';
-import { summarizeProblems } from '@/domain/problems';
-import { useProblems } from '@/hooks/useProblems';
+import { describeRisk } from '@/domain/attention/describeProblem';
+import { formatCount } from '@/domain/app/formatNumber';
+import { summarizeProblems } from '@/domain/attention/problems';
+import { useProblems } from '@/hooks/attention/useProblems';
 
 /** Fleet's link to Needs attention. Renders nothing without a problem. */
 export default function AttentionBanner() {

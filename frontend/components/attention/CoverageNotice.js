@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Banner from '@/components/ui/Banner';
-import { useProblemRefresh, useServerProblemStatus } from '@/hooks/useProblems';
-import { useIsPremium } from '@/hooks/useRuntime';
+import { useProblemRefresh, useServerProblemStatus } from '@/hooks/attention/useProblems';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 
 /** Says which problems are not being checked, so that a short list is not read as complete. */
 export default function CoverageNotice() {

@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@rackyield/core';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
-import { describeListing, describeMaintenance } from '@/domain/listing';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { describeListing, describeMaintenance } from '@/domain/attention/listing';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 
 /**
  * The end of a machine's listing, and its scheduled maintenance.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function ListingCard({ machine }) {
   const currentTime = useCurrentTime(MINUTE_MS);

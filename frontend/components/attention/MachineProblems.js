@@ -1,9 +1,9 @@
-import { useProblems } from '@/hooks/useProblems';
+import { useProblems } from '@/hooks/attention/useProblems';
 import ProblemCard from './ProblemCard';
 
 /**
  * One card for each of the machine's problems.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MachineProblems({ machine }) {
   return useProblems()

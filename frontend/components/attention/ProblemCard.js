@@ -5,18 +5,18 @@ import Card from '@/components/ui/Card';
 import Figure from '@/components/ui/Figure';
 import IconTile from '@/components/ui/IconTile';
 import Inset from '@/components/ui/Inset';
-import { describeProblem } from '@/domain/describeProblem';
-import { getLiveMachines } from '@/domain/fleet';
-import { formatMoney } from '@/domain/formatNumber';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFleet } from '@/hooks/useFleet';
+import { describeProblem } from '@/domain/attention/describeProblem';
+import { getLiveMachines } from '@/domain/fleet/fleet';
+import { formatMoney } from '@/domain/app/formatNumber';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
+import { useFleet } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 import { KIND_APPEARANCES } from './kindAppearances';
 
 /**
  * One problem: what it is, for how long, what it puts at risk and what to do. `children` are its
  * buttons.
- * @param {{ problem: import('@/domain/problems').RankedProblem, machine: import('@/domain/fleet').LiveMachine, style?: import('react-native').ViewStyle, children?: import('react').ReactNode }} props
+ * @param {{ problem: import('@/domain/attention/problems').RankedProblem, machine: import('@/domain/fleet/fleet').LiveMachine, style?: import('react-native').ViewStyle, children?: import('react').ReactNode }} props
  */
 export default function ProblemCard({ problem, machine, style, children }) {
   const fleet = getLiveMachines(useFleet());

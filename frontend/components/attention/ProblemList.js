@@ -5,10 +5,10 @@ import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import PullToRefresh from '@/components/ui/PullToRefresh';
-import { getProblemKey } from '@/domain/problems';
-import { useMachine } from '@/hooks/useFleet';
-import { useProblemRefresh } from '@/hooks/useProblems';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { getProblemKey } from '@/domain/attention/problems';
+import { useMachine } from '@/hooks/fleet/useFleet';
+import { useProblemRefresh } from '@/hooks/attention/useProblems';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import CoverageNotice from './CoverageNotice';
@@ -52,7 +52,7 @@ function ListFooter({ hasEstimate }) {
 
 /**
  * The virtualised list of problems.
- * @param {{ problems: import('@/domain/problems').RankedProblem[], header: import('react').ReactElement }} props
+ * @param {{ problems: import('@/domain/attention/problems').RankedProblem[], header: import('react').ReactElement }} props
  */
 export default function ProblemList({ problems, header }) {
   const { contentPadding, columnCount } = useScreenLayout();

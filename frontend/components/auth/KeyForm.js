@@ -6,11 +6,11 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import IconButton from '@/components/ui/IconButton';
 import TextField from '@/components/ui/TextField';
-import { parseApiKey } from '@/domain/apiKey';
-import { describeMarketplaceError, REJECTED_KEY_FAILURE } from '@/domain/marketplaceFailure';
-import { useAction } from '@/hooks/useAction';
-import { useRuntime } from '@/hooks/useRuntime';
-import { connectKey } from '@/runtime/session';
+import { parseApiKey } from '@/domain/auth/apiKey';
+import { describeMarketplaceError, REJECTED_KEY_FAILURE } from '@/domain/app/marketplaceFailure';
+import { useAction } from '@/hooks/app/useAction';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import { connectKey } from '@/runtime/auth/session';
 
 const SAVE_FAILURE = {
   title: 'The key could not be saved',

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
-import { listComponents } from '@/domain/earnings';
-import { formatMoney } from '@/domain/formatNumber';
+import { listComponents } from '@/domain/earnings/earnings';
+import { formatMoney } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /**
  * A name and a total over the total's components.
- * @param {{ name: string, amounts: import('@/domain/earnings').Amounts, onPress?: () => void, testID?: string }} props
+ * @param {{ name: string, amounts: import('@/domain/earnings/earnings').Amounts, onPress?: () => void, testID?: string }} props
  */
 export default function AmountsRow({ name, amounts, onPress, testID }) {
   const Container = onPress ? Touchable : View;

@@ -17,7 +17,7 @@ function SummaryStat({ label, amount, error, color, testID }) {
 
 /**
  * The balance over today's, this month's and the all-time total.
- * @param {ReturnType<typeof import('@/hooks/useEarningsDashboard').useEarningsDashboard>} props
+ * @param {ReturnType<typeof import('@/hooks/earnings/useEarningsDashboard').useEarningsDashboard>} props
  */
 export default function BalanceCard({ recent, month, allTime }) {
   return (

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
-import { formatMonthName } from '@/domain/formatTime';
-import { useFleet } from '@/hooks/useFleet';
+import { formatMonthName } from '@/domain/app/formatTime';
+import { useFleet } from '@/hooks/fleet/useFleet';
 import MachineTable from './MachineTable';
 import SectionPlaceholder from './SectionPlaceholder';
 
 /**
  * This month's earnings by machine. A row opens its machine, unless that was deleted.
- * @param {Pick<ReturnType<typeof import('@/hooks/useEarningsDashboard').useEarningsDashboard>, 'month'>} props
+ * @param {Pick<ReturnType<typeof import('@/hooks/earnings/useEarningsDashboard').useEarningsDashboard>, 'month'>} props
  */
 export default function ByMachineCard({ month: { value, error } }) {
   const navigation = useNavigation();

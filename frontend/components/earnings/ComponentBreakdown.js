@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
-import { listComponents } from '@/domain/earnings';
-import { formatMoney } from '@/domain/formatNumber';
+import { listComponents } from '@/domain/earnings/earnings';
+import { formatMoney } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { radii } from '@/styles/tokens';
@@ -15,7 +15,7 @@ const COMPONENT_COLORS = {
 
 /**
  * A stacked bar of the positive components of `amounts`, over a legend of all of them.
- * @param {{ amounts: import('@/domain/earnings').Amounts }} props
+ * @param {{ amounts: import('@/domain/earnings/earnings').Amounts }} props
  */
 export default function ComponentBreakdown({ amounts }) {
   const theme = useTheme();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
-import { getAxisMaximum } from '@/domain/earningsChart';
-import { formatMoney } from '@/domain/formatNumber';
-import { formatDate } from '@/domain/formatTime';
+import { getAxisMaximum } from '@/domain/earnings/earningsChart';
+import { formatMoney } from '@/domain/app/formatNumber';
+import { formatDate } from '@/domain/app/formatTime';
 import { layout } from '@/styles/layout';
 import { space, textStyles } from '@/styles/tokens';
 import DailyBars, { PLOT_HEIGHT } from './DailyBars';

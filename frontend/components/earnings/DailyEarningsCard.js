@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
-import { findBestDayIndex } from '@/domain/earningsChart';
-import { formatMoney } from '@/domain/formatNumber';
-import { formatDate } from '@/domain/formatTime';
+import { findBestDayIndex } from '@/domain/earnings/earningsChart';
+import { formatMoney } from '@/domain/app/formatNumber';
+import { formatDate } from '@/domain/app/formatTime';
 import { layout } from '@/styles/layout';
 import DailyChart from './DailyChart';
 import SectionFigure from './SectionFigure';
@@ -14,7 +14,7 @@ const CHART_HEIGHT = 164;
 
 /**
  * The 30-day total and chart, with the best day or the selected one.
- * @param {Pick<ReturnType<typeof import('@/hooks/useEarningsDashboard').useEarningsDashboard>, 'recent'>} props
+ * @param {Pick<ReturnType<typeof import('@/hooks/earnings/useEarningsDashboard').useEarningsDashboard>, 'recent'>} props
  */
 export default function DailyEarningsCard({ recent: { value, error } }) {
   const [selectedIndex, setSelectedIndex] = useState(null);

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@rackyield/core';
 import { useNavigation } from '@react-navigation/native';
 import Banner from '@/components/ui/Banner';
-import { formatLocalDateTime } from '@/domain/formatTime';
-import { describeMarketplaceError, OFFLINE_FAILURE } from '@/domain/marketplaceFailure';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useEarningsRefresh } from '@/hooks/useEarnings';
-import { useStoreValue } from '@/hooks/useRuntime';
+import { formatLocalDateTime } from '@/domain/app/formatTime';
+import { describeMarketplaceError, OFFLINE_FAILURE } from '@/domain/app/marketplaceFailure';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
+import { useEarningsRefresh } from '@/hooks/earnings/useEarnings';
+import { useStoreValue } from '@/hooks/app/useRuntime';
 
 /**
  * Says why earnings are missing or out of date. Renders nothing while they are not.

@@ -3,10 +3,10 @@ import Age from '@/components/ui/Age';
 import AppText from '@/components/ui/AppText';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
-import { ZERO_AMOUNTS } from '@/domain/earnings';
-import { describeMarketplaceError } from '@/domain/marketplaceFailure';
-import { useIsBillingScopeMissing, useMonthEarnings } from '@/hooks/useEarnings';
-import { useIsPremium } from '@/hooks/useRuntime';
+import { ZERO_AMOUNTS } from '@/domain/earnings/earnings';
+import { describeMarketplaceError } from '@/domain/app/marketplaceFailure';
+import { useIsBillingScopeMissing, useMonthEarnings } from '@/hooks/earnings/useEarnings';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 import TotalCard from './TotalCard';
 
 const TITLE = 'Earned this month';
@@ -22,7 +22,7 @@ function LinkCard({ routeName, ...rowProps }) {
 
 /**
  * One machine's GPU, storage and bandwidth earnings in this UTC month.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MachineEarningsCard({ machine }) {
   const isPremium = useIsPremium();

@@ -2,7 +2,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Divider from '@/components/ui/Divider';
 import TextButton from '@/components/ui/TextButton';
-import { formatQuantity } from '@/domain/formatNumber';
+import { formatQuantity } from '@/domain/app/formatNumber';
 import { space } from '@/styles/tokens';
 import AmountsRow from './AmountsRow';
 
@@ -12,7 +12,7 @@ const ROW_COUNT_INCREMENT = 50;
 /**
  * Earnings by machine, disclosed in steps. The total always covers every machine.
  * @param {object} props
- * @param {import('@/domain/earnings').EarningsTable} props.table
+ * @param {import('@/domain/earnings/earnings').EarningsTable} props.table
  * @param {(machineId: string) => (() => void) | undefined} props.getPressHandler
  */
 export default function MachineTable({ table: { rows, totals }, getPressHandler }) {

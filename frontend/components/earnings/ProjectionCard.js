@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import IconTile from '@/components/ui/IconTile';
-import { projectMonth } from '@/domain/earnings';
-import { formatMonthName } from '@/domain/formatTime';
+import { projectMonth } from '@/domain/earnings/earnings';
+import { formatMonthName } from '@/domain/app/formatTime';
 import { layout } from '@/styles/layout';
 import SectionFigure from './SectionFigure';
 
@@ -15,7 +15,7 @@ function describeBasis(projection) {
 
 /**
  * The month's projected total, as of the day on which its figures were fetched.
- * @param {Pick<ReturnType<typeof import('@/hooks/useEarningsDashboard').useEarningsDashboard>, 'month'>} props
+ * @param {Pick<ReturnType<typeof import('@/hooks/earnings/useEarningsDashboard').useEarningsDashboard>, 'month'>} props
  */
 export default function ProjectionCard({ month: { value, error } }) {
   const projection = value && projectMonth(value.totals.total, value.endDay);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Figure from '@/components/ui/Figure';
 import SkeletonBar from '@/components/ui/SkeletonBar';
-import { formatMoney } from '@/domain/formatNumber';
+import { formatMoney } from '@/domain/app/formatNumber';
 import { textStyles } from '@/styles/tokens';
 
 /**

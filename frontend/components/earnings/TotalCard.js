@@ -12,7 +12,7 @@ const BREAKDOWN_HEIGHT = 58;
  * A total and its components. Without `amounts` it is loading, or has failed if `error` is set.
  * @param {object} props
  * @param {string} props.title
- * @param {import('@/domain/earnings').Amounts | null} props.amounts
+ * @param {import('@/domain/earnings/earnings').Amounts | null} props.amounts
  * @param {Error | null} props.error
  * @param {string} props.failureText
  * @param {string} props.testID

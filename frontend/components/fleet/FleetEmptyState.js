@@ -1,7 +1,7 @@
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
-import { useFleetRefresh } from '@/hooks/useFleet';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useFleetRefresh } from '@/hooks/fleet/useFleet';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 
 const EMPTY_FILTER_MESSAGES = {
   attention: 'No machine needs attention right now.',
@@ -11,7 +11,7 @@ const EMPTY_FILTER_MESSAGES = {
 
 /**
  * What shows in place of the machines: an empty account, or a search or filter without results.
- * @param {{ hasMachines: boolean, query: string, filter: import('@/domain/fleetFilter').FleetFilter, onClearFilters: () => void }} props
+ * @param {{ hasMachines: boolean, query: string, filter: import('@/domain/fleet/fleetFilter').FleetFilter, onClearFilters: () => void }} props
  */
 export default function FleetEmptyState({ hasMachines, query, filter, onClearFilters }) {
   const refresh = useFleetRefresh();

@@ -5,7 +5,7 @@ const FILTER_LABELS = { all: 'All', attention: 'Attention', free: 'Free GPUs', o
 
 /**
  * The search field, while search is open, and the filter chips with their counts.
- * @param {{ view: ReturnType<typeof import('@/hooks/useFleetView').useFleetView> }} props
+ * @param {{ view: ReturnType<typeof import('@/hooks/fleet/useFleetView').useFleetView> }} props
  */
 export default function FleetFilters({ view }) {
   const options = Object.entries(FILTER_LABELS).map(([value, label]) => ({

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import PullToRefresh from '@/components/ui/PullToRefresh';
-import { playDragFeedback } from '@/hooks/useReorder';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { playDragFeedback } from '@/hooks/fleet/useReorder';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
 import FleetItem, { LONG_PRESS_DELAY_MS } from './FleetItem';
 
@@ -13,10 +13,10 @@ export const MAX_GRID_MACHINE_COUNT = 40;
 /**
  * The cards of a small fleet, reordered by long press and drag.
  * @param {object} props
- * @param {import('@/domain/fleet').FleetMachine[]} props.machines
+ * @param {import('@/domain/fleet/fleet').FleetMachine[]} props.machines
  * @param {import('react').ReactElement} props.header
  * @param {{ run: () => void, isPending: boolean }} props.refresh
- * @param {(machines: import('@/domain/fleet').FleetMachine[]) => void} props.onReorder
+ * @param {(machines: import('@/domain/fleet/fleet').FleetMachine[]) => void} props.onReorder
  * @param {(machineId: string, offset: number) => void} props.onMove
  */
 export default function FleetGrid({ machines, header, refresh, onReorder, onMove }) {

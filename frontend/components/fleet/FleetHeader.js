@@ -3,9 +3,9 @@ import AlertHealthBanner from '@/components/alerts/AlertHealthBanner';
 import AttentionBanner from '@/components/attention/AttentionBanner';
 import IconButton from '@/components/ui/IconButton';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { getLiveMachines, summarizeFleet } from '@/domain/fleet';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import { useRuntime } from '@/hooks/useRuntime';
+import { getLiveMachines, summarizeFleet } from '@/domain/fleet/fleet';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
+import { useRuntime } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import FleetFilters from './FleetFilters';
 import FleetSubtitle from './FleetSubtitle';
@@ -14,7 +14,7 @@ import RefreshFailureBanner from './RefreshFailureBanner';
 
 /**
  * Everything above the machines: the title, banners, and the summary or the filters.
- * @param {{ machines: import('@/domain/fleet').FleetMachine[], view: ReturnType<typeof import('@/hooks/useFleetView').useFleetView> }} props
+ * @param {{ machines: import('@/domain/fleet/fleet').FleetMachine[], view: ReturnType<typeof import('@/hooks/fleet/useFleetView').useFleetView> }} props
  */
 export default function FleetHeader({ machines, view }) {
   const { stores } = useRuntime();

@@ -27,7 +27,7 @@ function LockedContent({ machine, variant }) {
 /**
  * A machine in the fleet, as a card or a row. A tap opens it, or the paywall if it is locked.
  * @param {object} props
- * @param {import('@/domain/fleet').FleetMachine} props.machine
+ * @param {import('@/domain/fleet/fleet').FleetMachine} props.machine
  * @param {FleetItemVariant} [props.variant]
  * @param {(machineId: string, offset: number) => void} props.onMove
  * @param {(machineId: string) => void} props.onLongPress

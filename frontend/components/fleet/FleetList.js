@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
 import GroupedCell from '@/components/ui/GroupedCell';
 import PullToRefresh from '@/components/ui/PullToRefresh';
-import { useFleet } from '@/hooks/useFleet';
-import { playDragFeedback } from '@/hooks/useReorder';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useFleet } from '@/hooks/fleet/useFleet';
+import { playDragFeedback } from '@/hooks/fleet/useReorder';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
 import FleetItem from './FleetItem';
 
@@ -21,7 +21,7 @@ const INITIAL_ITEM_COUNTS_BY_VARIANT = { card: 3, compactRow: 6, searchResult: 5
  * The virtualised fleet, for a large fleet, the compact list and search results. A long press opens
  * the Reorder screen, which always shows the whole fleet.
  * @param {object} props
- * @param {import('@/domain/fleet').FleetMachine[]} props.machines
+ * @param {import('@/domain/fleet/fleet').FleetMachine[]} props.machines
  * @param {import('./FleetItem').FleetItemVariant} props.variant
  * @param {boolean} props.isTyping Whether the search field has the focus.
  * @param {import('react').ReactElement} props.header

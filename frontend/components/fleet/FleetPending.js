@@ -5,7 +5,7 @@ import Card from '@/components/ui/Card';
 import Columns from '@/components/ui/Columns';
 import EmptyState from '@/components/ui/EmptyState';
 import SkeletonBar from '@/components/ui/SkeletonBar';
-import { useFleetFailure, useFleetRefresh } from '@/hooks/useFleet';
+import { useFleetFailure, useFleetRefresh } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 
 function SkeletonCard() {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import SlotSquare from '@/components/machine/SlotSquare';
 import AppText from '@/components/ui/AppText';
-import { getSlotStates } from '@/domain/fleet';
-import { formatQuantity } from '@/domain/formatNumber';
+import { getSlotStates } from '@/domain/fleet/fleet';
+import { formatQuantity } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { space } from '@/styles/tokens';
@@ -37,7 +37,7 @@ function positionSquares(groups) {
 /**
  * One square per GPU, grouped by machine. For a large fleet, squares in proportion to each state,
  * with the counts beneath.
- * @param {{ machines: import('@rackyield/core').Machine[], summary: import('@/domain/fleet').FleetSummary }} props
+ * @param {{ machines: import('@rackyield/core').Machine[], summary: import('@/domain/fleet/fleet').FleetSummary }} props
  */
 export default function FleetStrip({ machines, summary: { gpuCounts, totalGpuCount } }) {
   const theme = useTheme();

@@ -1,6 +1,6 @@
 import Age from '@/components/ui/Age';
-import { formatQuantity } from '@/domain/formatNumber';
-import { useStoreValue } from '@/hooks/useRuntime';
+import { formatQuantity } from '@/domain/app/formatNumber';
+import { useStoreValue } from '@/hooks/app/useRuntime';
 
 /**
  * The text under the Fleet title: how many machines run, and the age of the data.

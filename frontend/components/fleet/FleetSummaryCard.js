@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Figure from '@/components/ui/Figure';
-import { formatMoney, formatQuantity, MISSING_VALUE } from '@/domain/formatNumber';
+import { formatMoney, formatQuantity, MISSING_VALUE } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import FleetStrip from './FleetStrip';
 
 /**
  * The totals above the cards.
- * @param {{ machines: import('@rackyield/core').Machine[], summary: import('@/domain/fleet').FleetSummary }} props
+ * @param {{ machines: import('@rackyield/core').Machine[], summary: import('@/domain/fleet/fleet').FleetSummary }} props
  */
 export default function FleetSummaryCard({ machines, summary }) {
   const { gpuCounts, totalGpuCount, avgEarnPerDay } = summary;

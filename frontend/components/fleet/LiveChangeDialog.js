@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Dialog from '@/components/ui/Dialog';
-import { formatLocalDateTime } from '@/domain/formatTime';
-import { useRuntime } from '@/hooks/useRuntime';
+import { formatLocalDateTime } from '@/domain/app/formatTime';
+import { useRuntime } from '@/hooks/app/useRuntime';
 
 /**
  * Confirms a change of the free plan's live machine, or says when the next one is possible.
- * @param {{ liveChange: import('@/hooks/useReorder').LiveChange, onConfirm: () => void, onCancel: () => void }} props
+ * @param {{ liveChange: import('@/hooks/fleet/useReorder').LiveChange, onConfirm: () => void, onCancel: () => void }} props
  */
 export default function LiveChangeDialog({ liveChange, onConfirm, onCancel }) {
   const navigation = useNavigation();

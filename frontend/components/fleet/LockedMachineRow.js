@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Chip from '@/components/ui/Chip';
 import IconTile from '@/components/ui/IconTile';
-import { formatGpuModel } from '@/domain/fleet';
+import { formatGpuModel } from '@/domain/fleet/fleet';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /**
  * A machine beyond the free plan's limit.
- * @param {{ machine: import('@/domain/fleet').LockedMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LockedMachine }} props
  */
 export default function LockedMachineRow({ machine }) {
   return (

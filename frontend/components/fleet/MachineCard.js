@@ -14,20 +14,20 @@ import Figure from '@/components/ui/Figure';
 import Icon from '@/components/ui/Icon';
 import Inset from '@/components/ui/Inset';
 import Stat from '@/components/ui/Stat';
-import { formatGpuModel } from '@/domain/fleet';
+import { formatGpuModel } from '@/domain/fleet/fleet';
 import {
   formatMoney,
   formatPercent,
   formatQuantity,
   formatTemperature,
-} from '@/domain/formatNumber';
-import { useTemperatureThreshold } from '@/hooks/useFleet';
+} from '@/domain/app/formatNumber';
+import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /**
  * A live machine's card.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MachineCard({ machine }) {
   const tempThresholdC = useTemperatureThreshold();

@@ -5,14 +5,14 @@ import { getStatusAppearance, getTemperatureColor } from '@/components/machine/s
 import AppText from '@/components/ui/AppText';
 import Figure from '@/components/ui/Figure';
 import Icon from '@/components/ui/Icon';
-import { formatMoney, formatTemperature } from '@/domain/formatNumber';
-import { useTemperatureThreshold } from '@/hooks/useFleet';
+import { formatMoney, formatTemperature } from '@/domain/app/formatNumber';
+import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /**
  * A live machine's row in the compact list.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MachineRow({ machine }) {
   const tempThresholdC = useTemperatureThreshold();

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@rackyield/core';
 import { useNavigation } from '@react-navigation/native';
 import Banner from '@/components/ui/Banner';
-import { formatLocalDateTime } from '@/domain/formatTime';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useFleetFailure, useFleetRefresh } from '@/hooks/useFleet';
-import { useStoreValue } from '@/hooks/useRuntime';
+import { formatLocalDateTime } from '@/domain/app/formatTime';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
+import { useFleetFailure, useFleetRefresh } from '@/hooks/fleet/useFleet';
+import { useStoreValue } from '@/hooks/app/useRuntime';
 
 /** Says why cached machines are out of date, and since when. Renders nothing while they are not. */
 export default function RefreshFailureBanner() {

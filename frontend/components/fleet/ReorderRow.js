@@ -6,8 +6,8 @@ import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import IconButton from '@/components/ui/IconButton';
 import Touchable from '@/components/ui/Touchable';
-import { formatGpuModel } from '@/domain/fleet';
-import { playDragFeedback } from '@/hooks/useReorder';
+import { formatGpuModel } from '@/domain/fleet/fleet';
+import { playDragFeedback } from '@/hooks/fleet/useReorder';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { radii, space } from '@/styles/tokens';
@@ -19,7 +19,7 @@ export const REORDER_ROW_HEIGHT = 68;
 
 /**
  * A draggable row of the Reorder screen.
- * @param {{ machine: import('@/domain/fleet').FleetMachine, position: number, isHighlighted: boolean, onMove: (machineId: string, offset: number) => void }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').FleetMachine, position: number, isHighlighted: boolean, onMove: (machineId: string, offset: number) => void }} props
  */
 function ReorderRow({ machine, position, isHighlighted, onMove }) {
   const theme = useTheme();

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { getStatusAppearance, isTemperatureHigh } from '@/components/machine/statusAppearance';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
-import { formatModelAndId, formatOccupancy, getSlotStates } from '@/domain/fleet';
-import { formatTemperature } from '@/domain/formatNumber';
-import { useTemperatureThreshold } from '@/hooks/useFleet';
+import { formatModelAndId, formatOccupancy, getSlotStates } from '@/domain/fleet/fleet';
+import { formatTemperature } from '@/domain/app/formatNumber';
+import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
@@ -13,7 +13,7 @@ const ICON_SIZE = 13;
 /**
  * A live machine's row during a search, with the GPU model and id that the query also matches.
  * A keystroke renders every visible row, so each element added here adds to the search's latency.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function SearchResultRow({ machine }) {
   const tempThresholdC = useTemperatureThreshold();

@@ -1,13 +1,13 @@
-/** @import { FleetMachine } from '@/domain/fleet' */
+/** @import { FleetMachine } from '@/domain/fleet/fleet' */
 import { getStatusAppearance } from '@/components/machine/statusAppearance';
-import { formatGpuModel, formatOccupancy, getSlotStates } from '@/domain/fleet';
+import { formatGpuModel, formatOccupancy, getSlotStates } from '@/domain/fleet/fleet';
 import {
   formatMoney,
   formatPercent,
   formatQuantity,
   formatTemperature,
   MISSING_VALUE,
-} from '@/domain/formatNumber';
+} from '@/domain/app/formatNumber';
 
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },

@@ -4,9 +4,9 @@ import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import Divider from '@/components/ui/Divider';
 import Stat from '@/components/ui/Stat';
-import { formatMoney, formatPercent, formatTemperature } from '@/domain/formatNumber';
-import { useTemperatureThreshold } from '@/hooks/useFleet';
-import { useDemoMode } from '@/hooks/useRuntime';
+import { formatMoney, formatPercent, formatTemperature } from '@/domain/app/formatNumber';
+import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
+import { useDemoMode } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import GpuGrid from './GpuGrid';
@@ -15,7 +15,7 @@ import { isTemperatureHigh } from './statusAppearance';
 
 /**
  * Machine Detail's first card: each GPU, then the averages, price and reliability.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function GpuCard({ machine }) {
   const { isDemo } = useDemoMode();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
-import { getSlotStates } from '@/domain/fleet';
+import { getSlotStates } from '@/domain/fleet/fleet';
 import { space } from '@/styles/tokens';
 import GpuTile, { RENTAL_LABELS } from './GpuTile';
 import { getTemperatureColor } from './statusAppearance';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Tinted from '@/components/ui/Tinted';
-import { formatTemperature } from '@/domain/formatNumber';
+import { formatTemperature } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { radii } from '@/styles/tokens';
@@ -11,7 +11,7 @@ const STATE_LABELS = { free: 'Free', offline: 'Offline', unknown: 'Unknown' };
 
 /**
  * One GPU in Machine Detail's grid.
- * @param {{ gpu: import('@rackyield/core').GpuSlot, state: import('@/domain/fleet').SlotState, temperatureColor?: string }} props
+ * @param {{ gpu: import('@rackyield/core').GpuSlot, state: import('@/domain/fleet/fleet').SlotState, temperatureColor?: string }} props
  */
 export default function GpuTile({ gpu, state, temperatureColor }) {
   const theme = useTheme();

@@ -3,7 +3,7 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import Stat from '@/components/ui/Stat';
-import { formatQuantity, MISSING_VALUE } from '@/domain/formatNumber';
+import { formatQuantity, MISSING_VALUE } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import { VERIFICATION_APPEARANCES } from './statusAppearance';
@@ -12,7 +12,7 @@ const UNKNOWN_VERIFICATION = { label: `Verification ${MISSING_VALUE}`, tone: 'ne
 
 /**
  * A machine's hardware, network speed and verification.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function HardwareCard({ machine }) {
   const facts = [

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import Dialog from '@/components/ui/Dialog';
 import ListRow from '@/components/ui/ListRow';
 import TextField from '@/components/ui/TextField';
-import { parseNickname } from '@/domain/nickname';
-import { useRuntime, useStoreValue } from '@/hooks/useRuntime';
+import { parseNickname } from '@/domain/machine/nickname';
+import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
 
 /**
  * The row that shows and edits a machine's nickname.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function NicknameRow({ machine }) {
   const { stores } = useRuntime();

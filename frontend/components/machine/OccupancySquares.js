@@ -1,5 +1,5 @@
 import Svg from 'react-native-svg';
-import { getSlotStates } from '@/domain/fleet';
+import { getSlotStates } from '@/domain/fleet/fleet';
 import SlotSquare from './SlotSquare';
 
 const SQUARES_PER_ROW = 8;

@@ -1,5 +1,5 @@
 import Age from '@/components/ui/Age';
-import { formatOccupancy, getSlotStates } from '@/domain/fleet';
+import { formatOccupancy, getSlotStates } from '@/domain/fleet/fleet';
 
 /**
  * The text "2/4 rented", or when an offline machine was last seen. Use it inside `AppText`.

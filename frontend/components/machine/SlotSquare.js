@@ -3,7 +3,7 @@ import { useTheme } from '@/styles/ThemeContext';
 
 /**
  * One GPU inside an `Svg`: filled when its state is known, and an outline when it is not.
- * @param {{ state: import('@/domain/fleet').SlotState, x: number, y?: number, size: number, offlineColor?: string, testID?: string }} props
+ * @param {{ state: import('@/domain/fleet/fleet').SlotState, x: number, y?: number, size: number, offlineColor?: string, testID?: string }} props
  */
 export default function SlotSquare({ state, x, y = 0, size, offlineColor, testID }) {
   const theme = useTheme();

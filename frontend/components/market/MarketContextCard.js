@@ -4,9 +4,9 @@ import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import Icon from '@/components/ui/Icon';
 import Stat from '@/components/ui/Stat';
-import { formatMoney } from '@/domain/formatNumber';
-import { describePricePosition } from '@/domain/market';
-import { useGpuMarket } from '@/hooks/useGpuMarket';
+import { formatMoney } from '@/domain/app/formatNumber';
+import { describePricePosition } from '@/domain/market/market';
+import { useGpuMarket } from '@/hooks/market/useGpuMarket';
 import { layout } from '@/styles/layout';
 import PriceRange from './PriceRange';
 
@@ -25,7 +25,7 @@ function OwnPrice({ market, price }) {
 
 /**
  * The marketplace's published prices for a machine's GPU model. Renders nothing without them.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MarketContextCard({ machine }) {
   const market = useGpuMarket(machine.gpuName);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getAxisPercent, RANGE_END_PERCENT, RANGE_START_PERCENT } from '@/domain/market';
+import { getAxisPercent, RANGE_END_PERCENT, RANGE_START_PERCENT } from '@/domain/market/market';
 import { useTheme } from '@/styles/ThemeContext';
 import { radii } from '@/styles/tokens';
 

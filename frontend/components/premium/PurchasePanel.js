@@ -4,7 +4,7 @@ import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import TextButton from '@/components/ui/TextButton';
-import { usePurchase, useRestore, useStorePrice } from '@/hooks/useBilling';
+import { usePurchase, useRestore, useStorePrice } from '@/hooks/premium/useBilling';
 import { space } from '@/styles/tokens';
 import BillingNotice from './BillingNotice';
 import PriceLabel from './PriceLabel';

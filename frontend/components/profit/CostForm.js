@@ -6,8 +6,8 @@ import Icon from '@/components/ui/Icon';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
 import TextButton from '@/components/ui/TextButton';
-import { formatCount, formatQuantity } from '@/domain/formatNumber';
-import { useCostForm } from '@/hooks/useCostForm';
+import { formatCount, formatQuantity } from '@/domain/app/formatNumber';
+import { useCostForm } from '@/hooks/profit/useCostForm';
 import { space } from '@/styles/tokens';
 import CostField from './CostField';
 import CostFormDialog from './CostFormDialog';
@@ -52,7 +52,7 @@ function describeIdenticalMachines(machines, overwrittenCount) {
 
 /**
  * Edits the electricity price and one machine's power and fixed cost.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function CostForm({ machine }) {
   const form = useCostForm(machine);

@@ -1,5 +1,5 @@
 import Dialog from '@/components/ui/Dialog';
-import { formatCount } from '@/domain/formatNumber';
+import { formatCount } from '@/domain/app/formatNumber';
 
 function getDialogContent(kind, overwrittenCount) {
   return {

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import HistoryFailureBanner from '@/components/machine/HistoryFailureBanner';
+import HistoryFailureBanner from '@/components/uptime/HistoryFailureBanner';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Card from '@/components/ui/Card';
 import Divider from '@/components/ui/Divider';
 import TextButton from '@/components/ui/TextButton';
-import { getCosts } from '@/domain/costs';
-import { formatCount, formatMoney, formatPercent, formatQuantity } from '@/domain/formatNumber';
-import { estimateDailyProfit, isRoughEstimate, OCCUPANCY_WINDOW_DAY_COUNT } from '@/domain/profit';
-import { useRecentOccupancy } from '@/hooks/useRecentOccupancy';
-import { useStoreValue } from '@/hooks/useRuntime';
+import { getCosts } from '@/domain/profit/costs';
+import { formatCount, formatMoney, formatPercent, formatQuantity } from '@/domain/app/formatNumber';
+import {
+  estimateDailyProfit,
+  isRoughEstimate,
+  OCCUPANCY_WINDOW_DAY_COUNT,
+} from '@/domain/profit/profit';
+import { useRecentOccupancy } from '@/hooks/profit/useRecentOccupancy';
+import { useStoreValue } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import AddCostsCard from './AddCostsCard';
@@ -80,7 +84,7 @@ function Estimate({ machine, costs }) {
 
 /**
  * A machine's estimated net per day and break-even price.
- * @param {{ machine: import('@/domain/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MachineProfitCard({ machine }) {
   const navigation = useNavigation();

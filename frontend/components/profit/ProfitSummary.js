@@ -2,8 +2,8 @@ import Decimal from 'decimal.js';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Figure from '@/components/ui/Figure';
-import { isZeroAmount } from '@/domain/earnings';
-import { formatMoney, MISSING_VALUE } from '@/domain/formatNumber';
+import { isZeroAmount } from '@/domain/earnings/earnings';
+import { formatMoney, MISSING_VALUE } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import StatRow from './StatRow';
 
@@ -18,7 +18,7 @@ export function getNetColor(net) {
 
 /**
  * A net amount above the terms that it is computed from.
- * @param {{ breakdown: import('@/domain/profit').ProfitBreakdown, caption: string, earningsLabel: string }} props
+ * @param {{ breakdown: import('@/domain/profit/profit').ProfitBreakdown, caption: string, earningsLabel: string }} props
  */
 export default function ProfitSummary({ breakdown, caption, earningsLabel }) {
   const { earnings, electricity, fixed, net } = breakdown;

@@ -6,10 +6,10 @@ import BillingNotice from '@/components/premium/BillingNotice';
 import Chip from '@/components/ui/Chip';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
-import { describePlan } from '@/domain/planStatus';
-import { useManageSubscription, useRestore } from '@/hooks/useBilling';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useIsPremium, useStoreValue } from '@/hooks/useRuntime';
+import { describePlan } from '@/domain/premium/planStatus';
+import { useManageSubscription, useRestore } from '@/hooks/premium/useBilling';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
+import { useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
 import { useTheme } from '@/styles/ThemeContext';
 
 function StoreActionRow({ icon, title, action }) {

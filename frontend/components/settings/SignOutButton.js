@@ -2,9 +2,9 @@ import { useState } from 'react';
 import LiveText from '@/components/ui/LiveText';
 import Button from '@/components/ui/Button';
 import Dialog from '@/components/ui/Dialog';
-import { useAction } from '@/hooks/useAction';
-import { useRuntime } from '@/hooks/useRuntime';
-import { signOut } from '@/runtime/session';
+import { useAction } from '@/hooks/app/useAction';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import { signOut } from '@/runtime/auth/session';
 
 /** Signs out after a confirmation that says what is deleted. */
 export default function SignOutButton() {

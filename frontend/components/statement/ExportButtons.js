@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
-import { useAction } from '@/hooks/useAction';
-import { useRuntime } from '@/hooks/useRuntime';
-import { exportStatement } from '@/runtime/exportStatement';
+import { useAction } from '@/hooks/app/useAction';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import { exportStatement } from '@/runtime/statement/exportStatement';
 
 const FORMATS = [
   { format: 'pdf', name: 'PDF', icon: 'document-text-outline', variant: 'primary' },
@@ -13,7 +13,7 @@ const FORMATS = [
 /**
  * Exports `statement` in one format at a time. Disabled while `statement` is null, and while newer
  * figures are being fetched.
- * @param {{ statement: import('@/domain/statement').Statement | null, isUpdating: boolean }} props
+ * @param {{ statement: import('@/domain/statement/statement').Statement | null, isUpdating: boolean }} props
  */
 export default function ExportButtons({ statement, isUpdating }) {
   const runtime = useRuntime();

@@ -3,10 +3,10 @@ import AppText from '@/components/ui/AppText';
 import RowGroup from '@/components/ui/RowGroup';
 import SectionLabel from '@/components/ui/SectionLabel';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { getDateOfDay, getDayOfDate } from '@/domain/dayRange';
-import { PERIOD_PRESETS } from '@/domain/statementPeriod';
-import { useCurrentDay } from '@/hooks/useCurrentDay';
-import { useRuntime } from '@/hooks/useRuntime';
+import { getDateOfDay, getDayOfDate } from '@/domain/app/dayRange';
+import { PERIOD_PRESETS } from '@/domain/statement/statementPeriod';
+import { useCurrentDay } from '@/hooks/app/useCurrentDay';
+import { useRuntime } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
@@ -39,9 +39,9 @@ function DateRow({ label, dayNumber, onChange }) {
  * The presets and the two dates of a statement. Changing a date makes the range custom.
  * @param {object} props
  * @param {string | null} props.presetValue
- * @param {import('@/domain/dayRange').DayRange} props.range
+ * @param {import('@/domain/app/dayRange').DayRange} props.range
  * @param {(presetValue: string) => void} props.onSelectPreset
- * @param {(range: import('@/domain/dayRange').DayRange) => void} props.onSelectRange
+ * @param {(range: import('@/domain/app/dayRange').DayRange) => void} props.onSelectRange
  */
 export default function PeriodPicker({ presetValue, range, onSelectPreset, onSelectRange }) {
   return (

@@ -6,10 +6,10 @@ import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Columns from '@/components/ui/Columns';
 import SectionLabel from '@/components/ui/SectionLabel';
-import { formatCount } from '@/domain/formatNumber';
-import { countDays, formatPeriod } from '@/domain/statementPeriod';
-import { useIsBillingScopeMissing } from '@/hooks/useEarnings';
-import { useStatement } from '@/hooks/useStatement';
+import { formatCount } from '@/domain/app/formatNumber';
+import { countDays, formatPeriod } from '@/domain/statement/statementPeriod';
+import { useIsBillingScopeMissing } from '@/hooks/earnings/useEarnings';
+import { useStatement } from '@/hooks/statement/useStatement';
 import ExportButtons from './ExportButtons';
 import PeriodPicker from './PeriodPicker';
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@rackyield/core';
-import { formatAge } from '@/domain/formatTime';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { formatAge } from '@/domain/app/formatTime';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 
 /**
  * The text "40 s ago", which stays current without rendering its parent. Use it inside `AppText`.

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 

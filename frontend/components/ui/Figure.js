@@ -1,4 +1,4 @@
-import { MISSING_VALUE } from '@/domain/formatNumber';
+import { MISSING_VALUE } from '@/domain/app/formatNumber';
 import AppText from './AppText';
 
 /**

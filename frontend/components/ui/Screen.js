@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
 import PullToRefresh from './PullToRefresh';
 import ScreenFrame from './ScreenFrame';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import StorageFailureBanner from '@/components/app/StorageFailureBanner';
-import { useDemoMode } from '@/hooks/useRuntime';
+import { useDemoMode } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import AppText from './AppText';

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@rackyield/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 import { space } from '@/styles/tokens';
-import { useWidgetSnapshot } from './useWidgetSnapshot';
+import { useWidgetSnapshot } from '@/hooks/widgets/useWidgetSnapshot';
 import WidgetPreview from './WidgetPreview';
 
 const MAX_WIDTH = 364;

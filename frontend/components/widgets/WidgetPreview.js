@@ -2,7 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
-import { LINK_PREFIX } from '@/domain/links';
+import { LINK_PREFIX } from '@/domain/app/links';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { buildWidgetLayout } from '@/widgets/layout';

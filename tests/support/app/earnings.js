@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
-import { getDayOfDate } from '@/domain/dayRange';
+import { getDayOfDate } from '@/domain/app/dayRange';
 import { advanceTime, buildMachineRows, launchSignedIn, openTab, press } from './driver';
 
 const REQUEST_SPACING_MS = 2.5 * SECOND_MS;

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { loadRuntime } from '@/runtime/loadRuntime';
-import { saveRegistration } from '@/runtime/registration';
-import { connectKey } from '@/runtime/session';
-import { startForegroundTasks } from '@/runtime/startForegroundTasks';
+import { loadRuntime } from '@/runtime/app/loadRuntime';
+import { saveRegistration } from '@/runtime/alerts/registration';
+import { connectKey } from '@/runtime/auth/session';
+import { startForegroundTasks } from '@/runtime/app/startForegroundTasks';
 import { API_KEY, createTestServices } from './createTestServices';
 
 let stopTasks = null;

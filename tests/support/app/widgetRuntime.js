@@ -1,6 +1,6 @@
-import { loadRuntime } from '@/runtime/loadRuntime';
-import { refreshEntitlement } from '@/runtime/planSync';
-import { connectKey } from '@/runtime/session';
+import { loadRuntime } from '@/runtime/app/loadRuntime';
+import { refreshEntitlement } from '@/runtime/premium/planSync';
+import { connectKey } from '@/runtime/auth/session';
 import { buildMachineRow } from '../../../dev/fakes/createFakeMarketplace';
 import { API_KEY, createTestServices } from './createTestServices';
 

@@ -1,6 +1,6 @@
 import { getDayNumber, parseMachineList } from '@rackyield/core';
 import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
-import { buildFleet } from '@/domain/fleet';
+import { buildFleet } from '@/domain/fleet/fleet';
 import { PERSISTENT_STATES } from '@/stores/storeDefinitions';
 import { renderAndroidWidget } from '@/widgets/androidWidgets';
 import { buildWidgetSnapshot } from '@/widgets/snapshot';

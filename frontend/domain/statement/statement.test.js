@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { getDayOfDate } from '@/domain/app/dayRange';
+import { buildEarningsTable, totalByMachine } from '@/domain/earnings/earnings';
+import { formatMoney } from '@/domain/app/formatNumber';
+import { buildStatementCsv } from './statement';
+import { buildStatementHtml } from './statementHtml';
+
+const RANGE = { startDay: getDayOfDate('2026-11-01'), endDay: getDayOfDate('2026-11-18') };
+const GENERATED_AT = new Date('2026-11-18T14:05:00Z');
+const DEFAULT_AMOUNTS = { gpu: '10', storage: '0', upload: '0', download: '0', adjustment: '0' };
+
+function buildStatement(machines, fetchedAt = '2026-11-18T14:02:00Z') {
+  const fleet = machines.map((machine, index) => ({ name: 'rig', ...machine, id: `${index + 1}` }));
+  const rows = fleet.map((machine) => ({ ...DEFAULT_AMOUNTS, ...machine, machineId: machine.id }));
+  return { ...buildEarningsTable(totalByMachine(rows), fleet), range: RANGE, fetchedAt };
+}
+
+const buildHtml = (...statementArguments) =>
+  buildStatementHtml(buildStatement(...statementArguments), GENERATED_AT);
+const parseCsv = (statement) =>
+  Papa.parse(buildStatementCsv(statement), { skipEmptyLines: true }).data;
+const parseCents = (text) => Number(text.replace(/[$,.]/g, ''));
+const sumCents = (values) => values.reduce((sum, value) => sum + value, 0);
+
+function parseHtmlAmounts(html) {
+  const rows = [...html.matchAll(/<tr[^]*?<\/tr>/g)].map(([row]) => [
+    ...row.matchAll(/<td>(-?\$[\d,.]+)<\/td>/g),
+  ]);
+  return rows
+    .filter((cells) => cells.length > 0)
+    .map((cells) => cells.map(([, text]) => parseCents(text)));
+}
+
+describe('for any report', () => {
+  const buildAmountArbitrary = (min) =>
+    fc.integer({ min, max: 2e9 }).map((value) => (value / 1e4).toFixed(4));
+  const amount = buildAmountArbitrary(0);
+  const machine = fc.record({
+    name: fc.string({ unit: 'grapheme', minLength: 1 }),
+    gpu: amount,
+    storage: amount,
+    upload: amount,
+    download: amount,
+    adjustment: fc.oneof(fc.constant('0'), buildAmountArbitrary(-2e9)),
+  });
+  const statements = fc
+    .array(machine, { maxLength: 60, size: 'max' })
+    .map((machines) => buildStatement(machines));
+  const assertProperty = (predicate) =>
+    fc.assert(fc.property(statements, predicate), { seed: 5, numRuns: 60 });
+  const listAmountGrids = (statement) => [
+    parseHtmlAmounts(buildStatementHtml(statement, GENERATED_AT)),
+    parseCsv(statement)
+      .slice(1)
+      .map((cells) => cells.slice(4).map(parseCents)),
+  ];
+
+  test('the dashboard, the PDF and the CSV have the same totals', () => {
+    assertProperty((statement) => {
+      const { gpu, storage, bandwidth, total } = statement.totals;
+      const dashboardCents = [gpu, storage, bandwidth, total].map((value) =>
+        parseCents(formatMoney(value)),
+      );
+      for (const grid of listAmountGrids(statement)) {
+        expect([...grid.at(-1).slice(0, 3), grid.at(-1).at(-1)]).toEqual(dashboardCents);
+      }
+    });
+  });
+
+  test('every row of the PDF and the CSV adds up', () => {
+    assertProperty((statement) => {
+      const rows = listAmountGrids(statement).flat();
+      expect(rows.map((row) => sumCents(row.slice(0, -1)))).toEqual(rows.map((row) => row.at(-1)));
+    });
+  });
+
+  test('every column of the PDF and the CSV adds up', () => {
+    assertProperty((statement) => {
+      for (const grid of listAmountGrids(statement)) {
+        const sums = grid[0].map((_, column) =>
+          sumCents(grid.slice(0, -1).map((row) => row[column])),
+        );
+        expect(sums).toEqual(grid.at(-1));
+      }
+    });
+  });
+});
+
+describe('CSV', () => {
+  test.each(['=1+1', '+1', '-5.00', '@SUM(A1)', ' =1', '\t=1', '=1\n+2'])(
+    'the name %j stays text',
+    (name) => {
+      expect(parseCsv(buildStatement([{ name }]))[1][0]).toBe(`'${name}`);
+    },
+  );
+
+  test.each(['rig-1', 'Zoë, "Café"', 'a;=1'])('the name %j is unchanged', (name) => {
+    expect(parseCsv(buildStatement([{ name }]))[1][0]).toBe(name);
+  });
+
+  test('the file has a byte order mark, the period, and negative amounts as numbers', () => {
+    const csv = buildStatementCsv(buildStatement([{ adjustment: '-12.5' }]));
+
+    expect(csv.split('\r\n')).toEqual([
+      '\uFEFF"Machine",Machine ID,From (UTC),To (UTC),GPU (USD),Storage (USD),Bandwidth (USD),Adjustments (USD),Total (USD)',
+      '"rig",1,2026-11-01,2026-11-18,10.00,0.00,0.00,-12.50,-2.50',
+      '"Total",,2026-11-01,2026-11-18,10.00,0.00,0.00,-12.50,-2.50',
+      '',
+    ]);
+  });
+});
+
+describe('PDF', () => {
+  test('it states the period and the generation time', () => {
+    expect(buildHtml([{}])).toMatch(/Nov 1 – Nov 18, 2026[^]*Nov 18, 2026, 14:05 UTC/);
+  });
+
+  test('a machine name is escaped', () => {
+    expect(buildHtml([{ name: '<img src=x> & "b"' }])).toContain(
+      '&lt;img src=x&gt; &amp; &quot;b&quot;',
+    );
+  });
+
+  test.each([
+    [0, 1],
+    [20, 1],
+    [21, 2],
+    [600, 22],
+  ])('%i machines take %i pages, each with the table header', (machineCount, pageCount) => {
+    expect(buildHtml(Array(machineCount).fill({})).match(/<thead>/g)).toHaveLength(pageCount);
+  });
+
+  test.each([
+    ['2026-11-18T23:59:59Z', true],
+    ['2026-11-19T00:00:00Z', false],
+  ])('for amounts fetched at %s, the note on an incomplete day is %s', (fetchedAt, expected) => {
+    expect(buildHtml([{}], fetchedAt).includes('had not ended')).toBe(expected);
+  });
+});

@@ -1,7 +1,0 @@
-import { createContext } from 'react';
-
-/** @type {import('react').Context<import('@/runtime/loadRuntime').Runtime | null>} */
-export const RuntimeContext = createContext(null);
-
-/** @type {import('react').Context<{ isDemo: boolean, enterDemo: () => Promise<void>, exitDemo: () => void } | null>} */
-export const DemoContext = createContext(null);

@@ -1,0 +1,46 @@
+import { DEFAULT_ALERT_SETTINGS, isAnyAlertEnabled } from '@rackyield/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { saveRegistration } from '@/runtime/alerts/registration';
+import { useAction } from '@/hooks/app/useAction';
+import { useNotificationPermission } from './useNotificationPermission';
+import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+
+/** @typedef {ReturnType<typeof useAlertForm>} AlertForm */
+
+/**
+ * Holds the Alerts screen's edits. They are an overlay of only the edited fields, so a mute saved
+ * meanwhile neither discards them nor is undone by them.
+ */
+export function useAlertForm() {
+  const runtime = useRuntime();
+  const savedSettings = useStoreValue('alerts', (alerts) => alerts.savedSettings);
+  const { requestPermission } = useNotificationPermission();
+  const [edits, setEdits] = useState({});
+  const baseSettings = { ...DEFAULT_ALERT_SETTINGS, ...savedSettings };
+  const settings = replaceEqualDeep(baseSettings, { ...baseSettings, ...edits });
+  const hasEnabledAlert = isAnyAlertEnabled(settings);
+  const saveAction = useAction(async () => {
+    await saveRegistration(runtime, (saved) => ({ ...saved, ...edits }));
+    AccessibilityInfo.announceForAccessibility('Alerts saved');
+    return true;
+  });
+
+  function updateSettings(changes) {
+    setEdits((previousEdits) => ({ ...previousEdits, ...changes }));
+    if (isAnyAlertEnabled(changes)) requestPermission();
+  }
+
+  return {
+    settings,
+    hasEnabledAlert,
+    isSetUp: savedSettings !== null,
+    hasUnsavedEdits: settings !== baseSettings,
+    // The API key goes to the server only if an alert is enabled.
+    canSave: savedSettings !== null || hasEnabledAlert,
+    saveAction,
+    updateSettings,
+    discardEdits: () => setEdits({}),
+  };
+}

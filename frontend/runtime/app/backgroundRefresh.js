@@ -1,0 +1,68 @@
+/** @import { Runtime } from './loadRuntime' */
+import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
+import {
+  RECENT_EARNINGS_QUERY_KEY,
+  refreshRecentEarnings,
+} from '@/runtime/earnings/earningsQueries';
+import { FLEET_QUERY_KEY, refreshFleet } from '@/runtime/fleet/fleetQuery';
+import { loadRuntime } from './loadRuntime';
+import { refreshEntitlement } from '@/runtime/premium/planSync';
+import { restoreSession } from '@/runtime/auth/session';
+import { getWidgetSnapshot } from '@/runtime/widgets/widgetSync';
+
+// Android ends a widget task after 30 s, which includes starting JavaScript and the final writes.
+export const REQUEST_DEADLINE_MS = 20 * SECOND_MS;
+// Android starts one task per widget on the home screen; they share one response.
+export const MIN_FLEET_AGE_MS = MINUTE_MS;
+
+/**
+ * Refreshes the entitlement, the fleet with its uptime sample, the earnings and the widgets without
+ * a user interface. A failed request leaves the cache unchanged.
+ * @param {import('@/services/interfaces').Services} services
+ * @returns {Promise<void>} Resolves once every write is stored. Rejects if storage is unavailable.
+ */
+export async function refreshInBackground(services) {
+  const runtime = await loadRuntime(services);
+  const { auth } = runtime.stores;
+  if (auth.getState().isKeychainLocked) await restoreSession(runtime);
+  if (auth.getState().isKeychainLocked) return;
+  // This repairs widgets whose update at sign-out failed.
+  if (!auth.getState().session) return services.widgets.publish(getWidgetSnapshot(runtime));
+
+  await waitUntilDeadline(
+    Promise.all([refreshOutdatedFleet(runtime), refreshPlanAndEarnings(runtime)]),
+  );
+  // A response delivered after the process resumes would get the time of the resume. A query that
+  // the running app observes is active and continues.
+  await Promise.all(
+    [FLEET_QUERY_KEY, RECENT_EARNINGS_QUERY_KEY].map((queryKey) =>
+      runtime.queryClient.cancelQueries({ queryKey, type: 'inactive' }),
+    ),
+  );
+  // An unchanged snapshot is published too: its age and the date affect how it is drawn.
+  await Promise.all([
+    services.widgets.publish(getWidgetSnapshot(runtime)),
+    runtime.records.read([]),
+  ]);
+}
+
+async function waitUntilDeadline(requests) {
+  let timer;
+  const deadline = new Promise((resolve) => (timer = setTimeout(resolve, REQUEST_DEADLINE_MS)));
+  await Promise.race([requests, deadline]).finally(() => clearTimeout(timer));
+}
+
+async function refreshOutdatedFleet(runtime) {
+  const { fetchedAt } = runtime.stores.fleet.getState();
+  const ageMs = Math.abs(runtime.services.clock.now() - new Date(fetchedAt ?? 0));
+  if (ageMs >= MIN_FLEET_AGE_MS && runtime.backoffs.machines.allowsRequest()) {
+    await refreshFleet(runtime);
+  }
+}
+
+async function refreshPlanAndEarnings(runtime) {
+  await refreshEntitlement(runtime);
+  if (runtime.stores.credential.getState().hasBillingScope !== false) {
+    await refreshRecentEarnings(runtime);
+  }
+}

@@ -1,0 +1,231 @@
+import { MINUTE_MS } from '@rackyield/core';
+import { SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
+import { API_KEY, createTestServices } from '../../../tests/support/app/createTestServices';
+import { createSignedInRuntime, settleRuntime } from '../../../tests/support/app/widgetRuntime';
+import { MIN_FLEET_AGE_MS, refreshInBackground, REQUEST_DEADLINE_MS } from './backgroundRefresh';
+import { startFleetRefresh } from '@/runtime/fleet/fleetQuery';
+import { loadRuntime } from './loadRuntime';
+import { signOut } from '@/runtime/auth/session';
+
+const CLOSED_DURATION_MS = 30 * MINUTE_MS;
+
+/** Returns the services of a new process, started some time after the app was last open. */
+async function createClosedApp({ closedDurationMs = CLOSED_DURATION_MS, ...options } = {}) {
+  const { services } = await createSignedInRuntime(options);
+  await jest.advanceTimersByTimeAsync(closedDurationMs);
+  return { ...services };
+}
+
+const getAccount = ({ widgets }) => widgets.getLastSnapshot().account;
+const countRequests = ({ fakeMarketplace }, endpointName) =>
+  fakeMarketplace.getRequests(endpointName).length;
+
+test('the widgets get the new fleet and the earnings', async () => {
+  const services = await createClosedApp({ balance: 12.5 });
+  services.fakeMarketplace.setOffline(API_KEY, 1);
+
+  await refreshInBackground(services);
+
+  expect(getAccount(services).fleet.machines[0].reading.status).toBe('offline');
+  expect(getAccount(services).earnings.balance).toBe('$12.50');
+});
+
+test('the cache and the uptime sample are stored before it resolves', async () => {
+  const services = await createClosedApp();
+  const { multiSet } = services.storage;
+  const storedKeys = [];
+  services.storage.multiSet = async (entries) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    await multiSet(entries);
+    storedKeys.push(...entries.map(([key]) => key));
+  };
+
+  const keysAtCompletion = refreshInBackground(services).then(() => [...storedKeys]);
+  await jest.advanceTimersByTimeAsync(REQUEST_DEADLINE_MS);
+
+  expect(await keysAtCompletion).toEqual(
+    expect.arrayContaining(['rackyield.cache.["machines"]', 'rackyield.uptime.2026-11-18']),
+  );
+});
+
+test("a reorder made during the task's request is kept", async () => {
+  const services = await createClosedApp();
+  const releaseResponses = services.fakeMarketplace.holdResponses('machines');
+  const refresh = refreshInBackground(services);
+  await settleRuntime();
+
+  (await loadRuntime(services)).stores.order.setState({ machineIds: ['2', '1'] });
+  releaseResponses();
+  await refresh;
+
+  const nextLaunch = await loadRuntime({ ...services });
+  expect(nextLaunch.stores.order.getState().machineIds).toEqual(['2', '1']);
+});
+
+test("a sign-out during the task's request leaves no data", async () => {
+  const services = await createClosedApp();
+  const releaseResponses = services.fakeMarketplace.holdResponses();
+  const refresh = refreshInBackground(services);
+  await settleRuntime();
+
+  await signOut(await loadRuntime(services));
+  releaseResponses();
+  await refresh;
+
+  expect(services.widgets.getLastSnapshot()).toEqual(SIGNED_OUT_SNAPSHOT);
+  expect(await services.storage.getAllKeys()).toEqual([]);
+});
+
+test('concurrent tasks share one request per endpoint', async () => {
+  const services = await createClosedApp();
+
+  await Promise.all([refreshInBackground(services), refreshInBackground(services)]);
+
+  expect(countRequests(services, 'machines')).toBe(1);
+  expect(countRequests(services, 'earnings')).toBe(1);
+});
+
+test.each([
+  [MIN_FLEET_AGE_MS - 1, 0],
+  [MIN_FLEET_AGE_MS, 1],
+])('a fleet that is %i ms old causes %i requests', async (closedDurationMs, expectedCount) => {
+  const services = await createClosedApp({ closedDurationMs });
+
+  await refreshInBackground(services);
+
+  expect(countRequests(services, 'machines')).toBe(expectedCount);
+});
+
+test('no request is sent during a backoff', async () => {
+  const services = await createClosedApp();
+  services.fakeMarketplace.setFailure('all', 'rateLimited');
+  await refreshInBackground(services);
+  services.fakeMarketplace.clearRequests();
+
+  await refreshInBackground(services);
+
+  expect(countRequests(services, 'all')).toBe(0);
+});
+
+test('failed requests leave the snapshot unchanged', async () => {
+  const services = await createClosedApp();
+  const previousAccount = getAccount(services);
+  services.fakeMarketplace.setFailure('all', 'serverError');
+
+  await refreshInBackground(services);
+
+  expect(getAccount(services)).toEqual({ ...previousAccount, earnings: null });
+});
+
+test('a lapse locks the earnings without requesting them', async () => {
+  const services = await createClosedApp();
+  services.billing.lapse();
+
+  await refreshInBackground(services);
+
+  expect(getAccount(services).isPremium).toBe(false);
+  expect(countRequests(services, 'earnings')).toBe(0);
+});
+
+test('an unavailable store keeps Premium', async () => {
+  const services = await createClosedApp();
+  services.billing.setStoreAvailable(false);
+
+  await refreshInBackground(services);
+
+  expect(getAccount(services).isPremium).toBe(true);
+});
+
+test('a key without billing permission is asked for earnings only once', async () => {
+  const services = await createClosedApp({ permissions: ['machine_read'] });
+  await refreshInBackground(services);
+  await jest.advanceTimersByTimeAsync(CLOSED_DURATION_MS);
+
+  await refreshInBackground(services);
+
+  expect(getAccount(services).lacksBillingScope).toBe(true);
+  expect(countRequests(services, 'earnings')).toBe(1);
+});
+
+test('a rejected key signs the widgets out', async () => {
+  const services = await createClosedApp({ isPremium: false });
+  services.fakeMarketplace.revokeKey(API_KEY);
+
+  await refreshInBackground(services);
+
+  expect(services.widgets.getLastSnapshot()).toEqual(SIGNED_OUT_SNAPSHOT);
+});
+
+test('without a session the signed-out snapshot is published and nothing is requested', async () => {
+  const services = createTestServices();
+
+  await refreshInBackground(services);
+
+  expect(countRequests(services, 'all')).toBe(0);
+  expect(services.widgets.getSnapshots()).toEqual([{ version: 1, account: null }]);
+});
+
+test('a locked keychain publishes nothing', async () => {
+  const services = await createClosedApp();
+  const previousSnapshots = services.widgets.getSnapshots();
+  jest.spyOn(services.keychain, 'readKey').mockRejectedValue(new Error('The keychain is locked'));
+
+  await refreshInBackground(services);
+  await settleRuntime();
+
+  expect(services.widgets.getSnapshots()).toEqual(previousSnapshots);
+});
+
+test('a keychain that was locked at launch is read again', async () => {
+  const services = await createClosedApp();
+  jest
+    .spyOn(services.keychain, 'readKey')
+    .mockRejectedValueOnce(new Error('The keychain is locked'));
+  await loadRuntime(services);
+
+  await refreshInBackground(services);
+
+  expect(countRequests(services, 'machines')).toBe(1);
+});
+
+describe('when nothing answers', () => {
+  async function refreshUntilDeadline(services) {
+    const releaseResponses = services.fakeMarketplace.holdResponses();
+    services.billing.holdCalls();
+    const onCompletion = jest.fn();
+    refreshInBackground(services).then(onCompletion);
+    await jest.advanceTimersByTimeAsync(REQUEST_DEADLINE_MS);
+    return { onCompletion, releaseResponses };
+  }
+
+  test('it resolves at the deadline', async () => {
+    const { onCompletion } = await refreshUntilDeadline(await createClosedApp());
+
+    expect(onCompletion).toHaveBeenCalled();
+  });
+
+  test('a response after the deadline is discarded', async () => {
+    const services = await createClosedApp();
+    const { fetchedAt } = getAccount(services).fleet;
+    const { releaseResponses } = await refreshUntilDeadline(services);
+
+    releaseResponses();
+    await settleRuntime();
+
+    expect(getAccount(services).fleet.fetchedAt).toBe(fetchedAt);
+  });
+
+  test("the running app's request continues after the deadline", async () => {
+    const services = await createClosedApp();
+    const runtime = await loadRuntime(services);
+    services.fakeMarketplace.holdResponses();
+    const stopRefresh = startFleetRefresh(runtime);
+    await refreshUntilDeadline(services);
+
+    services.fakeMarketplace.releaseResponses();
+    await settleRuntime();
+    stopRefresh();
+
+    expect(getAccount(services).fleet.fetchedAt).toBe(services.clock.now().toISOString());
+  });
+});

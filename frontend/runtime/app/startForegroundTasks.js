@@ -1,0 +1,49 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { retryFailedWrites } from '@/stores/loadStores';
+import { startDeregistrationRetry } from '@/runtime/alerts/deregistration';
+import { startFleetRefresh } from '@/runtime/fleet/fleetQuery';
+import { startPlanSync } from '@/runtime/premium/planSync';
+import { startRegistrationSync } from '@/runtime/alerts/registrationSync';
+import { discardOrphanedKey, restoreSession, runWhileSignedIn } from '@/runtime/auth/session';
+import { startUptimeImport } from '@/runtime/uptime/uptimeImport';
+
+const SESSION_TASKS = [startFleetRefresh, startPlanSync, startRegistrationSync, startUptimeImport];
+
+/**
+ * Starts the work that runs only while the user interface exists. Tasks learn of a resume or a
+ * reconnect from react-query's `focusManager` and `onlineManager`.
+ * @param {import('./loadRuntime').Runtime} runtime
+ * @returns {() => void} Stops every task.
+ */
+export function startForegroundTasks(runtime) {
+  const { services, stores } = runtime;
+
+  function handleAppState(appState) {
+    const isActive = appState !== 'background' && appState !== 'inactive';
+    focusManager.setFocused(isActive);
+    retryFailedWrites(runtime);
+    if (!isActive) return;
+    const checkKeychain = stores.auth.getState().isKeychainLocked
+      ? restoreSession
+      : discardOrphanedKey;
+    // Both leave the state unchanged on failure and run again at the next resume.
+    checkKeychain(runtime).catch(() => {});
+  }
+
+  function handleConnectivity(isConnected) {
+    stores.device.setState({ isConnected });
+    onlineManager.setOnline(isConnected);
+  }
+
+  handleAppState(AppState.currentState);
+  handleConnectivity(true);
+  const appStateSubscription = AppState.addEventListener('change', handleAppState);
+  const stopFunctions = [
+    () => appStateSubscription.remove(),
+    services.network.onChange(handleConnectivity),
+    startDeregistrationRetry(runtime),
+    ...SESSION_TASKS.map((startTask) => runWhileSignedIn(runtime, startTask)),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}

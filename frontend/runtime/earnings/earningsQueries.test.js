@@ -1,0 +1,202 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@rackyield/core';
+import { getDayOfDate } from '@/domain/app/dayRange';
+import { API_KEY, createTestServices } from '../../../tests/support/app/createTestServices';
+import {
+  getEarningsQueryOptions,
+  getRangeQuery,
+  getRecentEarnings,
+  HISTORY_QUERY,
+  MONTH_QUERY,
+  RECENT_EARNINGS_QUERY_KEY,
+  refreshRecentEarnings,
+} from './earningsQueries';
+import { loadRuntime } from '@/runtime/app/loadRuntime';
+import { connectKey, signOut } from '@/runtime/auth/session';
+
+const EARNINGS = Object.entries({ '2019-12-31': 1, '2026-01-01': 20, '2026-11-18': 300 }).map(
+  ([date, amount]) => ({
+    machine_id: 1,
+    day: getDayOfDate(date),
+    gpu_earn: amount,
+  }),
+);
+
+async function createRuntime({ isPremium = true, ...options } = {}) {
+  const services = createTestServices({ earnings: EARNINGS, balance: 5, ...options });
+  const runtime = await loadRuntime(services);
+  await connectKey(runtime, API_KEY);
+  runtime.stores.plan.setState({ entitlement: { premium: isPremium } });
+  return { runtime, marketplace: services.fakeMarketplace };
+}
+
+async function runQuery(runtime, earningsQuery) {
+  const { queryClient } = runtime;
+  queryClient.prefetchQuery(getEarningsQueryOptions(runtime, earningsQuery));
+  await jest.advanceTimersByTimeAsync(25 * SECOND_MS);
+  return queryClient.getQueryState(earningsQuery.queryKey);
+}
+
+describe('refreshRecentEarnings', () => {
+  test('it makes the figures available without a user interface', async () => {
+    const { runtime } = await createRuntime();
+
+    await refreshRecentEarnings(runtime);
+
+    expect(getRecentEarnings(runtime)).toEqual({
+      today: '300.00',
+      last30: '300.00',
+      balance: '5',
+      dayNumber: getDayOfDate('2026-11-18'),
+      fetchedAt: '2026-11-18T14:02:00.000Z',
+    });
+  });
+
+  test.each([
+    ['2026-11-18T14:02:00Z', 4, 1],
+    ['2026-11-18T14:02:00Z', 5, 2],
+    ['2026-11-18T23:59:30Z', 1, 2],
+  ])(
+    'a call at %s and one %i min later make %i requests',
+    async (currentTime, minuteCount, expectedCount) => {
+      const { runtime, marketplace } = await createRuntime({ currentTime });
+      await refreshRecentEarnings(runtime);
+      await jest.advanceTimersByTimeAsync(minuteCount * MINUTE_MS);
+
+      await refreshRecentEarnings(runtime);
+
+      expect(marketplace.getRequests('earnings')).toHaveLength(expectedCount);
+    },
+  );
+
+  test.each([
+    [89, 1],
+    [90, 2],
+  ])(
+    'a call %i s after Retry-After: 90 brings the requests to %i',
+    async (secondCount, expectedCount) => {
+      const { runtime, marketplace } = await createRuntime();
+      marketplace.setFailure('earnings', 'rateLimitedWithRetryAfter');
+      await refreshRecentEarnings(runtime);
+      await jest.advanceTimersByTimeAsync(secondCount * SECOND_MS);
+
+      await refreshRecentEarnings(runtime);
+
+      expect(marketplace.getRequests('earnings')).toHaveLength(expectedCount);
+    },
+  );
+
+  test('it makes no request on the free plan', async () => {
+    const { runtime, marketplace } = await createRuntime({ isPremium: false });
+
+    await refreshRecentEarnings(runtime);
+
+    expect(marketplace.getRequests('earnings')).toEqual([]);
+  });
+
+  test('it shares the queue with the other queries', async () => {
+    const { runtime, marketplace } = await createRuntime();
+
+    refreshRecentEarnings(runtime);
+    await runQuery(runtime, MONTH_QUERY);
+
+    const [first, second] = marketplace.getRequests('earnings');
+    expect(second.receivedAt - first.receivedAt).toBe(2500);
+  });
+
+  test('a response that arrives after sign-out changes nothing', async () => {
+    const { runtime, marketplace } = await createRuntime();
+    marketplace.holdResponses('earnings');
+    const refresh = refreshRecentEarnings(runtime);
+    await jest.advanceTimersByTimeAsync(0);
+    await signOut(runtime);
+
+    marketplace.releaseResponses();
+    await refresh;
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(runtime.queryClient.getQueryData(RECENT_EARNINGS_QUERY_KEY)).toBeUndefined();
+    expect(runtime.stores.credential.getState().hasBillingScope).toBeNull();
+  });
+});
+
+test.each([
+  [null, true],
+  ['missingRouteAccess', false],
+  ['unauthorized', false],
+  ['forbidden', null],
+  ['serverError', null],
+])('the failure %s sets hasBillingScope to %s', async (failureName, expected) => {
+  const { runtime, marketplace } = await createRuntime();
+  if (failureName) marketplace.setFailure('earnings', failureName);
+
+  await refreshRecentEarnings(runtime);
+
+  expect(runtime.stores.credential.getState().hasBillingScope).toBe(expected);
+});
+
+describe('the total of earlier months', () => {
+  test('a refused range is requested one year at a time', async () => {
+    const { runtime, marketplace } = await createRuntime();
+    marketplace.setMaxEarningsDayCount(366);
+
+    const { data } = await runQuery(runtime, HISTORY_QUERY);
+
+    expect(data.total).toBe('21.00');
+    expect(marketplace.getRequests('earnings').map(({ status }) => status)).toEqual([
+      400,
+      ...Array(9).fill(200),
+    ]);
+  });
+
+  test('a timeout falls back to years too', async () => {
+    const { runtime, marketplace } = await createRuntime();
+    marketplace.setFailure('earnings', 'connectionDropped', { requestCount: 1 });
+
+    expect((await runQuery(runtime, HISTORY_QUERY)).data.total).toBe('21.00');
+  });
+
+  test('a failed year gives an error instead of a partial total', async () => {
+    const { runtime, marketplace } = await createRuntime();
+    marketplace.setMaxEarningsDayCount(365);
+
+    expect(await runQuery(runtime, HISTORY_QUERY)).toMatchObject({
+      data: undefined,
+      error: { status: 400 },
+    });
+  });
+
+  test('a rate limit does not fall back to years', async () => {
+    const { runtime, marketplace } = await createRuntime();
+    marketplace.setFailure('earnings', 'rateLimited');
+
+    await runQuery(runtime, HISTORY_QUERY);
+
+    expect(marketplace.getRequests('earnings')).toHaveLength(1);
+  });
+
+  test.each([
+    [5, 1],
+    [6, 2],
+  ])('a second use after %i h brings the requests to %i', async (hourCount, expectedCount) => {
+    const { runtime, marketplace } = await createRuntime();
+    await runQuery(runtime, HISTORY_QUERY);
+    await jest.advanceTimersByTimeAsync(hourCount * HOUR_MS);
+
+    await runQuery(runtime, HISTORY_QUERY);
+
+    expect(marketplace.getRequests('earnings')).toHaveLength(expectedCount);
+  });
+});
+
+test('a refused statement period is requested one month at a time', async () => {
+  const { runtime, marketplace } = await createRuntime();
+  marketplace.setMaxEarningsDayCount(31);
+  const range = { startDay: getDayOfDate('2025-12-15'), endDay: getDayOfDate('2026-02-01') };
+
+  const { data } = await runQuery(runtime, getRangeQuery(range, getDayOfDate('2026-11-18')));
+
+  expect(data.totals.total).toBe('20.00');
+  expect(marketplace.getRequests('earnings').map(({ status }) => status)).toEqual([
+    400, 200, 200, 200,
+  ]);
+});

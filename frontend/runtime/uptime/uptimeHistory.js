@@ -1,0 +1,73 @@
+/** @import { Runtime } from '@/runtime/app/loadRuntime' */
+import { getUptimeSlot } from '@rackyield/core';
+import { listMonthDates } from '@/domain/app/calendar';
+import { addSamples, groupServerTotalsByDate, mergeDayRecord } from '@/domain/uptime/uptime';
+import { FLEET_QUERY_HASH } from '@/runtime/fleet/fleetQuery';
+import { onQuerySuccess } from '@/runtime/app/queryCache';
+
+// One record per day keeps each write small, and limits what a corrupt record can lose.
+const getPhoneRecordName = (date) => `uptime.${date}`;
+const getServerRecordName = (date) => `serverUptime.${date}`;
+
+/**
+ * Returns the key of the query that holds a month's stored records.
+ * @param {string} month
+ * @returns {string[]}
+ */
+export function getUptimeQueryKey(month) {
+  return ['uptime', month];
+}
+
+/**
+ * Records an uptime sample for every machine list that arrives.
+ * @param {Runtime} runtime
+ */
+export function startUptimeSampling({ queryClient, records }) {
+  onQuerySuccess(queryClient, async ({ queryHash, state }) => {
+    if (queryHash !== FLEET_QUERY_HASH) return;
+    const { machines, fetchedAt } = state.data;
+    const { date, slotIndex } = getUptimeSlot(new Date(fetchedAt));
+    let hasNewSample = false;
+    await records.update([getPhoneRecordName(date)], (dayRecord) => {
+      const nextRecord = addSamples(dayRecord, machines, slotIndex);
+      hasNewSample = nextRecord !== dayRecord;
+      return nextRecord;
+    });
+    if (hasNewSample) {
+      queryClient.invalidateQueries({ queryKey: getUptimeQueryKey(date.slice(0, 7)) });
+    }
+  });
+}
+
+/**
+ * Reads a month's records from storage.
+ * @param {Runtime} runtime
+ * @param {string} month
+ * @returns {Promise<import('@/domain/uptime/uptime').MonthRecords>}
+ */
+export async function readUptimeMonth({ records }, month) {
+  const dates = listMonthDates(month);
+  const [phoneDays, serverDays] = await Promise.all([
+    records.read(dates.map(getPhoneRecordName)),
+    records.read(dates.map(getServerRecordName)),
+  ]);
+  return { dates, phoneDays, serverDays };
+}
+
+/**
+ * Fetches the server's totals and adds them to storage, where they outlast the registration.
+ * @param {Runtime} runtime
+ * @param {{ month: string, machineId?: string }} query Without `machineId`, the whole fleet.
+ * @returns {Promise<void>}
+ */
+export async function importServerUptime({ services, stores, records, queryClient }, query) {
+  const { installationToken, signal } = stores.auth.getState().session;
+  const monthlyUptime = await services.notificationServer.getUptime(installationToken, query);
+  if (signal.aborted) return;
+  const recordsByDate = groupServerTotalsByDate(monthlyUptime);
+  const dates = Object.keys(recordsByDate);
+  await records.update(dates.map(getServerRecordName), (dayRecord, index) =>
+    mergeDayRecord(dayRecord, recordsByDate[dates[index]]),
+  );
+  await queryClient.invalidateQueries({ queryKey: getUptimeQueryKey(query.month) });
+}

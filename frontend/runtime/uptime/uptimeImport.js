@@ -1,0 +1,41 @@
+/** @import { Runtime } from '@/runtime/app/loadRuntime' */
+import { DAY_MS } from '@rackyield/core';
+import { addMonths, getUtcMonth } from '@/domain/app/calendar';
+import { FLEET_QUERY_HASH } from '@/runtime/fleet/fleetQuery';
+import { onQuerySuccess } from '@/runtime/app/queryCache';
+import { importServerUptime } from './uptimeHistory';
+
+const UPTIME_IMPORT_QUERY_KEY = ['uptimeImport'];
+const SERVER_RETENTION_MONTH_COUNT = 24;
+
+async function importMonthsSinceLastImport(runtime, signal) {
+  const currentMonth = getUtcMonth(runtime.services.clock.now());
+  const lastMonth = runtime.queryClient.getQueryData(UPTIME_IMPORT_QUERY_KEY)?.month;
+  const firstMonth = lastMonth ?? addMonths(currentMonth, -1);
+  const months = Array.from({ length: SERVER_RETENTION_MONTH_COUNT }, (_, index) =>
+    addMonths(currentMonth, -index),
+  ).filter((month) => month === currentMonth || month >= firstMonth);
+  for (const month of months) {
+    if (!signal.aborted) await importServerUptime(runtime, { month });
+  }
+  return { month: currentMonth };
+}
+
+/**
+ * Copies the whole fleet's server uptime to the phone once a day, after a refresh, so that a lapse
+ * does not lose the months and machines that the user never opened.
+ * @param {Runtime} runtime
+ * @returns {() => void} Stops importing.
+ */
+export function startUptimeImport(runtime) {
+  const { queryClient, stores } = runtime;
+  return onQuerySuccess(queryClient, ({ queryHash }) => {
+    if (queryHash !== FLEET_QUERY_HASH || !stores.alerts.getState().isRegistered) return;
+    queryClient.prefetchQuery({
+      queryKey: UPTIME_IMPORT_QUERY_KEY,
+      queryFn: ({ signal }) => importMonthsSinceLastImport(runtime, signal),
+      staleTime: DAY_MS,
+      meta: { persist: true },
+    });
+  });
+}

@@ -1,0 +1,54 @@
+/** @import { Runtime } from '@/runtime/app/loadRuntime' */
+import { hashKey } from '@tanstack/react-query';
+import { buildWidgetSnapshot, SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
+import { getRecentEarnings, RECENT_EARNINGS_QUERY_KEY } from '@/runtime/earnings/earningsQueries';
+import { onQuerySuccess } from '@/runtime/app/queryCache';
+
+const INPUT_STORE_NAMES = ['auth', 'credential', 'plan', 'alerts', 'fleet'];
+
+/**
+ * Returns the snapshot of the runtime's current state.
+ * @param {Runtime} runtime
+ * @returns {import('@/widgets/snapshot').WidgetSnapshot | null} Null while the keychain is locked,
+ *   because whether the user is signed in is then unknown.
+ */
+export function getWidgetSnapshot(runtime) {
+  const { auth, ...states } = Object.fromEntries(
+    INPUT_STORE_NAMES.map((name) => [name, runtime.stores[name].getState()]),
+  );
+  if (auth.isKeychainLocked) return null;
+  if (!auth.session) return SIGNED_OUT_SNAPSHOT;
+  return buildWidgetSnapshot({ ...states, earnings: getRecentEarnings(runtime) });
+}
+
+/**
+ * Publishes the widget snapshot at launch and whenever it changes. It makes no request.
+ * @param {Runtime} runtime
+ */
+export function startWidgetSync(runtime) {
+  const { services, stores, queryClient } = runtime;
+  // Without a credential the widgets already show the signed-out state, so nothing is written.
+  let publishedText = stores.credential.getState().installationToken
+    ? null
+    : JSON.stringify(SIGNED_OUT_SNAPSHOT);
+
+  function publishIfChanged() {
+    const snapshot = getWidgetSnapshot(runtime);
+    const text = JSON.stringify(snapshot);
+    if (snapshot === null || text === publishedText) return;
+    publishedText = text;
+    // After a failure, the next change of any input publishes again.
+    services.widgets.publish(snapshot).catch(() => (publishedText = null));
+  }
+
+  // A sign-out or a refresh updates several stores in turn; only their final state is published.
+  const schedulePublish = () => Promise.resolve().then(publishIfChanged);
+
+  schedulePublish();
+  INPUT_STORE_NAMES.forEach((name) => stores[name].subscribe(schedulePublish));
+  const earningsQueryHash = hashKey(RECENT_EARNINGS_QUERY_KEY);
+  onQuerySuccess(
+    queryClient,
+    ({ queryHash }) => queryHash === earningsQueryHash && schedulePublish(),
+  );
+}

@@ -48,6 +48,10 @@ export const PERSISTENT_STATES = {
     /** @type {Record<string, import('@/domain/profit/costs').MachineCosts>} */
     byMachineId: {},
   },
+  sites: {
+    /** @type {import('@/domain/sites/sites').Site[]} */
+    items: [],
+  },
   deregistrations: {
     /** @type {string[]} Installation tokens whose registration still has to be deleted. */
     pendingTokens: [],

@@ -16,6 +16,7 @@ module.exports = {
       ...OTHER_PATTERNS,
     ],
     transform: {
+      '\\.mjs$': 'babel-jest',
       // Without this caller Jest skips the React Compiler, and render counts differ from the app's.
       '/frontend/.+\\.js$': [
         'babel-jest',

@@ -6,6 +6,7 @@ export const TEST_KEYS = {
   noBilling: 'test-no-billing',
   noMachineRead: 'test-no-machine-read',
   twoFactor: 'test-two-factor',
+  sites: 'test-sites',
   large: 'test-large',
   new: 'test-new',
 };
@@ -17,6 +18,7 @@ export const TEST_KEY_DESCRIPTIONS = {
   noBilling: 'No billing permission',
   noMachineRead: 'No machine permission',
   twoFactor: 'Requires two-factor authentication',
+  sites: '25 machines in Berlin and Helsinki',
   large: '600 machines',
   new: 'One new machine, no earnings yet',
 };

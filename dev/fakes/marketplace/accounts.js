@@ -3,6 +3,7 @@ import { generateEarningsRows } from '../../../frontend/demo/sampleData/earnings
 import { SAMPLE_MACHINE_ROWS } from '../../../frontend/demo/sampleData/machineRows.js';
 import { TEST_KEYS } from '../testKeys.js';
 import { generateMachineRows, IRREGULAR_MACHINE_ROWS, NEW_MACHINE_ROW } from './machineRows.js';
+import { TWO_SITE_ROWS } from './twoSiteRows.js';
 
 /**
  * @typedef {object} AccountOptions
@@ -40,6 +41,7 @@ export const BUILT_IN_ACCOUNTS = [
   { apiKey: TEST_KEYS.noBilling, machines: SAMPLE_MACHINE_ROWS, permissions: ['machine_read'] },
   { apiKey: TEST_KEYS.noMachineRead, permissions: ['billing_read'] },
   { apiKey: TEST_KEYS.twoFactor, requiresTwoFactor: true },
+  { apiKey: TEST_KEYS.sites, machines: TWO_SITE_ROWS },
   { apiKey: TEST_KEYS.large, machines: generateMachineRows({ machineCount: 600 }) },
   { apiKey: TEST_KEYS.new, machines: [NEW_MACHINE_ROW], earnings: [] },
 ];

@@ -11,6 +11,7 @@ export * from './marketplace/errors.js';
 export * from './marketplace/parseEarnings.js';
 export * from './marketplace/parseMachineList.js';
 export * from './marketplace/parseMarketMetrics.js';
+export * from './marketplace/rateLimit.js';
 export * from './problems/findMachineProblems.js';
 export * from './time.js';
 export * from './uptime.js';

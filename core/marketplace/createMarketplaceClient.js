@@ -3,18 +3,19 @@
  * @import { EarningsReport } from './parseEarnings.js'
  * @import { GpuMarket } from './parseMarketMetrics.js'
  */
-import { HOUR_MS, SECOND_MS } from '../time.js';
+import { SECOND_MS } from '../time.js';
 import { classifyMarketplaceError, MarketplaceError } from './errors.js';
 import { parseEarnings } from './parseEarnings.js';
 import { parseMachineList } from './parseMachineList.js';
 import { parseMarketMetrics } from './parseMarketMetrics.js';
+import { parseRetryAfter } from './rateLimit.js';
 
 export const MARKETPLACE_ORIGIN = 'https://console.vast.ai';
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 const MIN_FAILURE_STATUS = 300;
 const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
-// Bounds how long one response can suspend monitoring.
-const MAX_RETRY_AFTER_MS = HOUR_MS;
+// axios's code depends on its adapter.
+const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
 
 /**
  * @typedef {object} KeyedRequest
@@ -51,7 +52,7 @@ export function createMarketplaceClient({ httpClient, clock = { now: () => new D
         maxRedirects: 0,
       });
     } catch (error) {
-      throw createResponseError(error.response);
+      throw createRequestError(error, clock.now());
     }
     try {
       return parseBody(response.data);
@@ -82,13 +83,13 @@ export function createMarketplaceClient({ httpClient, clock = { now: () => new D
   };
 }
 
-function createResponseError(response) {
+function createRequestError({ response, code }, currentTime) {
   // axios rejects a 2xx response only if its body did not arrive, which is a network failure.
   const status = response?.status >= MIN_FAILURE_STATUS ? response.status : null;
-  const retryAfterMs = Number(response?.headers?.['retry-after']) * SECOND_MS;
   return new MarketplaceError({
     kind: classifyMarketplaceError({ status, body: response?.data }),
     status,
-    retryAfterMs: retryAfterMs > 0 ? Math.min(retryAfterMs, MAX_RETRY_AFTER_MS) : null,
+    retryAfterMs: parseRetryAfter(response?.headers, currentTime),
+    isTimeout: TIMEOUT_CODES.includes(code),
   });
 }

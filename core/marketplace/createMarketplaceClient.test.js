@@ -20,11 +20,12 @@ async function startMarketplace(context, handleRequest, adapter = 'http') {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   context.after(() => server.close().closeAllConnections());
   const baseURL = `http://127.0.0.1:${server.address().port}`;
+  const httpClient = axios.create({ baseURL, adapter, proxy: false });
   const client = createMarketplaceClient({
-    httpClient: axios.create({ baseURL, adapter, proxy: false }),
+    httpClient,
     clock: { now: () => new Date(CURRENT_TIME) },
   });
-  return { client, requests };
+  return { client, httpClient, requests };
 }
 
 function createHandler(status, body, headers) {
@@ -97,10 +98,10 @@ for (const [description, status, body, expectedKind] of [
   });
 }
 
-test('a dropped connection is transient and has no status', async (context) => {
+test('a dropped connection is transient, has no status and is no timeout', async (context) => {
   const error = await fetchMachinesError(context, dropConnection);
 
-  assert.deepEqual([error.kind, error.status], ['transient', null]);
+  assert.deepEqual([error.kind, error.status, error.isTimeout], ['transient', null, false]);
 });
 
 test('a connection dropped during the body is transient', async (context) => {
@@ -121,19 +122,25 @@ test('an abort ends a request in flight', async (context) => {
   });
 });
 
-for (const [header, expectedMs] of [
-  ['90', 90_000],
-  ['86400', 3_600_000],
-  ['-5', null],
-  ['soon', null],
-  [undefined, null],
-]) {
-  test(`a Retry-After of ${header} gives retryAfterMs ${expectedMs}`, async (context) => {
-    const handler = createHandler(429, '', header && { 'retry-after': header });
+test('a Retry-After date is counted from the Date of the response', async (context) => {
+  const headers = {
+    date: 'Fri, 15 Jan 2027 09:00:00 GMT',
+    'retry-after': 'Fri, 15 Jan 2027 09:01:30 GMT',
+  };
 
-    const error = await fetchMachinesError(context, handler);
+  const error = await fetchMachinesError(context, createHandler(429, '', headers));
 
-    assert.equal(error.retryAfterMs, expectedMs);
+  assert.equal(error.retryAfterMs, 90_000);
+});
+
+for (const adapter of ['http', 'fetch']) {
+  test(`an unanswered request of the ${adapter} adapter is a timeout`, async (context) => {
+    const { httpClient } = await startMarketplace(context, () => {}, adapter);
+    const get = (path, options) => httpClient.get(path, { ...options, timeout: 20 });
+
+    const request = createMarketplaceClient({ httpClient: { get } }).fetchMachines({ apiKey });
+
+    await assert.rejects(request, { kind: 'transient', status: null, isTimeout: true });
   });
 }
 

@@ -14,14 +14,17 @@ export class MarketplaceError extends Error {
    * @param {MarketplaceErrorKind} details.kind
    * @param {number | null} [details.status] Null when no response arrived.
    * @param {number | null} [details.retryAfterMs]
+   * @param {boolean} [details.isTimeout] The request was sent and not answered in time. Otherwise
+   *   a null `status` means that the connection failed.
    * @param {string} [details.reason] Must not quote the request or the response.
    */
-  constructor({ kind, status = null, retryAfterMs = null, reason = '' }) {
+  constructor({ kind, status = null, retryAfterMs = null, isTimeout = false, reason = '' }) {
     super(`Marketplace request failed: kind=${kind} status=${status} ${reason}`.trim());
     this.name = 'MarketplaceError';
     this.kind = kind;
     this.status = status;
     this.retryAfterMs = retryAfterMs;
+    this.isTimeout = isTimeout;
   }
 }
 

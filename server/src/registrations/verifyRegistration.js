@@ -2,7 +2,7 @@
  * @import { Machine } from '@rackyield/core'
  * @import { Services } from '../createServices.js'
  */
-import { formatTimeOfDay, MarketplaceError, SECOND_MS } from '@rackyield/core';
+import { formatTimeOfDay, MarketplaceError, retryAfterRateLimit, SECOND_MS } from '@rackyield/core';
 import { ApiError } from '../api/ApiError.js';
 import { hashSecret } from '../secrets/createCipher.js';
 import { findRegistration } from './registrationQueries.js';
@@ -60,7 +60,8 @@ async function verifyPurchase({ subscriptionVerifiers, logger }, proof) {
 async function verifyKey({ marketplace, logger }, apiKey) {
   try {
     const signal = AbortSignal.timeout(KEY_CHECK_TIMEOUT_MS);
-    return (await marketplace.fetchMachines({ apiKey, signal })).machines;
+    const fetchMachines = () => marketplace.fetchMachines({ apiKey, signal });
+    return (await retryAfterRateLimit(fetchMachines, { signal })).machines;
   } catch (error) {
     if (!(error instanceof MarketplaceError)) throw error;
     const errorCode = ERROR_CODE_BY_KEY_FAULT[error.kind];

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import LiveChangeDialog from '@/components/fleet/LiveChangeDialog';
@@ -19,15 +19,24 @@ function getRowLayout(_machines, index) {
 
 /** Reorders a fleet of any size in one virtualised column, opened at the pressed machine. */
 export default function ReorderScreen({ route }) {
-  const { machineId } = route.params;
+  const machineId = route.params?.machineId;
   const savedMachines = useFleet() ?? [];
   const { reorderMachines, moveMachine, liveChange, confirmLiveChange, cancelLiveChange } =
     useReorder();
   const { paddingTop, paddingBottom, ...sidePadding } = useScreenLayout().contentPadding;
-  const [initialIndex] = useState(
-    () => savedMachines.findIndex(({ id }) => id === machineId) - ROWS_ABOVE_PRESSED_MACHINE,
-  );
+  const listRef = useRef(null);
+  const hasScrolledRef = useRef(false);
   const machines = liveChange?.machines ?? savedMachines;
+
+  // `initialScrollIndex` leaves the rows above it unmounted in a list that is too short to scroll
+  // that far. A scroll offset is clamped to the content instead.
+  function scrollToPressedMachine() {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    const index = machines.findIndex(({ id }) => id === machineId) - ROWS_ABOVE_PRESSED_MACHINE;
+    const offset = Math.max(index, 0) * REORDER_ROW_HEIGHT;
+    listRef.current.scrollToOffset({ offset, animated: false });
+  }
 
   function finishDrag({ from, to }) {
     playDragFeedback();
@@ -40,6 +49,7 @@ export default function ReorderScreen({ route }) {
         <ScreenHeader hasBackButton title="Reorder" subtitle="Hold a machine, then drag it" />
       </View>
       <ReorderableList
+        ref={listRef}
         data={machines}
         keyExtractor={(machine) => machine.id}
         renderItem={({ item, index }) => (
@@ -51,7 +61,7 @@ export default function ReorderScreen({ route }) {
           />
         )}
         getItemLayout={getRowLayout}
-        initialScrollIndex={initialIndex > ROWS_ABOVE_PRESSED_MACHINE ? initialIndex : undefined}
+        onContentSizeChange={scrollToPressedMachine}
         windowSize={3}
         contentContainerStyle={[sidePadding, { paddingBottom }]}
         onReorder={finishDrag}

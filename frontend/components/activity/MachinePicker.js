@@ -8,7 +8,7 @@ import ListRow from '@/components/ui/ListRow';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import ScreenModal from '@/components/ui/ScreenModal';
 import { formatModelAndId } from '@/domain/fleet/fleet';
-import { searchMachines } from '@/domain/fleet/fleetFilter';
+import { searchMachines } from '@/domain/fleet/searchMachines';
 import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';

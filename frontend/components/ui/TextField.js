@@ -7,14 +7,13 @@ import LiveText from './LiveText';
 
 /**
  * A labelled text input with its error beneath. `children` go inside it, on the right.
- * @param {import('react-native').TextInputProps & { label: string, isLabelHidden?: boolean, errorMessage?: string, hint?: string, onFocusChange?: (isFocused: boolean) => void }} props
+ * @param {import('react-native').TextInputProps & { label: string, isLabelHidden?: boolean, errorMessage?: string, hint?: string }} props
  */
 export default function TextField({
   label,
   isLabelHidden = false,
   errorMessage,
   hint,
-  onFocusChange,
   children,
   ...inputProps
 }) {
@@ -22,11 +21,6 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? theme.accent : theme.border;
   const borderColor = errorMessage ? theme.danger : validBorderColor;
-
-  function changeFocus(hasFocus) {
-    setIsFocused(hasFocus);
-    onFocusChange?.(hasFocus);
-  }
 
   return (
     <View style={styles.field}>
@@ -41,8 +35,8 @@ export default function TextField({
           placeholderTextColor={theme.secondaryText}
           selectionColor={theme.accent}
           {...inputProps}
-          onFocus={() => changeFocus(true)}
-          onBlur={() => changeFocus(false)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: theme.text }]}
         />
         {children}

@@ -5,6 +5,7 @@ import Decimal from 'decimal.js';
 import { sumRoundedMoney } from '@/domain/earnings/earnings';
 import { reuseUnchangedItems } from '@/domain/app/collections';
 import { MISSING_VALUE } from '@/domain/app/formatNumber';
+import { isNicknameVisible } from '@/domain/machine/nickname';
 import { appendNewIds } from './order';
 
 /**
@@ -30,7 +31,8 @@ export function buildFleet({ machines, machineIds, nicknames, isPremium }) {
     .filter((id) => machinesById.has(id))
     .map((id, index) => {
       const machine = machinesById.get(id);
-      const names = { name: nicknames[id] ?? machine.name, hostname: machine.name };
+      const name = isNicknameVisible(nicknames[id]) ? nicknames[id] : machine.name;
+      const names = { name, hostname: machine.name };
       if (isPremium || index === 0) return { ...machine, ...names, isLocked: false };
       return { id, ...names, gpuName: machine.gpuName, gpuCount: machine.gpuCount, isLocked: true };
     });

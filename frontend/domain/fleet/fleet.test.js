@@ -32,6 +32,19 @@ test('a locked machine keeps only its identity', () => {
   });
 });
 
+test('a stored nickname that draws nothing gives way to the hostname', () => {
+  const machines = parseRows([{ id: 1, hostname: 'rig-a' }]);
+
+  const fleet = buildFleet({
+    machines,
+    machineIds: [],
+    nicknames: { 1: '\u200b' },
+    isPremium: true,
+  });
+
+  expect(fleet[0].name).toBe('rig-a');
+});
+
 test('an offline machine’s last occupancy does not count as rented', () => {
   const machines = parseRows([
     { id: 1, gpu_occupancy: 'D x ', timeout: 0 },

@@ -1,5 +1,6 @@
 /** @import { FleetMachine } from '@/domain/fleet/fleet' */
 import { DEFAULT_ALERT_SETTINGS } from '@rackyield/core';
+import { useShallow } from 'zustand/react/shallow';
 import { describeMarketplaceError, OFFLINE_FAILURE } from '@/domain/app/marketplaceFailure';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { useAction } from '@/hooks/app/useAction';
@@ -13,9 +14,9 @@ export function useFleet() {
   return useStoreValue('fleet', (fleet) => fleet.machines);
 }
 
-// A string is compared by value, so a store update with the same names causes no render.
-function serializeMachineNames({ machines }) {
-  return JSON.stringify((machines ?? []).map(({ id, name }) => ({ id, name })));
+function useMachineField(field) {
+  const selectValues = ({ machines }) => (machines ?? []).map((machine) => machine[field]);
+  return useStoreValue('fleet', useShallow(selectValues));
 }
 
 /**
@@ -24,8 +25,9 @@ function serializeMachineNames({ machines }) {
  * @returns {Pick<FleetMachine, 'id' | 'name'>[]}
  */
 export function useMachineNames() {
-  const serializedNames = useStoreValue('fleet', serializeMachineNames);
-  return JSON.parse(serializedNames);
+  const ids = useMachineField('id');
+  const names = useMachineField('name');
+  return ids.map((id, index) => ({ id, name: names[index] }));
 }
 
 /**

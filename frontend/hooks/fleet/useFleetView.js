@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { groupByFilter, searchMachines } from '@/domain/fleet/fleetFilter';
+import { groupByFilter } from '@/domain/fleet/fleetFilter';
+import { searchMachines } from '@/domain/fleet/searchMachines';
 import { useProblems } from '@/hooks/attention/useProblems';
 import { useStoreValue } from '@/hooks/app/useRuntime';
 

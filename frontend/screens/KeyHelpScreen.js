@@ -1,14 +1,11 @@
-import * as Linking from 'expo-linking';
+import ConsoleButton from '@/components/app/ConsoleButton';
 import AppText from '@/components/ui/AppText';
-import LiveText from '@/components/ui/LiveText';
-import Button from '@/components/ui/Button';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { useAction } from '@/hooks/app/useAction';
+import { CONSOLE_URLS } from '@/domain/app/links';
 
-const KEYS_PAGE_URL = 'https://cloud.vast.ai/manage-keys/';
 const STEPS = [
   {
     icon: 'person-outline',
@@ -35,7 +32,6 @@ const STEPS = [
 
 /** The steps to create a read-only key. */
 export default function KeyHelpScreen() {
-  const openKeysPage = useAction(() => Linking.openURL(KEYS_PAGE_URL));
   return (
     <Screen isNarrow>
       <ScreenHeader hasBackButton title="Create a read-only key" subtitle="Takes about a minute" />
@@ -44,12 +40,7 @@ export default function KeyHelpScreen() {
           <ListRow key={step.title} tone="accent" {...step} />
         ))}
       </RowGroup>
-      <Button icon="open-outline" label="Open Vast.ai keys" onPress={openKeysPage.run} />
-      {openKeysPage.error && (
-        <LiveText variant="caption" color="danger" role="alert" selectable isCentered>
-          {`No browser could be opened. Visit ${KEYS_PAGE_URL}`}
-        </LiveText>
-      )}
+      <ConsoleButton label="Open Vast.ai keys" url={CONSOLE_URLS.keys} />
       <AppText variant="caption" isCentered>
         Keep the key private. Even a read-only key can list your instances and add SSH keys.
         Rackyield only reads with it.

@@ -1,50 +1,38 @@
-import RecentActivityCard from '@/components/activity/RecentActivityCard';
-import MuteRow from '@/components/alerts/MuteRow';
-import ListingCard from '@/components/attention/ListingCard';
-import MachineProblems from '@/components/attention/MachineProblems';
-import MachineEarningsCard from '@/components/earnings/MachineEarningsCard';
+import { useState } from 'react';
 import FleetPending from '@/components/fleet/FleetPending';
 import RefreshFailureBanner from '@/components/fleet/RefreshFailureBanner';
-import GpuCard from '@/components/machine/GpuCard';
-import HardwareCard from '@/components/machine/HardwareCard';
-import NicknameRow from '@/components/machine/NicknameRow';
+import MachineMenu from '@/components/machine/MachineMenu';
+import MoneySection from '@/components/machine/MoneySection';
+import OverviewSection from '@/components/machine/OverviewSection';
 import { getStatusAppearance } from '@/components/machine/statusAppearance';
-import UptimeCard from '@/components/uptime/UptimeCard';
-import MarketContextCard from '@/components/market/MarketContextCard';
 import LockedFeature from '@/components/premium/LockedFeature';
-import MachineProfitCard from '@/components/profit/MachineProfitCard';
 import Chip from '@/components/ui/Chip';
-import Columns from '@/components/ui/Columns';
 import EmptyState from '@/components/ui/EmptyState';
-import RowGroup from '@/components/ui/RowGroup';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
+import SegmentedControl from '@/components/ui/SegmentedControl';
 import { formatModelAndId } from '@/domain/fleet/fleet';
+import { useStoreValue } from '@/hooks/app/useRuntime';
 import { useFleetRefresh, useMachine } from '@/hooks/fleet/useFleet';
-import { useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
+
+const SECTIONS = [
+  { value: 'overview', label: 'Overview', Section: OverviewSection },
+  { value: 'money', label: 'Money', Section: MoneySection },
+];
 
 function MachineSections({ machine }) {
-  const isPremium = useIsPremium();
+  const [sectionName, setSectionName] = useState('overview');
+  const { Section } = SECTIONS.find(({ value }) => value === sectionName);
   return (
-    <Columns>
-      <>
-        <GpuCard machine={machine} />
-        <MachineProblems machine={machine} />
-        <UptimeCard machineId={machine.id} />
-        <MachineEarningsCard machine={machine} />
-        {isPremium && <MachineProfitCard machine={machine} />}
-      </>
-      <>
-        {isPremium && <MarketContextCard machine={machine} />}
-        <HardwareCard machine={machine} />
-        <ListingCard machine={machine} />
-        {isPremium && <RecentActivityCard machine={machine} />}
-        <RowGroup>
-          <NicknameRow machine={machine} />
-          {isPremium && <MuteRow machine={machine} />}
-        </RowGroup>
-      </>
-    </Columns>
+    <>
+      <SegmentedControl
+        label="Section"
+        options={SECTIONS}
+        value={sectionName}
+        onChange={setSectionName}
+      />
+      <Section machine={machine} />
+    </>
   );
 }
 
@@ -64,6 +52,7 @@ function UnknownMachine() {
 export default function MachineDetailScreen({ route }) {
   const machine = useMachine(route.params.machineId);
   const refresh = useFleetRefresh();
+  const isLive = machine?.isLocked === false;
   return (
     <Screen refresh={refresh}>
       <ScreenHeader
@@ -71,7 +60,8 @@ export default function MachineDetailScreen({ route }) {
         title={machine?.name ?? 'Machine'}
         subtitle={machine && formatModelAndId(machine)}
       >
-        {machine?.isLocked === false && <Chip {...getStatusAppearance(machine.status)} />}
+        {isLive && <Chip {...getStatusAppearance(machine.status)} />}
+        {isLive && <MachineMenu key={machine.id} machine={machine} />}
       </ScreenHeader>
       <RefreshFailureBanner />
       {!machine && <UnknownMachine />}
@@ -82,7 +72,7 @@ export default function MachineDetailScreen({ route }) {
         />
       )}
       {/* A notification can switch the machine, and an open dialog must not follow. */}
-      {machine?.isLocked === false && <MachineSections key={machine.id} machine={machine} />}
+      {isLive && <MachineSections key={machine.id} machine={machine} />}
     </Screen>
   );
 }

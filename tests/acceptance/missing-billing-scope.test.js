@@ -73,7 +73,7 @@ test('pulling to refresh detects that the key has gained the permission', async 
 test('Machine Detail names the missing permission', async () => {
   await launchWithoutScope();
 
-  await openMachine('rig-a');
+  await openMachine('rig-a', 'Money');
 
   expect(screen.getByText('Needs a key with billing read permission')).toBeOnTheScreen();
 });

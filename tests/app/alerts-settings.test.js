@@ -21,6 +21,7 @@ const getSegment = (name) => screen.getByRole('radio', { name });
 
 async function muteFirstMachine(durationLabel) {
   await openLink('rackyield://machine/1');
+  await press('More');
   await press('Mute');
   await press(durationLabel);
 }

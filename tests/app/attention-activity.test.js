@@ -12,6 +12,7 @@ import {
   openLink,
   openTab,
   press,
+  saveNickname,
   pullToRefresh,
   readStorage,
   setAirplaneMode,
@@ -73,9 +74,7 @@ describe('the list', () => {
   test('uses a machine’s nickname', async () => {
     await launchActivity(EVENTS);
     await press(/^rig-a stopped/);
-    await press(/Nickname/);
-    await typeText('Nickname', 'Basement');
-    await press('Save');
+    await saveNickname('Basement');
 
     await press('Back');
 

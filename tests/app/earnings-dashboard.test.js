@@ -5,8 +5,8 @@ import {
   openMachine,
   openTab,
   press,
+  saveNickname,
   readStorage,
-  typeText,
 } from '../support/app/driver';
 import {
   advanceRequests,
@@ -117,9 +117,7 @@ describe('table by machine', () => {
   test('a row uses the nickname', async () => {
     await launchWithEarnings();
     await openMachine('rig-a');
-    await press(/Nickname/);
-    await typeText('Nickname', 'Basement');
-    await press('Save');
+    await saveNickname('Basement');
     await press('Back');
 
     await openDashboard();
@@ -148,7 +146,7 @@ describe('Machine Detail', () => {
   test('the card splits the earnings of that machine', async () => {
     await launchWithEarnings();
 
-    await openMachine('rig-b');
+    await openMachine('rig-b', 'Money');
 
     expect(getCard()).toHaveTextContent(
       'Earned this month$30.50GPU$28.00Storage$2.00Bandwidth$0.50',
@@ -158,7 +156,7 @@ describe('Machine Detail', () => {
   test('a machine that the report omits earned 0.00', async () => {
     await launchWithEarnings({ earnings: [] });
 
-    await openMachine('rig-b');
+    await openMachine('rig-b', 'Money');
 
     expect(getCard()).toHaveTextContent(/^Earned this month\$0\.00/);
   });
@@ -167,7 +165,7 @@ describe('Machine Detail', () => {
     const { fakeMarketplace } = await launchWithEarnings();
     fakeMarketplace.setFailure('earnings', 'serverError');
 
-    await openMachine('rig-b');
+    await openMachine('rig-b', 'Money');
 
     expect(getCard()).toHaveTextContent(/^Earned this month—Vast\.ai is not responding/);
   });
@@ -175,7 +173,7 @@ describe('Machine Detail', () => {
   test('the free plan shows a locked card and makes no earnings request', async () => {
     const { fakeMarketplace } = await launchWithEarnings({ isPremium: false });
 
-    await openMachine('rig-a');
+    await openMachine('rig-a', 'Money');
 
     expect(screen.getByRole('button', { name: /earnings with Premium/ })).toBeOnTheScreen();
     expect(fakeMarketplace.getRequests('earnings')).toEqual([]);

@@ -6,6 +6,7 @@ import {
   launchSignedIn,
   openMachine,
   press,
+  saveNickname,
   typeText,
 } from '../support/app/driver';
 
@@ -27,9 +28,8 @@ async function search(query) {
 
 async function setNickname(machineName, nickname) {
   await openMachine(machineName);
-  await press(/Nickname/);
-  await typeText('Nickname', nickname);
-  await press('Save');
+  await saveNickname(nickname);
+  await press('Done');
 }
 
 test('the default screen has no filter chips', () => {
@@ -135,7 +135,8 @@ test('an empty nickname restores the marketplace’s name', async () => {
 });
 
 test('a nickname that is too long gets a message and stays in the field', async () => {
-  await setNickname('oslo-01', 'x'.repeat(41));
+  await openMachine('oslo-01');
+  await saveNickname('x'.repeat(41));
 
   expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('x'.repeat(41));

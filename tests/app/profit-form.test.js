@@ -23,7 +23,7 @@ const MACHINES = [
 
 async function switchToMachine(name) {
   await press('Back');
-  await openMachine(name);
+  await openMachine(name, 'Money');
 }
 
 async function shareCostsOverSavedOnes() {
@@ -147,7 +147,7 @@ describe('saved costs', () => {
     const services = await launchOnMachine();
     await addCosts();
     await launchApp(services);
-    await openMachine('rig-a');
+    await openMachine('rig-a', 'Money');
 
     expect(screen.getByText('$12.64')).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe('saved costs', () => {
     await press(/Replace key/);
     await submitKey('second-key', 'Use this key');
     await openTab('Fleet');
-    await openMachine('rig-a');
+    await openMachine('rig-a', 'Money');
 
     expect(screen.getByText('$12.64')).toBeOnTheScreen();
   });

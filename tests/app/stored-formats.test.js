@@ -44,7 +44,7 @@ describe.each([[1, version1Records]])('storage format %i', (_version, recordsByK
   });
 
   test('opens the costs', async () => {
-    await openMachine('rig-a');
+    await openMachine('rig-a', 'Money');
     await press('Edit costs');
 
     expect(screen.getByDisplayValue('0.15')).toBeOnTheScreen();

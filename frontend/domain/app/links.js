@@ -10,3 +10,9 @@ export const EARNINGS_LINK = `${LINK_PREFIX}earnings`;
 export function getMachineLink(machineId) {
   return `${LINK_PREFIX}machine/${encodeURIComponent(machineId)}`;
 }
+
+/** The pages of the marketplace's console on which a host acts. The app itself only reads. */
+export const CONSOLE_URLS = {
+  keys: 'https://cloud.vast.ai/manage-keys/',
+  machines: 'https://cloud.vast.ai/host/machines/',
+};

@@ -16,7 +16,7 @@ export function buildProfitRow(id, hostname, overrides) {
 export async function launchOnMachine(options) {
   const machines = [buildProfitRow(1, 'rig-a')];
   const services = await launchSignedIn({ isPremium: true, machines, ...options });
-  await openMachine('rig-a');
+  await openMachine('rig-a', 'Money');
   return services;
 }
 

@@ -85,10 +85,19 @@ export function getMachineItem(name) {
   return screen.getByLabelText(new RegExp(`^${name}, `));
 }
 
-/** Taps a machine on the Fleet screen. */
-export async function openMachine(name) {
+/** Taps a machine on the Fleet screen, then selects `sectionName` if it is given. */
+export async function openMachine(name, sectionName) {
   fireEvent.press(getMachineItem(name));
   await settle();
+  if (sectionName) await press(sectionName, 'radio');
+}
+
+/** Saves a nickname through the menu of the open Machine Detail screen. */
+export async function saveNickname(nickname) {
+  await press('More');
+  await press(/Nickname/);
+  await typeText('Nickname', nickname);
+  await press('Save');
 }
 
 /** Returns the names of the machines that the Fleet screen has mounted, in order. */

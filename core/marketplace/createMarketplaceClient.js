@@ -1,11 +1,13 @@
 /**
  * @import { Machine } from '../machine.js'
  * @import { EarningsReport } from './parseEarnings.js'
+ * @import { PayoutPage } from './parseInvoices.js'
  * @import { GpuMarket } from './parseMarketMetrics.js'
  */
-import { SECOND_MS } from '../time.js';
+import { DAY_MS, SECOND_MS } from '../time.js';
 import { classifyMarketplaceError, MarketplaceError } from './errors.js';
 import { parseEarnings } from './parseEarnings.js';
+import { parseInvoices } from './parseInvoices.js';
 import { parseMachineList } from './parseMachineList.js';
 import { parseMarketMetrics } from './parseMarketMetrics.js';
 import { parseRetryAfter } from './rateLimit.js';
@@ -14,6 +16,7 @@ export const MARKETPLACE_ORIGIN = 'https://console.vast.ai';
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 const MIN_FAILURE_STATUS = 300;
 const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
+const INVOICE_PAGE_SIZE = 200;
 // axios's code depends on its adapter.
 const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
 
@@ -29,6 +32,8 @@ const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
  * @typedef {object} MarketplaceClient
  * @property {(request: KeyedRequest) => Promise<{ machines: Machine[], fetchedAt: string }>} fetchMachines
  * @property {(request: KeyedRequest & { startDay: number, endDay: number }) => Promise<EarningsReport>} fetchEarnings
+ * @property {(request: KeyedRequest & { startDay: number, endDay: number, pageToken?: string | null }) => Promise<PayoutPage>} fetchPayouts
+ *   One page of the payouts that were invoiced in the range.
  * @property {(request: KeyedRequest) => Promise<GpuMarket[]>} fetchMarketMetrics
  */
 
@@ -74,6 +79,7 @@ export function createMarketplaceClient({ httpClient, clock = { now: () => new D
         request,
         parseEarnings,
       ),
+    fetchPayouts: (request) => fetchResource(buildInvoicesPath(request), request, parseInvoices),
     fetchMarketMetrics: (request) =>
       fetchResource(
         '/api/v0/metrics/gpu/current/?verified=yes&hosting_type=all&num_gpus=all',
@@ -81,6 +87,14 @@ export function createMarketplaceClient({ httpClient, clock = { now: () => new D
         parseMarketMetrics,
       ),
   };
+}
+
+function buildInvoicesPath({ startDay, endDay, pageToken }) {
+  const getUnixSeconds = (dayNumber) => (dayNumber * DAY_MS) / SECOND_MS;
+  const when = { gte: getUnixSeconds(startDay), lte: getUnixSeconds(endDay + 1) - 1 };
+  const filters = encodeURIComponent(JSON.stringify({ when }));
+  const page = pageToken ? `&after_token=${encodeURIComponent(pageToken)}` : '';
+  return `/api/v1/invoices/?select_filters=${filters}&limit=${INVOICE_PAGE_SIZE}${page}`;
 }
 
 function createRequestError({ response, code }, currentTime) {

@@ -22,14 +22,15 @@
  * @property {string | null} gpuName
  * @property {number | null} gpuCount
  * @property {GpuSlot[]} gpus
- * @property {number | null} maxTempC Temperature of the hottest GPU.
+ * @property {number | null} maxTempC Temperature of the hottest GPU, in whole degrees.
  * @property {number | null} tflops
  * @property {number | null} reliability From 0 to 1.
  * @property {string | null} cpuModel
  * @property {number | null} cpuCores
  * @property {number | null} ramGb
  * @property {string | null} diskModel
- * @property {number | null} diskFreeGb
+ * @property {number | null} diskFreeGb Not yet written, including space that rentals reserve.
+ * @property {number | null} diskRentableGb What a new rental can still get.
  * @property {number | null} diskTotalGb
  * @property {number | null} netUpMbps
  * @property {number | null} netDownMbps
@@ -39,7 +40,14 @@
  * @property {string | null} avgEarnPerDay
  * @property {string | null} lastSeenAt
  * @property {boolean | null} listed Whether the machine is open for new rentals.
- * @property {string | null} listingEndsAt
+ * @property {string | null} listingEndsAt Moves forward daily while the listing renews itself.
+ * @property {number | null} listingRenewalSeconds Null unless the listing renews itself.
+ * @property {boolean | null} isListingIndefinite Whether it renews itself or has no end date.
+ * @property {number | null} minRentalGpuCount The smallest rental that the listing accepts.
+ * @property {string | null} lastRentalEndsAt When the latest contract ends.
+ * @property {number | null} residentRentalCount Rentals, including stopped ones that hold storage.
+ * @property {number | null} reportCount Renter reports so far.
+ * @property {string | null} location Such as `Oslo, NO` or `NO`. The server never stores it.
  * @property {string | null} errorText The marketplace's error; empty when it reports none.
  * @property {MaintenanceWindow[]} maintenanceWindows
  */

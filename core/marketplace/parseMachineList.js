@@ -14,6 +14,9 @@ import {
 export const MAX_MACHINE_COUNT = 5000;
 const MAX_GPU_COUNT = 64;
 const OFFLINE_TIMEOUT_SECONDS = 10;
+// A failed sensor reports values such as 510 and -256.
+const MIN_PLAUSIBLE_TEMP_C = -50;
+const MAX_PLAUSIBLE_TEMP_C = 150;
 const SECONDS_PER_HOUR = 3600;
 // The provider's CLI divides by 1000, so the figure matches what hosts see there.
 const MEGABYTES_PER_GIGABYTE = 1000;
@@ -50,10 +53,13 @@ export function parseMachineList(body, fetchedAt) {
 
 function parseMachine(id, row, fetchedAt) {
   const gpuCount = readCount(row.num_gpus, MAX_GPU_COUNT);
-  const maxTempC = readNumber(row.gpu_max_cur_temp);
+  const maxTempC = parseTemperature(row.gpu_max_cur_temp);
   const gpus = parseGpuSlots(row.gpu_occupancy, gpuCount, maxTempC);
   const timeoutSeconds = readQuantity(row.timeout);
   const ramMb = readQuantity(row.cpu_ram);
+  const diskRentableGb = parseRentableDisk(row.disk_space);
+  const listingEndsAt = readTimestamp(row.end_date);
+  const listingRenewalSeconds = readQuantity(row.duration) || null;
   return {
     id,
     name: readText(row.hostname) ?? id,
@@ -68,7 +74,8 @@ function parseMachine(id, row, fetchedAt) {
     cpuCores: readCount(row.cpu_cores),
     ramGb: ramMb === null ? null : ramMb / MEGABYTES_PER_GIGABYTE,
     diskModel: readText(row.disk_name),
-    diskFreeGb: readQuantity(row.avail_disk_space) ?? readQuantity(row.disk_space),
+    diskFreeGb: readQuantity(row.avail_disk_space) ?? diskRentableGb,
+    diskRentableGb,
     diskTotalGb: readQuantity(row.max_disk_space),
     netUpMbps: readQuantity(row.inet_up),
     netDownMbps: readQuantity(row.inet_down),
@@ -77,11 +84,48 @@ function parseMachine(id, row, fetchedAt) {
     avgEarnPerHour: readMoney(row.earn_hour),
     avgEarnPerDay: readMoney(row.earn_day),
     lastSeenAt: deriveLastSeenAt(timeoutSeconds, fetchedAt),
-    listed: typeof row.listed === 'boolean' ? row.listed : null,
-    listingEndsAt: readTimestamp(row.end_date),
+    listed: deriveListed(row, listingEndsAt, fetchedAt),
+    listingEndsAt,
+    listingRenewalSeconds,
+    isListingIndefinite: deriveIsListingIndefinite(row, listingEndsAt, listingRenewalSeconds),
+    minRentalGpuCount: readCount(row.listed_min_gpu_count, MAX_GPU_COUNT),
+    lastRentalEndsAt: readTimestamp(row.client_end_date),
+    residentRentalCount: readCount(row.current_rentals_resident),
+    reportCount: row.num_reports === null ? 0 : readCount(row.num_reports),
+    location: parseLocation(row.geolocation),
     errorText: parseErrorText(row.error_description),
     maintenanceWindows: parseMaintenanceWindows(row.machine_maintenance),
   };
+}
+
+// Rounding here makes the figure on screen the one that is compared with the alert threshold.
+function parseTemperature(value) {
+  const tempC = readNumber(value);
+  if (tempC === null || tempC < MIN_PLAUSIBLE_TEMP_C || tempC > MAX_PLAUSIBLE_TEMP_C) return null;
+  return Math.floor(tempC + 0.5);
+}
+
+// `disk_space` is a difference, which is negative on an overcommitted disk.
+function parseRentableDisk(value) {
+  return readNumber(value) === null ? null : readQuantity(Math.max(0, value));
+}
+
+// Without a region, the marketplace sends ", NO".
+function parseLocation(value) {
+  return readText(value)?.replace(/^[\s,]+/, '') || null;
+}
+
+// `listed` stays true after the listing has expired.
+function deriveListed(row, listingEndsAt, fetchedAt) {
+  if (typeof row.listed !== 'boolean') return null;
+  const hasExpired = listingEndsAt !== null && row.end_date * SECOND_MS <= fetchedAt.getTime();
+  return row.listed && !hasExpired;
+}
+
+// A null `end_date` means that there is none. An absent one is no information.
+function deriveIsListingIndefinite(row, listingEndsAt, listingRenewalSeconds) {
+  if (listingRenewalSeconds !== null || row.end_date === null) return true;
+  return listingEndsAt === null ? null : false;
 }
 
 function parseGpuSlots(occupancy, gpuCount, maxTempC) {

@@ -155,6 +155,20 @@ test('the extension has the offline threshold of the JavaScript parser', () => {
   ]);
 });
 
+test('the extension has the temperature range of the JavaScript parser', () => {
+  const minimum = readConstant('Marketplace', 'minPlausibleTempC');
+  const maximum = readConstant('Marketplace', 'maxPlausibleTempC');
+  const readings = [minimum - 0.1, minimum, maximum, maximum + 0.1];
+  const machines = readings.map((tempC, id) => ({ id, gpu_max_cur_temp: tempC }));
+
+  expect(parseMachineList({ machines }, FETCHED_AT).map(({ maxTempC }) => maxTempC)).toEqual([
+    null,
+    minimum,
+    maximum,
+    null,
+  ]);
+});
+
 test('the extension has the same messages', () => {
   const pattern = /let (\w+) = Message\(title: "(.+)", detail: "(.+)"\)/g;
 

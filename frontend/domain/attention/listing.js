@@ -10,13 +10,14 @@ import {
 
 /**
  * Describes whether a machine is listed, and until when.
- * @param {Pick<Machine, 'listed' | 'listingEndsAt'>} machine
+ * @param {Pick<Machine, 'listed' | 'listingEndsAt' | 'listingRenewalSeconds'>} machine
  * @param {Date} currentTime
  * @returns {{ title: string, caption: string }}
  */
-export function describeListing({ listed, listingEndsAt }, currentTime) {
+export function describeListing({ listed, listingEndsAt, listingRenewalSeconds }, currentTime) {
   if (listed === false) return { title: 'Not listed', caption: 'Closed to new rentals' };
   const title = listed ? 'Listed' : `Listing ${MISSING_VALUE}`;
+  if (listingRenewalSeconds) return { title, caption: 'Renews automatically' };
   if (listingEndsAt === null) return { title, caption: 'No end date reported' };
   // A listing can end years from now, so the date needs its year.
   const date = getLocalDate(listingEndsAt);

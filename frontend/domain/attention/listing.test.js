@@ -38,3 +38,9 @@ test('lists the earliest maintenance window first', () => {
     'Nov 25, 06:00 for 2 h',
   ]);
 });
+
+test('a listing that renews itself shows no end date', () => {
+  const machine = { listed: true, listingEndsAt: END_TIME, listingRenewalSeconds: 604_800 };
+
+  expect(describeListing(machine, getLocalTime(18, 14)).caption).toBe('Renews automatically');
+});

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import ActivityList from '@/components/activity/ActivityList';
 import AlertSettings from '@/components/alerts/AlertSettings';
@@ -10,9 +11,21 @@ import { describeAlertFailure } from '@/domain/alerts/alertFailure';
 import { useAlertForm } from '@/hooks/alerts/useAlertForm';
 import { useIsPremium } from '@/hooks/app/useRuntime';
 
+// Each navigation creates new `params`, so a repeated request for one segment also applies.
+function useSegment(defaultSegment) {
+  const { params } = useRoute();
+  const [segment, setSegment] = useState(params?.segment ?? defaultSegment);
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    setSegment(params?.segment ?? segment);
+  }
+  return [segment, setSegment];
+}
+
 function AlertSegments() {
   const form = useAlertForm();
-  const [segment, setSegment] = useState(form.isSetUp ? 'activity' : 'settings');
+  const [segment, setSegment] = useSegment(form.isSetUp ? 'activity' : 'settings');
   const header = <AlertsHeader form={form} segment={segment} onSegmentChange={setSegment} />;
   return (
     <>
@@ -36,7 +49,7 @@ function AlertSegments() {
   );
 }
 
-/** The alert settings and the activity history. */
+/** The alert settings and the activity history. The route's `segment` selects one of them. */
 export default function AlertsScreen() {
   if (useIsPremium()) return <AlertSegments />;
   return (

@@ -104,6 +104,16 @@ describe('the list', () => {
     expect(getEventTitles()).toEqual(['rig-a rented']);
   });
 
+  test('refreshes when its tab opens', async () => {
+    const { notificationServer } = await launchActivity([]);
+    await openTab('Fleet');
+    notificationServer.addEvents(EVENTS);
+
+    await openTab('Alerts');
+
+    expect(getEventTitles()).toHaveLength(2);
+  });
+
   test('shows a pushed event at once', async () => {
     const services = await launchActivity([]);
     await runServerPoll(services);

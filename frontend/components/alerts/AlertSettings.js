@@ -58,7 +58,7 @@ export default function AlertSettings({ header, form }) {
           </AppText>
         )}
         <TestAlertButton isDisabled={!form.isSetUp} />
-        {form.isSetUp && !form.hasEnabledAlert && <MonitoringNote form={form} />}
+        {form.isSetUp && <MonitoringNote form={form} />}
         {hasUnsavedEdits && <View style={{ height: barHeight }} />}
       </Screen>
       {hasUnsavedEdits && <UnsavedEditsBar form={form} onHeightChange={setBarHeight} />}

@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/app/useRuntime';
 import { stopMonitoring } from '@/runtime/alerts/registration';
 
 /**
- * Says that the registration stays with every alert off, and offers to delete it.
+ * Offers to delete the registration, and says that it stays when every alert is off.
  * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function MonitoringNote({ form }) {
@@ -21,10 +21,12 @@ export default function MonitoringNote({ form }) {
 
   return (
     <>
-      <AppText variant="caption" isCentered>
-        With every alert off you get none, but Rackyield still checks your machines for Activity and
-        uptime.
-      </AppText>
+      {!form.hasEnabledAlert && (
+        <AppText variant="caption" isCentered>
+          With every alert off you get none, but Rackyield still checks your machines for Activity
+          and uptime.
+        </AppText>
+      )}
       <TextButton
         label="Stop checking my machines"
         color="danger"

@@ -24,14 +24,14 @@ const NOT_SET_UP_NOTICE = {
 };
 
 /**
- * Asks how long to mute a machine, or explains why there is nothing to mute.
- * @param {{ machine: { id: string, name: string }, onClose: () => void }} props
+ * Asks how long to mute a machine or a site, or explains why there is nothing to mute.
+ * @param {{ target: import('@/domain/alerts/mutes').MuteTarget, onClose: () => void }} props
  */
-export default function MuteDialog({ machine, onClose }) {
+export default function MuteDialog({ target, onClose }) {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const isSetUp = useStoreValue('alerts', (alerts) => alerts.savedSettings !== null);
-  const mute = useMuteAction(machine.id, { onSuccess: onClose });
+  const mute = useMuteAction(target.machineIds, { onSuccess: onClose });
   const [chosenLabel, setChosenLabel] = useState(null);
 
   if (!isPremium || !isSetUp) {
@@ -52,13 +52,20 @@ export default function MuteDialog({ machine, onClose }) {
     );
   }
 
+  function cancelMute() {
+    mute.cancel();
+    onClose();
+  }
+
+  const machineCount = target.machineIds.length;
+  const subject =
+    machineCount === 1 ? 'this machine, even if it' : `its ${machineCount} machines, even if one`;
   return (
     <Dialog
       icon="notifications-off"
-      title={`Mute ${machine.name}`}
-      message="You get no alerts for this machine, even if it goes offline. Activity still records what happens."
-      // Closing during the request would hide its failure.
-      onClose={() => mute.isPending || onClose()}
+      title={`Mute ${target.name}`}
+      message={`You get no alerts for ${subject} goes offline. What is still wrong when the mute ends is sent then.`}
+      onClose={cancelMute}
     >
       <View style={{ gap: space.sm }}>
         {MUTE_DURATIONS.map(({ label, durationMs }) => (

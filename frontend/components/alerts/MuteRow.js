@@ -1,21 +1,21 @@
 import ListRow from '@/components/ui/ListRow';
-import { useMachineMute } from '@/hooks/alerts/useMutes';
+import { useMuteDescription } from '@/hooks/alerts/useMutes';
 import MuteButton from './MuteButton';
 
 /**
- * The row of Machine Detail that shows and changes whether the machine is muted.
- * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
+ * The row that shows and changes whether either `machine` or `site` is muted.
+ * @param {{ machine?: { id: string, name: string }, site?: import('@/domain/alerts/mutes').MuteTarget }} props
  */
-export default function MuteRow({ machine }) {
-  const mute = useMachineMute(machine.id);
+export default function MuteRow({ machine, site }) {
+  const muteDescription = useMuteDescription(site?.machineIds ?? [machine.id]);
   return (
     <ListRow
-      icon={mute ? 'notifications-off' : 'notifications'}
-      tone={mute ? 'warning' : 'neutral'}
+      icon={muteDescription ? 'notifications-off' : 'notifications'}
+      tone={muteDescription ? 'warning' : 'neutral'}
       title="Alerts"
-      caption={mute?.description ?? 'Pause them for this machine'}
+      caption={muteDescription ?? `Pause them for this ${site ? 'site' : 'machine'}`}
     >
-      <MuteButton machine={machine} />
+      <MuteButton machine={machine} site={site} />
     </ListRow>
   );
 }

@@ -3,34 +3,36 @@ import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
 import SectionLabel from '@/components/ui/SectionLabel';
 import TextButton from '@/components/ui/TextButton';
-import { useMachine } from '@/hooks/fleet/useFleet';
+import { describeMute, listMutedTargets } from '@/domain/alerts/mutes';
 import { useActiveMutes } from '@/hooks/alerts/useMutes';
+import { useFleet } from '@/hooks/fleet/useFleet';
+import { useSites } from '@/hooks/sites/useSites';
 import UnmuteButton from './UnmuteButton';
 
 const PAGE_SIZE = 20;
 
-function MutedMachineRow({ mute: { machineId, description } }) {
-  const machine = useMachine(machineId) ?? { id: machineId, name: `Machine #${machineId}` };
-  return (
-    <ListRow icon="notifications-off" tone="warning" title={machine.name} caption={description}>
-      <UnmuteButton machine={machine} />
-    </ListRow>
-  );
-}
-
-/** The muted machines, including those that the marketplace no longer lists. */
+/** The muted sites and machines, including machines that have left the fleet. */
 export default function MutedMachines() {
-  const mutes = useActiveMutes();
+  const { mutes, currentTime } = useActiveMutes();
+  const targets = listMutedTargets({ mutes, sites: useSites(), machines: useFleet() ?? [] });
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (mutes.length === 0) return null;
+  if (targets.length === 0) return null;
   return (
     <>
       <SectionLabel>Muted machines</SectionLabel>
       <RowGroup>
-        {mutes.slice(0, visibleCount).map((mute) => (
-          <MutedMachineRow key={mute.machineId} mute={mute} />
+        {targets.slice(0, visibleCount).map((target) => (
+          <ListRow
+            key={target.machineIds[0]}
+            icon="notifications-off"
+            tone="warning"
+            title={target.name}
+            caption={describeMute(target, currentTime)}
+          >
+            <UnmuteButton target={target} />
+          </ListRow>
         ))}
-        {mutes.length > visibleCount && (
+        {targets.length > visibleCount && (
           <TextButton label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
         )}
       </RowGroup>

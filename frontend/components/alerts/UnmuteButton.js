@@ -4,17 +4,17 @@ import { describeAlertFailure } from '@/domain/alerts/alertFailure';
 import { useUnmuteAction } from '@/hooks/alerts/useMutes';
 
 /**
- * Turns a muted machine's alerts back on.
- * @param {{ machine: { id: string, name: string }, style?: import('react-native').ViewStyle }} props
+ * Turns the alerts of a muted machine or site back on.
+ * @param {{ target: import('@/domain/alerts/mutes').MuteTarget, style?: import('react-native').ViewStyle }} props
  */
-export default function UnmuteButton({ machine, style }) {
-  const unmute = useUnmuteAction(machine.id);
+export default function UnmuteButton({ target, style }) {
+  const unmute = useUnmuteAction(target.machineIds);
   return (
     <>
       <Button
         variant="inset"
         label="Unmute"
-        accessibilityHint={`Turns alerts for ${machine.name} back on`}
+        accessibilityHint={`Turns alerts for ${target.name} back on`}
         isCompact
         isBusy={unmute.isPending}
         onPress={unmute.run}
@@ -24,7 +24,7 @@ export default function UnmuteButton({ machine, style }) {
         <Dialog
           icon="alert-circle"
           tone="danger"
-          title={`${machine.name} is still muted`}
+          title={`${target.name} is still muted`}
           message={describeAlertFailure(unmute.error)}
           closeLabel="Close"
           confirmButton={{ label: 'Try again', onPress: unmute.run }}

@@ -1,6 +1,8 @@
 /** @import { ActivityEvent } from '@/domain/activity/activity' */
 import { MINUTE_MS } from '@rackyield/core';
+import { useFocusEffect } from '@react-navigation/native';
 import { skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useAction } from '@/hooks/app/useAction';
 import { useServerQuery } from '@/hooks/app/useServerQuery';
 
@@ -14,13 +16,15 @@ const SAVED_EVENTS_QUERY_KEY = ['events', 'saved'];
  * @property {'notRegistered' | 'loading' | 'failed' | 'stale' | 'current'} status `stale`: the last
  *   refresh failed and `events` are from an earlier one.
  * @property {ActivityEvent[]} events Newest first.
+ * @property {string | null} fetchedAt Of the server's last answer since the launch.
  * @property {{ run: () => void, isPending: boolean }} refresh
  * @property {{ load: () => void, isPending: boolean, hasFailed: boolean } | null} nextPage Null on
  *   the last page.
  */
 
 /**
- * Returns the activity history, from the saved events until the server answers.
+ * Returns the activity history, from the saved events until the server answers. It refreshes
+ * whenever the caller's screen opens.
  * @param {string} [machineId] Omit it for the whole fleet.
  * @returns {EventFeed}
  */
@@ -55,10 +59,18 @@ export function useEvents(machineId) {
     refetchOnReconnect: true,
   });
 
+  // Tabs stay mounted, and an event that is not pushed refreshes nothing.
+  const { refetch } = query;
+  useFocusEffect(
+    useCallback(() => {
+      if (isRegistered) refetch({ cancelRefetch: false });
+    }, [isRegistered, refetch]),
+  );
+
   const refresh = useAction(async () => {
     if (!isRegistered) return;
     queryClient.setQueryData(queryKey, keepFirstPage);
-    await query.refetch();
+    await refetch();
   });
 
   const events =
@@ -71,8 +83,11 @@ export function useEvents(machineId) {
     hasFailed: query.isFetchNextPageError,
   };
   const status = isRegistered ? getStatus(query, events) : 'notRegistered';
-  if (status === 'notRegistered') return { status, events: [], refresh, nextPage: null };
-  return { status, events, refresh, nextPage: query.hasNextPage ? nextPage : null };
+  if (status === 'notRegistered') {
+    return { status, events: [], fetchedAt: null, refresh, nextPage: null };
+  }
+  const fetchedAt = query.data ? new Date(query.dataUpdatedAt).toISOString() : null;
+  return { status, events, fetchedAt, refresh, nextPage: query.hasNextPage ? nextPage : null };
 }
 
 // Returning undefined leaves the query unchanged, its error included.

@@ -1,5 +1,11 @@
 import { SECOND_MS } from '@rackyield/core';
-import { addMute, describeMute, listActiveMutes, removeMute } from '@/domain/alerts/mutes';
+import {
+  addMutes,
+  describeMute,
+  findCommonMute,
+  listActiveMutes,
+  replaceMutes,
+} from '@/domain/alerts/mutes';
 import { saveRegistration } from '@/runtime/alerts/registration';
 import { useAction } from '@/hooks/app/useAction';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
@@ -8,46 +14,57 @@ import { useIsPremium, useRuntime, useStoreValue } from '@/hooks/app/useRuntime'
 const EXPIRY_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 /**
- * Returns the mutes in effect, each with the text that says when it ends.
- * @returns {{ machineId: string, description: string }[]}
+ * Returns the mutes in effect, and the time at which that was determined.
+ * @returns {{ mutes: import('@/domain/alerts/mutes').Mute[], currentTime: Date }}
  */
 export function useActiveMutes() {
   const savedSettings = useStoreValue('alerts', (alerts) => alerts.savedSettings);
   const currentTime = useCurrentTime(EXPIRY_CHECK_INTERVAL_MS);
-  return listActiveMutes(useIsPremium() ? savedSettings : null, currentTime).map((mute) => ({
-    machineId: mute.machineId,
-    description: describeMute(mute, currentTime),
-  }));
+  const mutes = listActiveMutes(useIsPremium() ? savedSettings : null, currentTime);
+  return { mutes, currentTime };
 }
 
 /**
- * Returns the machine's mute, or undefined if it is not muted.
- * @param {string} machineId
+ * Returns "Muted until 15:02" if every given machine is muted, and otherwise undefined.
+ * @param {string[]} machineIds
+ * @returns {string | undefined}
  */
-export function useMachineMute(machineId) {
-  return useActiveMutes().find((mute) => mute.machineId === machineId);
+export function useMuteDescription(machineIds) {
+  const { mutes, currentTime } = useActiveMutes();
+  const mute = findCommonMute(mutes, machineIds);
+  return mute && describeMute(mute, currentTime);
 }
 
 /**
- * Returns the action that mutes the machine for a duration in milliseconds, or null for no limit.
- * @param {string} machineId
+ * Returns the action that mutes the machines for a duration in milliseconds, or null for no limit.
+ * Its `cancel` reverts a pending request.
+ * @param {string[]} machineIds
  * @param {{ onSuccess: () => void }} options
  */
-export function useMuteAction(machineId, options) {
+export function useMuteAction(machineIds, options) {
   const runtime = useRuntime();
   const { clock } = runtime.services;
-  return useAction(
+  const { mutes } = useActiveMutes();
+  const mute = useAction(
     (durationMs) =>
-      saveRegistration(runtime, (saved) => addMute(saved, { machineId, durationMs }, clock.now())),
+      saveRegistration(runtime, (saved) =>
+        addMutes(saved, { machineIds, durationMs }, clock.now()),
+      ),
     options,
   );
+  const restoreMutes = useAction(() => {
+    const previousMutes = mutes.filter(({ machineId }) => machineIds.includes(machineId));
+    return saveRegistration(runtime, (saved) => replaceMutes(saved, machineIds, previousMutes));
+  });
+  // A request that was sent can still succeed, so a second one is queued after it.
+  return { ...mute, cancel: () => mute.isPending && restoreMutes.run() };
 }
 
 /**
- * Returns the action that unmutes the machine.
- * @param {string} machineId
+ * Returns the action that unmutes the machines.
+ * @param {string[]} machineIds
  */
-export function useUnmuteAction(machineId) {
+export function useUnmuteAction(machineIds) {
   const runtime = useRuntime();
-  return useAction(() => saveRegistration(runtime, (saved) => removeMute(saved, machineId)));
+  return useAction(() => saveRegistration(runtime, (saved) => replaceMutes(saved, machineIds, [])));
 }

@@ -1,31 +1,22 @@
 import { SECOND_MS } from '@rackyield/core';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { createProblemSelector } from '@/domain/attention/problems';
+import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { useAction } from '@/hooks/app/useAction';
 import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
 import { useServerQuery } from '@/hooks/app/useServerQuery';
 
-const PROBLEMS_QUERY_KEY = ['problems'];
 // The server's default polling interval.
 const FRESH_DURATION_MS = 30 * SECOND_MS;
-
-// One selector per runtime, so that every caller shares one evaluation of the rules.
-const selectorsByRuntime = new WeakMap();
-
-function getProblemSelector(runtime) {
-  if (!selectorsByRuntime.has(runtime)) {
-    selectorsByRuntime.set(runtime, createProblemSelector(runtime.services.clock));
-  }
-  return selectorsByRuntime.get(runtime);
-}
 
 function useServerProblems() {
   const { isRegistered, refreshIntervalMs, notificationServer, getToken } = useServerQuery();
   const query = useQuery({
     queryKey: PROBLEMS_QUERY_KEY,
-    queryFn: async () => (await notificationServer.getProblems(getToken())).problems,
+    queryFn: () => notificationServer.getProblems(getToken()),
     enabled: isRegistered,
     staleTime: FRESH_DURATION_MS,
     refetchInterval: refreshIntervalMs,
@@ -41,10 +32,11 @@ function useServerProblems() {
  * @returns {import('@/domain/attention/problems').RankedProblem[]}
  */
 export function useProblems() {
-  const selectProblems = getProblemSelector(useRuntime());
+  const { clock } = useRuntime().services;
+  const [selectProblems] = useState(() => createProblemSelector(clock));
   const tempThresholdC = useTemperatureThreshold();
   const { isRegistered, query } = useServerProblems();
-  const serverProblems = isRegistered ? query.data : undefined;
+  const serverProblems = isRegistered ? query.data?.problems : undefined;
   return useStoreValue('fleet', ({ machines, fetchedAt }) =>
     selectProblems({ machines, fetchedAt, serverProblems, tempThresholdC }),
   );

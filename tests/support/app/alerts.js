@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { applyChange, buildMachineRows, launchSignedIn, openTab, press } from './driver';
+import { applyChange, buildMachineRows, launchSignedIn, openLink, openTab, press } from './driver';
 
 /** Signs in with Premium and opens the Alerts tab. Takes the options of `launchSignedIn`. */
 export async function launchOnAlertsTab(options) {
@@ -42,4 +42,12 @@ export function dragSlider(tempC) {
 /** Returns the alert settings that the server holds, or undefined without a registration. */
 export function getServerSettings({ notificationServer }) {
   return notificationServer.getStoredRegistration()?.alertSettings;
+}
+
+/** Opens the machine with id 1 and chooses the button with this label in its Mute dialog. */
+export async function muteFirstMachine(durationLabel) {
+  await openLink('rackyield://machine/1');
+  await press('More');
+  await press('Mute');
+  await press(durationLabel);
 }

@@ -1,0 +1,50 @@
+/** @import { LiveMachine } from '@/domain/fleet/fleet' */
+import Decimal from 'decimal.js';
+import { HOURS_PER_DAY } from '@/domain/app/calendar';
+
+// Each machine's estimate is rounded first, so that a total equals the sum of the figures on screen.
+const roundDollars = (amount) => Math.max(new Decimal(amount).round().toNumber(), 0);
+
+/**
+ * Reports whether the machine earns nothing because it is offline or absent from the machine list.
+ * @param {LiveMachine} machine
+ * @returns {boolean}
+ */
+export function isMachineDown({ status, absentSince }) {
+  return status === 'offline' || Boolean(absentSince);
+}
+
+/**
+ * Estimates what the machines that are down would earn in a day, from their averages.
+ * @param {LiveMachine[]} machines
+ * @returns {number | null} Whole dollars. Null if no machine that is down reports an average.
+ */
+export function getOutageLoss(machines) {
+  return sumEstimates(
+    machines
+      .filter(isMachineDown)
+      .map(({ avgEarnPerDay }) => (avgEarnPerDay === null ? null : roundDollars(avgEarnPerDay))),
+  );
+}
+
+/**
+ * Estimates what `gpuCount` of the machine's GPUs would earn in a day at its asking price.
+ * @param {LiveMachine} machine
+ * @param {number} gpuCount
+ * @returns {number | null} Whole dollars. Null without a price.
+ */
+export function getUnsoldLoss({ pricePerHour }, gpuCount) {
+  if (pricePerHour === null) return null;
+  return roundDollars(new Decimal(pricePerHour).times(gpuCount * HOURS_PER_DAY));
+}
+
+/**
+ * Adds the known estimates.
+ * @param {(number | null)[]} estimates
+ * @returns {number | null} Null if none is known.
+ */
+export function sumEstimates(estimates) {
+  const knownEstimates = estimates.filter((estimate) => estimate !== null);
+  if (knownEstimates.length === 0) return null;
+  return knownEstimates.reduce((total, estimate) => total + estimate);
+}

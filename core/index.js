@@ -4,6 +4,7 @@ export { describeEvent } from './alerts/describeEvent.js';
 export * from './alerts/discardUnconfirmedPeriods.js';
 export * from './alerts/evaluateAlerts.js';
 export * from './alerts/formatTime.js';
+export * from './alerts/pushChannels.js';
 export * from './alerts/pushMessages.js';
 export * from './machine.js';
 export * from './marketplace/createMarketplaceClient.js';

@@ -59,7 +59,11 @@ function listIosExpectations() {
     ],
     'targets/widgets/Info.plist': [/com\.apple\.widgetkit-extension/],
     'ios/.targets/RackyieldWidgets/generated.entitlements': [APP_GROUP_PATTERN],
-    'ios/Rackyield/Rackyield.entitlements': [APP_GROUP_PATTERN, /<key>aps-environment</],
+    'ios/Rackyield/Rackyield.entitlements': [
+      APP_GROUP_PATTERN,
+      /<key>aps-environment</,
+      /usernotifications\.time-sensitive</,
+    ],
     'ios/Rackyield/PrivacyInfo.xcprivacy': [/1C8F\.1/, /NSPrivacyCollectedDataTypeUserID/],
     'ios/Rackyield/AppDelegate.swift': [/ExpoAppDelegate, ExpoReactNativeFactoryProvider/],
     'ios/Rackyield/Info.plist': [

@@ -18,7 +18,8 @@ paths:
       description: >-
         Idempotent. Checks a new key with the marketplace and a new proof of purchase with the
         store before saving. Saving keeps the alert state, so it repeats no alert. A registration
-        of another installation with the same push token is deleted.
+        of another installation with the same push token ends, and its history passes to this one.
+        The activity of an earlier key is shown only to a key that lists one of its machines.
       requestBody:
         required: true
         content:
@@ -53,11 +54,54 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteRegistration
-      summary: Delete the registration, its alert state and its activity history
-      description: Idempotent. The key is deleted with its last registration.
+      summary: Delete the registration, and erase the installation's activity and uptime
+      description: >-
+        Idempotent. The key is deleted with its last registration. The history of registrations
+        that ended earlier is erased too. A machine's uptime stays while another installation
+        lists the machine.
+      parameters:
+        - name: keepHistory
+          in: query
+          description: Keeps activity and uptime for 90 days, as when the server ends a registration.
+          schema: { type: boolean, default: false }
       responses:
         '204':
           description: The installation has no registration.
+        default: { $ref: '#/components/responses/Error' }
+
+  /subscription-check:
+    post:
+      operationId: checkSubscription
+      summary: Ask the store about the registered subscription now
+      description: >-
+        For a downgrade that the phone has seen. The registration ends only if the store agrees,
+        and its history is kept.
+      responses:
+        '200':
+          description: The store's answer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SubscriptionCheck' }
+        '404': { $ref: '#/components/responses/NotRegistered' }
+        '503':
+          $ref: '#/components/responses/Error'
+          description: '`store_unavailable` or `service_unavailable`. The registration is unchanged.'
+        default: { $ref: '#/components/responses/Error' }
+
+  /acknowledgements:
+    post:
+      operationId: acknowledgeIncidents
+      summary: Stop the reminders for the open outages of the given machines
+      description: Idempotent. A machine without an open outage is ignored.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AcknowledgementRequest' }
+      responses:
+        '204':
+          description: The outages are acknowledged.
+        '404': { $ref: '#/components/responses/NotRegistered' }
         default: { $ref: '#/components/responses/Error' }
 
   /test-alert:
@@ -77,6 +121,7 @@ paths:
     get:
       operationId: getUptime
       summary: Read one month of uptime for the machines that the key lists
+      description: After the registration has ended, it answers for as long as the history is kept.
       parameters:
         - name: month
           in: query
@@ -95,7 +140,7 @@ paths:
   /problems:
     get:
       operationId: getProblems
-      summary: Read the health and idle problems in progress
+      summary: Read the outages and the health and idle problems in progress
       responses:
         '200':
           description: The problems as of the last successful poll.
@@ -186,6 +231,15 @@ components:
 
   schemas:
     MachineId: { type: string, pattern: '^\d{1,16}$', examples: ['31842'] }
+    MachineIds:
+      type: array
+      maxItems: 5000
+      items: { $ref: '#/components/schemas/MachineId' }
+    Label:
+      type: string
+      description: Text that the host typed. PostgreSQL cannot store NUL or an unpaired surrogate.
+      pattern: '^[^\u0000\p{Cs}]+$'
+      maxLength: 40
     Month: { type: string, pattern: '^2\d{3}-(0[1-9]|1[0-2])$', examples: ['2027-01'] }
     TimeOfDay: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$', examples: ['22:00'] }
     Timestamp: { type: string, format: date-time }
@@ -210,16 +264,47 @@ components:
         idle:
           type: boolean
           description: Off if omitted.
+        rentalEnded:
+          type: boolean
+          description: Off if omitted.
+        reminderMinutes:
+          type: integer
+          enum: [5, 15, 60]
+          description: >-
+            Repeats an offline push at this interval until the outage is acknowledged, muted or
+            over, for 24 hours at most. No reminders if omitted.
         quietHours: { $ref: '#/components/schemas/QuietHours' }
         timeZone:
           type: string
-          description: The phone's IANA time zone, for quiet hours and push text. UTC if omitted.
-          pattern: '^[A-Za-z][A-Za-z0-9_+/-]{0,63}$'
-          examples: [Europe/Berlin]
+          description: >-
+            The phone's IANA time zone or fixed offset, for quiet hours and push text. UTC if
+            omitted.
+          pattern: '^[A-Za-z+-][A-Za-z0-9_+/:-]{0,63}$'
+          examples: [Europe/Berlin, 'GMT+05:30']
         mutes:
           type: array
           maxItems: 5000
           items: { $ref: '#/components/schemas/Mute' }
+        nicknames:
+          type: object
+          description: The names that pushes use, by machine id.
+          maxProperties: 5000
+          propertyNames: { $ref: '#/components/schemas/MachineId' }
+          additionalProperties: { $ref: '#/components/schemas/Label' }
+        sites:
+          type: array
+          maxItems: 50
+          items: { $ref: '#/components/schemas/Site' }
+
+    Site:
+      type: object
+      description: Machines at one location. Their simultaneous outage is one incident.
+      additionalProperties: false
+      required: [id, name, machineIds]
+      properties:
+        id: { $ref: '#/components/schemas/Label' }
+        name: { $ref: '#/components/schemas/Label' }
+        machineIds: { $ref: '#/components/schemas/MachineIds' }
 
     QuietHours:
       type: object
@@ -274,6 +359,12 @@ components:
           type: string
           enum: [production, sandbox]
           description: iOS only. `production` if omitted.
+        fcmMessageType:
+          type: string
+          enum: [data, notification]
+          description: >-
+            Android only. `data` states that the app has the `alerts-urgent` channel and displays
+            data-only messages in the foreground. `notification` if omitted.
         alertSettings: { $ref: '#/components/schemas/AlertSettings' }
         proofOfPurchase:
           oneOf:
@@ -312,6 +403,22 @@ components:
             expired.
           type: [string, 'null']
           enum: [invalid_token, rejected, null]
+
+    SubscriptionCheck:
+      type: object
+      additionalProperties: false
+      required: [isEntitled]
+      properties:
+        isEntitled:
+          type: boolean
+          description: If false, the registration has ended.
+
+    AcknowledgementRequest:
+      type: object
+      additionalProperties: false
+      required: [machineIds]
+      properties:
+        machineIds: { $ref: '#/components/schemas/MachineIds' }
 
     MonthlyUptime:
       type: object
@@ -390,6 +497,19 @@ components:
           description: Null if the problem already existed at registration.
         details: { $ref: '#/components/schemas/Details' }
 
+    Outage:
+      type: object
+      additionalProperties: false
+      required: [machineId, machineName, since, acknowledgedAt, isAbsent]
+      properties:
+        machineId: { $ref: '#/components/schemas/MachineId' }
+        machineName: { type: string }
+        since: { $ref: '#/components/schemas/Timestamp' }
+        acknowledgedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        isAbsent:
+          type: boolean
+          description: The marketplace no longer lists the machine.
+
     ProblemList:
       type: object
       description: >-
@@ -397,12 +517,18 @@ components:
         Pass a machine's problems to `createMachineHistory` and the result to `findMachineProblems`
         to combine them with the phone's own data.
       additionalProperties: false
-      required: [checkedAt, problems]
+      required: [checkedAt, problems, outages]
       properties:
         checkedAt: { $ref: '#/components/schemas/Timestamp' }
         problems:
           type: array
           items: { $ref: '#/components/schemas/Problem' }
+        outages:
+          type: array
+          items: { $ref: '#/components/schemas/Outage' }
+        checkedSince:
+          $ref: '#/components/schemas/Timestamp'
+          description: The machines have been checked without a gap since this time.
 
     Event:
       type: object

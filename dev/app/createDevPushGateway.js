@@ -16,16 +16,22 @@ export function createDevPushGateway({ backend, notificationTray }) {
     gateway.emitMessage(message);
   });
 
+  // These methods work offline, so a failure to update the backend's copy is not an error.
+  const mirrorMethod = (methodName) => async () => {
+    await backend.ready;
+    const result = await gateway[methodName]();
+    await backend.callFake('pushGateway', methodName).catch(() => {});
+    return result;
+  };
+
   return {
     getPermission: () => backend.ready.then(gateway.getPermission),
-    getToken: () => backend.ready.then(gateway.getToken),
-    async requestPermission() {
-      await backend.ready;
-      const permission = await gateway.requestPermission();
-      // The prompt works offline, so a failure to update the backend's copy is not an error.
-      await backend.callFake('pushGateway', 'requestPermission').catch(() => {});
-      return permission;
-    },
+    getUrgentAlertAccess: () => backend.ready.then(gateway.getUrgentAlertAccess),
+    getToken: mirrorMethod('getToken'),
+    requestPermission: mirrorMethod('requestPermission'),
+    openUrgentAlertSettings: mirrorMethod('openUrgentAlertSettings'),
+    stopPushes: mirrorMethod('stopPushes'),
+    clearNotifications: async () => notificationTray.getState().dismiss(),
     onTokenChange: gateway.onTokenChange,
     onMessage: gateway.onMessage,
     onOpen: gateway.onOpen,

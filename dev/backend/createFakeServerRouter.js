@@ -24,14 +24,25 @@ export function createFakeServerRouter(server) {
 
   return express
     .Router()
-    .put('/registration', express.json(), createHandler(200, putRegistration))
+    .use(express.json({ limit: '2mb' }))
+    .put('/registration', createHandler(200, putRegistration))
     .get(
       '/registration',
       createHandler(200, (token) => server.getRegistration(token)),
     )
     .delete(
       '/registration',
-      createHandler(204, (token) => server.deleteRegistration(token)),
+      createHandler(204, (token, { query }) =>
+        server.deleteRegistration(token, { keepHistory: query.keepHistory === 'true' }),
+      ),
+    )
+    .post(
+      '/subscription-check',
+      createHandler(200, (token) => server.checkSubscription(token)),
+    )
+    .post(
+      '/acknowledgements',
+      createHandler(204, (token, { body }) => server.acknowledgeIncidents(token, body)),
     )
     .post(
       '/test-alert',

@@ -20,7 +20,7 @@ export async function startNotificationServer(options) {
   const { databaseUrl, fakes, clock } = options;
   if (!databaseUrl) {
     const fakeModule = await import('../fakes/createFakeNotificationServer.js');
-    const fake = fakeModule.createFakeNotificationServer({ clock, pushGateway: fakes.pushGateway });
+    const fake = fakeModule.createFakeNotificationServer({ clock, ...fakes });
     return { fake, handleRequest: createFakeServerRouter(fake) };
   }
   try {

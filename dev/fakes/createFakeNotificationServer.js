@@ -9,8 +9,10 @@ import { createCallGate } from './createCallGate.js';
  * @param {object} dependencies
  * @param {{ now: () => Date }} dependencies.clock
  * @param {{ emitMessage: (message: object) => void }} dependencies.pushGateway
+ * @param {ReturnType<import('./createFakeMarketplace.js').createFakeMarketplace>} dependencies.marketplace
+ * @param {ReturnType<import('./createFakeBilling.js').createFakeBilling>} dependencies.billing
  */
-export function createFakeNotificationServer({ clock, pushGateway }) {
+export function createFakeNotificationServer({ clock, pushGateway, marketplace, billing }) {
   const gate = createCallGate();
   const callLog = [];
   const failures = new Map();
@@ -20,6 +22,13 @@ export function createFakeNotificationServer({ clock, pushGateway }) {
   const server = createMemoryNotificationServer({
     clock,
     deliverMessage: pushGateway.emitMessage,
+    fetchMachines: async (apiKey) =>
+      parseMachineList({ machines: marketplace.getMachineRows(apiKey) }, clock.now()),
+    async isEntitled() {
+      const { isStoreAvailable, entitlement } = billing.getState();
+      if (isStoreAvailable) return entitlement.premium;
+      throw new NotificationServerError({ code: 'store_unavailable', status: 503 });
+    },
     getMonthlyUptime: (month) =>
       [...uptimeDaysByMachineId].map(([machineId, days]) => ({
         machineId,
@@ -70,7 +79,7 @@ export function createFakeNotificationServer({ clock, pushGateway }) {
     getStoredRegistration: () => findLatestRegistration()?.request ?? null,
     getRegisteredTokens: () => [...server.registrations.keys()],
     addRegistration: (token, request) => void server.saveRegistration(token, request),
-    dropRegistrations: () => server.registrations.clear(),
+    dropRegistrations: () => [...server.registrations.keys()].forEach(server.endRegistration),
     // `status` has any of `serverTime`, `lastSuccessfulPollAt`, `pollingError` and `deliveryError`.
     setPollStatus: (status) => void Object.assign(requireLatestRegistration().status, status),
     addEvents: (events) => server.appendEvents(requireLatestRegistration(), events),

@@ -1,6 +1,7 @@
 import { DEFAULT_ALERT_SETTINGS } from '@rackyield/core';
 import { NotificationServerError } from '@/services/NotificationServerError';
-import { buildMachineRow } from './createFakeMarketplace.js';
+import { createFakeBilling } from './createFakeBilling.js';
+import { buildMachineRow, createFakeMarketplace } from './createFakeMarketplace.js';
 import { createFakeNotificationServer } from './createFakeNotificationServer.js';
 import { createFakePushGateway } from './createFakePushGateway.js';
 
@@ -11,7 +12,11 @@ const HOT_ROW = buildMachineRow({ hostname: 'rig', gpu_max_cur_temp: 82 });
 async function createRegisteredServer() {
   const pushGateway = createFakePushGateway();
   const clock = { now: () => new Date('2027-03-17T12:00:00Z') };
-  const server = createFakeNotificationServer({ clock, pushGateway });
+  const marketplace = createFakeMarketplace({ clock });
+  marketplace.addAccount({ apiKey: REQUEST.apiKey });
+  const billing = createFakeBilling({ clock });
+  billing.grantPremium();
+  const server = createFakeNotificationServer({ clock, pushGateway, marketplace, billing });
   await server.putRegistration(TOKEN, REQUEST);
   return { server, pushGateway };
 }

@@ -11,12 +11,15 @@ export function createFakePushGateway() {
   const messages = [];
   let launchTapData = null;
   let rotationCount = 0;
+  let clearedCount = 0;
   let state = {
     permission: 'undetermined',
     permissionAnswer: 'granted',
     promptCount: 0,
     pushToken: FAKE_PUSH_TOKEN,
     isTokenAvailable: true,
+    isStopped: false,
+    urgentAlertAccess: 'blocked',
   };
 
   function updateState(changes) {
@@ -37,7 +40,17 @@ export function createFakePushGateway() {
     },
     async getToken() {
       if (!state.isTokenAvailable) throw new Error('getToken failed: isTokenAvailable=false');
+      if (state.isStopped) updateState({ isStopped: false });
       return { pushToken: state.pushToken, platform: 'ios', apnsEnvironment: 'sandbox' };
+    },
+    stopPushes: async () => updateState({ isStopped: true }),
+    async clearNotifications() {
+      clearedCount = messages.length;
+    },
+    getUrgentAlertAccess: async () => state.urgentAlertAccess,
+    // Simulates a user who allows the override on the settings page.
+    async openUrgentAlertSettings() {
+      if (state.urgentAlertAccess === 'blocked') updateState({ urgentAlertAccess: 'allowed' });
     },
     onTokenChange: tokenListeners.add,
     onMessage: messageListeners.add,
@@ -59,6 +72,7 @@ export function createFakePushGateway() {
       return state.pushToken;
     },
     emitMessage(message) {
+      if (state.isStopped) return;
       messages.push(message);
       messageListeners.emit(message);
     },
@@ -68,6 +82,7 @@ export function createFakePushGateway() {
       launchTapData = data;
     },
     getMessages: () => [...messages],
+    getVisibleMessages: () => messages.slice(clearedCount),
     getState: () => state,
     updateState,
     onStateChange: stateListeners.add,

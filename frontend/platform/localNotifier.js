@@ -1,10 +1,7 @@
 /** @import { LocalNotifier } from '@/services/interfaces' */
 import notifee, { EventType } from '@notifee/react-native';
-import {
-  ALERT_CHANNEL_ID,
-  QUIET_CHANNEL_ID,
-  createNotificationChannels,
-} from './pushGatewayChannels';
+import { getPushCategoryId, getPushChannelId } from '@rackyield/core';
+import { ACKNOWLEDGE_ACTION, configureNotifications } from './pushGatewayChannels';
 import { createTapDispatcher } from './pushGatewayTaps';
 
 /**
@@ -16,11 +13,11 @@ export function createLocalNotifier() {
   const tapDispatcher = createTapDispatcher();
 
   function dispatchTap({ notification }) {
-    tapDispatcher.dispatchTap(notification.id, notification.data);
+    tapDispatcher.dispatchTap(notification.id, JSON.parse(notification.data?.json ?? 'null'));
   }
 
   async function handleEvent({ type, detail }) {
-    if (type === EventType.PRESS) dispatchTap(detail);
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) dispatchTap(detail);
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -35,22 +32,40 @@ export function createLocalNotifier() {
     onOpen: tapDispatcher.addListener,
     dismissAll: () => notifee.cancelDisplayedNotifications(),
 
-    async show({ title, body, data: { kind, machineId }, silent }) {
-      await createNotificationChannels();
+    async show(message) {
+      const { title, body, data } = message;
+      await configureNotifications();
       await notifee.displayNotification({
         title,
         body,
-        // Notifee throws for an undefined value.
-        data: machineId ? { kind, machineId } : { kind },
-        android: {
-          channelId: silent ? QUIET_CHANNEL_ID : ALERT_CHANNEL_ID,
-          // The drawable that the expo-notifications config plugin generates.
-          smallIcon: 'notification_icon',
-          // Without a press action a tap does not open the app.
-          pressAction: { id: 'default' },
-        },
-        ios: silent ? { interruptionLevel: 'passive' } : { sound: 'default' },
+        // Notifee throws for a value that is undefined or an array.
+        data: { json: JSON.stringify(data) },
+        android: buildAndroidOptions(message),
+        ios: buildIosOptions(message),
       });
     },
+  };
+}
+
+function buildAndroidOptions(message) {
+  const { id, title } = ACKNOWLEDGE_ACTION;
+  const acknowledgeAction = { title, pressAction: { id, launchActivity: 'default' } };
+  return {
+    channelId: getPushChannelId(message),
+    // The drawable that the expo-notifications config plugin generates.
+    smallIcon: 'notification_icon',
+    // Without a press action a tap does not open the app.
+    pressAction: { id: 'default' },
+    actions: getPushCategoryId(message) ? [acknowledgeAction] : [],
+  };
+}
+
+function buildIosOptions(message) {
+  if (message.silent) return { interruptionLevel: 'passive' };
+  const categoryId = getPushCategoryId(message);
+  return {
+    sound: 'default',
+    interruptionLevel: message.isTimeSensitive ? 'timeSensitive' : 'active',
+    ...(categoryId && { categoryId }),
   };
 }

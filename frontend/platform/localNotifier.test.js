@@ -1,10 +1,10 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { createLocalNotifier } from './localNotifier';
-import { createNotificationChannels } from './pushGatewayChannels';
+import { configureNotifications } from './pushGatewayChannels';
 
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
-  EventType: { DISMISSED: 0, PRESS: 1 },
+  EventType: { DISMISSED: 0, PRESS: 1, ACTION_PRESS: 2 },
   default: {
     cancelDisplayedNotifications: jest.fn(),
     displayNotification: jest.fn(),
@@ -16,12 +16,12 @@ jest.mock('@notifee/react-native', () => ({
 jest.mock('expo-notifications', () => ({}));
 jest.mock('./pushGatewayChannels', () => ({
   ...jest.requireActual('./pushGatewayChannels'),
-  createNotificationChannels: jest.fn(),
+  configureNotifications: jest.fn(),
 }));
 
 const DATA = { kind: 'offline', machineId: '42' };
 const MESSAGE = { title: 'rig-1 is offline', body: 'Last seen 11:58', data: DATA };
-const TAP = { notification: { id: 'local-1', data: DATA } };
+const TAP = { notification: { id: 'local-1', data: { json: JSON.stringify(DATA) } } };
 
 async function showMessage(overrides) {
   await createLocalNotifier().show({ ...MESSAGE, ...overrides });
@@ -46,7 +46,8 @@ beforeEach(() => {
 
 test('shows an audible notification that opens the app', async () => {
   expect(await showMessage()).toMatchObject({
-    ...MESSAGE,
+    title: MESSAGE.title,
+    body: MESSAGE.body,
     android: { channelId: 'alerts', pressAction: { id: 'default' } },
     ios: { sound: 'default' },
   });
@@ -62,15 +63,27 @@ test('shows a silent message without sound', async () => {
 test('creates the channels before it shows a notification', async () => {
   await showMessage();
 
-  expect(createNotificationChannels.mock.invocationCallOrder[0]).toBeLessThan(
+  expect(configureNotifications.mock.invocationCallOrder[0]).toBeLessThan(
     notifee.displayNotification.mock.invocationCallOrder[0],
   );
 });
 
-test('omits an undefined machineId from the data', async () => {
-  const { data } = await showMessage({ data: { kind: 'test', machineId: undefined } });
+test('shows an outage as time-sensitive, with the acknowledge action', async () => {
+  const data = { ...DATA, machineIds: ['42'] };
 
-  expect(data).toStrictEqual({ kind: 'test' });
+  expect(await showMessage({ data, isTimeSensitive: true })).toMatchObject({
+    data: { json: JSON.stringify(data) },
+    android: { channelId: 'alerts-urgent', actions: [{ title: 'I’m on it' }] },
+    ios: { interruptionLevel: 'timeSensitive', categoryId: 'outage' },
+  });
+});
+
+test('reports the acknowledge action as a tap', async () => {
+  const listener = await subscribeToTaps();
+
+  await emitEvent('onBackgroundEvent', EventType.ACTION_PRESS);
+
+  expect(listener.mock.calls).toEqual([[DATA]]);
 });
 
 test.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a tap from %s', async (method) => {

@@ -1,11 +1,14 @@
 /** @import { PushGateway } from '@/services/interfaces' */
+import { PUSH_CHANNEL_IDS } from '@rackyield/core';
 import * as Application from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import {
-  QUIET_CHANNEL_ID,
-  createNotificationChannels,
+  configureNotifications,
+  getUrgentAlertAccess,
+  hasNotificationChannels,
   isAlertChannelBlocked,
+  openUrgentAlertSettings,
 } from './pushGatewayChannels';
 import { createTapDispatcher } from './pushGatewayTaps';
 
@@ -28,7 +31,7 @@ async function getPermission() {
 
 async function requestPermission() {
   // Android 13 and later show the prompt only when a channel exists.
-  await createNotificationChannels();
+  await configureNotifications();
   await Notifications.requestPermissionsAsync();
   return (await getPermission()) === 'granted' ? 'granted' : 'denied';
 }
@@ -55,10 +58,33 @@ async function getApnsEnvironment() {
 }
 
 function parseMessage({ request: { content, trigger } }) {
-  const silent =
-    content.interruptionLevel === 'passive' ||
-    trigger?.remoteMessage?.notification?.channelId === QUIET_CHANNEL_ID;
+  const { notification, data } = trigger.remoteMessage ?? {};
+  const channelId = notification?.channelId ?? data?.channelId;
+  const silent = content.interruptionLevel === 'passive' || channelId === PUSH_CHANNEL_IDS.quiet;
   return { title: content.title, body: content.body, data: content.data, silent };
+}
+
+// In the foreground expo-notifications reports a data-only FCM message but does not display it.
+function displayDataMessage({ request: { identifier, content, trigger } }) {
+  const remoteMessage = trigger?.remoteMessage;
+  if (!remoteMessage || remoteMessage.notification) return;
+  const { channelId, categoryId } = remoteMessage.data;
+  const { title, body, data } = content;
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, data, ...(categoryId && { categoryIdentifier: categoryId }) },
+    trigger: { channelId },
+    // The open app refreshes its screens for the message either way.
+  }).catch(() => {});
+}
+
+async function describeDestination(pushToken) {
+  if (Platform.OS === 'ios') {
+    return { pushToken, platform: 'ios', apnsEnvironment: await getApnsEnvironment() };
+  }
+  // Without channels, expo-notifications plays a sound for every data-only message.
+  const fcmMessageType = hasNotificationChannels() ? 'data' : 'notification';
+  return { pushToken, platform: 'android', fcmMessageType };
 }
 
 /**
@@ -74,10 +100,13 @@ export function createPushGateway() {
   function handleResponse({ notification: { request, date } }) {
     // Otherwise a JavaScript reload would report the tap again.
     Notifications.clearLastNotificationResponse();
+    // Android leaves a notification in the tray after a tap on its action.
+    Notifications.dismissNotificationAsync(request.identifier).catch(() => {});
     tapDispatcher.dispatchTap(`${request.identifier}:${date}`, request.content.data);
   }
 
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  Notifications.addNotificationReceivedListener(displayDataMessage);
   Notifications.addNotificationResponseReceivedListener(handleResponse);
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
@@ -85,16 +114,18 @@ export function createPushGateway() {
   return {
     getPermission,
     requestPermission,
+    getUrgentAlertAccess,
+    openUrgentAlertSettings,
     onOpen: tapDispatcher.addListener,
+    clearNotifications: () => Notifications.dismissAllNotificationsAsync(),
+    stopPushes: () => Notifications.unregisterForNotificationsAsync(),
 
     async getToken() {
       // Android 12 and earlier grant permission without a call to requestPermission.
-      await createNotificationChannels();
+      await configureNotifications();
       pendingRequestCount += 1;
       fetchedToken = await fetchDeviceToken().finally(() => (pendingRequestCount -= 1));
-      return Platform.OS === 'ios'
-        ? { pushToken: fetchedToken, platform: 'ios', apnsEnvironment: await getApnsEnvironment() }
-        : { pushToken: fetchedToken, platform: 'android' };
+      return describeDestination(fetchedToken);
     },
 
     onTokenChange(listener) {
@@ -106,9 +137,10 @@ export function createPushGateway() {
     },
 
     onMessage(listener) {
-      const subscription = Notifications.addNotificationReceivedListener((notification) =>
-        listener(parseMessage(notification)),
-      );
+      const subscription = Notifications.addNotificationReceivedListener((notification) => {
+        // The local copy that `displayDataMessage` shows is reported too, with another trigger.
+        if (notification.request.trigger?.type === 'push') listener(parseMessage(notification));
+      });
       return () => subscription.remove();
     },
   };

@@ -1,3 +1,10 @@
+import {
+  buildResponse,
+  DATA,
+  emitEvent,
+  setUpNotificationMocks,
+  simulateAndroid,
+} from '../../tests/support/app/notificationMocks';
 import * as Application from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -8,45 +15,8 @@ jest.mock('expo-application', () => ({
   getIosApplicationReleaseTypeAsync: jest.fn(),
   getIosPushNotificationServiceEnvironmentAsync: jest.fn(),
 }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { NONE: 2, LOW: 4, HIGH: 6 },
-  addNotificationReceivedListener: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-  addPushTokenListener: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  getDevicePushTokenAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
 
-const DATA = { kind: 'offline', machineId: '42' };
-const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
-
-function emitEvent(addListener, event) {
-  for (const [listener] of addListener.mock.calls) listener(event);
-}
-
-function buildResponse({ date = 1000, data = DATA } = {}) {
-  return { notification: { date, request: { identifier: 'alert-1', content: { data } } } };
-}
-
-beforeEach(() => {
-  for (const mock of Object.values(Notifications).filter(jest.isMockFunction)) mock.mockReset();
-  Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
-  Notifications.getDevicePushTokenAsync.mockImplementation(async () => {
-    emitEvent(Notifications.addPushTokenListener, { data: 'ab12' });
-    return { data: 'ab12' };
-  });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+setUpNotificationMocks();
 
 describe('permission', () => {
   test.each([
@@ -65,22 +35,22 @@ describe('permission', () => {
   );
 
   test('is denied when the Android alert channel is blocked', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
+    simulateAndroid();
     const importance = Notifications.AndroidImportance.NONE;
     Notifications.getNotificationChannelAsync.mockResolvedValue({ importance });
 
     expect(await createPushGateway().getPermission()).toBe('denied');
   });
 
-  test('is requested after both Android channels exist', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
+  test('is requested after the Android channels exist', async () => {
+    simulateAndroid();
     let channelIdsAtPrompt;
     Notifications.requestPermissionsAsync.mockImplementation(async () => {
       channelIdsAtPrompt = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
     });
 
     expect(await createPushGateway().requestPermission()).toBe('granted');
-    expect(channelIdsAtPrompt).toEqual(['alerts', 'alerts-quiet']);
+    expect(channelIdsAtPrompt).toEqual(['alerts-urgent', 'alerts', 'alerts-quiet']);
   });
 
   test('is denied when the prompt is declined but can be shown again', async () => {
@@ -101,12 +71,16 @@ describe('token', () => {
     expect(Notifications.getDevicePushTokenAsync).not.toHaveBeenCalled();
   });
 
-  test('has no APNs environment on Android', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
+  test.each([
+    [25, 'notification'],
+    [26, 'data'],
+  ])('on Android API level %i requests %s messages', async (apiLevel, fcmMessageType) => {
+    simulateAndroid(apiLevel);
 
     expect(await createPushGateway().getToken()).toEqual({
       pushToken: 'ab12',
       platform: 'android',
+      fcmMessageType,
     });
   });
 
@@ -172,7 +146,7 @@ describe('foreground push', () => {
     [true, undefined, 'alerts-quiet'],
   ])('has silent=%s for level %s and channel %s', (silent, interruptionLevel, channelId) => {
     const message = { title: 'rig-1 is offline', body: 'Last seen 11:58', data: DATA };
-    const trigger = { remoteMessage: { notification: { channelId } } };
+    const trigger = { type: 'push', remoteMessage: { data: { channelId } } };
     const listener = jest.fn();
     createPushGateway().onMessage(listener);
 

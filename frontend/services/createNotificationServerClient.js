@@ -40,7 +40,12 @@ export function createNotificationServerClient({ httpClient }) {
         if (error.code === 'not_registered') return null;
         throw error;
       }),
-    deleteRegistration: (token) => sendRequest(token, { method: 'delete', url: '/registration' }),
+    deleteRegistration: (token, params) =>
+      sendRequest(token, { method: 'delete', url: '/registration', params }),
+    checkSubscription: (token) =>
+      sendRequest(token, { method: 'post', url: '/subscription-check' }),
+    acknowledgeIncidents: (token, data) =>
+      sendRequest(token, { method: 'post', url: '/acknowledgements', data }),
     sendTestAlert: (token) => sendRequest(token, { method: 'post', url: '/test-alert' }),
     getUptime: (token, params) => sendRequest(token, { url: '/uptime', params }),
     getProblems: (token) => sendRequest(token, { url: '/problems' }),

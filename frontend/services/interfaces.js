@@ -51,7 +51,9 @@
  * @typedef {object} NotificationServer
  * @property {(token: string, request: components['schemas']['RegistrationRequest']) => Promise<components['schemas']['Registration']>} putRegistration
  * @property {(token: string) => Promise<components['schemas']['Registration'] | null>} getRegistration Null without a registration.
- * @property {(token: string) => Promise<void>} deleteRegistration
+ * @property {(token: string, options?: { keepHistory?: boolean }) => Promise<void>} deleteRegistration Also erases activity and uptime, unless `keepHistory` is set.
+ * @property {(token: string) => Promise<components['schemas']['SubscriptionCheck']>} checkSubscription Ends the registration if the store confirms a lapse.
+ * @property {(token: string, request: components['schemas']['AcknowledgementRequest']) => Promise<void>} acknowledgeIncidents
  * @property {(token: string) => Promise<void>} sendTestAlert
  * @property {(token: string, query: { month: string, machineId?: string }) => Promise<components['schemas']['MonthlyUptime']>} getUptime
  * @property {(token: string) => Promise<components['schemas']['ProblemList']>} getProblems
@@ -89,19 +91,26 @@
  * @typedef {object} PushMessage
  * @property {string} title
  * @property {string} body
- * @property {{ kind: string, machineId?: string }} data
+ * @property {{ kind: string, machineId?: string, machineIds?: string[] }} data `machineIds` are the outages that it reports.
  * @property {boolean} [silent]
+ * @property {boolean} [isTimeSensitive]
  */
 
 /**
  * @typedef {object} PushGateway
  * @property {() => Promise<'granted' | 'denied' | 'undetermined'>} getPermission
  * @property {() => Promise<'granted' | 'denied'>} requestPermission
- * @property {() => Promise<{ pushToken: string, platform: 'ios' | 'android', apnsEnvironment?: 'production' | 'sandbox' }>} getToken
+ * @property {() => Promise<{ pushToken: string, platform: 'ios' | 'android', apnsEnvironment?: 'production' | 'sandbox', fcmMessageType?: 'data' | 'notification' }>} getToken
  * @property {(listener: () => void) => () => void} onTokenChange
  * @property {(listener: (message: PushMessage) => void) => () => void} onMessage Foreground delivery.
  * @property {(listener: (data: PushMessage['data']) => void) => () => void} onOpen Reports each tap
- *   once, including the tap that launched the app.
+ *   on a notification or its "I'm on it" action once, including the tap that launched the app.
+ * @property {() => Promise<'allowed' | 'blocked' | 'unsupported'>} getUrgentAlertAccess Whether
+ *   time-sensitive pushes override Do Not Disturb. iOS does not report it, and gives `unsupported`.
+ * @property {() => Promise<void>} openUrgentAlertSettings Opens the system setting for that.
+ * @property {() => Promise<void>} clearNotifications Removes every delivered notification.
+ * @property {() => Promise<void>} stopPushes Unregisters the phone from the push service, until the
+ *   next `getToken`.
  */
 
 /**

@@ -84,6 +84,8 @@ const registerHost = () =>
       quietHours: { enabled: true, start: '22:00', end: '07:00' },
       timeZone: 'Europe/Berlin',
       mutes: [{ machineId: '7', until: '2027-03-10T20:00:00.000Z' }],
+      nicknames: { 101: 'Garage' },
+      sites: [{ id: 'oslo', name: 'Oslo', machineIds: ['101'] }],
     },
   });
 

@@ -9,8 +9,8 @@ import { createRouter } from './createRouter.js';
 import { authenticateInstallation, createRateLimiter, createRequestLogger } from './middleware.js';
 
 export const API_SPEC_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
-// Fits a registration that mutes every machine of the largest supported fleet.
-export const MAX_BODY_BYTES = 512 * 1024;
+// Fits a registration of 5,000 machines, each with a mute, a site and the longest nickname.
+export const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 /**
  * Creates the HTTP API that openapi.yaml describes.
@@ -31,7 +31,7 @@ export function createApp(services) {
     response.json({ status: 'ok' });
   });
 
-  // The cheap refusals come before the body is read.
+  // Rate limiting and authentication reject a request before its body is read.
   app.use(createRequestLogger(logger));
   app.use(createRateLimiter(config.requestsPerMinute));
   app.use(authenticateInstallation);

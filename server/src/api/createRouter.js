@@ -64,7 +64,7 @@ export function createRouter(services) {
   router.get('/problems', async (request, response) => {
     const { id, lastSuccessfulPollAt } = await requireRegistration(response);
     const problems = listTrackedProblems(await readAlertState(pool, id));
-    response.json({ checkedAt: lastSuccessfulPollAt, problems });
+    response.json({ checkedAt: lastSuccessfulPollAt, problems, outages: [] });
   });
 
   router.get('/events', async (request, response) => {

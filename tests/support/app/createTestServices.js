@@ -43,7 +43,12 @@ export function createTestServices({
       httpClient: createFakeHttpClient(fakeMarketplace),
       clock,
     }),
-    notificationServer: createFakeNotificationServer({ clock, pushGateway }),
+    notificationServer: createFakeNotificationServer({
+      clock,
+      pushGateway,
+      marketplace: fakeMarketplace,
+      billing,
+    }),
     createInstallationToken: () => randomBytes(32).toString('hex'),
     billing,
     pushGateway,

@@ -500,15 +500,16 @@ components:
     Outage:
       type: object
       additionalProperties: false
-      required: [machineId, machineName, since, acknowledgedAt, isAbsent]
+      required: [machineId, machineName, kind, since, absentSince, acknowledgedAt]
       properties:
         machineId: { $ref: '#/components/schemas/MachineId' }
         machineName: { type: string }
+        kind: { type: string, enum: [offline, missing] }
         since: { $ref: '#/components/schemas/Timestamp' }
         acknowledgedAt: { $ref: '#/components/schemas/NullableTimestamp' }
-        isAbsent:
-          type: boolean
-          description: The marketplace no longer lists the machine.
+        absentSince:
+          $ref: '#/components/schemas/NullableTimestamp'
+          description: Null while the marketplace lists the machine.
 
     ProblemList:
       type: object

@@ -12,11 +12,11 @@ export const OUTAGE_CATEGORY_ID = 'outage';
 
 /**
  * Returns the Android channel of a message.
- * @param {Pick<PushMessage, 'silent' | 'isTimeSensitive'>} message
+ * @param {Pick<PushMessage, 'silent' | 'isUrgent'>} message
  * @returns {string}
  */
-export function getPushChannelId({ silent, isTimeSensitive }) {
-  if (isTimeSensitive) return PUSH_CHANNEL_IDS.urgent;
+export function getPushChannelId({ silent, isUrgent }) {
+  if (isUrgent) return PUSH_CHANNEL_IDS.urgent;
   return silent ? PUSH_CHANNEL_IDS.quiet : PUSH_CHANNEL_IDS.normal;
 }
 

@@ -65,7 +65,7 @@ function buildIosOptions(message) {
   const categoryId = getPushCategoryId(message);
   return {
     sound: 'default',
-    interruptionLevel: message.isTimeSensitive ? 'timeSensitive' : 'active',
+    interruptionLevel: message.isUrgent ? 'timeSensitive' : 'active',
     ...(categoryId && { categoryId }),
   };
 }

@@ -71,7 +71,7 @@ test('creates the channels before it shows a notification', async () => {
 test('shows an outage as time-sensitive, with the acknowledge action', async () => {
   const data = { ...DATA, machineIds: ['42'] };
 
-  expect(await showMessage({ data, isTimeSensitive: true })).toMatchObject({
+  expect(await showMessage({ data, isUrgent: true })).toMatchObject({
     data: { json: JSON.stringify(data) },
     android: { channelId: 'alerts-urgent', actions: [{ title: 'I’m on it' }] },
     ios: { interruptionLevel: 'timeSensitive', categoryId: 'outage' },

@@ -91,9 +91,9 @@
  * @typedef {object} PushMessage
  * @property {string} title
  * @property {string} body
- * @property {{ kind: string, machineId?: string, machineIds?: string[] }} data `machineIds` are the outages that it reports.
+ * @property {{ kind: string, machineId?: string, machineIds?: string[], isMachineListTruncated?: boolean }} data `machineIds` are the outages that it reports.
  * @property {boolean} [silent]
- * @property {boolean} [isTimeSensitive]
+ * @property {boolean} [isUrgent]
  */
 
 /**

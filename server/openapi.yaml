@@ -128,12 +128,41 @@ paths:
           required: true
           schema: { $ref: '#/components/schemas/Month' }
         - $ref: '#/components/parameters/MachineId'
+        - name: includeSlots
+          in: query
+          description: Adds `sampledSlots` to each incomplete day.
+          schema: { type: boolean }
       responses:
         '200':
           description: Machines and days without samples are omitted.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/MonthlyUptime' }
+        '404': { $ref: '#/components/responses/NotRegistered' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /history:
+    get:
+      operationId: getHistory
+      summary: Read one machine's history, or the fleet's occupancy by GPU model
+      description: >-
+        One machine has hourly values up to `30d`, and the fleet for `24h`. Other ranges have daily
+        values. A machine that the key does not list has only gaps.
+      parameters:
+        - name: range
+          in: query
+          required: true
+          schema: { type: string, enum: [24h, 7d, 30d, 1y] }
+        - $ref: '#/components/parameters/MachineId'
+      responses:
+        '200':
+          description: '`MachineHistory` with `machineId`, and `FleetHistory` without.'
+          content:
+            application/json:
+              schema:
+                oneOf:
+                  - $ref: '#/components/schemas/MachineHistory'
+                  - $ref: '#/components/schemas/FleetHistory'
         '404': { $ref: '#/components/responses/NotRegistered' }
         default: { $ref: '#/components/responses/Error' }
 
@@ -459,6 +488,66 @@ components:
         knownSlotSum:
           $ref: '#/components/schemas/Count'
           description: Rented plus free GPU slots, summed over the occupancy samples.
+        sampledSlots:
+          type: array
+          description: Runs of the day's 288 slots, each as its start and its exclusive end.
+          items: { type: array, minItems: 2, maxItems: 2, items: { type: integer } }
+
+    HistoryAxis:
+      type: object
+      description: Equal UTC intervals. The last one is in progress.
+      required: [startsAt, stepMs, pointCount]
+      properties:
+        startsAt: { $ref: '#/components/schemas/Timestamp' }
+        stepMs: { type: integer }
+        pointCount: { type: integer }
+
+    HistorySeries:
+      type: array
+      description: One value per interval, and null where nothing was measured.
+      items: { type: [number, 'null'] }
+
+    MachineHistory:
+      allOf:
+        - $ref: '#/components/schemas/HistoryAxis'
+        - type: object
+          required: [series]
+          properties:
+            series:
+              type: object
+              description: >-
+                A sample stands for 5 minutes. The GPU counts are means over the online samples, the
+                temperatures are those of the hottest GPU, and reliability and the asking price are
+                the last known values of the interval.
+              additionalProperties: false
+              minProperties: 8
+              properties:
+                totalSamples: { $ref: '#/components/schemas/HistorySeries' }
+                onlineSamples: { $ref: '#/components/schemas/HistorySeries' }
+                rentedGpuCount: { $ref: '#/components/schemas/HistorySeries' }
+                gpuCount: { $ref: '#/components/schemas/HistorySeries' }
+                meanTempC: { $ref: '#/components/schemas/HistorySeries' }
+                maxTempC: { $ref: '#/components/schemas/HistorySeries' }
+                reliability: { $ref: '#/components/schemas/HistorySeries' }
+                pricePerHour: { $ref: '#/components/schemas/HistorySeries' }
+
+    FleetHistory:
+      allOf:
+        - $ref: '#/components/schemas/HistoryAxis'
+        - type: object
+          required: [models]
+          properties:
+            models:
+              type: array
+              items:
+                type: object
+                description: Occupancy is `rentedSlotSum` divided by `knownSlotSum`.
+                additionalProperties: false
+                required: [gpuName, rentedSlotSum, knownSlotSum]
+                properties:
+                  gpuName: { type: [string, 'null'] }
+                  rentedSlotSum: { $ref: '#/components/schemas/HistorySeries' }
+                  knownSlotSum: { $ref: '#/components/schemas/HistorySeries' }
 
     Details:
       type: object

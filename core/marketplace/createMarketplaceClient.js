@@ -2,6 +2,7 @@
  * @import { Machine } from '../machine.js'
  * @import { EarningsReport } from './parseEarnings.js'
  * @import { PayoutPage } from './parseInvoices.js'
+ * @import { GpuMarketHistory } from './parseMarketHistory.js'
  * @import { GpuMarket } from './parseMarketMetrics.js'
  */
 import { DAY_MS, SECOND_MS } from '../time.js';
@@ -9,6 +10,7 @@ import { classifyMarketplaceError, MarketplaceError } from './errors.js';
 import { parseEarnings } from './parseEarnings.js';
 import { parseInvoices } from './parseInvoices.js';
 import { parseMachineList } from './parseMachineList.js';
+import { parseMarketHistory } from './parseMarketHistory.js';
 import { parseMarketMetrics } from './parseMarketMetrics.js';
 import { parseRetryAfter } from './rateLimit.js';
 
@@ -35,6 +37,7 @@ const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
  * @property {(request: KeyedRequest & { startDay: number, endDay: number, pageToken?: string | null }) => Promise<PayoutPage>} fetchPayouts
  *   One page of the payouts that were invoiced in the range.
  * @property {(request: KeyedRequest) => Promise<GpuMarket[]>} fetchMarketMetrics
+ * @property {(request: KeyedRequest & { gpuNames: string[], startMs: number, endMs: number, stepMs: number }) => Promise<GpuMarketHistory[]>} fetchMarketHistory
  */
 
 /**
@@ -86,7 +89,15 @@ export function createMarketplaceClient({ httpClient, clock = { now: () => new D
         request,
         parseMarketMetrics,
       ),
+    fetchMarketHistory: (request) =>
+      fetchResource(buildMarketHistoryPath(request), request, parseMarketHistory),
   };
+}
+
+function buildMarketHistoryPath({ gpuNames, startMs, endMs, stepMs }) {
+  const [start, end, step] = [startMs, endMs, stepMs].map((ms) => Math.floor(ms / SECOND_MS));
+  const names = gpuNames.map(encodeURIComponent).join(',');
+  return `/api/v0/metrics/gpu/history/?gpu_name=${names}&verified=yes&hosting_type=all&num_gpus=all&start=${start}&end=${end}&step=${step}`;
 }
 
 function buildInvoicesPath({ startDay, endDay, pageToken }) {

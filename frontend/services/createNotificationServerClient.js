@@ -48,6 +48,7 @@ export function createNotificationServerClient({ httpClient }) {
       sendRequest(token, { method: 'post', url: '/acknowledgements', data }),
     sendTestAlert: (token) => sendRequest(token, { method: 'post', url: '/test-alert' }),
     getUptime: (token, params) => sendRequest(token, { url: '/uptime', params }),
+    getHistory: (token, params) => sendRequest(token, { url: '/history', params }),
     getProblems: (token) => sendRequest(token, { url: '/problems' }),
     getEvents: (token, params) => sendRequest(token, { url: '/events', params }),
   };

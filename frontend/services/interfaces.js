@@ -55,7 +55,8 @@
  * @property {(token: string) => Promise<components['schemas']['SubscriptionCheck']>} checkSubscription Ends the registration if the store confirms a lapse.
  * @property {(token: string, request: components['schemas']['AcknowledgementRequest']) => Promise<void>} acknowledgeIncidents
  * @property {(token: string) => Promise<void>} sendTestAlert
- * @property {(token: string, query: { month: string, machineId?: string }) => Promise<components['schemas']['MonthlyUptime']>} getUptime
+ * @property {(token: string, query: { month: string, machineId?: string, includeSlots?: boolean }) => Promise<components['schemas']['MonthlyUptime']>} getUptime
+ * @property {(token: string, query: { range: import('@rackyield/core').HistoryRange, machineId?: string }) => Promise<components['schemas']['MachineHistory' | 'FleetHistory']>} getHistory
  * @property {(token: string) => Promise<components['schemas']['ProblemList']>} getProblems
  * @property {(token: string, query: { machineId?: string, cursor?: string, limit?: number }) => Promise<components['schemas']['EventPage']>} getEvents
  */

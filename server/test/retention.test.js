@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@rackyield/core';
 import { pruneExpiredData } from '../src/jobs/pruneExpiredData.js';
-import { addUptimeSamples } from '../src/uptime/uptimeQueries.js';
+import { addSamples } from '../src/history/addSamples.js';
 import { buildMachineRow } from './support/machineRows.js';
 import { setUpTestServer } from './support/setUpTestServer.js';
 
@@ -22,7 +22,7 @@ async function listDatesAfterPruning(dates) {
     rentedSlotCount: 0,
     knownSlotCount: 0,
   };
-  await addUptimeSamples(
+  await addSamples(
     server.services.pool,
     dates.map((date) => ({ ...sample, date })),
   );

@@ -2,6 +2,7 @@
 import { createNoticeMessage, listTrackedProblems } from '@rackyield/core';
 import { Router } from 'express';
 import { readEventPage } from '../events/eventQueries.js';
+import { readFleetHistory, readMachineHistory } from '../history/readHistory.js';
 import { createPush, enqueuePushes } from '../push/enqueuePushes.js';
 import { deleteInstallation } from '../registrations/deleteRegistrations.js';
 import { findRegistration, readAlertState } from '../registrations/registrationQueries.js';
@@ -57,8 +58,16 @@ export function createRouter(services) {
 
   router.get('/uptime', async (request, response) => {
     const { keyId } = await requireRegistration(response);
-    const { month, machineId } = request.query;
-    response.type('json').send(await readMonthlyUptimeJson(pool, { keyId, month, machineId }));
+    const { month, machineId, includeSlots } = request.query;
+    const json = await readMonthlyUptimeJson(pool, { keyId, month, machineId, includeSlots });
+    response.type('json').send(json);
+  });
+
+  router.get('/history', async (request, response) => {
+    const { keyId } = await requireRegistration(response);
+    const { range, machineId } = request.query;
+    const readHistory = machineId ? readMachineHistory : readFleetHistory;
+    response.json(await readHistory(pool, { keyId, machineId, range, currentTime: clock.now() }));
   });
 
   router.get('/problems', async (request, response) => {

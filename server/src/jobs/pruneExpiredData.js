@@ -4,6 +4,7 @@ import { runTransaction } from '../database/pool.js';
 import { deleteRegistrations } from '../registrations/deleteRegistrations.js';
 
 const EVENT_RETENTION_MS = 90 * DAY_MS;
+const HOURLY_HISTORY_RETENTION_MS = 35 * DAY_MS;
 const UPTIME_RETENTION_MONTHS = 24;
 const UNSAMPLED_MACHINE_RETENTION_MS = 30 * DAY_MS;
 const INVALID_TOKEN_RETENTION_MS = 30 * DAY_MS;
@@ -11,7 +12,7 @@ const INVALID_TOKEN_RETENTION_MS = 30 * DAY_MS;
 const QUERY_TIMEOUT_MS = 15 * MINUTE_MS;
 
 /**
- * Deletes events, uptime and uninstalled apps' registrations that are past their retention.
+ * Deletes events, history and uninstalled apps' registrations that are past their retention.
  * @param {Pick<Services, 'pool' | 'clock'>} services
  * @returns {Promise<void>}
  */
@@ -23,6 +24,9 @@ export async function pruneExpiredData({ pool, clock }) {
 
   await deleteRows('DELETE FROM machine_event WHERE occurred_at < $1', [
     getCutoff(EVENT_RETENTION_MS),
+  ]);
+  await deleteRows('DELETE FROM machine_hours WHERE date < $1', [
+    getUtcDate(getCutoff(HOURLY_HISTORY_RETENTION_MS)),
   ]);
   // Whole months only: a partly deleted month would report a wrong percentage.
   await deleteRows(

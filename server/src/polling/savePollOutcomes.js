@@ -4,9 +4,9 @@
  */
 import { runTransaction, toColumns } from '../database/pool.js';
 import { insertEvents } from '../events/eventQueries.js';
+import { addSamples } from '../history/addSamples.js';
 import { enqueuePushes } from '../push/enqueuePushes.js';
 import { dropRegistrations } from '../registrations/deleteRegistrations.js';
-import { addUptimeSamples } from '../uptime/uptimeQueries.js';
 
 /**
  * Saves a batch of outcomes in one transaction, so a crash cannot separate a state change from its
@@ -33,7 +33,7 @@ export function savePollOutcomes({ pool, jobQueue }, outcomes) {
       leased.flatMap(({ statusUpdates }) => statusUpdates),
     );
     await insertEvents(client, events);
-    await addUptimeSamples(client, samples);
+    await addSamples(client, samples);
     await enqueuePushes(client, jobQueue, [...notices, ...alertPushes]);
     for (const { key, completedAt } of leased.filter(({ isKeyDropped }) => isKeyDropped)) {
       await dropRegistrations(client, jobQueue, {

@@ -15,6 +15,7 @@ import { applyNativeTheme } from '@/platform/nativeTheme';
 import { createNetwork } from '@/platform/network';
 import { createPushGateway } from '@/platform/pushGateway';
 import { createWidgets } from '@/platform/widgets';
+import { createRuntimeLoader } from '@/runtime/app/loadRuntime';
 import { createNotificationServerClient } from '@/services/createNotificationServerClient';
 
 const clock = { now: () => new Date() };
@@ -39,8 +40,10 @@ const services = {
   DatePicker,
 };
 
+const loadRuntime = createRuntimeLoader(services);
+
 SplashScreen.preventAutoHideAsync();
-registerBackgroundWork(services);
+registerBackgroundWork(loadRuntime);
 registerRootComponent(function Rackyield() {
-  return <App services={services} />;
+  return <App services={services} sharedLoader={loadRuntime} />;
 });

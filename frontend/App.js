@@ -15,11 +15,14 @@ import { layout } from '@/styles/layout';
 
 /**
  * The app. It draws as soon as storage and fonts are read, without waiting for the network.
- * @param {{ services: import('@/services/interfaces').Services }} props
+ * @param {object} props
+ * @param {import('@/services/interfaces').Services} props.services
+ * @param {() => Promise<object>} [props.sharedLoader] The runtime loader of the background tasks,
+ *   in a process that has any.
  */
-export default function App({ services }) {
+export default function App({ services, sharedLoader }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const { runtime, error, retryLoad } = useRuntimeLoader(services);
+  const { runtime, error, retryLoad } = useRuntimeLoader(services, sharedLoader);
   const [demo, setDemo] = useState(null);
   const [linking] = useState(createLinking);
   const isReady = Boolean((areFontsLoaded || fontError) && (runtime || error));

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStoreValue } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
 import AttentionScreen from '@/screens/AttentionScreen';
 import CostsScreen from '@/screens/CostsScreen';
 import KeyHelpScreen from '@/screens/KeyHelpScreen';
@@ -15,9 +15,12 @@ import StatementScreen from '@/screens/StatementScreen';
 import TermsScreen from '@/screens/TermsScreen';
 import WidgetsScreen from '@/screens/WidgetsScreen';
 import { useTheme } from '@/styles/ThemeContext';
+import { renderInSessionScope } from './SessionScope';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+// Each tab has a scope of its own, so a new session does not reset the selected tab.
+const renderChildren = ({ children }) => children;
 
 /**
  * Every screen, split by whether the user is signed in.
@@ -25,7 +28,7 @@ const Stack = createNativeStackNavigator();
  */
 export default function RootNavigator({ linking }) {
   const theme = useTheme();
-  const isSignedIn = useStoreValue('auth', (auth) => auth.session !== null);
+  const isSignedIn = useSession() !== null;
   const animation = useReducedMotion() ? 'none' : 'default';
   const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
   return (
@@ -33,10 +36,13 @@ export default function RootNavigator({ linking }) {
       linking={linking}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: theme.page } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={renderInSessionScope}
+      >
         {isSignedIn ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" component={TabNavigator} layout={renderChildren} />
             <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
             <Stack.Screen name="Reorder" component={ReorderScreen} />
             <Stack.Screen name="Attention" component={AttentionScreen} />

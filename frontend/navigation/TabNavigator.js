@@ -5,6 +5,7 @@ import EarningsScreen from '@/screens/EarningsScreen';
 import FleetScreen from '@/screens/FleetScreen';
 import SettingsScreen from '@/screens/SettingsScreen';
 import FloatingTabBar from './FloatingTabBar';
+import { renderInSessionScope } from './SessionScope';
 
 const Tab = createBottomTabNavigator();
 
@@ -14,6 +15,7 @@ export default function TabNavigator() {
     <>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={renderInSessionScope}
         tabBar={(props) => <FloatingTabBar {...props} />}
       >
         <Tab.Screen name="Fleet" component={FleetScreen} />

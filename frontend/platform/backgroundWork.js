@@ -4,7 +4,6 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import { refreshInBackground } from '@/runtime/app/backgroundRefresh';
-import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { drawStoredSnapshot } from './widgetsAndroid';
 
 const TASK_NAME = 'refresh-fleet';
@@ -13,14 +12,16 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 /**
  * Defines the tasks that run without a user interface. Call it at module scope: a background launch
  * mounts no component.
- * @param {import('@/services/interfaces').Services} services
+ * @param {() => Promise<import('@/runtime/app/loadRuntime').Runtime>} loadRuntime The app's own loader.
  */
-export function registerBackgroundWork(services) {
+export function registerBackgroundWork(loadRuntime) {
   const runRefresh = () =>
-    refreshInBackground(services).then(
-      () => BackgroundTask.BackgroundTaskResult.Success,
-      () => BackgroundTask.BackgroundTaskResult.Failed,
-    );
+    loadRuntime()
+      .then(refreshInBackground)
+      .then(
+        () => BackgroundTask.BackgroundTaskResult.Success,
+        () => BackgroundTask.BackgroundTaskResult.Failed,
+      );
   TaskManager.defineTask(TASK_NAME, runRefresh);
 
   if (Platform.OS === 'android') {
@@ -33,7 +34,7 @@ export function registerBackgroundWork(services) {
   }
 
   // The system keeps the schedule between launches, so a failure here leaves the last one in place.
-  loadRuntime(services).then(scheduleWhileSignedIn, () => {});
+  loadRuntime().then(scheduleWhileSignedIn, () => {});
 }
 
 function scheduleWhileSignedIn({ stores }) {

@@ -4,7 +4,8 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import { signOut } from '@/runtime/auth/session';
+import { createRuntimeLoader } from '@/runtime/app/loadRuntime';
+import { signOut } from '@/runtime/auth/authentication';
 import { createTestServices } from '../../tests/support/app/createTestServices';
 import { createSignedInRuntime, settleRuntime } from '../../tests/support/app/widgetRuntime';
 import { buildTestSnapshot, listNativeNodes, listTexts } from '../../tests/support/app/widgets';
@@ -28,7 +29,7 @@ jest.mock('react-native-android-widget', () => ({
 
 async function registerSignedIn() {
   const { services, runtime } = await createSignedInRuntime();
-  registerBackgroundWork(services);
+  registerBackgroundWork(async () => runtime);
   await jest.advanceTimersByTimeAsync(30 * MINUTE_MS);
   return { services, runtime };
 }
@@ -48,7 +49,7 @@ test('the defined task is scheduled for a signed-in user', async () => {
 });
 
 test('the task is not scheduled before a sign-in', async () => {
-  registerBackgroundWork(createTestServices());
+  registerBackgroundWork(createRuntimeLoader(createTestServices()));
   await settleRuntime();
 
   expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
@@ -67,7 +68,7 @@ test('a locked keychain keeps the schedule', async () => {
   const { services } = await createSignedInRuntime();
   jest.spyOn(services.keychain, 'readKey').mockRejectedValue(new Error('The keychain is locked'));
 
-  registerBackgroundWork({ ...services });
+  registerBackgroundWork(createRuntimeLoader(services));
   await settleRuntime();
 
   expect(BackgroundTask.unregisterTaskAsync).not.toHaveBeenCalled();
@@ -83,7 +84,7 @@ test('the task refreshes the fleet and reports success', async () => {
 test('the task reports failure when storage is unavailable', async () => {
   const services = createTestServices();
   jest.spyOn(services.storage, 'multiGet').mockRejectedValue(new Error('Storage is locked'));
-  registerBackgroundWork(services);
+  registerBackgroundWork(createRuntimeLoader(services));
 
   expect(await runTask()).toBe(BackgroundTask.BackgroundTaskResult.Failed);
 });
@@ -115,7 +116,7 @@ describe("Android's widget task", () => {
   });
 
   test('draws the signed-out state on a fresh installation', async () => {
-    registerBackgroundWork(createTestServices());
+    registerBackgroundWork(createRuntimeLoader(createTestServices()));
 
     const { drawnTexts, completion } = startWidgetTask('WIDGET_ADDED');
     await completion;

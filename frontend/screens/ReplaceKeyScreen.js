@@ -9,7 +9,7 @@ export default function ReplaceKeyScreen({ navigation }) {
   return (
     <Screen isNarrow>
       <ScreenHeader hasBackButton title="Replace key" />
-      <KeyForm submitLabel="Use this key" onConnected={() => navigation.goBack()} />
+      <KeyForm submitLabel="Use this key" onConnected={navigation.goBack} />
       <ReadOnlyKeyNote />
       <AppText variant="caption" isCentered>
         Your current key stays in use until Vast.ai accepts the new one. Machine order, uptime,

@@ -16,15 +16,16 @@ const MAX_ROW_LENGTH = 256 * 1024;
  * @property {(names: string[], getNextData: (data: unknown, index: number) => unknown) => Promise<boolean>} update
  *   Skips a record for which `getNextData` returns its argument.
  * @property {(isRemoved: (name: string) => boolean) => Promise<boolean>} remove
+ * @property {() => Promise<void>} waitForWrites Resolves once every earlier change has an outcome.
  */
 
 /**
  * Creates the record storage.
  * @param {import('./interfaces').KeyValueStorage} storage
- * @param {(isStored: boolean) => void} onChangeSettled
+ * @param {() => void} onChangeFailed
  * @returns {RecordStorage}
  */
-export function createRecordStorage(storage, onChangeSettled) {
+export function createRecordStorage(storage, onChangeFailed) {
   const mutex = new Mutex();
 
   async function applyChange(change) {
@@ -32,7 +33,7 @@ export function createRecordStorage(storage, onChangeSettled) {
       () => true,
       () => false,
     );
-    onChangeSettled(isStored);
+    if (!isStored) onChangeFailed();
     return isStored;
   }
 
@@ -62,17 +63,28 @@ export function createRecordStorage(storage, onChangeSettled) {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   }
 
+  // A record that became shorter has fewer parts than before.
+  async function writeRows(rows) {
+    await storage.multiSet(rows);
+    const writtenKeys = new Set(rows.map(([key]) => key));
+    const obsoleteKeys = (await listKeys()).filter(
+      (key) => !writtenKeys.has(key) && writtenKeys.has(KEY_PREFIX + getRecordName(key)),
+    );
+    if (obsoleteKeys.length > 0) await storage.multiRemove(obsoleteKeys);
+  }
+
   return {
+    waitForWrites: () => mutex.runExclusive(() => {}),
     read: (names) => mutex.runExclusive(() => readRecords(names)),
     listNames: async (namePrefix) => [...new Set((await listKeys(namePrefix)).map(getRecordName))],
-    write: (name, data) => applyChange(() => storage.multiSet(encodeRecord(name, data))),
+    write: (name, data) => applyChange(() => writeRows(encodeRecord(name, data))),
     update: (names, getNextData) =>
       applyChange(async () => {
         const entries = (await readRecords(names)).flatMap((data, index) => {
           const nextData = getNextData(data, index);
           return nextData === data ? [] : encodeRecord(names[index], nextData);
         });
-        if (entries.length > 0) await storage.multiSet(entries);
+        if (entries.length > 0) await writeRows(entries);
       }),
     remove: (isRemoved) =>
       applyChange(async () => {

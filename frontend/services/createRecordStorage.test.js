@@ -48,6 +48,14 @@ test('removing a large record removes all of its rows', async () => {
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
+test('a record that becomes shorter leaves none of its earlier rows', async () => {
+  await records.write('large', LARGE_TEXTS[0]);
+
+  await records.write('large', 'short');
+
+  expect(await storage.getAllKeys()).toEqual(['rackyield.large']);
+});
+
 test('concurrent updates of one record all apply', async () => {
   const increment = () => records.update(['count'], (count) => count + 1);
 

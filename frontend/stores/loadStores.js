@@ -1,3 +1,5 @@
+import { persist } from 'zustand/middleware';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import { MEMORY_STATES, PERSISTENT_STATES, RETAINED_STORE_NAME } from './storeDefinitions';
 
@@ -17,32 +19,35 @@ export function createMemoryStores() {
 }
 
 /**
- * Creates the persistent stores from their records. Each later change is written back.
+ * Creates the persistent stores from their records. Their `setState` stores the new state, and
+ * resolves to whether it was stored. A store in its initial state has no record.
  * @param {import('@/services/createRecordStorage').RecordStorage} records
- * @returns {Promise<Pick<Stores, keyof typeof PERSISTENT_STATES>>}
+ * @returns {Promise<Pick<Stores, keyof typeof PERSISTENT_STATES>>} Rejects if storage is unavailable.
  */
 export async function loadPersistentStores(records) {
   const names = Object.keys(PERSISTENT_STATES);
+  // `persist` ignores a failed read, and its next write would overwrite the unread record.
   const storedStates = await records.read(names);
-  return Object.fromEntries(
-    names.map((name, index) => {
-      const store = createStore(() => mergeState(PERSISTENT_STATES[name], storedStates[index]));
-      store.subscribe((state) => saveState(records, name, state));
-      return [name, store];
-    }),
-  );
+  const storage = {
+    getItem: (name) => ({ state: storedStates[names.indexOf(name)] }),
+    setItem: (name, { state }) =>
+      shallow(state, PERSISTENT_STATES[name])
+        ? records.remove((recordName) => recordName === name)
+        : records.write(name, state),
+  };
+  const createPersistentStore = (name) =>
+    createStore(persist(() => PERSISTENT_STATES[name], { name, storage, merge: mergeState }));
+  return Object.fromEntries(names.map((name) => [name, createPersistentStore(name)]));
 }
 
 /**
- * After a failed write, writes every store that changed since launch again.
- * @param {{ stores: Stores, records: import('@/services/createRecordStorage').RecordStorage }} runtime
+ * After a failed write, writes every persistent store again.
+ * @param {Stores} stores
  */
-export function retryFailedWrites({ stores, records }) {
+export function retryFailedWrites(stores) {
   if (!stores.device.getState().hasFailedWrite) return;
   stores.device.setState({ hasFailedWrite: false });
-  Object.keys(PERSISTENT_STATES)
-    .filter((name) => stores[name].getState() !== stores[name].getInitialState())
-    .forEach((name) => saveState(records, name, stores[name].getState()));
+  Object.keys(PERSISTENT_STATES).forEach((name) => stores[name].setState((state) => state));
 }
 
 /**
@@ -56,13 +61,8 @@ export function resetStores(stores, names = Object.keys(PERSISTENT_STATES)) {
     .forEach((name) => stores[name].setState(PERSISTENT_STATES[name], true));
 }
 
-function saveState(records, name, state) {
-  if (state === PERSISTENT_STATES[name]) records.remove((recordName) => recordName === name);
-  else records.write(name, state);
-}
-
 // A field of the wrong type falls back to its initial value without discarding the others.
-function mergeState(initialState, storedState) {
+function mergeState(storedState, initialState) {
   return Object.fromEntries(
     Object.entries(initialState).map(([field, initialValue]) => {
       const storedValue = storedState?.[field] ?? initialValue;

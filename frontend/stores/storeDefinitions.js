@@ -61,18 +61,10 @@ export const PERSISTENT_STATES = {
 /** The only store that survives sign-out: a deletion must be retried after the key is gone. */
 export const RETAINED_STORE_NAME = 'deregistrations';
 
-/**
- * @typedef {object} Session
- * @property {string} apiKey
- * @property {string} installationToken
- * @property {AbortSignal} signal Aborts at sign-out, key rejection and key replacement. Check it
- *   after each `await` and before changing state.
- */
-
 /** The initial state of each store that exists only in memory. */
 export const MEMORY_STATES = {
   auth: {
-    /** @type {Session | null} */
+    /** @type {import('@/runtime/auth/createSession').Session | null} */
     session: null,
     isKeychainLocked: false,
     wasKeyRejected: false,

@@ -1,6 +1,8 @@
+import { SECOND_MS } from '@rackyield/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import {
+  advanceTime,
   API_KEY,
   applyChange,
   buildMachineRows,
@@ -99,6 +101,8 @@ test.each([
   services.fakeMarketplace.setFailure('machines', failureName);
 
   await submitKey(API_KEY);
+  // A rate-limited request is repeated twice first.
+  await advanceTime(10 * SECOND_MS);
 
   expect(screen.getByText(title)).toBeOnTheScreen();
 });

@@ -2,21 +2,20 @@ import { useState } from 'react';
 import AppText from '@/components/ui/AppText';
 import Dialog from '@/components/ui/Dialog';
 import TextButton from '@/components/ui/TextButton';
-import { useRuntime } from '@/hooks/app/useRuntime';
-import { stopMonitoring } from '@/runtime/alerts/registration';
+import { useSession } from '@/hooks/app/useRuntime';
 
 /**
  * Offers to delete the registration, and says that it stays when every alert is off.
  * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function MonitoringNote({ form }) {
-  const runtime = useRuntime();
+  const session = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function confirmStop() {
     setIsDialogOpen(false);
     form.discardEdits();
-    stopMonitoring(runtime);
+    session.registration.stop();
   }
 
   return (

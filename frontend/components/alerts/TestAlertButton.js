@@ -3,7 +3,7 @@ import Button from '@/components/ui/Button';
 import { describeAlertFailure } from '@/domain/alerts/alertFailure';
 import { useAction } from '@/hooks/app/useAction';
 import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
-import { useRuntime } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
 
 function describeOutcome({ error, result: permission }) {
   if (error) return `No test alert was sent. ${describeAlertFailure(error)}`;
@@ -18,12 +18,11 @@ function describeOutcome({ error, result: permission }) {
  * @param {{ isDisabled: boolean }} props
  */
 export default function TestAlertButton({ isDisabled }) {
-  const { services, stores } = useRuntime();
+  const { server } = useSession();
   const { requestPermission } = useNotificationPermission();
   const sendTestAlert = useAction(async () => {
-    const { installationToken } = stores.auth.getState().session;
     const permission = await requestPermission();
-    await services.notificationServer.sendTestAlert(installationToken);
+    await server.sendTestAlert();
     return permission;
   });
   const outcome = describeOutcome(sendTestAlert);

@@ -4,7 +4,7 @@ import { retryFailedWrites } from '@/stores/loadStores';
 
 /** Reports a write that storage refused. Renders nothing until one fails. */
 export default function StorageFailureBanner() {
-  const runtime = useRuntime();
+  const { stores } = useRuntime();
   if (!useStoreValue('device', (device) => device.hasFailedWrite)) return null;
   return (
     <Banner
@@ -12,7 +12,7 @@ export default function StorageFailureBanner() {
       icon="save"
       title="A change could not be saved"
       message="Free up storage on this phone, then retry. What was saved before is safe."
-      action={{ label: 'Retry', onPress: () => retryFailedWrites(runtime) }}
+      action={{ label: 'Retry', onPress: () => retryFailedWrites(stores) }}
     />
   );
 }

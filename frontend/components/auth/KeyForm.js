@@ -10,7 +10,7 @@ import { parseApiKey } from '@/domain/auth/apiKey';
 import { describeMarketplaceError, REJECTED_KEY_FAILURE } from '@/domain/app/marketplaceFailure';
 import { useAction } from '@/hooks/app/useAction';
 import { useRuntime } from '@/hooks/app/useRuntime';
-import { connectKey } from '@/runtime/auth/session';
+import { connectKey } from '@/runtime/auth/authentication';
 
 const SAVE_FAILURE = {
   title: 'The key could not be saved',
@@ -35,13 +35,11 @@ export default function KeyForm({ submitLabel, onConnected }) {
   const [isKeyVisible, setIsKeyVisible] = useState(false);
   const [inputError, setInputError] = useState(null);
   const attemptRef = useRef(null);
-  const connect = useAction(
-    (apiKey) => {
-      attemptRef.current = new AbortController();
-      return connectKey(runtime, apiKey, attemptRef.current.signal);
-    },
-    { onSuccess: onConnected },
-  );
+  const connect = useAction(async (apiKey) => {
+    attemptRef.current = new AbortController();
+    // The new session mounts this form again, so `onSuccess` would be skipped.
+    if (await connectKey(runtime, apiKey, attemptRef.current.signal)) onConnected?.();
+  });
   // Leaving the form abandons the attempt, so that a slow response cannot change the key later.
   useEffect(() => () => attemptRef.current?.abort(), []);
   const failure = connect.error && describeConnectError(connect.error);

@@ -4,7 +4,7 @@ import Button from '@/components/ui/Button';
 import Dialog from '@/components/ui/Dialog';
 import { useAction } from '@/hooks/app/useAction';
 import { useRuntime } from '@/hooks/app/useRuntime';
-import { signOut } from '@/runtime/auth/session';
+import { signOut } from '@/runtime/auth/authentication';
 
 /** Signs out after a confirmation that says what is deleted. */
 export default function SignOutButton() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useAction } from '@/hooks/app/useAction';
-import { useRuntime } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
 import { exportStatement } from '@/runtime/statement/exportStatement';
 
 const FORMATS = [
@@ -16,11 +16,11 @@ const FORMATS = [
  * @param {{ statement: import('@/domain/statement/statement').Statement | null, isUpdating: boolean }} props
  */
 export default function ExportButtons({ statement, isUpdating }) {
-  const runtime = useRuntime();
+  const session = useSession();
   const [activeFormat, setActiveFormat] = useState(null);
   const exportAction = useAction((format) => {
     setActiveFormat(format);
-    return exportStatement(runtime, statement, format);
+    return exportStatement(session, statement, format);
   });
   return (
     <>

@@ -2,10 +2,9 @@ import { DEFAULT_ALERT_SETTINGS, isAnyAlertEnabled } from '@rackyield/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { saveRegistration } from '@/runtime/alerts/registration';
 import { useAction } from '@/hooks/app/useAction';
 import { useNotificationPermission } from './useNotificationPermission';
-import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 /** @typedef {ReturnType<typeof useAlertForm>} AlertForm */
 
@@ -14,7 +13,7 @@ import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
  * meanwhile neither discards them nor is undone by them.
  */
 export function useAlertForm() {
-  const runtime = useRuntime();
+  const session = useSession();
   const savedSettings = useStoreValue('alerts', (alerts) => alerts.savedSettings);
   const { requestPermission } = useNotificationPermission();
   const [edits, setEdits] = useState({});
@@ -22,7 +21,7 @@ export function useAlertForm() {
   const settings = replaceEqualDeep(baseSettings, { ...baseSettings, ...edits });
   const hasEnabledAlert = isAnyAlertEnabled(settings);
   const saveAction = useAction(async () => {
-    await saveRegistration(runtime, (saved) => ({ ...saved, ...edits }));
+    await session.registration.save((saved) => ({ ...saved, ...edits }));
     AccessibilityInfo.announceForAccessibility('Alerts saved');
     return true;
   });

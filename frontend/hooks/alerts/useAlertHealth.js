@@ -1,10 +1,9 @@
 import { MINUTE_MS } from '@rackyield/core';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 import { getAlertHealth } from '@/domain/alerts/alertHealth';
-import { REGISTRATION_STATUS_QUERY_KEY } from '@/runtime/alerts/registration';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 import { useNotificationPermission } from './useNotificationPermission';
-import { useDemoMode, useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
+import { useDemoMode, useIsPremium, useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 /**
  * Returns whether alerts are working.
@@ -19,7 +18,7 @@ export function useAlertHealth() {
     isRegistered,
     // Android can report a revoked permission as undetermined. Demo Mode has not asked yet.
     isPermissionMissing: permission === 'denied' || (permission === 'undetermined' && !isDemo),
-    status: useQuery({ queryKey: REGISTRATION_STATUS_QUERY_KEY, queryFn: skipToken }).data,
+    status: useStore(useSession().registration.statusStore),
     fleetFetchedAt: useStoreValue('fleet', (fleet) => fleet.fetchedAt),
     currentTime: useCurrentTime(MINUTE_MS),
   });

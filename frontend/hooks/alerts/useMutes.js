@@ -6,10 +6,9 @@ import {
   listActiveMutes,
   replaceMutes,
 } from '@/domain/alerts/mutes';
-import { saveRegistration } from '@/runtime/alerts/registration';
 import { useAction } from '@/hooks/app/useAction';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
-import { useIsPremium, useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useIsPremium, useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 const EXPIRY_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -42,19 +41,19 @@ export function useMuteDescription(machineIds) {
  * @param {{ onSuccess: () => void }} options
  */
 export function useMuteAction(machineIds, options) {
-  const runtime = useRuntime();
-  const { clock } = runtime.services;
+  const session = useSession();
+  const { clock } = session.services;
   const { mutes } = useActiveMutes();
   const mute = useAction(
     (durationMs) =>
-      saveRegistration(runtime, (saved) =>
+      session.registration.save((saved) =>
         addMutes(saved, { machineIds, durationMs }, clock.now()),
       ),
     options,
   );
   const restoreMutes = useAction(() => {
     const previousMutes = mutes.filter(({ machineId }) => machineIds.includes(machineId));
-    return saveRegistration(runtime, (saved) => replaceMutes(saved, machineIds, previousMutes));
+    return session.registration.save((saved) => replaceMutes(saved, machineIds, previousMutes));
   });
   // A request that was sent can still succeed, so a second one is queued after it.
   return { ...mute, cancel: () => mute.isPending && restoreMutes.run() };
@@ -65,6 +64,6 @@ export function useMuteAction(machineIds, options) {
  * @param {string[]} machineIds
  */
 export function useUnmuteAction(machineIds) {
-  const runtime = useRuntime();
-  return useAction(() => saveRegistration(runtime, (saved) => replaceMutes(saved, machineIds, [])));
+  const session = useSession();
+  return useAction(() => session.registration.save((saved) => replaceMutes(saved, machineIds, [])));
 }

@@ -1,5 +1,5 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { useRuntime } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
 
 const PERMISSION_KEY = ['notificationPermission'];
 
@@ -10,7 +10,7 @@ const PERMISSION_KEY = ['notificationPermission'];
  *   `permission` is undefined until it is read, and while the prompt is open.
  */
 export function useNotificationPermission() {
-  const { services, queryClient } = useRuntime();
+  const { services, queryClient } = useSession();
   const { data: permission } = useQuery({
     queryKey: PERMISSION_KEY,
     queryFn: () => services.pushGateway.getPermission(),

@@ -2,7 +2,7 @@
 import { use } from 'react';
 import { useStore } from 'zustand';
 import { selectIsPremium } from '@/stores/storeDefinitions';
-import { DemoContext, RuntimeContext } from './RuntimeContext';
+import { DemoContext, RuntimeContext, SessionContext } from './RuntimeContext';
 
 /**
  * Returns the runtime of the user's own data, or of Demo Mode while that is open.
@@ -10,6 +10,14 @@ import { DemoContext, RuntimeContext } from './RuntimeContext';
  */
 export function useRuntime() {
   return use(RuntimeContext);
+}
+
+/**
+ * Returns the session, or null while signed out. Screens mount again when it is replaced.
+ * @returns {import('@/runtime/auth/createSession').Session}
+ */
+export function useSession() {
+  return use(SessionContext);
 }
 
 /**

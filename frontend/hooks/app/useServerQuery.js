@@ -1,18 +1,18 @@
 import { MINUTE_MS } from '@rackyield/core';
-import { useRuntime, useStoreValue } from './useRuntime';
+import { useSession, useStoreValue } from './useRuntime';
 
 /**
  * Returns what a query of the notification server needs. Enable it only while `isRegistered`.
  * @returns {{ isRegistered: boolean, refreshIntervalMs: number, notificationServer: import('@/services/interfaces').NotificationServer, getToken: () => string }}
  */
 export function useServerQuery() {
-  const { services, stores, refreshIntervalMs } = useRuntime();
+  const { services, installationToken, refreshIntervalMs } = useSession();
   const isRegistered = useStoreValue('alerts', (alerts) => alerts.isRegistered);
   const refreshMinutes = useStoreValue('preferences', (preferences) => preferences.refreshMinutes);
   return {
     isRegistered,
     refreshIntervalMs: refreshIntervalMs ?? refreshMinutes * MINUTE_MS,
     notificationServer: services.notificationServer,
-    getToken: () => stores.auth.getState().session.installationToken,
+    getToken: () => installationToken,
   };
 }

@@ -6,7 +6,7 @@ import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { useAction } from '@/hooks/app/useAction';
 import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
-import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 import { useServerQuery } from '@/hooks/app/useServerQuery';
 
 // The server's default polling interval.
@@ -32,7 +32,7 @@ function useServerProblems() {
  * @returns {import('@/domain/attention/problems').RankedProblem[]}
  */
 export function useProblems() {
-  const { clock } = useRuntime().services;
+  const { clock } = useSession().services;
   const [selectProblems] = useState(() => createProblemSelector(clock));
   const tempThresholdC = useTemperatureThreshold();
   const { isRegistered, query } = useServerProblems();
@@ -54,11 +54,11 @@ export function useServerProblemStatus() {
 
 /** Returns the action that refreshes the fleet and the server's problems. */
 export function useProblemRefresh() {
-  const runtime = useRuntime();
+  const session = useSession();
   return useAction(() =>
     Promise.all([
-      refreshFleet(runtime),
-      runtime.queryClient.refetchQueries({ queryKey: PROBLEMS_QUERY_KEY, type: 'active' }),
+      refreshFleet(session),
+      session.queryClient.refetchQueries({ queryKey: PROBLEMS_QUERY_KEY, type: 'active' }),
     ]),
   );
 }

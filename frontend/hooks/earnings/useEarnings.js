@@ -13,7 +13,7 @@ import {
 import { useAction } from '@/hooks/app/useAction';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
 import { useMachineNames } from '@/hooks/fleet/useFleet';
-import { useIsPremium, useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useIsPremium, useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 /**
  * Returns an earnings query's cached data, which can be of an earlier range. It refreshes only
@@ -23,23 +23,23 @@ import { useIsPremium, useRuntime, useStoreValue } from '@/hooks/app/useRuntime'
  * @returns {{ data: object | undefined, error: import('@rackyield/core').MarketplaceError | null, currentDay: number }}
  */
 export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
-  const runtime = useRuntime();
+  const session = useSession();
   const isPremium = useIsPremium();
   const isFocused = useIsFocused();
   // The render at UTC midnight makes react-query recompute the refetch interval.
   const currentDay = useCurrentDay();
-  const options = getEarningsQueryOptions(runtime, earningsQuery);
+  const options = getEarningsQueryOptions(session, earningsQuery);
 
   function getRefetchInterval(query) {
     const { data, error } = query.state;
     if (!error) {
       // An outdated range has a stale time of 0, so it is requested after the minimum interval.
-      const ageMs = Math.abs(runtime.services.clock.now() - new Date(data?.fetchedAt ?? 0));
+      const ageMs = Math.abs(session.services.clock.now() - new Date(data?.fetchedAt ?? 0));
       return Math.max(options.staleTime(query) - ageMs, SECOND_MS);
     }
     if (isMissingBillingScope(error)) return false;
-    if (error.kind !== 'transient') return getEarningsIntervalMs(runtime);
-    return runtime.backoffs.earnings.getRetryDelayMs() ?? getBackoffDelayMs(1);
+    if (error.kind !== 'transient') return getEarningsIntervalMs(session);
+    return session.backoffs.earnings.getRetryDelayMs() ?? getBackoffDelayMs(1);
   }
 
   const { data, error } = useQuery({
@@ -74,6 +74,6 @@ export function useIsBillingScopeMissing() {
 
 /** Returns the action that refreshes the earnings on screen at the user's request. */
 export function useEarningsRefresh() {
-  const runtime = useRuntime();
-  return useAction(() => refreshVisibleEarnings(runtime));
+  const session = useSession();
+  return useAction(() => refreshVisibleEarnings(session));
 }

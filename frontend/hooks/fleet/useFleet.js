@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { describeMarketplaceError, OFFLINE_FAILURE } from '@/domain/app/marketplaceFailure';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { useAction } from '@/hooks/app/useAction';
-import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 /**
  * Returns the fleet in the user's order, or null before the first response.
@@ -52,8 +52,8 @@ export function useFleetFailure() {
 
 /** Returns the action that refreshes the fleet at the user's request. */
 export function useFleetRefresh() {
-  const runtime = useRuntime();
-  return useAction(() => refreshFleet(runtime));
+  const session = useSession();
+  return useAction(() => refreshFleet(session));
 }
 
 /**

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@rackyield/core';
 import { useQuery } from '@tanstack/react-query';
 import { findGpuMarket } from '@/domain/market/market';
-import { useRuntime } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -13,14 +13,13 @@ const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
  *   failure and for an unknown model.
  */
 export function useGpuMarket(gpuName) {
-  const { services, stores, backoffs } = useRuntime();
+  const { services, backoffs, apiKey, signal } = useSession();
   const { data: markets, isSuccess } = useQuery({
     queryKey: ['marketMetrics'],
     queryFn: () => {
       // The session's signal lets the request outlive the screen, so the next machine reuses it.
-      const { apiKey, signal } = stores.auth.getState().session;
       const request = services.marketplace.fetchMarketMetrics({ apiKey, signal });
-      return backoffs.market.track(request, signal);
+      return backoffs.market.recordOutcome(request, signal);
     },
     enabled: () => gpuName !== null && backoffs.market.allowsRequest(),
     staleTime: REFRESH_INTERVAL_MS,

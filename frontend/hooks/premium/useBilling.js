@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { purchasePremium, refreshEntitlement, restorePurchases } from '@/runtime/premium/planSync';
 import { useAction } from '@/hooks/app/useAction';
-import { useRuntime } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
 
 /**
  * Returns the store's formatted monthly price. It is not cached, because it depends on the store
@@ -9,7 +9,7 @@ import { useRuntime } from '@/hooks/app/useRuntime';
  * @returns {{ price: string | undefined, isUnavailable: boolean, refetchPrice: () => void }}
  */
 export function useStorePrice() {
-  const { billing } = useRuntime().services;
+  const { billing } = useSession().services;
   const { data, isLoadingError, refetch } = useQuery({
     queryKey: ['storePrice'],
     queryFn: () => billing.getPrice(),
@@ -21,22 +21,22 @@ export function useStorePrice() {
 
 /** Returns the purchase action. Its `result` is `purchased`, `cancelled`, `pending` or `failed`. */
 export function usePurchase() {
-  const runtime = useRuntime();
-  return useAction(() => purchasePremium(runtime).catch(() => 'failed'));
+  const session = useSession();
+  return useAction(() => purchasePremium(session).catch(() => 'failed'));
 }
 
 /** Returns the restore action. Its `result` is `restored`, `nothingToRestore` or `restoreFailed`. */
 export function useRestore() {
-  const runtime = useRuntime();
-  return useAction(() => restorePurchases(runtime).catch(() => 'restoreFailed'));
+  const session = useSession();
+  return useAction(() => restorePurchases(session).catch(() => 'restoreFailed'));
 }
 
 /** Returns the action that opens the store's subscription page. */
 export function useManageSubscription() {
-  const runtime = useRuntime();
+  const session = useSession();
   return useAction(async () => {
-    await runtime.services.billing.manageSubscription();
+    await session.services.billing.manageSubscription();
     // On iOS the page is a sheet inside the app, so closing it causes no resume.
-    refreshEntitlement(runtime);
+    refreshEntitlement(session);
   });
 }

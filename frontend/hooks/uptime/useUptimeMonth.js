@@ -6,7 +6,7 @@ import {
   importServerUptime,
   readUptimeMonth,
 } from '@/runtime/uptime/uptimeHistory';
-import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 const SERVER_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 // A month of 600 machines takes megabytes of heap, and storage can supply it again.
@@ -22,19 +22,19 @@ const UNUSED_MONTH_RETENTION_MS = MINUTE_MS;
  *   `monthRecords` is undefined until a read of storage succeeds, and `hasFailed` says that it did not.
  */
 export function useUptimeMonth(month, machineId) {
-  const runtime = useRuntime();
+  const session = useSession();
   const isFocused = useIsFocused();
   const isRegistered = useStoreValue('alerts', (alerts) => alerts.isRegistered);
   useQuery({
     queryKey: ['serverUptime', month, machineId],
-    queryFn: () => importServerUptime(runtime, { month, machineId }).then(() => null),
+    queryFn: () => importServerUptime(session, { month, machineId }).then(() => null),
     enabled: isRegistered && isFocused,
     staleTime: SERVER_REFRESH_INTERVAL_MS,
     refetchInterval: SERVER_REFRESH_INTERVAL_MS,
   });
   const { data, isLoadingError, refetch } = useQuery({
     queryKey: getUptimeQueryKey(month),
-    queryFn: () => readUptimeMonth(runtime, month),
+    queryFn: () => readUptimeMonth(session, month),
     enabled: isFocused,
     staleTime: Infinity,
     gcTime: UNUSED_MONTH_RETENTION_MS,

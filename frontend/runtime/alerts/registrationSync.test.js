@@ -1,8 +1,9 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import { focusManager } from '@tanstack/react-query';
-import { addMute } from '@/domain/alerts/mutes';
+import { addMutes } from '@/domain/alerts/mutes';
 import { API_KEY } from '../../../tests/support/app/createTestServices';
 import {
+  getSession,
   launchPremiumRuntime,
   launchRegisteredRuntime,
   launchRuntime,
@@ -11,17 +12,16 @@ import {
   saveOfflineAlert,
   stopRuntime,
 } from '../../../tests/support/app/registrationRuntime';
-import { REGISTRATION_STATUS_QUERY_KEY, saveRegistration } from './registration';
-import { connectKey, signOut } from '@/runtime/auth/session';
+import { connectKey, signOut } from '@/runtime/auth/authentication';
 
 const SYNC_INTERVAL_MS = 30 * SECOND_MS;
 const getRequest = ({ services }) => services.notificationServer.getStoredRegistration();
 const countPuts = ({ services }) => services.notificationServer.getCalls('putRegistration').length;
-const getStatus = ({ queryClient }) => queryClient.getQueryData(REGISTRATION_STATUS_QUERY_KEY);
+const getStatus = (runtime) => getSession(runtime).registration.statusStore.getState();
 
 function muteMachine(runtime, machineId, durationMs) {
-  return saveRegistration(runtime, (saved) =>
-    addMute(saved, { machineId, durationMs }, new Date()),
+  return getSession(runtime).registration.save((saved) =>
+    addMutes(saved, { machineIds: [machineId], durationMs }, new Date()),
   );
 }
 
@@ -221,7 +221,7 @@ describe('saving', () => {
 
     await Promise.all([
       muteMachine(runtime, '1', null),
-      saveRegistration(runtime, (saved) => ({ ...saved, rented: true })),
+      getSession(runtime).registration.save((saved) => ({ ...saved, rented: true })),
     ]);
 
     expect(getRequest(runtime).alertSettings).toMatchObject({
@@ -242,7 +242,7 @@ describe('saving', () => {
 });
 
 test.each(['events', 'problems'])('a foreground push invalidates the %s queries', async (name) => {
-  const { queryClient, services } = await launchRegisteredRuntime();
+  const { queryClient, services } = getSession(await launchRegisteredRuntime());
   queryClient.setQueryData([name, '1'], {});
 
   services.pushGateway.emitMessage({ title: '', body: '', data: { kind: 'rented' } });

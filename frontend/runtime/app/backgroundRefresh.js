@@ -1,13 +1,11 @@
-/** @import { Runtime } from './loadRuntime' */
 import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import {
   RECENT_EARNINGS_QUERY_KEY,
   refreshRecentEarnings,
 } from '@/runtime/earnings/earningsQueries';
 import { FLEET_QUERY_KEY, refreshFleet } from '@/runtime/fleet/fleetQuery';
-import { loadRuntime } from './loadRuntime';
 import { refreshEntitlement } from '@/runtime/premium/planSync';
-import { restoreSession } from '@/runtime/auth/session';
+import { restoreSession } from '@/runtime/auth/authentication';
 import { getWidgetSnapshot } from '@/runtime/widgets/widgetSync';
 
 // Android ends a widget task after 30 s, which includes starting JavaScript and the final writes.
@@ -18,31 +16,31 @@ export const MIN_FLEET_AGE_MS = MINUTE_MS;
 /**
  * Refreshes the entitlement, the fleet with its uptime sample, the earnings and the widgets without
  * a user interface. A failed request leaves the cache unchanged.
- * @param {import('@/services/interfaces').Services} services
- * @returns {Promise<void>} Resolves once every write is stored. Rejects if storage is unavailable.
+ * @param {import('./loadRuntime').Runtime} runtime
+ * @returns {Promise<void>} Resolves once every write is stored.
  */
-export async function refreshInBackground(services) {
-  const runtime = await loadRuntime(services);
-  const { auth } = runtime.stores;
-  if (auth.getState().isKeychainLocked) await restoreSession(runtime);
-  if (auth.getState().isKeychainLocked) return;
+export async function refreshInBackground(runtime) {
+  const { services, stores, records } = runtime;
+  if (stores.auth.getState().isKeychainLocked) await restoreSession(runtime);
+  const { session, isKeychainLocked } = stores.auth.getState();
+  if (isKeychainLocked) return;
   // This repairs widgets whose update at sign-out failed.
-  if (!auth.getState().session) return services.widgets.publish(getWidgetSnapshot(runtime));
+  if (!session) return services.widgets.publish(getWidgetSnapshot(runtime));
 
   await waitUntilDeadline(
-    Promise.all([refreshOutdatedFleet(runtime), refreshPlanAndEarnings(runtime)]),
+    Promise.all([refreshOutdatedFleet(session), refreshPlanAndEarnings(session)]),
   );
   // A response delivered after the process resumes would get the time of the resume. A query that
   // the running app observes is active and continues.
   await Promise.all(
     [FLEET_QUERY_KEY, RECENT_EARNINGS_QUERY_KEY].map((queryKey) =>
-      runtime.queryClient.cancelQueries({ queryKey, type: 'inactive' }),
+      session.queryClient.cancelQueries({ queryKey, type: 'inactive' }),
     ),
   );
   // An unchanged snapshot is published too: its age and the date affect how it is drawn.
   await Promise.all([
     services.widgets.publish(getWidgetSnapshot(runtime)),
-    runtime.records.read([]),
+    records.waitForWrites(),
   ]);
 }
 
@@ -52,17 +50,17 @@ async function waitUntilDeadline(requests) {
   await Promise.race([requests, deadline]).finally(() => clearTimeout(timer));
 }
 
-async function refreshOutdatedFleet(runtime) {
-  const { fetchedAt } = runtime.stores.fleet.getState();
-  const ageMs = Math.abs(runtime.services.clock.now() - new Date(fetchedAt ?? 0));
-  if (ageMs >= MIN_FLEET_AGE_MS && runtime.backoffs.machines.allowsRequest()) {
-    await refreshFleet(runtime);
+async function refreshOutdatedFleet(session) {
+  const { fetchedAt } = session.stores.fleet.getState();
+  const ageMs = Math.abs(session.services.clock.now() - new Date(fetchedAt ?? 0));
+  if (ageMs >= MIN_FLEET_AGE_MS && session.backoffs.machines.allowsRequest()) {
+    await refreshFleet(session);
   }
 }
 
-async function refreshPlanAndEarnings(runtime) {
-  await refreshEntitlement(runtime);
-  if (runtime.stores.credential.getState().hasBillingScope !== false) {
-    await refreshRecentEarnings(runtime);
+async function refreshPlanAndEarnings(session) {
+  await refreshEntitlement(session);
+  if (session.stores.credential.getState().hasBillingScope !== false) {
+    await refreshRecentEarnings(session);
   }
 }

@@ -4,16 +4,19 @@ import { API_KEY, createTestServices } from '../../../tests/support/app/createTe
 import { createSignedInRuntime, settleRuntime } from '../../../tests/support/app/widgetRuntime';
 import { MIN_FLEET_AGE_MS, refreshInBackground, REQUEST_DEADLINE_MS } from './backgroundRefresh';
 import { startFleetRefresh } from '@/runtime/fleet/fleetQuery';
-import { loadRuntime } from './loadRuntime';
-import { signOut } from '@/runtime/auth/session';
+import { createRuntimeLoader, loadRuntime } from './loadRuntime';
+import { signOut } from '@/runtime/auth/authentication';
 
 const CLOSED_DURATION_MS = 30 * MINUTE_MS;
+
+const addLoader = (services) => ({ ...services, loadRuntime: createRuntimeLoader(services) });
+const runTask = (services) => services.loadRuntime().then(refreshInBackground);
 
 /** Returns the services of a new process, started some time after the app was last open. */
 async function createClosedApp({ closedDurationMs = CLOSED_DURATION_MS, ...options } = {}) {
   const { services } = await createSignedInRuntime(options);
   await jest.advanceTimersByTimeAsync(closedDurationMs);
-  return { ...services };
+  return addLoader(services);
 }
 
 const getAccount = ({ widgets }) => widgets.getLastSnapshot().account;
@@ -24,7 +27,7 @@ test('the widgets get the new fleet and the earnings', async () => {
   const services = await createClosedApp({ balance: 12.5 });
   services.fakeMarketplace.setOffline(API_KEY, 1);
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(getAccount(services).fleet.machines[0].reading.status).toBe('offline');
   expect(getAccount(services).earnings.balance).toBe('$12.50');
@@ -40,7 +43,7 @@ test('the cache and the uptime sample are stored before it resolves', async () =
     storedKeys.push(...entries.map(([key]) => key));
   };
 
-  const keysAtCompletion = refreshInBackground(services).then(() => [...storedKeys]);
+  const keysAtCompletion = runTask(services).then(() => [...storedKeys]);
   await jest.advanceTimersByTimeAsync(REQUEST_DEADLINE_MS);
 
   expect(await keysAtCompletion).toEqual(
@@ -51,24 +54,24 @@ test('the cache and the uptime sample are stored before it resolves', async () =
 test("a reorder made during the task's request is kept", async () => {
   const services = await createClosedApp();
   const releaseResponses = services.fakeMarketplace.holdResponses('machines');
-  const refresh = refreshInBackground(services);
+  const refresh = runTask(services);
   await settleRuntime();
 
-  (await loadRuntime(services)).stores.order.setState({ machineIds: ['2', '1'] });
+  (await services.loadRuntime()).stores.order.setState({ machineIds: ['2', '1'] });
   releaseResponses();
   await refresh;
 
-  const nextLaunch = await loadRuntime({ ...services });
+  const nextLaunch = await loadRuntime(services);
   expect(nextLaunch.stores.order.getState().machineIds).toEqual(['2', '1']);
 });
 
 test("a sign-out during the task's request leaves no data", async () => {
   const services = await createClosedApp();
   const releaseResponses = services.fakeMarketplace.holdResponses();
-  const refresh = refreshInBackground(services);
+  const refresh = runTask(services);
   await settleRuntime();
 
-  await signOut(await loadRuntime(services));
+  await signOut(await services.loadRuntime());
   releaseResponses();
   await refresh;
 
@@ -79,7 +82,7 @@ test("a sign-out during the task's request leaves no data", async () => {
 test('concurrent tasks share one request per endpoint', async () => {
   const services = await createClosedApp();
 
-  await Promise.all([refreshInBackground(services), refreshInBackground(services)]);
+  await Promise.all([runTask(services), runTask(services)]);
 
   expect(countRequests(services, 'machines')).toBe(1);
   expect(countRequests(services, 'earnings')).toBe(1);
@@ -91,7 +94,7 @@ test.each([
 ])('a fleet that is %i ms old causes %i requests', async (closedDurationMs, expectedCount) => {
   const services = await createClosedApp({ closedDurationMs });
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(countRequests(services, 'machines')).toBe(expectedCount);
 });
@@ -99,10 +102,10 @@ test.each([
 test('no request is sent during a backoff', async () => {
   const services = await createClosedApp();
   services.fakeMarketplace.setFailure('all', 'rateLimited');
-  await refreshInBackground(services);
+  await runTask(services);
   services.fakeMarketplace.clearRequests();
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(countRequests(services, 'all')).toBe(0);
 });
@@ -112,7 +115,7 @@ test('failed requests leave the snapshot unchanged', async () => {
   const previousAccount = getAccount(services);
   services.fakeMarketplace.setFailure('all', 'serverError');
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(getAccount(services)).toEqual({ ...previousAccount, earnings: null });
 });
@@ -121,7 +124,7 @@ test('a lapse locks the earnings without requesting them', async () => {
   const services = await createClosedApp();
   services.billing.lapse();
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(getAccount(services).isPremium).toBe(false);
   expect(countRequests(services, 'earnings')).toBe(0);
@@ -131,17 +134,17 @@ test('an unavailable store keeps Premium', async () => {
   const services = await createClosedApp();
   services.billing.setStoreAvailable(false);
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(getAccount(services).isPremium).toBe(true);
 });
 
 test('a key without billing permission is asked for earnings only once', async () => {
   const services = await createClosedApp({ permissions: ['machine_read'] });
-  await refreshInBackground(services);
+  await runTask(services);
   await jest.advanceTimersByTimeAsync(CLOSED_DURATION_MS);
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(getAccount(services).lacksBillingScope).toBe(true);
   expect(countRequests(services, 'earnings')).toBe(1);
@@ -151,15 +154,15 @@ test('a rejected key signs the widgets out', async () => {
   const services = await createClosedApp({ isPremium: false });
   services.fakeMarketplace.revokeKey(API_KEY);
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(services.widgets.getLastSnapshot()).toEqual(SIGNED_OUT_SNAPSHOT);
 });
 
 test('without a session the signed-out snapshot is published and nothing is requested', async () => {
-  const services = createTestServices();
+  const services = addLoader(createTestServices());
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(countRequests(services, 'all')).toBe(0);
   expect(services.widgets.getSnapshots()).toEqual([{ version: 1, account: null }]);
@@ -170,7 +173,7 @@ test('a locked keychain publishes nothing', async () => {
   const previousSnapshots = services.widgets.getSnapshots();
   jest.spyOn(services.keychain, 'readKey').mockRejectedValue(new Error('The keychain is locked'));
 
-  await refreshInBackground(services);
+  await runTask(services);
   await settleRuntime();
 
   expect(services.widgets.getSnapshots()).toEqual(previousSnapshots);
@@ -181,9 +184,9 @@ test('a keychain that was locked at launch is read again', async () => {
   jest
     .spyOn(services.keychain, 'readKey')
     .mockRejectedValueOnce(new Error('The keychain is locked'));
-  await loadRuntime(services);
+  await services.loadRuntime();
 
-  await refreshInBackground(services);
+  await runTask(services);
 
   expect(countRequests(services, 'machines')).toBe(1);
 });
@@ -193,7 +196,7 @@ describe('when nothing answers', () => {
     const releaseResponses = services.fakeMarketplace.holdResponses();
     services.billing.holdCalls();
     const onCompletion = jest.fn();
-    refreshInBackground(services).then(onCompletion);
+    runTask(services).then(onCompletion);
     await jest.advanceTimersByTimeAsync(REQUEST_DEADLINE_MS);
     return { onCompletion, releaseResponses };
   }
@@ -217,9 +220,9 @@ describe('when nothing answers', () => {
 
   test("the running app's request continues after the deadline", async () => {
     const services = await createClosedApp();
-    const runtime = await loadRuntime(services);
+    const runtime = await services.loadRuntime();
     services.fakeMarketplace.holdResponses();
-    const stopRefresh = startFleetRefresh(runtime);
+    const [stopRefresh] = startFleetRefresh(runtime.stores.auth.getState().session);
     await refreshUntilDeadline(services);
 
     services.fakeMarketplace.releaseResponses();

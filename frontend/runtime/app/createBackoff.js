@@ -3,10 +3,11 @@ import { getBackoffDelayMs, SECOND_MS } from '@rackyield/core';
 /**
  * Tracks consecutive failures of one endpoint.
  * @typedef {object} Backoff
- * @property {<Result>(request: Promise<Result>, signal?: AbortSignal, isIgnored?: (error: Error) => boolean) => Promise<Result>} track
+ * @property {<Result>(request: Promise<Result>, signal?: AbortSignal, isIgnored?: (error: Error) => boolean) => Promise<Result>} recordOutcome
  *   Records the request's outcome, unless it was aborted or fails with an ignored error.
  * @property {() => number | null} getRetryDelayMs Time until the next attempt; null after a success.
  * @property {() => boolean} allowsRequest Whether a resume or a reconnect may send a request.
+ * @property {() => Error | undefined} getLastError
  * @property {() => void} reset
  */
 
@@ -21,7 +22,7 @@ export function createBackoff(clock) {
   function recordFailure(error) {
     const count = (failure?.count ?? 0) + 1;
     const delayMs = getBackoffDelayMs(count, error.retryAfterMs);
-    failure = { count, delayMs, failedAt: clock.now(), hasResponse: Boolean(error.status) };
+    failure = { count, delayMs, failedAt: clock.now(), error };
   }
 
   function getRemainingMs() {
@@ -30,7 +31,7 @@ export function createBackoff(clock) {
   }
 
   return {
-    async track(request, signal, isIgnored) {
+    async recordOutcome(request, signal, isIgnored) {
       try {
         const result = await request;
         if (!signal?.aborted) failure = null;
@@ -42,10 +43,9 @@ export function createBackoff(clock) {
     },
     getRetryDelayMs: () => failure && Math.max(getRemainingMs(), SECOND_MS),
     // A request without a response is neither a rate limit nor a 5xx, so it may be repeated now.
-    allowsRequest: () => !failure?.hasResponse || getRemainingMs() <= 0,
-    reset() {
-      failure = null;
-    },
+    allowsRequest: () => !failure?.error.status || getRemainingMs() <= 0,
+    getLastError: () => failure?.error,
+    reset: () => void (failure = null),
   };
 }
 
@@ -53,7 +53,7 @@ export function createBackoff(clock) {
  * Returns the query options that refresh on an interval, on resume and on reconnect, subject to
  * `backoff`.
  * @param {Backoff} backoff
- * @param {number} intervalMs
+ * @param {number | false} intervalMs The delay after a success; false for none.
  * @returns {object}
  */
 export function getRefreshOptions(backoff, intervalMs) {

@@ -8,7 +8,7 @@ beforeEach(() => {
 });
 
 const recordFailure = (error, signal) =>
-  backoff.track(Promise.reject(error), signal).catch(() => {});
+  backoff.recordOutcome(Promise.reject(error), signal).catch(() => {});
 
 test.each([
   [10_000, 30_000],
@@ -28,7 +28,7 @@ test('an aborted request is not a failure', async () => {
 test('an ignored error does not reset the count of failures', async () => {
   await recordFailure({ status: 500 });
   await backoff
-    .track(Promise.reject(new Error('Range refused')), undefined, () => true)
+    .recordOutcome(Promise.reject(new Error('Range refused')), undefined, () => true)
     .catch(() => {});
 
   await recordFailure({ status: 500 });

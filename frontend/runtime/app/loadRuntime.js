@@ -1,76 +1,55 @@
 /** @import { Services } from '@/services/interfaces' */
+import { createDeregistrations } from '@/runtime/alerts/createDeregistrations';
+import { restoreSession, startSessionRules } from '@/runtime/auth/authentication';
+import { startWidgetSync } from '@/runtime/widgets/widgetSync';
 import { createRecordStorage } from '@/services/createRecordStorage';
 import { createMemoryStores, loadPersistentStores } from '@/stores/loadStores';
-import { createBackoff } from './createBackoff';
-import { startDeregistrationQueue } from '@/runtime/alerts/deregistration';
-import { defineFleetQuery } from '@/runtime/fleet/fleetQuery';
-import { createQueryClient, startQueryPersistence } from './queryCache';
-import { restoreLaunchState, startKeyRejectionHandling } from '@/runtime/auth/session';
-import { startFleetStore } from '@/runtime/fleet/startFleetStore';
-import { startUptimeSampling } from '@/runtime/uptime/uptimeHistory';
-import { startWidgetSync } from '@/runtime/widgets/widgetSync';
+import { createQueryPersister } from './queryCache';
 
 /**
- * The app's state and the services that feed it, independent of React.
+ * The state that outlives an API key, independent of React. The `auth` store holds the session.
  * @typedef {object} Runtime
  * @property {Services} services
  * @property {import('@/stores/loadStores').Stores} stores
  * @property {import('@/services/createRecordStorage').RecordStorage} records
- * @property {import('@tanstack/react-query').QueryClient} queryClient
- * @property {Record<'machines' | 'earnings' | 'market', import('./createBackoff').Backoff>} backoffs
+ * @property {ReturnType<typeof createQueryPersister>} queryPersister
+ * @property {ReturnType<typeof createDeregistrations>} deregistrations
  * @property {number} [refreshIntervalMs] Overrides the user's refresh interval.
- * @property {number} [earningsSpacingMs] Overrides the minimum time between earnings requests.
- * @property {AbortController} [sessionController] Owned by `session.js`.
+ * @property {number} [requestSpacingMs] Overrides the minimum time between queued requests.
  */
-
-// These react to state changes and hold no timer, so they also serve a background task.
-const SUBSCRIBERS = [
-  startQueryPersistence,
-  startFleetStore,
-  startKeyRejectionHandling,
-  startUptimeSampling,
-  startDeregistrationQueue,
-  startWidgetSync,
-];
-
-const runtimesByServices = new WeakMap();
 
 /**
- * Returns the one runtime of `services`, reading storage on the first call. Background tasks share
- * a JavaScript process with the app; sharing its runtime too means that neither can overwrite the
- * other's data. It makes no network request.
+ * Creates a runtime from storage. It makes no network request.
  * @param {Services} services
- * @param {Pick<Runtime, 'refreshIntervalMs' | 'earningsSpacingMs'>} [options]
- * @returns {Promise<Runtime>} Rejects if storage is unavailable; a later call tries again.
+ * @param {Pick<Runtime, 'refreshIntervalMs' | 'requestSpacingMs'>} [options]
+ * @returns {Promise<Runtime>} Rejects if storage is unavailable.
  */
-export function loadRuntime(services, options) {
-  if (!runtimesByServices.has(services)) {
-    const runtime = createRuntime(services, options);
-    runtimesByServices.set(services, runtime);
-    runtime.catch(() => runtimesByServices.delete(services));
-  }
-  return runtimesByServices.get(services);
+export async function loadRuntime(services, options) {
+  const memoryStores = createMemoryStores();
+  const records = createRecordStorage(services.storage, () =>
+    memoryStores.device.setState({ hasFailedWrite: true }),
+  );
+  const stores = { ...memoryStores, ...(await loadPersistentStores(records)) };
+  const queryPersister = createQueryPersister(records);
+  const deregistrations = createDeregistrations({ services, stores });
+  const runtime = { ...options, services, records, stores, queryPersister, deregistrations };
+  startSessionRules(runtime);
+  await restoreSession(runtime);
+  startWidgetSync(runtime);
+  return runtime;
 }
 
-async function createRuntime(services, options) {
-  const memoryStores = createMemoryStores();
-  const records = createRecordStorage(services.storage, (isStored) => {
-    if (!isStored) memoryStores.device.setState({ hasFailedWrite: true });
-  });
-  const runtime = {
-    ...options,
-    services,
-    records,
-    stores: { ...memoryStores, ...(await loadPersistentStores(records)) },
-    queryClient: createQueryClient(),
-    backoffs: {
-      machines: createBackoff(services.clock),
-      earnings: createBackoff(services.clock),
-      market: createBackoff(services.clock),
-    },
-  };
-  defineFleetQuery(runtime);
-  await restoreLaunchState(runtime);
-  SUBSCRIBERS.forEach((startSubscriber) => startSubscriber(runtime));
-  return runtime;
+/**
+ * Creates the function that returns the one runtime of a process. The app and its background tasks
+ * share it, so neither can overwrite the other's data. A call after a failure loads again.
+ * @param {Services} services
+ * @returns {() => Promise<Runtime>}
+ */
+export function createRuntimeLoader(services) {
+  let runtime = null;
+  return () =>
+    (runtime ??= loadRuntime(services).catch((error) => {
+      runtime = null;
+      throw error;
+    }));
 }

@@ -1,19 +1,38 @@
-import { QueryClient } from '@tanstack/react-query';
+/** @import { RecordStorage } from '@/services/createRecordStorage' */
+import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { CACHE_VERSION, migrateCachedQuery } from '@/domain/app/cacheVersion';
 
 const RECORD_PREFIX = 'cache.';
 
-/**
- * Creates the query client.
- * @returns {QueryClient}
- */
+/** Creates a query client. Its requests run offline too, so that a screen gets an error to show. */
 export function createQueryClient() {
-  return new QueryClient({
-    defaultOptions: {
-      // Requests run offline too, so that a screen gets an error to show instead of waiting.
-      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
+  const queries = { networkMode: 'always', retry: false, gcTime: Infinity };
+  return new QueryClient({ defaultOptions: { queries, mutations: { networkMode: 'always' } } });
+}
+
+/**
+ * Runs a query on its schedule without a component.
+ * @param {QueryClient} queryClient
+ * @param {import('@tanstack/react-query').QueryObserverOptions} options
+ * @returns {{ observer: QueryObserver, refetch: () => Promise<void>, stop: () => void }} `refetch`
+ *   waits for a run in progress, which may have read outdated inputs, and starts another.
+ */
+export function observeQuery(queryClient, options) {
+  const observer = new QueryObserver(queryClient, options);
+  queryClient.mount();
+  const unsubscribe = observer.subscribe(() => {});
+  return {
+    observer,
+    async refetch() {
+      if (observer.getCurrentResult().isFetching) await observer.refetch({ cancelRefetch: false });
+      if (observer.hasListeners()) await observer.refetch({ cancelRefetch: false });
     },
-  });
+    stop() {
+      unsubscribe();
+      queryClient.unmount();
+    },
+  };
 }
 
 /**
@@ -29,45 +48,34 @@ export function onQuerySuccess(queryClient, listener) {
 }
 
 /**
- * Stores the data of each query that has `meta: { persist: true }`, one record per query key. Such
- * a key must not vary without bound, because records are deleted only with the whole cache.
- * @param {import('./loadRuntime').Runtime} runtime
+ * Creates the persister of cached responses, with one record per query key.
+ * @param {RecordStorage} records
  */
-export function startQueryPersistence({ queryClient, records }) {
-  onQuerySuccess(queryClient, ({ meta, queryHash, queryKey, state }) => {
-    if (!meta?.persist) return;
-    records.write(RECORD_PREFIX + queryHash, {
-      queryKey,
-      data: state.data,
-      updatedAt: state.dataUpdatedAt,
-    });
+export function createQueryPersister(records) {
+  const getRecordName = (key) => key.replace('cache-', RECORD_PREFIX);
+  return experimental_createQueryPersister({
+    prefix: 'cache',
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    serialize: (query) => query,
+    deserialize: migrateCachedQuery,
+    storage: {
+      setItem: (key, query) => records.write(getRecordName(key), query),
+      removeItem: (key) => records.remove((name) => name === getRecordName(key)),
+      async entries() {
+        const names = await records.listNames(RECORD_PREFIX);
+        const queries = await records.read(names);
+        return names.map((name, index) => [name.replace(RECORD_PREFIX, 'cache-'), queries[index]]);
+      },
+    },
   });
 }
 
 /**
- * Fills the query cache from storage. A corrupt record is skipped; the next response replaces it.
- * @param {import('./loadRuntime').Runtime} runtime
- * @returns {Promise<void>}
+ * Deletes every cached response from storage. Unlike the persister's `removeQueries`, it is ordered
+ * before the writes of the next session.
+ * @param {RecordStorage} records
  */
-export async function restoreQueries({ queryClient, records }) {
-  const entries = await records.read(await records.listNames(RECORD_PREFIX));
-  entries
-    .filter((entry) => Array.isArray(entry?.queryKey) && entry.data)
-    .forEach(({ queryKey, data, updatedAt }) =>
-      queryClient.setQueryData(queryKey, data, { updatedAt: Math.min(updatedAt, Date.now()) }),
-    );
-}
-
-/**
- * Cancels requests in flight and discards every cached response, in memory and in storage.
- * @param {import('./loadRuntime').Runtime} runtime
- * @returns {Promise<boolean>} Whether the records were deleted.
- */
-export function clearQueries({ queryClient, records, backoffs }) {
-  queryClient
-    .getQueryCache()
-    .getAll()
-    .forEach((query) => query.reset());
-  Object.values(backoffs).forEach((backoff) => backoff.reset());
-  return records.remove((name) => name.startsWith(RECORD_PREFIX));
+export function deleteCachedQueries(records) {
+  records.remove((name) => name.startsWith(RECORD_PREFIX));
 }

@@ -1,13 +1,13 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { retryFailedWrites } from '@/stores/loadStores';
-import { startDeregistrationRetry } from '@/runtime/alerts/deregistration';
 import { startFleetRefresh } from '@/runtime/fleet/fleetQuery';
 import { startPlanSync } from '@/runtime/premium/planSync';
 import { startRegistrationSync } from '@/runtime/alerts/registrationSync';
-import { discardOrphanedKey, restoreSession, runWhileSignedIn } from '@/runtime/auth/session';
+import { discardOrphanedKey, restoreSession } from '@/runtime/auth/authentication';
 import { startUptimeImport } from '@/runtime/uptime/uptimeImport';
 
+// Each takes the session, and returns its stop function or a list of them.
 const SESSION_TASKS = [startFleetRefresh, startPlanSync, startRegistrationSync, startUptimeImport];
 
 /**
@@ -18,11 +18,17 @@ const SESSION_TASKS = [startFleetRefresh, startPlanSync, startRegistrationSync, 
  */
 export function startForegroundTasks(runtime) {
   const { services, stores } = runtime;
+  let sessionStopFunctions = [];
+
+  function replaceSessionTasks(session) {
+    sessionStopFunctions.forEach((stop) => stop());
+    sessionStopFunctions = session ? SESSION_TASKS.flatMap((startTask) => startTask(session)) : [];
+  }
 
   function handleAppState(appState) {
     const isActive = appState !== 'background' && appState !== 'inactive';
     focusManager.setFocused(isActive);
-    retryFailedWrites(runtime);
+    retryFailedWrites(stores);
     if (!isActive) return;
     const checkKeychain = stores.auth.getState().isKeychainLocked
       ? restoreSession
@@ -38,12 +44,14 @@ export function startForegroundTasks(runtime) {
 
   handleAppState(AppState.currentState);
   handleConnectivity(true);
+  replaceSessionTasks(stores.auth.getState().session);
   const appStateSubscription = AppState.addEventListener('change', handleAppState);
   const stopFunctions = [
     () => appStateSubscription.remove(),
     services.network.onChange(handleConnectivity),
-    startDeregistrationRetry(runtime),
-    ...SESSION_TASKS.map((startTask) => runWhileSignedIn(runtime, startTask)),
+    ...runtime.deregistrations.startSending(),
+    stores.auth.subscribe(({ session }) => replaceSessionTasks(session)),
+    () => replaceSessionTasks(null),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

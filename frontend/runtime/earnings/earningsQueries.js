@@ -1,6 +1,6 @@
 /**
  * @import { DayRange } from '@/domain/app/dayRange'
- * @import { Runtime } from '@/runtime/app/loadRuntime'
+ * @import { Session } from '@/runtime/auth/createSession'
  */
 import { getDayNumber, HOUR_MS, MINUTE_MS } from '@rackyield/core';
 import {
@@ -26,7 +26,7 @@ const HISTORY_MAX_AGE_MS = 6 * HOUR_MS;
  * @typedef {object} EarningsQuery
  * @property {unknown[]} queryKey
  * @property {(currentDay: number) => DayRange} getRange
- * @property {(runtime: Runtime, request: { range: DayRange, signal: AbortSignal }) => Promise<object>} fetchData
+ * @property {(session: Session, request: { range: DayRange, signal: AbortSignal }) => Promise<object>} fetchData
  * @property {object} cacheOptions Further react-query options.
  * @property {number} [maxAgeMs] Defaults to the user's refresh interval.
  */
@@ -34,14 +34,14 @@ const HISTORY_MAX_AGE_MS = 6 * HOUR_MS;
 const PERSISTENT = { meta: { persist: true } };
 
 /** Totals `range` by machine. If the marketplace refuses it, requests each part of `splitRange`. */
-async function fetchMachineTotals(runtime, { range, signal }, splitRange = splitByMonth) {
+async function fetchMachineTotals(session, { range, signal }, splitRange = splitByMonth) {
   const parts = splitRange(range);
   const isExpectedError = (error) => parts.length > 1 && isRangeRefusal(error);
-  const report = await requestEarnings(runtime, { range, signal, isExpectedError });
+  const report = await requestEarnings(session, { range, signal, isExpectedError });
   if (report) return totalByMachine(report.byMachine);
   const partReports = [];
   for (const part of parts)
-    partReports.push(await requestEarnings(runtime, { range: part, signal }));
+    partReports.push(await requestEarnings(session, { range: part, signal }));
   return totalByMachine(partReports.flatMap(({ byMachine }) => byMachine));
 }
 
@@ -50,8 +50,8 @@ export const RECENT_QUERY = {
   queryKey: RECENT_EARNINGS_QUERY_KEY,
   getRange: getRecentRange,
   cacheOptions: PERSISTENT,
-  async fetchData(runtime, request) {
-    const { balance, byDay } = await requestEarnings(runtime, request);
+  async fetchData(session, request) {
+    const { balance, byDay } = await requestEarnings(session, request);
     return { balance, days: totalByDay(byDay, request.range) };
   },
 };
@@ -70,8 +70,8 @@ export const HISTORY_QUERY = {
   getRange: getHistoryRange,
   cacheOptions: PERSISTENT,
   maxAgeMs: HISTORY_MAX_AGE_MS,
-  async fetchData(runtime, request) {
-    const { totals } = await fetchMachineTotals(runtime, request, splitByYear);
+  async fetchData(session, request) {
+    const { totals } = await fetchMachineTotals(session, request, splitByYear);
     return { total: totals.total };
   },
 };
@@ -95,7 +95,7 @@ export function getRangeQuery(range, currentDay) {
 
 /**
  * Returns the user's refresh interval.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @returns {number}
  */
 export function getEarningsIntervalMs({ stores }) {
@@ -104,59 +104,56 @@ export function getEarningsIntervalMs({ stores }) {
 
 /**
  * Returns the react-query options of `earningsQuery`. Data of an outdated range is always stale.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @param {EarningsQuery} earningsQuery
  * @returns {object}
  */
-export function getEarningsQueryOptions(runtime, earningsQuery) {
+export function getEarningsQueryOptions(session, earningsQuery) {
   const { queryKey, getRange, fetchData, cacheOptions, maxAgeMs } = earningsQuery;
-  const { clock } = runtime.services;
+  const { clock } = session.services;
   const getCurrentRange = () => getRange(getDayNumber(clock.now()));
   return {
     ...cacheOptions,
     queryKey,
     async queryFn({ signal }) {
       const range = getCurrentRange();
-      const data = await fetchData(runtime, { range, signal });
+      const data = await fetchData(session, { range, signal });
       return { ...data, ...range, fetchedAt: clock.now().toISOString() };
     },
     staleTime({ state }) {
       if (!isSameRange(state.data, getCurrentRange())) return 0;
-      return maxAgeMs ?? getEarningsIntervalMs(runtime);
+      return maxAgeMs ?? getEarningsIntervalMs(session);
     },
   };
-}
-
-function canReadEarnings({ stores }) {
-  return stores.auth.getState().session !== null && selectIsPremium(stores.plan.getState());
 }
 
 /**
  * Requests the last 30 days, unless the cache is fresh, a backoff applies or the plan is free. It
  * needs no user interface and never rejects.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @returns {Promise<void>}
  */
-export async function refreshRecentEarnings(runtime) {
-  if (!canReadEarnings(runtime) || !runtime.backoffs.earnings.allowsRequest()) return;
-  await runtime.queryClient.prefetchQuery(getEarningsQueryOptions(runtime, RECENT_QUERY));
+export async function refreshRecentEarnings(session) {
+  const { stores, backoffs, queryClient } = session;
+  if (!selectIsPremium(stores.plan.getState()) || !backoffs.earnings.allowsRequest()) return;
+  await queryClient.prefetchQuery(getEarningsQueryOptions(session, RECENT_QUERY));
 }
 
 /**
- * Returns the cached 30-day figures, or null without a cache, a session or Premium.
- * @param {Runtime} runtime
+ * Returns the cached 30-day figures, or null without a cache or Premium.
+ * @param {Session} session
  * @returns {ReturnType<typeof summarizeRecentEarnings> | null}
  */
-export function getRecentEarnings(runtime) {
-  const recent = runtime.queryClient.getQueryData(RECENT_EARNINGS_QUERY_KEY);
-  if (!recent?.days || !canReadEarnings(runtime)) return null;
-  return summarizeRecentEarnings(recent, getDayNumber(runtime.services.clock.now()));
+export function getRecentEarnings(session) {
+  const recent = session.queryClient.getQueryData(RECENT_EARNINGS_QUERY_KEY);
+  if (!recent?.days || !selectIsPremium(session.stores.plan.getState())) return null;
+  return summarizeRecentEarnings(recent, getDayNumber(session.services.clock.now()));
 }
 
 /**
  * Refreshes the earnings on screen at the user's request, which ends a backoff. Earlier months are
  * requested again only if they are stale.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @returns {Promise<void>} Resolves when the other requests have an outcome.
  */
 export async function refreshVisibleEarnings({ queryClient, backoffs }) {

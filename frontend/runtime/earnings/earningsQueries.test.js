@@ -11,7 +11,7 @@ import {
   refreshRecentEarnings,
 } from './earningsQueries';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
-import { connectKey, signOut } from '@/runtime/auth/session';
+import { connectKey, signOut } from '@/runtime/auth/authentication';
 
 const EARNINGS = Object.entries({ '2019-12-31': 1, '2026-01-01': 20, '2026-11-18': 300 }).map(
   ([date, amount]) => ({
@@ -21,28 +21,27 @@ const EARNINGS = Object.entries({ '2019-12-31': 1, '2026-01-01': 20, '2026-11-18
   }),
 );
 
-async function createRuntime({ isPremium = true, ...options } = {}) {
+async function createSession({ isPremium = true, ...options } = {}) {
   const services = createTestServices({ earnings: EARNINGS, balance: 5, ...options });
-  const runtime = await loadRuntime(services);
-  await connectKey(runtime, API_KEY);
-  runtime.stores.plan.setState({ entitlement: { premium: isPremium } });
-  return { runtime, marketplace: services.fakeMarketplace };
+  const session = await connectKey(await loadRuntime(services), API_KEY);
+  session.stores.plan.setState({ entitlement: { premium: isPremium } });
+  return { session, marketplace: services.fakeMarketplace };
 }
 
-async function runQuery(runtime, earningsQuery) {
-  const { queryClient } = runtime;
-  queryClient.prefetchQuery(getEarningsQueryOptions(runtime, earningsQuery));
+async function runQuery(session, earningsQuery) {
+  const { queryClient } = session;
+  queryClient.prefetchQuery(getEarningsQueryOptions(session, earningsQuery));
   await jest.advanceTimersByTimeAsync(25 * SECOND_MS);
   return queryClient.getQueryState(earningsQuery.queryKey);
 }
 
 describe('refreshRecentEarnings', () => {
   test('it makes the figures available without a user interface', async () => {
-    const { runtime } = await createRuntime();
+    const { session } = await createSession();
 
-    await refreshRecentEarnings(runtime);
+    await refreshRecentEarnings(session);
 
-    expect(getRecentEarnings(runtime)).toEqual({
+    expect(getRecentEarnings(session)).toEqual({
       today: '300.00',
       last30: '300.00',
       balance: '5',
@@ -58,11 +57,11 @@ describe('refreshRecentEarnings', () => {
   ])(
     'a call at %s and one %i min later make %i requests',
     async (currentTime, minuteCount, expectedCount) => {
-      const { runtime, marketplace } = await createRuntime({ currentTime });
-      await refreshRecentEarnings(runtime);
+      const { session, marketplace } = await createSession({ currentTime });
+      await refreshRecentEarnings(session);
       await jest.advanceTimersByTimeAsync(minuteCount * MINUTE_MS);
 
-      await refreshRecentEarnings(runtime);
+      await refreshRecentEarnings(session);
 
       expect(marketplace.getRequests('earnings')).toHaveLength(expectedCount);
     },
@@ -74,48 +73,48 @@ describe('refreshRecentEarnings', () => {
   ])(
     'a call %i s after Retry-After: 90 brings the requests to %i',
     async (secondCount, expectedCount) => {
-      const { runtime, marketplace } = await createRuntime();
+      const { session, marketplace } = await createSession();
       marketplace.setFailure('earnings', 'rateLimitedWithRetryAfter');
-      await refreshRecentEarnings(runtime);
+      await refreshRecentEarnings(session);
       await jest.advanceTimersByTimeAsync(secondCount * SECOND_MS);
 
-      await refreshRecentEarnings(runtime);
+      await refreshRecentEarnings(session);
 
       expect(marketplace.getRequests('earnings')).toHaveLength(expectedCount);
     },
   );
 
   test('it makes no request on the free plan', async () => {
-    const { runtime, marketplace } = await createRuntime({ isPremium: false });
+    const { session, marketplace } = await createSession({ isPremium: false });
 
-    await refreshRecentEarnings(runtime);
+    await refreshRecentEarnings(session);
 
     expect(marketplace.getRequests('earnings')).toEqual([]);
   });
 
   test('it shares the queue with the other queries', async () => {
-    const { runtime, marketplace } = await createRuntime();
+    const { session, marketplace } = await createSession();
 
-    refreshRecentEarnings(runtime);
-    await runQuery(runtime, MONTH_QUERY);
+    refreshRecentEarnings(session);
+    await runQuery(session, MONTH_QUERY);
 
     const [first, second] = marketplace.getRequests('earnings');
     expect(second.receivedAt - first.receivedAt).toBe(2500);
   });
 
   test('a response that arrives after sign-out changes nothing', async () => {
-    const { runtime, marketplace } = await createRuntime();
+    const { session, marketplace } = await createSession();
     marketplace.holdResponses('earnings');
-    const refresh = refreshRecentEarnings(runtime);
+    const refresh = refreshRecentEarnings(session);
     await jest.advanceTimersByTimeAsync(0);
-    await signOut(runtime);
+    await signOut(session);
 
     marketplace.releaseResponses();
     await refresh;
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(runtime.queryClient.getQueryData(RECENT_EARNINGS_QUERY_KEY)).toBeUndefined();
-    expect(runtime.stores.credential.getState().hasBillingScope).toBeNull();
+    expect(session.queryClient.getQueryData(RECENT_EARNINGS_QUERY_KEY)).toBeUndefined();
+    expect(session.stores.credential.getState().hasBillingScope).toBeNull();
   });
 });
 
@@ -126,20 +125,20 @@ test.each([
   ['forbidden', null],
   ['serverError', null],
 ])('the failure %s sets hasBillingScope to %s', async (failureName, expected) => {
-  const { runtime, marketplace } = await createRuntime();
+  const { session, marketplace } = await createSession();
   if (failureName) marketplace.setFailure('earnings', failureName);
 
-  await refreshRecentEarnings(runtime);
+  await refreshRecentEarnings(session);
 
-  expect(runtime.stores.credential.getState().hasBillingScope).toBe(expected);
+  expect(session.stores.credential.getState().hasBillingScope).toBe(expected);
 });
 
 describe('the total of earlier months', () => {
   test('a refused range is requested one year at a time', async () => {
-    const { runtime, marketplace } = await createRuntime();
+    const { session, marketplace } = await createSession();
     marketplace.setMaxEarningsDayCount(366);
 
-    const { data } = await runQuery(runtime, HISTORY_QUERY);
+    const { data } = await runQuery(session, HISTORY_QUERY);
 
     expect(data.total).toBe('21.00');
     expect(marketplace.getRequests('earnings').map(({ status }) => status)).toEqual([
@@ -149,27 +148,27 @@ describe('the total of earlier months', () => {
   });
 
   test('a timeout falls back to years too', async () => {
-    const { runtime, marketplace } = await createRuntime();
+    const { session, marketplace } = await createSession();
     marketplace.setFailure('earnings', 'connectionDropped', { requestCount: 1 });
 
-    expect((await runQuery(runtime, HISTORY_QUERY)).data.total).toBe('21.00');
+    expect((await runQuery(session, HISTORY_QUERY)).data.total).toBe('21.00');
   });
 
   test('a failed year gives an error instead of a partial total', async () => {
-    const { runtime, marketplace } = await createRuntime();
+    const { session, marketplace } = await createSession();
     marketplace.setMaxEarningsDayCount(365);
 
-    expect(await runQuery(runtime, HISTORY_QUERY)).toMatchObject({
+    expect(await runQuery(session, HISTORY_QUERY)).toMatchObject({
       data: undefined,
       error: { status: 400 },
     });
   });
 
   test('a rate limit does not fall back to years', async () => {
-    const { runtime, marketplace } = await createRuntime();
+    const { session, marketplace } = await createSession();
     marketplace.setFailure('earnings', 'rateLimited');
 
-    await runQuery(runtime, HISTORY_QUERY);
+    await runQuery(session, HISTORY_QUERY);
 
     expect(marketplace.getRequests('earnings')).toHaveLength(1);
   });
@@ -178,22 +177,22 @@ describe('the total of earlier months', () => {
     [5, 1],
     [6, 2],
   ])('a second use after %i h brings the requests to %i', async (hourCount, expectedCount) => {
-    const { runtime, marketplace } = await createRuntime();
-    await runQuery(runtime, HISTORY_QUERY);
+    const { session, marketplace } = await createSession();
+    await runQuery(session, HISTORY_QUERY);
     await jest.advanceTimersByTimeAsync(hourCount * HOUR_MS);
 
-    await runQuery(runtime, HISTORY_QUERY);
+    await runQuery(session, HISTORY_QUERY);
 
     expect(marketplace.getRequests('earnings')).toHaveLength(expectedCount);
   });
 });
 
 test('a refused statement period is requested one month at a time', async () => {
-  const { runtime, marketplace } = await createRuntime();
+  const { session, marketplace } = await createSession();
   marketplace.setMaxEarningsDayCount(31);
   const range = { startDay: getDayOfDate('2025-12-15'), endDay: getDayOfDate('2026-02-01') };
 
-  const { data } = await runQuery(runtime, getRangeQuery(range, getDayOfDate('2026-11-18')));
+  const { data } = await runQuery(session, getRangeQuery(range, getDayOfDate('2026-11-18')));
 
   expect(data.totals.total).toBe('20.00');
   expect(marketplace.getRequests('earnings').map(({ status }) => status)).toEqual([

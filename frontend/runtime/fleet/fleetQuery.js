@@ -1,7 +1,8 @@
-/** @import { Runtime } from '@/runtime/app/loadRuntime' */
-import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
-import { hashKey, QueryObserver } from '@tanstack/react-query';
+/** @import { Session } from '@/runtime/auth/createSession' */
+import { MINUTE_MS, retryAfterRateLimit, SECOND_MS } from '@rackyield/core';
+import { hashKey } from '@tanstack/react-query';
 import { getRefreshOptions } from '@/runtime/app/createBackoff';
+import { observeQuery } from '@/runtime/app/queryCache';
 
 export const FLEET_QUERY_KEY = ['machines'];
 export const FLEET_QUERY_HASH = hashKey(FLEET_QUERY_KEY);
@@ -10,26 +11,26 @@ const FRESH_DURATION_MS = 5 * SECOND_MS;
 
 /**
  * Defines the machine list query, whose data is `{ machines, fetchedAt }`.
- * @param {Runtime} runtime
+ * @param {Session} session
  */
-export function defineFleetQuery({ queryClient, services, stores, backoffs }) {
+export function defineFleetQuery({ queryClient, services, backoffs, apiKey, assertActive }) {
   queryClient.setQueryDefaults(FLEET_QUERY_KEY, {
     meta: { persist: true },
     // The fleet store shares objects by machine id, which is stable when the list's order is not.
     structuralSharing: false,
     queryFn: ({ signal }) => {
-      const { apiKey } = stores.auth.getState().session;
-      return backoffs.machines.track(
-        services.marketplace.fetchMachines({ apiKey, signal }),
-        signal,
-      );
+      assertActive();
+      const fetchMachines = () => services.marketplace.fetchMachines({ apiKey, signal });
+      // The refresh after a push collides with the server's poll of the same account.
+      const request = retryAfterRateLimit(fetchMachines, { signal, requiresRetryAfter: true });
+      return backoffs.machines.recordOutcome(request, signal);
     },
   });
 }
 
 /**
  * Requests the machine list now, or joins the request in flight. A failure goes to the fleet store.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @returns {Promise<void>}
  */
 export function refreshFleet({ queryClient }) {
@@ -38,8 +39,8 @@ export function refreshFleet({ queryClient }) {
 
 /**
  * Refreshes the machine list at the chosen interval, on resume and on reconnect.
- * @param {Runtime} runtime
- * @returns {() => void} Stops the schedule.
+ * @param {Session} session
+ * @returns {(() => void)[]} The functions that stop it.
  */
 export function startFleetRefresh({ queryClient, stores, backoffs, refreshIntervalMs }) {
   function getOptions() {
@@ -50,13 +51,6 @@ export function startFleetRefresh({ queryClient, stores, backoffs, refreshInterv
       ...getRefreshOptions(backoffs.machines, refreshIntervalMs ?? chosenIntervalMs),
     };
   }
-  const observer = new QueryObserver(queryClient, getOptions());
-  const stopObserving = observer.subscribe(() => {});
-  const stopFollowingPreferences = stores.preferences.subscribe(() =>
-    observer.setOptions(getOptions()),
-  );
-  return () => {
-    stopFollowingPreferences();
-    stopObserving();
-  };
+  const { observer, stop } = observeQuery(queryClient, getOptions());
+  return [stop, stores.preferences.subscribe(() => observer.setOptions(getOptions()))];
 }

@@ -5,7 +5,8 @@ import { FLEET_QUERY_HASH, FLEET_QUERY_KEY } from './fleetQuery';
 
 /**
  * Keeps the fleet store equal to the last machine list in the user's order, under the user's plan.
- * @param {import('@/runtime/app/loadRuntime').Runtime} runtime
+ * @param {import('@/runtime/auth/createSession').Session} session
+ * @returns {(() => void)[]} The functions that stop it and empty the store.
  */
 export function startFleetStore({ queryClient, stores }) {
   let lastResponse;
@@ -49,10 +50,15 @@ export function startFleetStore({ queryClient, stores }) {
   if (isMachineList(restoredState?.data)) applyQueryState(restoredState);
   else queryClient.removeQueries({ queryKey: FLEET_QUERY_KEY });
 
-  queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (type === 'updated' && query.queryHash === FLEET_QUERY_HASH) applyQueryState(query.state);
-  });
-  [stores.order, stores.nicknames, stores.plan].forEach((store) => store.subscribe(updateMachines));
+  return [
+    queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'updated' && query.queryHash === FLEET_QUERY_HASH) applyQueryState(query.state);
+    }),
+    ...[stores.order, stores.nicknames, stores.plan].map((store) =>
+      store.subscribe(updateMachines),
+    ),
+    () => stores.fleet.setState(stores.fleet.getInitialState()),
+  ];
 }
 
 function isMachineList(data) {

@@ -1,98 +1,90 @@
-/**
- * @import { Entitlement } from '@/services/interfaces'
- * @import { Runtime } from '@/runtime/app/loadRuntime'
- */
+/** @import { Session } from '@/runtime/auth/createSession' */
 import { MINUTE_MS } from '@rackyield/core';
-import { focusManager, onlineManager, replaceEqualDeep } from '@tanstack/react-query';
+import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
+import { observeQuery } from '@/runtime/app/queryCache';
 
-// Polling the clock, unlike one long timeout, survives device sleep and repeats a failed read.
-const EXPIRY_CHECK_INTERVAL_MS = MINUTE_MS;
+const ENTITLEMENT_QUERY_KEY = ['entitlement'];
 
-// Store calls can finish in any order. A result is saved only if no later one has been.
-let lastSequenceNumber = 0;
-const savedSequenceNumbersBySession = new WeakMap();
+function saveEntitlement({ stores, signal }, entitlement) {
+  const previous = stores.plan.getState().entitlement;
+  const isChanged = replaceEqualDeep(previous, entitlement) !== previous;
+  if (isChanged && !signal.aborted) stores.plan.setState({ entitlement });
+}
 
-/** Returns a function that saves an entitlement as of now, unless it is superseded by then. */
-function createEntitlementWriter({ stores }, session) {
-  lastSequenceNumber += 1;
-  const sequenceNumber = lastSequenceNumber;
-  return (/** @type {Entitlement} */ entitlement) => {
-    if (!session || session.signal.aborted) return;
-    if (sequenceNumber < (savedSequenceNumbersBySession.get(session) ?? 0)) return;
-    savedSequenceNumbersBySession.set(session, sequenceNumber);
-    const previous = stores.plan.getState().entitlement;
-    if (replaceEqualDeep(previous, entitlement) !== previous) stores.plan.setState({ entitlement });
-  };
+function getEntitlementQueryOptions(session) {
+  async function queryFn({ signal }) {
+    const entitlement = await session.services.billing.getEntitlement();
+    if (!signal.aborted) saveEntitlement(session, entitlement);
+    return entitlement;
+  }
+  return { queryKey: ENTITLEMENT_QUERY_KEY, queryFn };
+}
+
+// Store calls can finish in any order, so a newer result cancels the read in flight.
+function cancelRead({ queryClient }) {
+  queryClient.cancelQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
 }
 
 /**
- * Reads the entitlement from the store. A failed query means unknown, so the last one stays. Does
- * nothing without a session.
- * @param {Runtime} runtime
- * @returns {Promise<void>}
+ * Reads the entitlement from the store. A failed read means unknown, so the last one stays.
+ * @param {Session} session
  */
-export async function refreshEntitlement(runtime) {
-  const { session } = runtime.stores.auth.getState();
-  if (!session) return;
-  const saveEntitlement = createEntitlementWriter(runtime, session);
-  const entitlement = await runtime.services.billing.getEntitlement().catch(() => null);
-  if (entitlement) saveEntitlement(entitlement);
+export function refreshEntitlement(session) {
+  cancelRead(session);
+  return session.queryClient.prefetchQuery(getEntitlementQueryOptions(session));
 }
 
 /**
- * Runs the store's purchase flow. A purchase supersedes every read in flight.
- * @param {Runtime} runtime
+ * Runs the store's purchase flow.
+ * @param {Session} session
  * @returns {Promise<'purchased' | 'cancelled' | 'pending'>} Rejects if the purchase fails.
  */
-export async function purchasePremium(runtime) {
-  const { session } = runtime.stores.auth.getState();
-  const { outcome, entitlement } = await runtime.services.billing.subscribe();
-  if (entitlement) createEntitlementWriter(runtime, session)(entitlement);
+export async function purchasePremium(session) {
+  const { outcome, entitlement } = await session.services.billing.subscribe();
+  if (entitlement) {
+    cancelRead(session);
+    saveEntitlement(session, entitlement);
+  }
   return outcome;
 }
 
 /**
- * Asks the store for an earlier purchase. A restored purchase supersedes every read in flight; an
- * empty result counts as a read, so it cannot undo a purchase made in the meantime.
- * @param {Runtime} runtime
+ * Asks the store for an earlier purchase. An empty result can predate a purchase made in the
+ * meantime, so it only causes a new read.
+ * @param {Session} session
  * @returns {Promise<'restored' | 'nothingToRestore'>} Rejects if the store does not answer, or if
  *   the user cancels Apple's sign-in prompt.
  */
-export async function restorePurchases(runtime) {
-  const { session } = runtime.stores.auth.getState();
-  const saveAsRead = createEntitlementWriter(runtime, session);
-  const entitlement = await runtime.services.billing.restore();
-  const saveEntitlement = entitlement.premium
-    ? createEntitlementWriter(runtime, session)
-    : saveAsRead;
-  saveEntitlement(entitlement);
+export async function restorePurchases(session) {
+  const entitlement = await session.services.billing.restore();
+  cancelRead(session);
+  if (entitlement.premium) saveEntitlement(session, entitlement);
+  else await refreshEntitlement(session);
   return entitlement.premium ? 'restored' : 'nothingToRestore';
 }
 
 /**
  * Reads the entitlement now, at each resume and reconnect, when the store reports a change, and
- * while the entitlement is unknown or its `expiresAt` is in the past.
- * @param {Runtime} runtime
- * @returns {() => void} Stops reading.
+ * each minute while the entitlement is unknown or its `expiresAt` is in the past.
+ * @param {Session} session
+ * @returns {(() => void)[]} The functions that stop it.
  */
-export function startPlanSync(runtime) {
-  const { services, stores } = runtime;
-  const refreshPlan = () => refreshEntitlement(runtime);
+export function startPlanSync(session) {
+  const { services, stores, queryClient } = session;
 
   function refreshIfOutdated() {
     const { entitlement } = stores.plan.getState();
-    const expiresAt = entitlement?.expiresAt;
-    const isExpired = expiresAt && new Date(expiresAt) <= services.clock.now();
-    if ((entitlement === null || isExpired) && focusManager.isFocused()) refreshPlan();
+    const isExpired = Date.parse(entitlement?.expiresAt) <= services.clock.now();
+    if ((entitlement === null || isExpired) && focusManager.isFocused())
+      refreshEntitlement(session);
   }
 
-  refreshPlan();
-  const expiryTimer = setInterval(refreshIfOutdated, EXPIRY_CHECK_INTERVAL_MS);
-  const stopFunctions = [
+  // Comparing with the clock, unlike one long `refetchInterval`, survives device sleep.
+  const expiryTimer = setInterval(refreshIfOutdated, MINUTE_MS);
+  const options = { ...getEntitlementQueryOptions(session), refetchOnReconnect: true };
+  return [
     () => clearInterval(expiryTimer),
-    focusManager.subscribe((isFocused) => isFocused && refreshPlan()),
-    onlineManager.subscribe((isOnline) => isOnline && refreshPlan()),
-    services.billing.onChange(refreshPlan),
+    observeQuery(queryClient, options).stop,
+    services.billing.onChange(() => refreshEntitlement(session)),
   ];
-  return () => stopFunctions.forEach((stop) => stop());
 }

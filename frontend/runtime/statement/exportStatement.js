@@ -4,14 +4,13 @@ import { buildStatementHtml } from '@/domain/statement/statementHtml';
 /**
  * Writes `statement` to a file and opens the share sheet. The file stays until the next export,
  * because the receiving app can read it after the sheet closes.
- * @param {import('@/runtime/app/loadRuntime').Runtime} runtime
+ * @param {import('@/runtime/auth/createSession').Session} session
  * @param {import('@/domain/statement/statement').Statement} statement
  * @param {'pdf' | 'csv'} format
  * @returns {Promise<void>}
  */
-export async function exportStatement({ services, stores }, statement, format) {
+export async function exportStatement({ services, signal }, statement, format) {
   const { documents, clock } = services;
-  const { signal } = stores.auth.getState().session;
   const fileName = getStatementFileName(statement, format);
   await documents.deleteAll();
   const uri = await (format === 'pdf'

@@ -1,4 +1,4 @@
-/** @import { Runtime } from '@/runtime/app/loadRuntime' */
+/** @import { Session } from '@/runtime/auth/createSession' */
 import { getUptimeSlot } from '@rackyield/core';
 import { listMonthDates } from '@/domain/app/calendar';
 import { addSamples, groupServerTotalsByDate, mergeDayRecord } from '@/domain/uptime/uptime';
@@ -20,10 +20,11 @@ export function getUptimeQueryKey(month) {
 
 /**
  * Records an uptime sample for every machine list that arrives.
- * @param {Runtime} runtime
+ * @param {Session} session
+ * @returns {() => void} Stops sampling.
  */
 export function startUptimeSampling({ queryClient, records }) {
-  onQuerySuccess(queryClient, async ({ queryHash, state }) => {
+  return onQuerySuccess(queryClient, async ({ queryHash, state }) => {
     if (queryHash !== FLEET_QUERY_HASH) return;
     const { machines, fetchedAt } = state.data;
     const { date, slotIndex } = getUptimeSlot(new Date(fetchedAt));
@@ -41,7 +42,7 @@ export function startUptimeSampling({ queryClient, records }) {
 
 /**
  * Reads a month's records from storage.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @param {string} month
  * @returns {Promise<import('@/domain/uptime/uptime').MonthRecords>}
  */
@@ -56,15 +57,12 @@ export async function readUptimeMonth({ records }, month) {
 
 /**
  * Fetches the server's totals and adds them to storage, where they outlast the registration.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @param {{ month: string, machineId?: string }} query Without `machineId`, the whole fleet.
  * @returns {Promise<void>}
  */
-export async function importServerUptime({ services, stores, records, queryClient }, query) {
-  const { installationToken, signal } = stores.auth.getState().session;
-  const monthlyUptime = await services.notificationServer.getUptime(installationToken, query);
-  if (signal.aborted) return;
-  const recordsByDate = groupServerTotalsByDate(monthlyUptime);
+export async function importServerUptime({ server, records, queryClient }, query) {
+  const recordsByDate = groupServerTotalsByDate(await server.getUptime(query));
   const dates = Object.keys(recordsByDate);
   await records.update(dates.map(getServerRecordName), (dayRecord, index) =>
     mergeDayRecord(dayRecord, recordsByDate[dates[index]]),

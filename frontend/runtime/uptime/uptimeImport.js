@@ -1,4 +1,4 @@
-/** @import { Runtime } from '@/runtime/app/loadRuntime' */
+/** @import { Session } from '@/runtime/auth/createSession' */
 import { DAY_MS } from '@rackyield/core';
 import { addMonths, getUtcMonth } from '@/domain/app/calendar';
 import { FLEET_QUERY_HASH } from '@/runtime/fleet/fleetQuery';
@@ -8,32 +8,30 @@ import { importServerUptime } from './uptimeHistory';
 const UPTIME_IMPORT_QUERY_KEY = ['uptimeImport'];
 const SERVER_RETENTION_MONTH_COUNT = 24;
 
-async function importMonthsSinceLastImport(runtime, signal) {
-  const currentMonth = getUtcMonth(runtime.services.clock.now());
-  const lastMonth = runtime.queryClient.getQueryData(UPTIME_IMPORT_QUERY_KEY)?.month;
+async function importMonthsSinceLastImport(session) {
+  const currentMonth = getUtcMonth(session.services.clock.now());
+  const lastMonth = session.queryClient.getQueryData(UPTIME_IMPORT_QUERY_KEY)?.month;
   const firstMonth = lastMonth ?? addMonths(currentMonth, -1);
   const months = Array.from({ length: SERVER_RETENTION_MONTH_COUNT }, (_, index) =>
     addMonths(currentMonth, -index),
   ).filter((month) => month === currentMonth || month >= firstMonth);
-  for (const month of months) {
-    if (!signal.aborted) await importServerUptime(runtime, { month });
-  }
+  for (const month of months) await importServerUptime(session, { month });
   return { month: currentMonth };
 }
 
 /**
  * Copies the whole fleet's server uptime to the phone once a day, after a refresh, so that a lapse
  * does not lose the months and machines that the user never opened.
- * @param {Runtime} runtime
+ * @param {Session} session
  * @returns {() => void} Stops importing.
  */
-export function startUptimeImport(runtime) {
-  const { queryClient, stores } = runtime;
+export function startUptimeImport(session) {
+  const { queryClient, stores } = session;
   return onQuerySuccess(queryClient, ({ queryHash }) => {
     if (queryHash !== FLEET_QUERY_HASH || !stores.alerts.getState().isRegistered) return;
     queryClient.prefetchQuery({
       queryKey: UPTIME_IMPORT_QUERY_KEY,
-      queryFn: ({ signal }) => importMonthsSinceLastImport(runtime, signal),
+      queryFn: () => importMonthsSinceLastImport(session),
       staleTime: DAY_MS,
       meta: { persist: true },
     });

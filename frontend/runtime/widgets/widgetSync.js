@@ -18,7 +18,7 @@ export function getWidgetSnapshot(runtime) {
   );
   if (auth.isKeychainLocked) return null;
   if (!auth.session) return SIGNED_OUT_SNAPSHOT;
-  return buildWidgetSnapshot({ ...states, earnings: getRecentEarnings(runtime) });
+  return buildWidgetSnapshot({ ...states, earnings: getRecentEarnings(auth.session) });
 }
 
 /**
@@ -26,29 +26,34 @@ export function getWidgetSnapshot(runtime) {
  * @param {Runtime} runtime
  */
 export function startWidgetSync(runtime) {
-  const { services, stores, queryClient } = runtime;
+  const { services, stores } = runtime;
   // Without a credential the widgets already show the signed-out state, so nothing is written.
-  let publishedText = stores.credential.getState().installationToken
+  let publishedJson = stores.credential.getState().installationToken
     ? null
     : JSON.stringify(SIGNED_OUT_SNAPSHOT);
 
   function publishIfChanged() {
     const snapshot = getWidgetSnapshot(runtime);
-    const text = JSON.stringify(snapshot);
-    if (snapshot === null || text === publishedText) return;
-    publishedText = text;
+    const snapshotJson = JSON.stringify(snapshot);
+    if (snapshot === null || snapshotJson === publishedJson) return;
+    publishedJson = snapshotJson;
     // After a failure, the next change of any input publishes again.
-    services.widgets.publish(snapshot).catch(() => (publishedText = null));
+    services.widgets.publish(snapshot).catch(() => (publishedJson = null));
   }
 
   // A sign-out or a refresh updates several stores in turn; only their final state is published.
   const schedulePublish = () => Promise.resolve().then(publishIfChanged);
 
+  // The subscription ends with the session's query client.
+  function observeEarnings({ session }) {
+    if (!session) return;
+    onQuerySuccess(session.queryClient, ({ queryHash }) => {
+      if (queryHash === hashKey(RECENT_EARNINGS_QUERY_KEY)) schedulePublish();
+    });
+  }
+
   schedulePublish();
   INPUT_STORE_NAMES.forEach((name) => stores[name].subscribe(schedulePublish));
-  const earningsQueryHash = hashKey(RECENT_EARNINGS_QUERY_KEY);
-  onQuerySuccess(
-    queryClient,
-    ({ queryHash }) => queryHash === earningsQueryHash && schedulePublish(),
-  );
+  observeEarnings(stores.auth.getState());
+  stores.auth.subscribe(observeEarnings);
 }

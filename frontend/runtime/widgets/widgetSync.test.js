@@ -5,7 +5,7 @@ import { refreshRecentEarnings } from '@/runtime/earnings/earningsQueries';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { refreshEntitlement } from '@/runtime/premium/planSync';
-import { signOut } from '@/runtime/auth/session';
+import { signOut } from '@/runtime/auth/authentication';
 
 async function getPublishedAccount({ widgets }) {
   await settleRuntime();
@@ -22,56 +22,56 @@ test('a fresh installation publishes nothing', async () => {
 });
 
 test('a refresh publishes the new readings', async () => {
-  const { services, runtime } = await createSignedInRuntime();
+  const { services, session } = await createSignedInRuntime();
   services.fakeMarketplace.setTemperature(API_KEY, 1, 91);
 
-  await refreshFleet(runtime);
+  await refreshFleet(session);
 
   expect((await getPublishedAccount(services)).fleet.machines[0].reading.tempC).toBe(91);
 });
 
 test('a fleet refresh sends no earnings request', async () => {
-  const { services, runtime } = await createSignedInRuntime();
+  const { services, session } = await createSignedInRuntime();
 
-  await refreshFleet(runtime);
+  await refreshFleet(session);
   await settleRuntime();
 
   expect(services.fakeMarketplace.getRequests('earnings')).toEqual([]);
 });
 
 test('a failed refresh publishes nothing', async () => {
-  const { services, runtime } = await createSignedInRuntime();
+  const { services, session } = await createSignedInRuntime();
   const previousSnapshots = services.widgets.getSnapshots();
   services.fakeMarketplace.setFailure('machines', 'serverError');
 
-  await refreshFleet(runtime);
+  await refreshFleet(session);
   await settleRuntime();
 
   expect(services.widgets.getSnapshots()).toEqual(previousSnapshots);
 });
 
 test('a nickname is published', async () => {
-  const { services, runtime } = await createSignedInRuntime();
+  const { services, session } = await createSignedInRuntime();
 
-  runtime.stores.nicknames.setState({ byMachineId: { 1: 'Attic' } });
+  session.stores.nicknames.setState({ byMachineId: { 1: 'Attic' } });
 
   expect((await getPublishedAccount(services)).fleet.machines[0].name).toBe('Attic');
 });
 
 test('an earnings response is published', async () => {
-  const { services, runtime } = await createSignedInRuntime({ balance: 1550.42 });
+  const { services, session } = await createSignedInRuntime({ balance: 1550.42 });
 
-  await refreshRecentEarnings(runtime);
+  await refreshRecentEarnings(session);
 
   expect((await getPublishedAccount(services)).earnings.balance).toBe('$1,550.42');
 });
 
 test('a lapse removes the earnings and the locked machines', async () => {
-  const { services, runtime } = await createSignedInRuntime();
-  await refreshRecentEarnings(runtime);
+  const { services, session } = await createSignedInRuntime();
+  await refreshRecentEarnings(session);
   services.billing.lapse();
 
-  await refreshEntitlement(runtime);
+  await refreshEntitlement(session);
 
   expect(await getPublishedAccount(services)).toMatchObject({
     isPremium: false,
@@ -81,10 +81,10 @@ test('a lapse removes the earnings and the locked machines', async () => {
 });
 
 test('sign-out publishes one snapshot, without data', async () => {
-  const { services, runtime } = await createSignedInRuntime();
+  const { services, session } = await createSignedInRuntime();
   const previousCount = services.widgets.getSnapshots().length;
 
-  await signOut(runtime);
+  await signOut(session);
   await settleRuntime();
 
   expect(services.widgets.getSnapshots().slice(previousCount)).toEqual([SIGNED_OUT_SNAPSHOT]);
@@ -100,24 +100,24 @@ test('a launch after an interrupted sign-out publishes the signed-out snapshot',
 });
 
 test('no snapshot contains the key or the installation token', async () => {
-  const { services, runtime } = await createSignedInRuntime();
-  await refreshRecentEarnings(runtime);
+  const { services, session } = await createSignedInRuntime();
+  await refreshRecentEarnings(session);
   await settleRuntime();
 
   const text = JSON.stringify(services.widgets.getSnapshots());
 
   expect(text).toContain('rig-a');
   expect(text).not.toContain(API_KEY);
-  expect(text).not.toContain(runtime.stores.credential.getState().installationToken);
+  expect(text).not.toContain(session.stores.credential.getState().installationToken);
 });
 
 test('a snapshot that could not be published is retried at the next state change', async () => {
-  const { services, runtime } = await createSignedInRuntime();
+  const { services, session } = await createSignedInRuntime();
   jest.spyOn(services.widgets, 'publish').mockRejectedValueOnce(new Error('Storage is full'));
-  runtime.stores.nicknames.setState({ byMachineId: { 1: 'Attic' } });
+  session.stores.nicknames.setState({ byMachineId: { 1: 'Attic' } });
   await settleRuntime();
 
-  await refreshFleet(runtime);
+  await refreshFleet(session);
 
   expect((await getPublishedAccount(services)).fleet.machines[0].name).toBe('Attic');
 });

@@ -1,7 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
-import { saveRegistration } from '@/runtime/alerts/registration';
-import { connectKey } from '@/runtime/auth/session';
+import { connectKey } from '@/runtime/auth/authentication';
 import { startForegroundTasks } from '@/runtime/app/startForegroundTasks';
 import { API_KEY, createTestServices } from './createTestServices';
 
@@ -10,6 +9,11 @@ let stopTasks = null;
 /** Advances the clock and runs the work that becomes due. */
 export function runTimers(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Returns the runtime's current session. */
+export function getSession({ stores }) {
+  return stores.auth.getState().session;
 }
 
 /** Stops the foreground tasks of the last launch. */
@@ -21,7 +25,7 @@ export function stopRuntime() {
 /** Starts a new process without a user interface. Only what `services` hold survives. */
 export async function launchRuntime(services) {
   stopRuntime();
-  const runtime = await loadRuntime({ ...services });
+  const runtime = await loadRuntime(services);
   stopTasks = startForegroundTasks(runtime);
   await runTimers();
   return runtime;
@@ -37,7 +41,7 @@ export async function launchPremiumRuntime() {
 
 /** Saves the offline alert. */
 export function saveOfflineAlert(runtime) {
-  return saveRegistration(runtime, (saved) => ({ ...saved, offline: true }));
+  return getSession(runtime).registration.save((saved) => ({ ...saved, offline: true }));
 }
 
 /** Like `launchPremiumRuntime`, with the offline alert saved. */

@@ -1,6 +1,6 @@
 import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { refreshEntitlement } from '@/runtime/premium/planSync';
-import { connectKey } from '@/runtime/auth/session';
+import { connectKey } from '@/runtime/auth/authentication';
 import { buildMachineRow } from '../../../dev/fakes/createFakeMarketplace';
 import { API_KEY, createTestServices } from './createTestServices';
 
@@ -16,9 +16,9 @@ export async function createSignedInRuntime(options) {
   );
   const services = createTestServices({ isPremium: true, machines, ...options });
   const runtime = await loadRuntime(services);
-  await connectKey(runtime, API_KEY);
-  await refreshEntitlement(runtime);
+  const session = await connectKey(runtime, API_KEY);
+  await refreshEntitlement(session);
   await settleRuntime();
   services.fakeMarketplace.clearRequests();
-  return { services, runtime };
+  return { services, runtime, session };
 }

@@ -1,7 +1,6 @@
 import { DEFAULT_ALERT_SETTINGS, MINUTE_MS } from '@rackyield/core';
-import { QueryClient } from '@tanstack/react-query';
 import { getAlertHealth } from '@/domain/alerts/alertHealth';
-import { recordRegistrationStatus, REGISTRATION_STATUS_QUERY_KEY } from './registration';
+import { buildRegistrationStatus } from './registrationStatus';
 
 const SERVER_TIME_MS = Date.parse('2027-03-10T12:00:00Z');
 
@@ -13,22 +12,21 @@ test.each([
   ({ clockOffsetMinutes, pollAgeMinutes, expectedState }) => {
     const currentTime = new Date(SERVER_TIME_MS + clockOffsetMinutes * MINUTE_MS);
     const pollAgeMs = pollAgeMinutes * MINUTE_MS;
-    const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
 
-    recordRegistrationStatus(
-      { services: { clock: { now: () => currentTime } }, queryClient },
+    const status = buildRegistrationStatus(
       {
         serverTime: new Date(SERVER_TIME_MS).toISOString(),
         lastSuccessfulPollAt: new Date(SERVER_TIME_MS - pollAgeMs).toISOString(),
         pollingError: null,
         deliveryError: null,
       },
+      currentTime,
     );
 
     const health = getAlertHealth({
       savedSettings: { ...DEFAULT_ALERT_SETTINGS, offline: true },
       isRegistered: true,
-      status: queryClient.getQueryData(REGISTRATION_STATUS_QUERY_KEY),
+      status,
       currentTime,
     });
     expect(health).toMatchObject({

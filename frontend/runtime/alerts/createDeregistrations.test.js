@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import { NotificationServerError } from '@/services/NotificationServerError';
 import { API_KEY } from '../../../tests/support/app/createTestServices';
 import {
+  getSession,
   launchPremiumRuntime,
   launchRegisteredRuntime,
   launchRuntime,
@@ -11,7 +12,7 @@ import {
   stopRuntime,
 } from '../../../tests/support/app/registrationRuntime';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
-import { connectKey, signOut } from '@/runtime/auth/session';
+import { connectKey, signOut } from '@/runtime/auth/authentication';
 
 const countRegistrations = ({ services }) =>
   services.notificationServer.getRegisteredTokens().length;
@@ -20,7 +21,7 @@ const getServerSettings = ({ services }) =>
 
 async function rejectKey(runtime) {
   runtime.services.fakeMarketplace.revokeKey(API_KEY);
-  await refreshFleet(runtime);
+  await refreshFleet(getSession(runtime));
 }
 
 async function endPremium({ services }) {

@@ -1,12 +1,10 @@
-/** @import { Machine } from '@rackyield/core' */
-import { measureUptime, UPTIME_SLOT_MS } from '@rackyield/core';
+/** @import { DayRecord, Totals } from './dayRecords' */
+import { UPTIME_SLOT_MS, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
+import { readPhoneDay, readServerDay, TOTAL_FIELDS } from './dayRecords';
+import { countSlots, createMask } from './slotMasks';
 
 /**
- * One machine's totals for one UTC day, as stored: onlineSamples, totalSamples, occupancySamples,
- * rentedSlotSum, knownSlotSum and, for the phone's own samples, the index of the last slot sampled.
- * @typedef {number[]} StoredTotals
- * @typedef {Record<string, StoredTotals>} DayRecord By machine id.
- * @typedef {import('@/services/api').components['schemas']['UptimeDay'] & { isFromServer: boolean }} UptimeDay
+ * @typedef {Totals & { date: string, phoneOfflineSamples: number }} UptimeDay
  */
 
 /**
@@ -14,121 +12,83 @@ import { measureUptime, UPTIME_SLOT_MS } from '@rackyield/core';
  * @typedef {{ dates: string[], phoneDays: (DayRecord | null)[], serverDays: (DayRecord | null)[] }} MonthRecords
  */
 
-const TOTAL_FIELDS = [
-  'onlineSamples',
-  'totalSamples',
-  'occupancySamples',
-  'rentedSlotSum',
-  'knownSlotSum',
-];
-const TOTAL_SAMPLES_INDEX = TOTAL_FIELDS.indexOf('totalSamples');
-const EMPTY_TOTALS = [0, 0, 0, 0, 0, -1];
+const countOfflineSamples = (totals) => totals.totalSamples - totals.onlineSamples;
 
-function getTotals(dayRecord, machineId) {
-  const totals = dayRecord?.[machineId];
-  return Array.isArray(totals) ? totals : EMPTY_TOTALS;
+function sumTotals(totalsList) {
+  const sumField = (field) => totalsList.reduce((sum, totals) => sum + totals[field], 0);
+  return Object.fromEntries(TOTAL_FIELDS.map((field) => [field, sumField(field)]));
+}
+
+// Counts the phone's samples in the slots that the server did not sample.
+function countUncoveredSamples(phone, server) {
+  const uncoveredMask = server.sampledMask === 0n ? 0n : phone.sampledMask & ~server.sampledMask;
+  const uncoveredCount = countSlots(uncoveredMask);
+  const offlineCount = countSlots(uncoveredMask & phone.offlineMask);
+  // For a sample stored without its slot, downtime that the server did not see must be uncovered.
+  const unseenOfflineCount = Math.min(
+    countOfflineSamples(phone.totals) - countOfflineSamples(server.totals),
+    UPTIME_SLOTS_PER_DAY - server.totals.totalSamples,
+  );
+  const hasAllSlots =
+    server.sampledMask !== 0n && countSlots(phone.sampledMask) === phone.totals.totalSamples;
+  return {
+    onlineCount: uncoveredCount - offlineCount,
+    offlineCount: hasAllSlots ? offlineCount : Math.max(offlineCount, unseenOfflineCount),
+  };
+}
+
+function getUncoveredTotals(phone, server) {
+  const { totals } = phone;
+  if (server.totals.totalSamples === 0) return totals;
+  const isBeforeServer = (server.sampledMask & createMask(0, phone.lastSlotIndex + 1)) === 0n;
+  if (server.sampledMask !== 0n && isBeforeServer) return totals;
+
+  const { onlineCount, offlineCount } = countUncoveredSamples(phone, server);
+  // Occupancy is not stored by slot, so the online samples keep their share of it.
+  const getShare = (sum) => (onlineCount > 0 ? (sum * onlineCount) / totals.onlineSamples : 0);
+  return {
+    onlineSamples: onlineCount,
+    totalSamples: onlineCount + offlineCount,
+    occupancySamples: getShare(totals.occupancySamples),
+    rentedSlotSum: getShare(totals.rentedSlotSum),
+    knownSlotSum: getShare(totals.knownSlotSum),
+  };
 }
 
 /**
- * Adds one sample per machine. The first sample in a slot counts, and a machine whose state the
- * marketplace omits gives none. Returns `dayRecord` itself when nothing is added.
- * @param {DayRecord | null} dayRecord
- * @param {Machine[]} machines
- * @param {number} slotIndex
- * @returns {DayRecord | null}
- */
-export function addSamples(dayRecord, machines, slotIndex) {
-  const updates = machines.flatMap((machine) => {
-    const totals = getTotals(dayRecord, machine.id);
-    const measurement = totals.at(-1) < slotIndex && measureUptime(machine);
-    if (!measurement) return [];
-    const sums = encodeMeasurement(measurement).map((value, index) => totals[index] + value);
-    return [[machine.id, [...sums, slotIndex]]];
-  });
-  return updates.length === 0 ? dayRecord : { ...dayRecord, ...Object.fromEntries(updates) };
-}
-
-function encodeMeasurement({ isOnline, rentedSlotCount, knownSlotCount }) {
-  return [Number(isOnline), 1, Number(knownSlotCount > 0), rentedSlotCount, knownSlotCount];
-}
-
-/**
- * Regroups the server's response by date.
- * @param {import('@/services/api').components['schemas']['MonthlyUptime']} monthlyUptime
- * @returns {Record<string, DayRecord>}
- */
-export function groupServerTotalsByDate({ machines }) {
-  const recordsByDate = {};
-  for (const { machineId, days } of machines) {
-    for (const day of days) {
-      recordsByDate[day.date] ??= {};
-      recordsByDate[day.date][machineId] = TOTAL_FIELDS.map((field) => day[field]);
-    }
-  }
-  return recordsByDate;
-}
-
-/**
- * Overwrites the machines' totals with those of `updates`. Returns `dayRecord` itself when they are
- * equal, as they are for every day that ended before the previous import.
- * @param {DayRecord | null} dayRecord
- * @param {DayRecord} updates
- * @returns {DayRecord | null}
- */
-export function mergeDayRecord(dayRecord, updates) {
-  const isUnchanged = Object.entries(updates).every(([machineId, totals]) => {
-    const storedTotals = getTotals(dayRecord, machineId);
-    return totals.every((value, index) => value === storedTotals[index]);
-  });
-  return isUnchanged ? dayRecord : { ...dayRecord, ...updates };
-}
-
-/**
- * Returns a machine's totals for each date of the month. The server's totals for a day replace the
- * phone's when the server has any.
+ * Returns a machine's totals for each date of the month: the server's samples, plus the phone's
+ * for the slots that the server did not sample.
  * @param {MonthRecords} monthRecords
  * @param {string} machineId
  * @returns {UptimeDay[]}
  */
 export function getMachineDays({ dates, phoneDays, serverDays }, machineId) {
   return dates.map((date, index) => {
-    const serverTotals = getTotals(serverDays[index], machineId);
-    const hasServerSamples = serverTotals[TOTAL_SAMPLES_INDEX] > 0;
-    const totals = hasServerSamples ? serverTotals : getTotals(phoneDays[index], machineId);
-    return decodeDay(date, totals, hasServerSamples);
+    const server = readServerDay(serverDays[index], machineId);
+    if (server.totals.totalSamples === UPTIME_SLOTS_PER_DAY) {
+      return { date, ...server.totals, phoneOfflineSamples: 0 };
+    }
+    const phoneTotals = getUncoveredTotals(readPhoneDay(phoneDays[index], machineId), server);
+    return {
+      date,
+      ...sumTotals([server.totals, phoneTotals]),
+      phoneOfflineSamples: countOfflineSamples(phoneTotals),
+    };
   });
-}
-
-function decodeDay(date, totals, isFromServer) {
-  const [onlineSamples, totalSamples, occupancySamples, rentedSlotSum, knownSlotSum] = totals;
-  return {
-    date,
-    isFromServer,
-    onlineSamples,
-    totalSamples,
-    occupancySamples,
-    rentedSlotSum,
-    knownSlotSum,
-  };
 }
 
 /**
  * Totals the days. `ratio` is null without samples. `downtimeMs` is null if the phone sampled any
  * of the downtime, because its samples can be hours apart.
  * @param {UptimeDay[]} days
- * @returns {Omit<UptimeDay, 'date' | 'isFromServer'> & { ratio: number | null, downtimeMs: number | null }}
+ * @returns {Totals & { ratio: number | null, downtimeMs: number | null }}
  */
 export function summarizeUptime(days) {
-  const totals = Object.fromEntries(
-    TOTAL_FIELDS.map((field) => [field, days.reduce((sum, day) => sum + day[field], 0)]),
-  );
-  const { onlineSamples, totalSamples } = totals;
-  const isDurationKnown = days.every(
-    (day) => day.isFromServer || day.onlineSamples === day.totalSamples,
-  );
+  const totals = sumTotals(days);
+  const isDurationKnown = days.every((day) => day.phoneOfflineSamples === 0);
   return {
     ...totals,
-    ratio: totalSamples === 0 ? null : onlineSamples / totalSamples,
-    downtimeMs: isDurationKnown ? (totalSamples - onlineSamples) * UPTIME_SLOT_MS : null,
+    ratio: totals.totalSamples === 0 ? null : totals.onlineSamples / totals.totalSamples,
+    downtimeMs: isDurationKnown ? countOfflineSamples(totals) * UPTIME_SLOT_MS : null,
   };
 }

@@ -1,6 +1,7 @@
 import { parseMachineList } from '@rackyield/core';
 import fc from 'fast-check';
-import { addSamples, getMachineDays, mergeDayRecord, summarizeUptime } from './uptime';
+import { addSamples, groupServerTotalsByDate, mergeDayRecord } from './dayRecords';
+import { getMachineDays, summarizeUptime } from './uptime';
 
 const parseRow = (fields) => parseMachineList({ machines: [{ id: 1, ...fields }] }, new Date());
 const ONLINE = parseRow({ timeout: 0, gpu_occupancy: 'D x x x ' });
@@ -31,12 +32,74 @@ test('a row without any state gives no sample', () => {
   expect(addSamples(null, parseRow({}), 7)).toBeNull();
 });
 
-test('the server replaces only the days for which it has samples', () => {
-  const phoneDay = addSamples(null, OFFLINE, 7);
+describe('on a day that both sampled', () => {
+  const buildPhoneDay = (samples) =>
+    samples.reduce((record, [slot, machines]) => addSamples(record, machines, slot), null);
 
-  const summary = summarizeDays([phoneDay, phoneDay], [{ 1: [10, 10, 0, 0, 0] }, null]);
+  function buildOnlineServerDay(sampledSlots) {
+    const count = sampledSlots.reduce((sum, [start, end]) => sum + end - start, 0);
+    const occupancy = { occupancySamples: 0, rentedSlotSum: 0, knownSlotSum: 0 };
+    const day = { date: 'day', onlineSamples: count, totalSamples: count, sampledSlots };
+    const machines = [{ machineId: '1', days: [{ ...day, ...occupancy }] }];
+    return groupServerTotalsByDate({ machines }).day;
+  }
 
-  expect(summary).toMatchObject({ onlineSamples: 10, totalSamples: 11 });
+  test('an outage from before the server started stays', () => {
+    const phoneDay = buildPhoneDay([
+      [7, OFFLINE],
+      [8, ONLINE],
+      [20, ONLINE],
+    ]);
+
+    const summary = summarizeDays([phoneDay], [buildOnlineServerDay([[20, 30]])]);
+
+    expect(summary).toMatchObject({ onlineSamples: 11, totalSamples: 12, downtimeMs: null });
+  });
+
+  test('the server’s sample of a slot replaces the phone’s', () => {
+    const phoneDay = buildPhoneDay([[20, OFFLINE]]);
+
+    const summary = summarizeDays([phoneDay], [buildOnlineServerDay([[20, 30]])]);
+
+    expect(summary).toMatchObject({ onlineSamples: 10, totalSamples: 10, downtimeMs: 0 });
+  });
+
+  test('an outage that was stored without its slots stays', () => {
+    const phoneDay = { 1: [3, 5, 3, 3, 12, 25] };
+
+    const summary = summarizeDays([phoneDay], [{ 1: [10, 10, 0, 0, 0] }]);
+
+    expect(summary).toMatchObject({ onlineSamples: 10, totalSamples: 12 });
+  });
+
+  test('an outage that both stored without its slots counts once', () => {
+    const phoneDay = { 1: [3, 5, 3, 3, 12, 25] };
+
+    const summary = summarizeDays([phoneDay], [{ 1: [8, 10, 0, 0, 0] }]);
+
+    expect(summary).toMatchObject({ onlineSamples: 8, totalSamples: 10 });
+  });
+
+  test('every slot that either sampled counts once, with the server’s result first', () => {
+    const slotsArbitrary = fc.uniqueArray(fc.nat(287), { minLength: 1, maxLength: 150 });
+    const isOffline = (slot) => slot % 3 === 0;
+    const property = fc.property(slotsArbitrary, slotsArbitrary, (phoneSlots, serverSlots) => {
+      const phoneDay = buildPhoneDay(
+        [...phoneSlots]
+          .sort((a, b) => a - b)
+          .map((slot) => [slot, isOffline(slot) ? OFFLINE : ONLINE]),
+      );
+      const serverDay = buildOnlineServerDay(serverSlots.map((slot) => [slot, slot + 1]));
+      const uncoveredSlots = phoneSlots.filter((slot) => !serverSlots.includes(slot));
+      const totalSamples = serverSlots.length + uncoveredSlots.length;
+
+      expect(summarizeDays([phoneDay], [serverDay])).toMatchObject({
+        totalSamples,
+        onlineSamples: totalSamples - uncoveredSlots.filter(isOffline).length,
+      });
+    });
+    fc.assert(property, { seed: 1 });
+  });
 });
 
 test('a month without samples has no ratio', () => {

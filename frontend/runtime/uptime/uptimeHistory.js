@@ -1,7 +1,7 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import { getUptimeSlot } from '@rackyield/core';
 import { listMonthDates } from '@/domain/app/calendar';
-import { addSamples, groupServerTotalsByDate, mergeDayRecord } from '@/domain/uptime/uptime';
+import { addSamples, groupServerTotalsByDate, mergeDayRecord } from '@/domain/uptime/dayRecords';
 import { FLEET_QUERY_HASH } from '@/runtime/fleet/fleetQuery';
 import { onQuerySuccess } from '@/runtime/app/queryCache';
 
@@ -62,7 +62,8 @@ export async function readUptimeMonth({ records }, month) {
  * @returns {Promise<void>}
  */
 export async function importServerUptime({ server, records, queryClient }, query) {
-  const recordsByDate = groupServerTotalsByDate(await server.getUptime(query));
+  const monthlyUptime = await server.getUptime({ ...query, includeSlots: true });
+  const recordsByDate = groupServerTotalsByDate(monthlyUptime);
   const dates = Object.keys(recordsByDate);
   await records.update(dates.map(getServerRecordName), (dayRecord, index) =>
     mergeDayRecord(dayRecord, recordsByDate[dates[index]]),

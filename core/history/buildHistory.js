@@ -17,12 +17,14 @@ const MACHINE_SERIES = {
   pricePerHour: (totals) => totals.pricePerHour,
 };
 
-// An interval without a row stays null, and a row outside the axis is ignored.
+// An interval without a row stays null, a row outside the axis is ignored, and the rows of one
+// interval are summed.
 function createSeries(axis, rows, getValue) {
   const series = Array(axis.pointCount).fill(null);
   for (const row of rows) {
     const index = getIntervalIndex(axis, row.startMs);
-    if (index >= 0 && index < axis.pointCount) series[index] = getValue(row);
+    const value = getValue(row);
+    if (index >= 0 && index < axis.pointCount && value !== null) series[index] += value;
   }
   return series;
 }
@@ -45,7 +47,6 @@ export function buildMachineHistory(axis, rows) {
  * Builds the response of `GET /history` for the fleet.
  * @param {HistoryAxis} axis
  * @param {{ gpuName: string | null, startMs: number, rentedSlotSum: number, knownSlotSum: number }[]} rows
- *   One for each GPU model and interval with samples.
  * @returns {HistoryAxis & { models: object[] }} Sorted by name.
  */
 export function buildFleetHistory(axis, rows) {

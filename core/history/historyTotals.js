@@ -50,10 +50,11 @@ export function measureReadings({ status, gpuName, maxTempC, reliability, priceP
  * Adds a sample to an interval's totals. The server does the same in SQL.
  * @param {Partial<HistoryTotals>} totals Empty before the first sample.
  * @param {UptimeMeasurement & HistoryReadings} sample
+ * @param {number} [sampleCount] Adds that many equal samples.
  * @returns {HistoryTotals}
  */
-export function addHistorySample(totals, sample) {
-  const add = (field, value) => (totals[field] ?? 0) + Number(value);
+export function addHistorySample(totals, sample, sampleCount = 1) {
+  const add = (field, value) => (totals[field] ?? 0) + sampleCount * Number(value);
   const temperatures = [totals.maxTempC, sample.tempC].filter(Number.isFinite);
   return {
     totalSamples: add('totalSamples', 1),

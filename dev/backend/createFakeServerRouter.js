@@ -50,6 +50,10 @@ export function createFakeServerRouter(server) {
     )
     .get('/uptime', createHandler(200, getUptime))
     .get(
+      '/history',
+      createHandler(200, (token, { query }) => server.getHistory(token, query)),
+    )
+    .get(
       '/problems',
       createHandler(200, (token) => server.getProblems(token)),
     )

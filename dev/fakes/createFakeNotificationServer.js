@@ -2,6 +2,7 @@ import { parseMachineList } from '@rackyield/core';
 import { createMemoryNotificationServer } from '../../frontend/demo/createMemoryNotificationServer.js';
 import { NotificationServerError } from '../../frontend/services/NotificationServerError.js';
 import { createCallGate } from './createCallGate.js';
+import { createSampleLog } from './createSampleLog.js';
 
 /**
  * Creates a `NotificationServer` for the app's tests: the in-memory server of Demo Mode, with
@@ -17,6 +18,7 @@ export function createFakeNotificationServer({ clock, pushGateway, marketplace, 
   const callLog = [];
   const failures = new Map();
   const uptimeDaysByMachineId = new Map();
+  const sampleLog = createSampleLog();
   let seededProblems = null;
 
   const server = createMemoryNotificationServer({
@@ -29,6 +31,7 @@ export function createFakeNotificationServer({ clock, pushGateway, marketplace, 
       if (isStoreAvailable) return entitlement.premium;
       throw new NotificationServerError({ code: 'store_unavailable', status: 503 });
     },
+    listHistoryRows: sampleLog.listHistoryRows,
     getMonthlyUptime: (month) =>
       [...uptimeDaysByMachineId].map(([machineId, days]) => ({
         machineId,
@@ -87,6 +90,9 @@ export function createFakeNotificationServer({ clock, pushGateway, marketplace, 
     setProblems(problems) {
       seededProblems = problems;
     },
+    // Samples the rows in every 5-minute slot from `startTime` up to `endTime`.
+    addHistory: (rows, startTime, endTime) =>
+      sampleLog.addPeriod(parseMachineList({ machines: rows }, clock.now()), startTime, endTime),
     setUptime(machineId, days) {
       const noOccupancy = { occupancySamples: 0, rentedSlotSum: 0, knownSlotSum: 0 };
       const completeDays = days.map((day) => ({ ...noOccupancy, ...day }));

@@ -21,6 +21,7 @@ test('an alert for another machine closes the Mute dialog instead of redirecting
   const services = await launchWithSavedAlerts();
   await openTab('Fleet');
   await openMachine('rig-a');
+  await press('More');
   await press(/^Mute/);
 
   await tapAlert(services, '2');

@@ -33,7 +33,7 @@ export async function startDevBackend({
     pushGateway: createFakePushGateway(),
   };
   const app = express().set('etag', false);
-  app.use(cors({ exposedHeaders: ['Retry-After'], maxAge: 600 }));
+  app.use(cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: 600 }));
   app.use(
     '/marketplace',
     marketplaceUrl ? createProxy(marketplaceUrl) : createMarketplaceHandler(fakes.marketplace),

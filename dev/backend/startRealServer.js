@@ -6,7 +6,8 @@ import { createDatabaseIfMissing, runWithClient } from '../../server/src/databas
 import { startServer } from '../../server/src/startServer.js';
 import { createProxy } from './createProxy.js';
 
-const POLL_INTERVAL_MS = 2 * SECOND_MS;
+// Twice the marketplace's limit for the machine list, which the app shares.
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
 const IDLE_BACKDATE_MS = 6 * HOUR_MS;
 // Constant, so that registrations in the development database survive a restart.
 const ENCRYPTION_SECRET = Buffer.from('rackyield-development-secret-key').toString('base64');

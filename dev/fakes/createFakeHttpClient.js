@@ -6,9 +6,21 @@ import axios, { AxiosError } from 'axios';
  * @returns {import('axios').AxiosInstance}
  */
 export function createFakeHttpClient(fakeMarketplace) {
+  // A response that is held for longer than the request's `timeout` fails as it does in axios.
+  function waitForResponse(config) {
+    const { method, url, headers, timeout } = config;
+    return new Promise((resolve, reject) => {
+      const error = new AxiosError(`timeout of ${timeout}ms exceeded`, AxiosError.ETIMEDOUT);
+      const timer = setTimeout(reject, timeout, error);
+      fakeMarketplace
+        .sendRequest({ method, url, headers })
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
   async function sendRequest(config) {
-    const { method, url, headers } = config;
-    const fakeResponse = await fakeMarketplace.sendRequest({ method, url, headers });
+    const fakeResponse = await waitForResponse(config);
     if (fakeResponse === null)
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const { status, body } = fakeResponse;

@@ -1,13 +1,15 @@
 /** @import { FakeResponse } from './marketplace/responses.js' */
-import { getDayNumber, SECOND_MS } from '@rackyield/core';
+import { getDayNumber, MACHINE_LIST_INTERVAL_MS, SECOND_MS } from '@rackyield/core';
 import { buildEarningsBody } from '../../frontend/demo/sampleData/earnings.js';
 import { SAMPLE_MARKET_METRICS_BODY } from '../../frontend/demo/sampleData/marketMetrics.js';
 import { createCallGate } from './createCallGate.js';
 import { BUILT_IN_ACCOUNTS } from './marketplace/accounts.js';
 import { createAccountStore } from './marketplace/createAccountStore.js';
+import { createMachineLister } from './marketplace/createMachineLister.js';
 import {
   buildErrorResponse,
   buildPermissionResponse,
+  buildRateLimitResponse,
   buildResponse,
   FAILURE_RESPONSES,
 } from './marketplace/responses.js';
@@ -17,7 +19,12 @@ export { buildMachineRow, generateMachineRows } from './marketplace/machineRows.
 /** @typedef {{ method: string, url: string, headers: Record<string, string> }} FakeRequest */
 
 const ENDPOINTS = [
-  { name: 'machines', path: '/api/v0/machines/', permission: 'machine_read', minIntervalMs: 0 },
+  {
+    name: 'machines',
+    path: '/api/v0/machines/',
+    permission: 'machine_read',
+    minIntervalMs: MACHINE_LIST_INTERVAL_MS,
+  },
   {
     name: 'earnings',
     path: '/api/v0/users/me/machine-earnings/',
@@ -52,20 +59,25 @@ const PERSONAL_FIELDS = {
  */
 export function createFakeMarketplace({ clock }) {
   const { findAccount, controls } = createAccountStore({ clock });
+  const { listMachineRows, setListFault, getListFault } = createMachineLister({ clock });
   const gate = createCallGate();
   const failures = new Map();
   const lastRequestTimes = new Map();
   const requestLog = [];
   let isRateLimitEnabled = true;
+  let lastListTime = -Infinity;
   let maxEarningsDayCount = Infinity;
   BUILT_IN_ACCOUNTS.forEach(controls.addAccount);
 
-  function isRateLimited({ endpoint, apiKey }) {
-    const limitKey = `${endpoint.name} ${apiKey}`;
+  // Returns the time until the account may use the endpoint again, or 0 after counting the request.
+  function applyRateLimit(endpoint, accountId) {
+    const limitKey = `${endpoint.name} ${accountId}`;
     const elapsedMs = Math.abs(clock.now() - (lastRequestTimes.get(limitKey) ?? -Infinity));
-    if (isRateLimitEnabled && elapsedMs < endpoint.minIntervalMs) return true;
+    const remainingMs = endpoint.minIntervalMs - elapsedMs;
+    if (isRateLimitEnabled && remainingMs > 0) return remainingMs;
     lastRequestTimes.set(limitKey, clock.now());
-    return false;
+    if (endpoint.name === 'machines') lastListTime = clock.now();
+    return 0;
   }
 
   function buildEarningsResponse(account, query) {
@@ -99,9 +111,10 @@ export function createFakeMarketplace({ clock }) {
       return FAILURE_RESPONSES[failure.name];
     }
     if (!apiKey) return FAILURE_RESPONSES.loginRequired;
-    if (isRateLimited(request)) return FAILURE_RESPONSES.rateLimited;
     const account = findAccount(apiKey);
     if (!account) return FAILURE_RESPONSES.unknownKey;
+    const remainingMs = applyRateLimit(endpoint, account.id);
+    if (remainingMs > 0) return buildRateLimitResponse(remainingMs);
     if (account.isRevoked) return FAILURE_RESPONSES.deletedKey;
     if (account.requiresTwoFactor) return FAILURE_RESPONSES.twoFactorRequired;
     if (!account.permissions.includes(endpoint.permission)) {
@@ -109,7 +122,8 @@ export function createFakeMarketplace({ clock }) {
     }
     if (endpoint.name === 'earnings') return buildEarningsResponse(account, query);
     if (endpoint.name === 'metrics') return buildResponse(200, SAMPLE_MARKET_METRICS_BODY);
-    return buildResponse(200, { machines: controls.getMachineRows(apiKey) });
+    const rows = controls.getMachineRows(apiKey);
+    return buildResponse(200, { machines: listMachineRows(rows, request) });
   }
 
   /**
@@ -153,7 +167,9 @@ export function createFakeMarketplace({ clock }) {
     },
     clearFailure: (endpointName = 'all') =>
       expandEndpointName(endpointName).forEach((name) => failures.delete(name)),
+    setListFault,
     getState: () => ({
+      listFault: getListFault(),
       failures: Object.fromEntries([...failures].map(([endpoint, { name }]) => [endpoint, name])),
       isHoldingResponses: gate.isHolding(),
       maxEarningsDayCount,
@@ -161,6 +177,9 @@ export function createFakeMarketplace({ clock }) {
     setRateLimitEnabled(isEnabled) {
       isRateLimitEnabled = isEnabled;
     },
+    // The time until no account's machine list is rate limited.
+    getListDelayMs: () =>
+      Math.max(0, MACHINE_LIST_INTERVAL_MS - Math.abs(clock.now() - lastListTime)),
     // A longer earnings range answers 400. Null removes the limit.
     setMaxEarningsDayCount(dayCount) {
       maxEarningsDayCount = dayCount ?? Infinity;

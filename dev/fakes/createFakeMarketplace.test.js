@@ -123,6 +123,7 @@ describe('failures', () => {
     ['gone', { kind: 'provider_error', status: 410 }],
     ['rateLimited', { kind: 'transient', retryAfterMs: null }],
     ['rateLimitedWithRetryAfter', { kind: 'transient', retryAfterMs: 90_000 }],
+    ['rateLimitedWithRetryDate', { kind: 'transient', retryAfterMs: 90_000 }],
     ['htmlPage', { kind: 'provider_error', status: 200 }],
     ['connectionDropped', { kind: 'transient', status: null }],
   ])('%s reaches the client as %j', async (failureName, expectedError) => {

@@ -5,6 +5,7 @@ import {
   getMachineNames,
   launchSignedIn,
   press,
+  waitForListRateLimit,
 } from '../support/app/driver';
 
 test('a valid key without machines shows the empty state', async () => {
@@ -16,6 +17,7 @@ test('a valid key without machines shows the empty state', async () => {
 test('the empty state’s refresh button loads a machine that was added', async () => {
   const { fakeMarketplace } = await launchSignedIn({ machines: [] });
   fakeMarketplace.addMachine(API_KEY, buildMachineRow({ id: 1, hostname: 'rig-a' }));
+  await waitForListRateLimit();
 
   await press('Refresh');
 

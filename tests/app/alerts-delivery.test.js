@@ -13,6 +13,7 @@ import {
   press,
   setAirplaneMode,
   setAppState,
+  waitForListRateLimit,
 } from '../support/app/driver';
 
 jest.mock('expo-linking', () => ({
@@ -122,6 +123,7 @@ describe('Fleet', () => {
   test('is refreshed by a push that arrives in the foreground', async () => {
     const { fakeMarketplace, pushGateway } = await launchOnFleetWithAlerts();
     fakeMarketplace.setOffline(API_KEY, 1);
+    await waitForListRateLimit();
 
     await applyChange(() => pushGateway.emitMessage({ data: { kind: 'offline' } }));
 

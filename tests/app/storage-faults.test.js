@@ -13,6 +13,7 @@ import {
   press,
   readStorage,
   signOut,
+  waitForListRateLimit,
 } from '../support/app/driver';
 
 const CACHE_KEY = 'rackyield.cache.["machines"]';
@@ -156,6 +157,7 @@ test('a screen that throws offers a way back to the fleet', async () => {
   });
   await launchApp(services);
   [summarizeFleet, consoleError].forEach((spy) => spy.mockRestore());
+  await waitForListRateLimit();
 
   await press('Reload the app');
 

@@ -83,6 +83,7 @@ export function createAccountStore({ clock }) {
           ? earnings.filter(({ day }) => day >= startDay && day <= endDay)
           : earnings({ machineRows: machines, startDay, endDay, currentTime: clock.now() });
       accounts.set(apiKey, {
+        id: apiKey,
         machines: machines.map(createMachine),
         permissions,
         requiresTwoFactor,
@@ -90,6 +91,10 @@ export function createAccountStore({ clock }) {
         balance,
         getEarningsRows,
       });
+    },
+    // A further key of `apiKey`'s account: it shares the machines and the rate limits.
+    addKey(apiKey, newApiKey) {
+      accounts.set(newApiKey, { ...getAccount(apiKey), isRevoked: false });
     },
     revokeKey: (apiKey) => void Object.assign(getAccount(apiKey), { isRevoked: true }),
     restoreKey: (apiKey) => void Object.assign(getAccount(apiKey), { isRevoked: false }),

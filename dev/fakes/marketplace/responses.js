@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@rackyield/core';
+
 /** @typedef {{ status: number, headers: Record<string, string>, body: unknown }} FakeResponse */
 
 /**
@@ -35,6 +37,17 @@ export function buildPermissionResponse(requirement) {
   );
 }
 
+/**
+ * Builds the response to a request that comes `remainingMs` too soon after the account's last one.
+ * @param {number} remainingMs
+ * @returns {FakeResponse}
+ */
+export function buildRateLimitResponse(remainingMs) {
+  const retryAfter = Math.ceil(remainingMs / SECOND_MS);
+  const body = { detail: 'API requests too frequent', retry_after: retryAfter };
+  return buildResponse(429, body, { 'retry-after': `${retryAfter}` });
+}
+
 /** The failures that `setFailure` accepts. Null stands for a dropped connection. */
 export const FAILURE_RESPONSES = {
   unknownKey: buildErrorResponse(404, 'Invalid user key', 'auth_error'),
@@ -53,6 +66,10 @@ export const FAILURE_RESPONSES = {
   rateLimitedWithRetryAfter: buildResponse(429, 'API requests too frequent', {
     'content-type': 'text/plain',
     'retry-after': '90',
+  }),
+  rateLimitedWithRetryDate: buildResponse(429, 'API requests too frequent', {
+    date: 'Fri, 15 Jan 2027 08:00:00 GMT',
+    'retry-after': 'Fri, 15 Jan 2027 08:01:30 GMT',
   }),
   serverError: buildErrorResponse(500, 'Internal server error', 'server_error'),
   badGateway: buildResponse(502, '<html><body>502 Bad Gateway</body></html>'),

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@rackyield/core';
+import { MACHINE_LIST_INTERVAL_MS, MINUTE_MS } from '@rackyield/core';
 import { SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
 import { API_KEY, createTestServices } from '../../../tests/support/app/createTestServices';
 import { createSignedInRuntime, settleRuntime } from '../../../tests/support/app/widgetRuntime';
@@ -12,10 +12,10 @@ const CLOSED_DURATION_MS = 30 * MINUTE_MS;
 const addLoader = (services) => ({ ...services, loadRuntime: createRuntimeLoader(services) });
 const runTask = (services) => services.loadRuntime().then(refreshInBackground);
 
-/** Returns the services of a new process, started some time after the app was last open. */
+/** Returns the services of a new process, started `closedDurationMs` after the last machine list. */
 async function createClosedApp({ closedDurationMs = CLOSED_DURATION_MS, ...options } = {}) {
   const { services } = await createSignedInRuntime(options);
-  await jest.advanceTimersByTimeAsync(closedDurationMs);
+  await jest.advanceTimersByTimeAsync(closedDurationMs - MACHINE_LIST_INTERVAL_MS);
   return addLoader(services);
 }
 

@@ -12,6 +12,7 @@ export { API_KEY, buildMachineRow, createTestServices };
 // React applies an update when `act` ends, and the effects of that update can start more work.
 const SETTLE_ROUND_COUNT = 4;
 const listenersByEmitter = new Map();
+let launchedServices;
 
 function captureListeners(emitter) {
   const listeners = new Set();
@@ -41,9 +42,20 @@ export async function advanceTime(durationMs) {
   await settle();
 }
 
+/**
+ * Advances the clock until the marketplace allows another machine list, as the time between two
+ * actions of a user does. A launch, a submitted key and a pull to refresh already wait for it.
+ */
+export async function waitForListRateLimit({ fakeMarketplace } = launchedServices) {
+  const delayMs = fakeMarketplace.getListDelayMs();
+  if (delayMs > 0) await advanceTime(delayMs);
+}
+
 /** Starts a new process: only what `services` hold survives from an earlier launch. */
 export async function launchApp(services) {
   if (!screen.isDetached) screen.unmount();
+  launchedServices = services;
+  await waitForListRateLimit();
   [AppState, Linking].forEach(captureListeners);
   render(<App services={{ ...services }} />);
   await settle();
@@ -72,6 +84,7 @@ export async function typeText(label, text) {
 /** Enters a key in the form on screen and submits it. */
 export async function submitKey(apiKey, buttonName = 'Connect') {
   await typeText('Vast.ai API key', apiKey);
+  await waitForListRateLimit();
   await press(buttonName);
 }
 
@@ -118,8 +131,9 @@ export function dragMachine(name, toIndex) {
 }
 
 /** Pulls to refresh on the screen that was opened last. */
-export function pullToRefresh() {
-  return applyChange(screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh);
+export async function pullToRefresh() {
+  await waitForListRateLimit();
+  await applyChange(screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh);
 }
 
 /** Moves the app to `active` or `background`. */

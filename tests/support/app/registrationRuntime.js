@@ -1,3 +1,4 @@
+import { MACHINE_LIST_INTERVAL_MS } from '@rackyield/core';
 import { focusManager } from '@tanstack/react-query';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { connectKey } from '@/runtime/auth/authentication';
@@ -35,7 +36,7 @@ export async function launchRuntime(services) {
 export async function launchPremiumRuntime() {
   const runtime = await launchRuntime(createTestServices({ isPremium: true }));
   await connectKey(runtime, API_KEY);
-  await runTimers();
+  await runTimers(MACHINE_LIST_INTERVAL_MS);
   return runtime;
 }
 

@@ -1,3 +1,4 @@
+import { MACHINE_LIST_INTERVAL_MS } from '@rackyield/core';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { refreshEntitlement } from '@/runtime/premium/planSync';
 import { connectKey } from '@/runtime/auth/authentication';
@@ -18,7 +19,7 @@ export async function createSignedInRuntime(options) {
   const runtime = await loadRuntime(services);
   const session = await connectKey(runtime, API_KEY);
   await refreshEntitlement(session);
-  await settleRuntime();
+  await jest.advanceTimersByTimeAsync(MACHINE_LIST_INTERVAL_MS);
   services.fakeMarketplace.clearRequests();
   return { services, runtime, session };
 }

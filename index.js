@@ -38,6 +38,7 @@ const services = {
   widgets: createWidgets(),
   applyNativeTheme,
   DatePicker,
+  supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
 };
 
 const loadRuntime = createRuntimeLoader(services);

@@ -36,6 +36,7 @@ export function createDevServices({ backendUrl, notificationTray }) {
     pushGateway: createDevPushGateway({ backend, notificationTray }),
     localNotifier: createOverlayNotifier(notificationTray),
     widgets: { publish: async () => {} },
+    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL ?? 'support@rackyield.example',
     ...createPlatformServices(),
   };
 }

@@ -20,6 +20,7 @@
  * @property {Widgets} widgets
  * @property {(theme: 'system' | 'light' | 'dark') => void} applyNativeTheme For the keyboard, pickers and share sheet.
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
+ * @property {string} [supportEmail] The contact address in Help.
  */
 
 /**

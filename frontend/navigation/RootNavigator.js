@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '@/hooks/app/useRuntime';
 import AttentionScreen from '@/screens/AttentionScreen';
 import CostsScreen from '@/screens/CostsScreen';
+import HelpScreen from '@/screens/HelpScreen';
 import KeyHelpScreen from '@/screens/KeyHelpScreen';
 import LoginScreen from '@/screens/LoginScreen';
 import MachineDetailScreen from '@/screens/MachineDetailScreen';
@@ -11,6 +12,8 @@ import PaywallScreen from '@/screens/PaywallScreen';
 import PrivacyScreen from '@/screens/PrivacyScreen';
 import ReorderScreen from '@/screens/ReorderScreen';
 import ReplaceKeyScreen from '@/screens/ReplaceKeyScreen';
+import SiteEditorScreen from '@/screens/SiteEditorScreen';
+import SitesScreen from '@/screens/SitesScreen';
 import StatementScreen from '@/screens/StatementScreen';
 import TermsScreen from '@/screens/TermsScreen';
 import WidgetsScreen from '@/screens/WidgetsScreen';
@@ -48,6 +51,9 @@ export default function RootNavigator({ linking }) {
             <Stack.Screen name="Attention" component={AttentionScreen} />
             <Stack.Screen name="Statement" component={StatementScreen} />
             <Stack.Screen name="Costs" component={CostsScreen} />
+            <Stack.Screen name="Sites" component={SitesScreen} />
+            <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
+            <Stack.Screen name="Help" component={HelpScreen} />
             <Stack.Screen name="Widgets" component={WidgetsScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="ReplaceKey" component={ReplaceKeyScreen} />

@@ -9,7 +9,9 @@ import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import SectionLabel from '@/components/ui/SectionLabel';
 import SegmentedControl from '@/components/ui/SegmentedControl';
+import { formatCount } from '@/domain/app/formatNumber';
 import { useDemoMode, useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useSites } from '@/hooks/sites/useSites';
 import appConfig from '../../app.json';
 
 const REFRESH_OPTIONS = [1, 5, 15, 30].map((value) => ({ value, label: `${value} min` }));
@@ -31,6 +33,7 @@ export default function SettingsScreen({ navigation }) {
   const refreshMinutes = useStoreValue('preferences', (state) => state.refreshMinutes);
   const theme = useStoreValue('preferences', (state) => state.theme);
   const hasBillingScope = useStoreValue('credential', (state) => state.hasBillingScope);
+  const sites = useSites();
   return (
     <Screen>
       <ScreenHeader title="Settings" subtitle={`Rackyield ${appConfig.expo.version}`} />
@@ -63,10 +66,26 @@ export default function SettingsScreen({ navigation }) {
               />
             )}
             <ListRow
+              icon="location-outline"
+              title="Sites"
+              caption={
+                sites.length === 0
+                  ? 'Prices and totals by location'
+                  : formatCount(sites.length, 'site')
+              }
+              onPress={() => navigation.navigate('Sites')}
+            />
+            <ListRow
               icon="apps-outline"
               title="Widgets"
               caption="Your fleet on the home screen"
               onPress={() => navigation.navigate('Widgets')}
+            />
+            <ListRow
+              icon="help-circle-outline"
+              title="Help"
+              caption="Common questions and contact"
+              onPress={() => navigation.navigate('Help')}
             />
             <ListRow
               icon="shield-outline"

@@ -17,6 +17,7 @@ import { useMonthEarnings } from '@/hooks/earnings/useEarnings';
 import { useMachineNames } from '@/hooks/fleet/useFleet';
 import { useStoreValue } from '@/hooks/app/useRuntime';
 import { useUptimeMonth } from '@/hooks/uptime/useUptimeMonth';
+import { useSites } from '@/hooks/sites/useSites';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import AddCostsCard from './AddCostsCard';
@@ -71,9 +72,10 @@ function LeastProfitableMachines({ rows }) {
 
 function Estimate({ machines, costsState, earningsTable, missingCostsCount }) {
   const { monthRecords, hasFailed, retry } = useUptimeMonth(earningsTable.month);
+  const sites = useSites();
   if (hasFailed) return <HistoryFailureBanner onRetry={retry} />;
   if (!monthRecords) return <ProfitSkeleton />;
-  const profit = estimateFleetProfit({ machines, costsState, earningsTable, monthRecords });
+  const profit = estimateFleetProfit({ machines, costsState, sites, earningsTable, monthRecords });
   if (profit.totals === null) {
     return (
       <AppText variant="caption">
@@ -108,10 +110,13 @@ export default function FleetProfitCard() {
   const navigation = useNavigation();
   const machines = useMachineNames();
   const costsState = useStoreValue('costs', (state) => state);
+  const sites = useSites();
   const { table } = useMonthEarnings();
   if (table === null || machines.length === 0) return null;
 
-  const machinesWithoutCosts = machines.filter(({ id }) => getCosts(costsState, id) === null);
+  const machinesWithoutCosts = machines.filter(
+    ({ id }) => getCosts(costsState, sites, id) === null,
+  );
   const [nextMachine] = machinesWithoutCosts;
   if (machinesWithoutCosts.length === machines.length) {
     return (

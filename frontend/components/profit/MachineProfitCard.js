@@ -15,6 +15,7 @@ import {
 } from '@/domain/profit/profit';
 import { useRecentOccupancy } from '@/hooks/profit/useRecentOccupancy';
 import { useStoreValue } from '@/hooks/app/useRuntime';
+import { useSites } from '@/hooks/sites/useSites';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import AddCostsCard from './AddCostsCard';
@@ -89,7 +90,7 @@ function Estimate({ machine, costs }) {
 export default function MachineProfitCard({ machine }) {
   const navigation = useNavigation();
   const costsState = useStoreValue('costs', (state) => state);
-  const costs = getCosts(costsState, machine.id);
+  const costs = getCosts(costsState, useSites(), machine.id);
   if (costs === null) {
     return (
       <AddCostsCard

@@ -1,124 +1,98 @@
-/** @import { Costs, CostsState } from './costs' */
+/**
+ * @import { Denomination } from '@/domain/sites/currencies'
+ * @import { CostsState, MachineCosts } from './costs'
+ */
 import Decimal from 'decimal.js';
-import { formatMoney, formatQuantity } from '@/domain/app/formatNumber';
-import { parseQuantity } from './parseQuantity';
+import { convertAmount, USD } from '@/domain/sites/currencies';
+import { AMOUNT_FIELDS, convertMachineCosts } from './costs';
+import { formatQuantityText } from './parseQuantity';
+import {
+  createElectricityPriceField,
+  createMonthlyCostField,
+  createPurchasePriceField,
+  parseQuantityFields,
+  POWER_FIELD,
+} from './quantityFields';
 
-/** @typedef {Record<keyof Costs, string>} CostTexts The text of each field of the form. */
+/**
+ * @typedef {object} CostTexts
+ * @property {string} electricityPrice The default price, always in USD.
+ * @property {string} idleWatts
+ * @property {string} fullLoadWatts
+ * @property {string} fixedMonthlyCost
+ * @property {string} purchasePrice
+ * @property {string} hostingStartDate `YYYY-MM-DD`, or empty.
+ */
 
-const MAX_ELECTRICITY_PRICE = 1.5;
-const MIN_WATTS = 10;
-const MAX_WATTS = 30_000;
-const MAX_MONTHLY_COST = 100_000;
-
-const ELECTRICITY_PRICE_FORMAT = {
-  units: [
-    { pattern: /^(\$|us\$)?(usd|dollars?)?((\/|per)kwh)?$/, factor: 1 },
-    { pattern: /^(¢|c|cents?)((\/|per)kwh)?$/, factor: '0.01' },
-  ],
-  minimum: 0,
-  maximum: MAX_ELECTRICITY_PRICE,
-  example: '0.15',
-  unitName: 'US dollars per kWh',
-  describeRangeError({ candidates: [price] }) {
-    const priceFromCents = new Decimal(price).dividedBy(100);
-    return priceFromCents.lte(MAX_ELECTRICITY_PRICE)
-      ? `That is ${formatMoney(price)} per kWh. For ${price} cents, enter ${priceFromCents}.`
-      : `That is over ${formatMoney(MAX_ELECTRICITY_PRICE)} per kWh. Enter US dollars, like 0.15.`;
-  },
-};
-
-const POWER_FORMAT = {
-  units: [
-    { pattern: /^(w|watts?)?$/, factor: 1 },
-    { pattern: /^(kw|kilowatts?)$/, factor: 1000 },
-  ],
-  minimum: MIN_WATTS,
-  maximum: MAX_WATTS,
-  example: '450',
-  unitName: 'watts',
-  describeRangeError: ({ error }) =>
-    error === 'too_small'
-      ? `That is under ${MIN_WATTS} W. Enter watts, not kilowatts: 1.2 kW is 1200.`
-      : `That is over ${formatQuantity(MAX_WATTS, 'W')}. Enter the watts of this one machine.`,
-};
-
-const MONTHLY_COST_FORMAT = {
-  units: [{ pattern: /^(\$|us\$)?(usd|dollars?)?((\/|per|a)(mo|month))?$/, factor: 1 }],
-  minimum: 0,
-  maximum: MAX_MONTHLY_COST,
-  example: '40',
-  unitName: 'US dollars per month',
-  isOptional: true,
-  describeRangeError: () =>
-    `That is over ${formatMoney(MAX_MONTHLY_COST, 0)} a month. Enter the cost of this one machine.`,
-};
-
-const FIELD_FORMATS = {
-  electricityPrice: ELECTRICITY_PRICE_FORMAT,
-  idleWatts: POWER_FORMAT,
-  fullLoadWatts: POWER_FORMAT,
-  fixedMonthlyCost: MONTHLY_COST_FORMAT,
-};
-
-function describeError(result, { example, unitName, describeRangeError }) {
-  const instruction = `Enter ${unitName}, like ${example}.`;
-  switch (result.error) {
-    case 'empty':
-      return instruction;
-    case 'not_a_number':
-      return `That is not a single number. ${instruction}`;
-    case 'negative':
-      return `This cannot be negative. ${instruction}`;
-    case 'foreign_currency':
-      return `That is another currency. ${instruction}`;
-    case 'unknown_unit':
-      return `The text beside the number is not a unit for this field. ${instruction}`;
-    case 'ambiguous':
-      return `That could mean ${result.candidates.join(' or ')}. Leave out the thousands separator, or use up to two decimals.`;
-    default:
-      return describeRangeError(result);
-  }
+function createMachineFields(denomination) {
+  return {
+    idleWatts: POWER_FIELD,
+    fullLoadWatts: POWER_FIELD,
+    fixedMonthlyCost: createMonthlyCostField(denomination),
+    purchasePrice: createPurchasePriceField(denomination),
+  };
 }
+
+const DEFAULT_PRICE_FIELDS = { electricityPrice: createElectricityPriceField(USD) };
 
 /**
  * Validates the form.
  * @param {CostTexts} texts
- * @returns {{ costs: Costs | null, errorMessages: Partial<CostTexts> }} `costs` is null if any field
- *   has an error.
+ * @param {{ denomination: Denomination, hasSitePrice: boolean }} context `denomination` applies to
+ *   the fixed cost and the purchase price. With a site price, the default price is not edited.
+ * @returns {{ costs: (MachineCosts & { electricityPrice?: string }) | null, errorMessages: Partial<CostTexts>, valueMessages: Partial<CostTexts> }}
+ *   `costs` is null if any field has an error.
  */
-export function parseCostForm(texts) {
-  const costs = {};
-  const errorMessages = {};
-  for (const [field, format] of Object.entries(FIELD_FORMATS)) {
-    const result = parseQuantity(texts[field], format);
-    const isOmitted = result.error === 'empty' && format.isOptional;
-    costs[field] = result.value ?? null;
-    if (result.error && !isOmitted) errorMessages[field] = describeError(result, format);
-  }
-  const { idleWatts, fullLoadWatts } = costs;
+export function parseCostForm(texts, { denomination, hasSitePrice }) {
+  const fields = {
+    ...(!hasSitePrice && DEFAULT_PRICE_FIELDS),
+    ...createMachineFields(denomination),
+  };
+  const { values, errorMessages, valueMessages } = parseQuantityFields(fields, texts);
+  const { idleWatts, fullLoadWatts, purchasePrice } = values;
   if (idleWatts && fullLoadWatts && new Decimal(idleWatts).gt(fullLoadWatts)) {
     errorMessages.idleWatts = `Idle power (${idleWatts} W) is above full load (${fullLoadWatts} W). Are they swapped?`;
   }
-  return { costs: Object.keys(errorMessages).length === 0 ? costs : null, errorMessages };
+  const costs = {
+    ...values,
+    hostingStartDate: (purchasePrice !== null && texts.hostingStartDate) || null,
+    currency: denomination.currency,
+    usdPerUnit: denomination.usdPerUnit,
+  };
+  const isValid = Object.keys(errorMessages).length === 0;
+  return { costs: isValid ? costs : null, errorMessages, valueMessages };
 }
 
 /**
- * Returns the form's text for a machine's saved values.
+ * Returns the form's text for a machine's saved values, with amounts converted to `denomination`.
  * @param {CostsState} costsState
  * @param {string} machineId
+ * @param {Denomination} denomination
  * @returns {CostTexts}
  */
-export function getCostTexts({ electricityPrice, byMachineId }, machineId) {
-  const { idleWatts, fullLoadWatts, fixedMonthlyCost } = byMachineId[machineId] ?? {};
-  return {
-    electricityPrice: formatAmountText(electricityPrice),
-    idleWatts: idleWatts ?? '',
-    fullLoadWatts: fullLoadWatts ?? '',
-    fixedMonthlyCost: formatAmountText(fixedMonthlyCost),
-  };
+export function getCostTexts({ electricityPrice, byMachineId }, machineId, denomination) {
+  const values = { electricityPrice, ...convertMachineCosts(byMachineId[machineId], denomination) };
+  const fields = { ...DEFAULT_PRICE_FIELDS, ...createMachineFields(denomination) };
+  const entries = Object.entries(fields).map(([name, field]) => [
+    name,
+    formatQuantityText(values[name], field),
+  ]);
+  return { ...Object.fromEntries(entries), hostingStartDate: values.hostingStartDate ?? '' };
 }
 
-// Restores the trailing zero of "0.10", which the stored value omits.
-function formatAmountText(amount) {
-  return (amount ?? '').replace(/\.\d$/, '$&0');
+/**
+ * Returns `texts` with each valid amount converted from `source` to `target`.
+ * @param {CostTexts} texts
+ * @param {Denomination} source
+ * @param {Denomination} target
+ * @returns {CostTexts}
+ */
+export function convertCostTexts(texts, source, target) {
+  const fields = createMachineFields(source);
+  const { values } = parseQuantityFields(fields, texts);
+  const entries = AMOUNT_FIELDS.filter((name) => values[name] !== null).map((name) => [
+    name,
+    formatQuantityText(convertAmount(values[name], source, target), fields[name]),
+  ]);
+  return { ...texts, ...Object.fromEntries(entries) };
 }

@@ -167,7 +167,13 @@ function sumBreakdowns(rows) {
  * @param {MonthRecords} inputs.monthRecords Of the table's month.
  * @returns {FleetProfit}
  */
-export function estimateFleetProfit({ machines, costsState, earningsTable, monthRecords }) {
+export function estimateFleetProfit({
+  machines,
+  costsState,
+  sites = [],
+  earningsTable,
+  monthRecords,
+}) {
   const { month, fetchedAt } = earningsTable;
   const monthDayCount = listMonthDates(month).length;
   const elapsedDays = computeElapsedDays(month, fetchedAt);
@@ -179,7 +185,7 @@ export function estimateFleetProfit({ machines, costsState, earningsTable, month
   let sampleCount = 0;
   let unsampledCount = 0;
   for (const { id, name } of machines) {
-    const costs = getCosts(costsState, id);
+    const costs = getCosts(costsState, sites, id);
     const occupancy = costs && computeOccupancy(daysById.get(id));
     if (occupancy) {
       const dailyCosts = computeDailyCosts(costs, occupancy.ratio, monthDayCount);

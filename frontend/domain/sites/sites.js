@@ -1,4 +1,6 @@
 import { groupByKey } from '@/domain/app/collections';
+import { formatCount } from '@/domain/app/formatNumber';
+import { formatUnitPrice } from './currencies';
 
 /**
  * A location that the host operates machines at. A machine belongs to at most one site.
@@ -58,4 +60,38 @@ export function upsertSite(sites, site) {
       : { ...other, machineIds: other.machineIds.filter((id) => !movedIds.has(id)) },
   );
   return nextSites.includes(site) ? nextSites : [...nextSites, site];
+}
+
+/**
+ * Reports whether two site names differ only in case.
+ * @param {string} firstName
+ * @param {string} secondName
+ * @returns {boolean}
+ */
+export function isSameSiteName(firstName, secondName) {
+  return firstName.toLowerCase() === secondName.toLowerCase();
+}
+
+/**
+ * Returns "3 machines · 20 GPUs" for those of `machines` that are in `machineIds`.
+ * @param {string[]} machineIds
+ * @param {{ id: string, gpuCount: number | null }[]} machines
+ * @returns {string}
+ */
+export function formatSiteSize(machineIds, machines) {
+  const ids = new Set(machineIds);
+  const members = machines.filter(({ id }) => ids.has(id));
+  if (members.length === 0) return 'No machines';
+  const gpuCount = members.reduce((count, machine) => count + (machine.gpuCount ?? 0), 0);
+  return `${formatCount(members.length, 'machine')} · ${formatCount(gpuCount, 'GPU')}`;
+}
+
+/**
+ * Returns "€0.28 a kWh", or says that the site has no price of its own.
+ * @param {Site} site
+ * @returns {string}
+ */
+export function formatSitePrice({ electricityPrice, currency }) {
+  if (electricityPrice === null) return 'Default electricity price';
+  return `${formatUnitPrice(electricityPrice, currency)} a kWh`;
 }

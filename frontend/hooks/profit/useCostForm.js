@@ -1,88 +1,118 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { getCostTexts, parseCostForm } from '@/domain/profit/costForm';
+import { useState } from 'react';
+import { formatCount } from '@/domain/app/formatNumber';
+import { getLiveMachines } from '@/domain/fleet/fleet';
+import { convertCostTexts, getCostTexts, parseCostForm } from '@/domain/profit/costForm';
 import {
+  AMOUNT_FIELDS,
   assignCosts,
+  copyRunningCosts,
   countOverwrittenMachines,
   findIdenticalMachines,
-  getCosts,
   removeCosts,
 } from '@/domain/profit/costs';
-import { getLiveMachines } from '@/domain/fleet/fleet';
-import { useFleet } from '@/hooks/fleet/useFleet';
+import { USD } from '@/domain/sites/currencies';
+import { findSiteOfMachine } from '@/domain/sites/sites';
 import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
+import { useFleet } from '@/hooks/fleet/useFleet';
+import { useSites } from '@/hooks/sites/useSites';
+import { useGuardedForm } from '@/hooks/ui/useGuardedForm';
+
+const REMOVAL_CONFIRMATION = {
+  icon: 'trash',
+  title: 'Remove these costs?',
+  message: 'This machine will be left out of profit estimates. Your electricity price stays.',
+  confirmLabel: 'Remove',
+};
+
+function describeOverwrite(overwrittenCount) {
+  return {
+    icon: 'copy',
+    title: `Replace the costs of ${formatCount(overwrittenCount, 'other machine')}?`,
+    message: 'The power and fixed cost you saved earlier will be replaced with these.',
+    confirmLabel: 'Replace',
+  };
+}
+
+// The site editor opens above the form and can change the currency. Typed amounts keep their value.
+function useCostTexts(savedTexts, denomination) {
+  const [texts, setTexts] = useState(savedTexts);
+  const [typedDenomination, setTypedDenomination] = useState(denomination);
+  if (typedDenomination !== denomination) {
+    setTypedDenomination(denomination);
+    if (typedDenomination.currency !== denomination.currency) {
+      setTexts(convertCostTexts(texts, typedDenomination, denomination));
+    }
+  }
+  return [texts, (field, text) => setTexts((previous) => ({ ...previous, [field]: text }))];
+}
 
 /**
- * Holds the state of one machine's cost form. `dialog` is the open confirmation, if any; errors
- * appear after the first attempt to save.
+ * Holds the state of one machine's cost form, whose amounts are in the currency of its site.
  * @param {import('@/domain/fleet/fleet').LiveMachine} machine
  */
 export function useCostForm(machine) {
-  const navigation = useNavigation();
   const { stores } = useRuntime();
   const costsState = useStoreValue('costs', (state) => state);
-  const identicalMachines = findIdenticalMachines(machine, getLiveMachines(useFleet()));
-  const [initialTexts] = useState(() => getCostTexts(costsState, machine.id));
-  const [texts, setTexts] = useState(initialTexts);
-  const [isSharedWithIdentical, setIsSharedWithIdentical] = useState(false);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const [dialog, setDialog] = useState(null);
-  const isCommittedRef = useRef(false);
-
-  const { costs, errorMessages } = parseCostForm(texts);
-  const identicalIds = identicalMachines.map(({ id }) => id);
-  const overwrittenCount = countOverwrittenMachines(costsState, identicalIds, costs);
-  const isEdited = Object.keys(texts).some((field) => texts[field] !== initialTexts[field]);
-
-  usePreventRemove(isEdited || isSharedWithIdentical, ({ data: { action } }) => {
-    if (isCommittedRef.current) navigation.dispatch(action);
-    else openDialog('discard', () => navigation.dispatch(action));
+  const site = findSiteOfMachine(useSites(), machine.id);
+  const denomination = site ?? USD;
+  const hasSitePrice = Boolean(site?.electricityPrice);
+  const savedCosts = costsState.byMachineId[machine.id];
+  const savedCurrency = savedCosts?.currency ?? USD.currency;
+  const savedTexts = getCostTexts(costsState, machine.id, denomination);
+  const [texts, setText] = useCostTexts(savedTexts, denomination);
+  const { costs, errorMessages, valueMessages } = parseCostForm(texts, {
+    denomination,
+    hasSitePrice,
   });
 
-  function openDialog(kind, onConfirm) {
-    Keyboard.dismiss();
-    setDialog({
-      kind,
-      confirm() {
-        setDialog(null);
-        onConfirm();
-      },
-    });
-  }
+  const [isSharedWithIdentical, setIsSharedWithIdentical] = useState(false);
+  const identicalMachines = findIdenticalMachines(machine, getLiveMachines(useFleet()));
+  const identicalIds = identicalMachines.map(({ id }) => id);
+  const overwrittenCount = countOverwrittenMachines(costsState, identicalIds, costs);
 
-  function commitChange(updateState) {
-    // A second tap during the closing transition would otherwise close the screen below too.
-    if (isCommittedRef.current) return;
-    isCommittedRef.current = true;
-    stores.costs.setState(updateState);
-    navigation.goBack();
+  const isTextEdited = Object.keys(texts).some((field) => texts[field] !== savedTexts[field]);
+  const guard = useGuardedForm({ isEdited: isTextEdited || isSharedWithIdentical, errorMessages });
+  const commitState = (updateState) => guard.commitChange(() => stores.costs.setState(updateState));
+
+  function saveCosts() {
+    const copiedIds = isSharedWithIdentical ? identicalIds : [];
+    commitState((state) =>
+      copyRunningCosts(assignCosts(state, machine.id, costs), copiedIds, costs),
+    );
   }
 
   function submitForm() {
-    setIsSubmitted(true);
-    if (costs === null) return Object.keys(texts).find((field) => errorMessages[field]);
-    const machineIds = [machine.id, ...(isSharedWithIdentical ? identicalIds : [])];
-    const saveCosts = () => commitChange((state) => assignCosts(state, machineIds, costs));
-    if (isSharedWithIdentical && overwrittenCount > 0) openDialog('overwrite', saveCosts);
-    else saveCosts();
-    return undefined;
+    if (costs === null) guard.revealErrors();
+    else if (!isSharedWithIdentical || overwrittenCount === 0) saveCosts();
+    else guard.requestConfirmation(describeOverwrite(overwrittenCount), saveCosts);
   }
 
+  const hasConvertedAmount =
+    savedCurrency !== denomination.currency && AMOUNT_FIELDS.some((field) => savedCosts?.[field]);
   return {
+    site,
+    hasSitePrice,
+    currency: denomination.currency,
+    /** The currency that the amounts were saved in, if it is not `currency`. */
+    convertedCurrency: hasConvertedAmount ? savedCurrency : null,
     texts,
-    errorMessages: isSubmitted ? errorMessages : {},
-    setText: (field, text) => setTexts((previous) => ({ ...previous, [field]: text })),
+    setText,
+    getFieldProps: (name) => ({
+      ...guard.getFieldProps(name),
+      value: texts[name],
+      valueMessage: valueMessages[name],
+      onChangeText: (text) => setText(name, text),
+    }),
     identicalMachines,
     overwrittenCount,
     isSharedWithIdentical,
     toggleSharing: () => setIsSharedWithIdentical(!isSharedWithIdentical),
-    hasSavedCosts: getCosts(costsState, machine.id) !== null,
-    /** Saves the form, or returns the name of its first invalid field. */
+    hasSavedCosts: savedCosts !== undefined,
     submitForm,
     requestRemoval: () =>
-      openDialog('remove', () => commitChange((state) => removeCosts(state, machine.id))),
-    dialog,
-    closeDialog: () => setDialog(null),
+      guard.requestConfirmation(REMOVAL_CONFIRMATION, () =>
+        commitState((state) => removeCosts(state, machine.id)),
+      ),
+    confirmation: guard.confirmation,
   };
 }

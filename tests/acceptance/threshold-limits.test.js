@@ -29,7 +29,7 @@ test.each([
   await dragSlider(tempC);
   await press('Save');
 
-  expect(screen.getByText(`${expectedC}°C`)).toBeOnTheScreen();
+  expect(screen.getByText(`When any GPU reaches ${expectedC}°C`)).toBeOnTheScreen();
   expect(getServerSettings(services)).toMatchObject({
     tempEnabled: true,
     tempThresholdC: expectedC,

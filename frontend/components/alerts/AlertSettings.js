@@ -10,9 +10,9 @@ import AlertToggles from './AlertToggles';
 import MonitoringNote from './MonitoringNote';
 import MutedMachines from './MutedMachines';
 import QuietHoursCard from './QuietHoursCard';
-import TemperatureCard from './TemperatureCard';
 import TestAlertButton from './TestAlertButton';
 import UnsavedEditsBar from './UnsavedEditsBar';
+import UrgentAlertsCard from './UrgentAlertsCard';
 
 /**
  * The Settings segment of the Alerts screen.
@@ -28,18 +28,17 @@ export default function AlertSettings({ header, form }) {
         {!form.isSetUp && (
           <AppText variant="caption">
             Saving sends your API key to Rackyield’s alert server, which stores it encrypted and
-            checks your machines.
+            checks your machines. Your nicknames and sites go with it, for the text of the alerts.
           </AppText>
         )}
         <Columns>
           <>
-            <SectionLabel>Tell me when a machine</SectionLabel>
-            <AlertToggles names={['rented', 'stopped', 'offline']} form={form} />
-            <TemperatureCard form={form} />
+            <SectionLabel>Wake me</SectionLabel>
+            <UrgentAlertsCard form={form} />
           </>
           <>
-            <SectionLabel>And when it</SectionLabel>
-            <AlertToggles names={['health', 'idle']} form={form} />
+            <SectionLabel>Tell me</SectionLabel>
+            <AlertToggles form={form} />
             <QuietHoursCard form={form} />
           </>
         </Columns>

@@ -1,41 +1,36 @@
+import { KIND_APPEARANCES } from '@/components/attention/kindAppearances';
 import RowGroup from '@/components/ui/RowGroup';
 import SwitchRow from '@/components/ui/SwitchRow';
 
 const TOGGLES = {
-  rented: {
-    icon: 'flash',
-    tone: 'accent',
-    title: 'Is rented',
-    caption: 'A free GPU gets a renter',
-  },
-  stopped: { icon: 'pause', title: 'Stops', caption: 'Its last rental ends' },
-  offline: {
-    icon: 'cloud-offline',
-    tone: 'danger',
-    title: 'Goes offline',
-    caption: 'And when it comes back',
+  rented: { ...KIND_APPEARANCES.rented, title: 'Is rented', caption: 'A free GPU gets a renter' },
+  stopped: { ...KIND_APPEARANCES.stopped, title: 'Stops', caption: 'Its last rental ends' },
+  rentalEnded: {
+    ...KIND_APPEARANCES.rental_ended,
+    title: 'A rental ends',
+    caption: 'While others continue',
   },
   health: {
     icon: 'medkit',
     tone: 'warning',
     title: 'Has a health problem',
-    caption: 'Error, deverified, low disk, missing GPU or listing ending',
+    caption: 'Errors, reports, reliability, disk, listing',
   },
-  idle: { icon: 'hourglass', tone: 'info', title: 'Sits idle', caption: 'No renter for 6 hours' },
+  idle: { ...KIND_APPEARANCES.idle, title: 'Sits idle', caption: 'Half its GPUs free for 6 hours' },
 };
 
 /**
- * A group of switches for alerts that have no further setting.
- * @param {{ names: (keyof typeof TOGGLES)[], form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
+ * The switches of the alerts that do not wake the user.
+ * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
-export default function AlertToggles({ names, form }) {
+export default function AlertToggles({ form }) {
   return (
     <RowGroup>
-      {names.map((name) => (
+      {Object.entries(TOGGLES).map(([name, rowProps]) => (
         <SwitchRow
           key={name}
-          {...TOGGLES[name]}
-          isOn={form.settings[name]}
+          {...rowProps}
+          isOn={form.settings[name] === true}
           onChange={(isOn) => form.updateSettings({ [name]: isOn })}
         />
       ))}

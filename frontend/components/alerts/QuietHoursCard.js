@@ -51,7 +51,7 @@ export default function QuietHoursCard({ form }) {
         icon="moon"
         tone="info"
         title="Quiet hours"
-        caption="Only offline and temperature alerts make a sound"
+        caption="Only the Wake me alerts make a sound"
         isOn={quietHours.enabled}
         onChange={(enabled) => form.updateSettings({ quietHours: { ...quietHours, enabled } })}
       />

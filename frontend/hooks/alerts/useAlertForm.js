@@ -8,6 +8,12 @@ import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 /** @typedef {ReturnType<typeof useAlertForm>} AlertForm */
 
+// An edit to undefined omits the setting.
+function applyEdits(settings, edits) {
+  const entries = Object.entries({ ...settings, ...edits });
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
 /**
  * Holds the Alerts screen's edits. They are an overlay of only the edited fields, so a mute saved
  * meanwhile neither discards them nor is undone by them.
@@ -18,10 +24,10 @@ export function useAlertForm() {
   const { requestPermission } = useNotificationPermission();
   const [edits, setEdits] = useState({});
   const baseSettings = { ...DEFAULT_ALERT_SETTINGS, ...savedSettings };
-  const settings = replaceEqualDeep(baseSettings, { ...baseSettings, ...edits });
+  const settings = replaceEqualDeep(baseSettings, applyEdits(baseSettings, edits));
   const hasEnabledAlert = isAnyAlertEnabled(settings);
   const saveAction = useAction(async () => {
-    await session.registration.save((saved) => ({ ...saved, ...edits }));
+    await session.registration.save((saved) => applyEdits(saved, edits));
     AccessibilityInfo.announceForAccessibility('Alerts saved');
     return true;
   });

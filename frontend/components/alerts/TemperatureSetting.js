@@ -1,10 +1,8 @@
 import { MAX_TEMP_THRESHOLD_C, MIN_TEMP_THRESHOLD_C } from '@rackyield/core';
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
-import AppText from '@/components/ui/AppText';
-import Card from '@/components/ui/Card';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { layout } from '@/styles/layout';
+import { formatTemperature } from '@/domain/app/formatNumber';
 import { useTheme } from '@/styles/ThemeContext';
 import { MIN_TOUCH_SIZE, space } from '@/styles/tokens';
 
@@ -13,26 +11,24 @@ import { MIN_TOUCH_SIZE, space } from '@/styles/tokens';
  * because the threshold also decides which GPUs Fleet shows as hot.
  * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
-export default function TemperatureCard({ form }) {
+export default function TemperatureSetting({ form }) {
   const theme = useTheme();
   const { tempEnabled, tempThresholdC } = form.settings;
+  const threshold = formatTemperature(tempThresholdC);
   const trackColor = tempEnabled ? theme.accent : theme.slotOutline;
   return (
-    <Card style={styles.card}>
+    <View>
       <SwitchRow
         icon="thermometer"
         tone="warning"
         title="Temperature"
-        caption="When any GPU reaches"
+        caption={`When any GPU reaches ${threshold}`}
         isOn={tempEnabled}
         onChange={(isOn) => form.updateSettings({ tempEnabled: isOn })}
       />
-      <AppText variant="hero" color={tempEnabled ? 'text' : 'secondaryText'} isCentered>
-        {tempThresholdC}°C
-      </AppText>
       <Slider
         accessibilityLabel="Temperature threshold"
-        accessibilityValue={{ text: `${tempThresholdC}°C` }}
+        accessibilityValue={{ text: threshold }}
         minimumValue={MIN_TEMP_THRESHOLD_C}
         maximumValue={MAX_TEMP_THRESHOLD_C}
         step={1}
@@ -46,15 +42,8 @@ export default function TemperatureCard({ form }) {
         thumbTintColor={theme.isDark ? theme.thumb : trackColor}
         style={styles.slider}
       />
-      <View aria-hidden style={layout.spread}>
-        <AppText variant="caption">{MIN_TEMP_THRESHOLD_C}°C</AppText>
-        <AppText variant="caption">{MAX_TEMP_THRESHOLD_C}°C</AppText>
-      </View>
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingTop: space.xs, gap: 0 },
-  slider: { height: MIN_TOUCH_SIZE },
-});
+const styles = StyleSheet.create({ slider: { height: MIN_TOUCH_SIZE, marginBottom: space.sm } });

@@ -1,20 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useRuntime } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
+import { acknowledgeOutages } from '@/runtime/alerts/acknowledgeOutages';
 
-/** Opens the machine of a tapped notification, or Fleet if it names none. */
+/**
+ * Acknowledges the outages of a tapped notification, and opens its machine, or Fleet if it names
+ * none.
+ */
 export default function NotificationRouter() {
   const navigation = useNavigation();
-  const { pushGateway, localNotifier } = useRuntime().services;
+  const session = useSession();
+  const { pushGateway, localNotifier } = session.services;
 
   useEffect(() => {
-    function openScreen({ machineId }) {
+    function handleOpen({ machineId, machineIds = [], isMachineListTruncated }) {
+      if (machineIds.length > 0)
+        acknowledgeOutages(session, isMachineListTruncated ? null : machineIds);
       if (machineId) navigation.navigate('MachineDetail', { machineId });
       else navigation.navigate('Tabs', { screen: 'Fleet' }, { pop: true });
     }
-    const stopFunctions = [pushGateway.onOpen(openScreen), localNotifier.onOpen(openScreen)];
+    const stopFunctions = [pushGateway.onOpen(handleOpen), localNotifier.onOpen(handleOpen)];
     return () => stopFunctions.forEach((stop) => stop());
-  }, [navigation, pushGateway, localNotifier]);
+  }, [navigation, pushGateway, localNotifier, session]);
 
   return null;
 }

@@ -2,24 +2,33 @@ import { View } from 'react-native';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
+import { useUrgentAlertAccess } from '@/hooks/alerts/useUrgentAlertAccess';
 import { useAction } from '@/hooks/app/useAction';
-import { useDemoMode, useRuntime } from '@/hooks/app/useRuntime';
+import { useRuntime } from '@/hooks/app/useRuntime';
 import ReminderSetting from './ReminderSetting';
 import TemperatureSetting from './TemperatureSetting';
 
-function DoNotDisturbRow() {
+const OFFLINE_CAPTIONS = {
+  timeSensitive: 'Sounds through Focus',
+  allowed: 'Sounds through Do Not Disturb',
+};
+const DO_NOT_DISTURB_ROWS = {
+  allowed: { tone: 'accent', caption: 'These two alerts override it' },
+  blocked: { tone: 'warning', caption: 'It silences these two alerts. Let them override it.' },
+};
+
+function DoNotDisturbRow({ tone, caption }) {
   const { pushGateway } = useRuntime().services;
-  const openSettings = useAction(() => pushGateway.openUrgentChannelSettings());
+  const openSettings = useAction(() => pushGateway.openUrgentAlertSettings());
   return (
     <ListRow
       icon="alarm"
-      tone="info"
+      tone={tone}
       title="Do Not Disturb"
       caption={
         openSettings.error
           ? 'It did not open. Look under Apps, Rackyield, Notifications in your phone’s settings.'
-          : 'It silences these two unless you let them override it'
+          : caption
       }
       onPress={openSettings.run}
     />
@@ -31,11 +40,7 @@ function DoNotDisturbRow() {
  * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
  */
 export default function UrgentAlertsCard({ form }) {
-  const { hasUrgentChannel } = useRuntime().services.pushGateway;
-  const { permission } = useNotificationPermission();
-  const { isDemo } = useDemoMode();
-  // Only the server's pushes to an iPhone are time-sensitive without a choice by the user.
-  const isTimeSensitive = !hasUrgentChannel && !isDemo && permission !== 'denied';
+  const access = useUrgentAlertAccess();
   return (
     <RowGroup>
       <View>
@@ -43,14 +48,14 @@ export default function UrgentAlertsCard({ form }) {
           icon="cloud-offline"
           tone="danger"
           title="Goes offline"
-          caption={isTimeSensitive ? 'Sounds through Focus' : 'And when it comes back'}
+          caption={OFFLINE_CAPTIONS[access] ?? 'And when it comes back'}
           isOn={form.settings.offline}
           onChange={(offline) => form.updateSettings({ offline })}
         />
         {form.settings.offline && <ReminderSetting form={form} />}
       </View>
       <TemperatureSetting form={form} />
-      {hasUrgentChannel && <DoNotDisturbRow />}
+      {access in DO_NOT_DISTURB_ROWS && <DoNotDisturbRow {...DO_NOT_DISTURB_ROWS[access]} />}
     </RowGroup>
   );
 }

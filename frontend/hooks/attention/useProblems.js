@@ -1,5 +1,3 @@
-import { SECOND_MS } from '@rackyield/core';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createProblemSelector } from '@/domain/attention/problems';
 import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
@@ -7,24 +5,7 @@ import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { useAction } from '@/hooks/app/useAction';
 import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
-import { useServerQuery } from '@/hooks/app/useServerQuery';
-
-// The server's default polling interval.
-const FRESH_DURATION_MS = 30 * SECOND_MS;
-
-function useServerProblems() {
-  const { isRegistered, refreshIntervalMs, notificationServer, getToken } = useServerQuery();
-  const query = useQuery({
-    queryKey: PROBLEMS_QUERY_KEY,
-    queryFn: () => notificationServer.getProblems(getToken()),
-    enabled: isRegistered,
-    staleTime: FRESH_DURATION_MS,
-    refetchInterval: refreshIntervalMs,
-    refetchOnReconnect: true,
-    meta: { persist: true },
-  });
-  return { isRegistered, query };
-}
+import { useServerProblems } from './useServerProblems';
 
 /**
  * Returns the live machines' problems, by severity and then by revenue at risk. The caller renders
@@ -35,8 +16,7 @@ export function useProblems() {
   const { clock } = useSession().services;
   const [selectProblems] = useState(() => createProblemSelector(clock));
   const tempThresholdC = useTemperatureThreshold();
-  const { isRegistered, query } = useServerProblems();
-  const serverProblems = isRegistered ? query.data?.problems : undefined;
+  const serverProblems = useServerProblems().problemList?.problems;
   return useStoreValue('fleet', ({ machines, fetchedAt }) =>
     selectProblems({ machines, fetchedAt, serverProblems, tempThresholdC }),
   );

@@ -6,6 +6,26 @@ import { useSession } from '@/hooks/app/useRuntime';
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 /**
+ * Returns the query of the marketplace's published figures for every GPU model.
+ * @param {{ isEnabled: boolean }} options
+ * @returns {import('@tanstack/react-query').UseQueryResult<import('@rackyield/core').GpuMarket[]>}
+ */
+export function useMarketQuery({ isEnabled }) {
+  const { services, backoffs, apiKey, signal } = useSession();
+  return useQuery({
+    queryKey: ['marketMetrics'],
+    queryFn: () => {
+      // The session's signal lets the request outlive the screen, so the next machine reuses it.
+      const request = services.marketplace.fetchMarketMetrics({ apiKey, signal });
+      return backoffs.market.recordOutcome(request, signal);
+    },
+    enabled: () => isEnabled && backoffs.market.allowsRequest(),
+    staleTime: REFRESH_INTERVAL_MS,
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+}
+
+/**
  * Returns the marketplace's published figures for a GPU model, from one request that serves the
  * whole fleet.
  * @param {string | null} gpuName
@@ -13,17 +33,6 @@ const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
  *   failure and for an unknown model.
  */
 export function useGpuMarket(gpuName) {
-  const { services, backoffs, apiKey, signal } = useSession();
-  const { data: markets, isSuccess } = useQuery({
-    queryKey: ['marketMetrics'],
-    queryFn: () => {
-      // The session's signal lets the request outlive the screen, so the next machine reuses it.
-      const request = services.marketplace.fetchMarketMetrics({ apiKey, signal });
-      return backoffs.market.recordOutcome(request, signal);
-    },
-    enabled: () => gpuName !== null && backoffs.market.allowsRequest(),
-    staleTime: REFRESH_INTERVAL_MS,
-    refetchInterval: REFRESH_INTERVAL_MS,
-  });
+  const { data: markets, isSuccess } = useMarketQuery({ isEnabled: gpuName !== null });
   return isSuccess ? findGpuMarket(markets, gpuName) : undefined;
 }

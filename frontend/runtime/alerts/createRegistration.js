@@ -6,6 +6,7 @@ import { DEFAULT_ALERT_SETTINGS } from '@rackyield/core';
 import { hashKey } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { buildFailedStatus, buildRegistrationStatus } from '@/domain/alerts/registrationStatus';
+import { applyLabels } from '@/domain/alerts/labels';
 import { listActiveMutes } from '@/domain/alerts/mutes';
 import { NotificationServerError } from '@/services/NotificationServerError';
 import { selectIsPremium } from '@/stores/storeDefinitions';
@@ -27,6 +28,11 @@ export function createRegistration(session) {
   const getState = () => getRegistrationState(stores.alerts.getState());
   const recordStatus = (registration) =>
     statusStore.setState(buildRegistrationStatus(registration, services.clock.now()), true);
+  const addLabels = (settings) =>
+    applyLabels(settings, {
+      nicknames: stores.nicknames.getState().byMachineId,
+      sites: stores.sites.getState().items,
+    });
 
   // The inputs are stored, so they identify the API key only by the time of its validation.
   async function readInputs() {
@@ -64,7 +70,7 @@ export function createRegistration(session) {
       ...inputs.device,
       apiKey: session.apiKey,
       proofOfPurchase: inputs.proofOfPurchase,
-      alertSettings: { ...settings, mutes, timeZone: inputs.timeZone },
+      alertSettings: { ...addLabels(settings), mutes, timeZone: inputs.timeZone },
     });
     const accepted = { savedSettings: registration.alertSettings, registeredInputs: inputs };
     if (applyRegistrationEvent(stores, 'accept', accepted)) recordStatus(registration);
@@ -92,7 +98,11 @@ export function createRegistration(session) {
   async function reconcileSavedSettings() {
     const inputs = await readInputs();
     const alerts = stores.alerts.getState();
-    if (getState() !== 'registered' || !isDeepEqual(inputs, alerts.registeredInputs)) return save();
+    const isCurrent =
+      getState() === 'registered' &&
+      isDeepEqual(inputs, alerts.registeredInputs) &&
+      isDeepEqual(addLabels(alerts.savedSettings), alerts.savedSettings);
+    if (!isCurrent) return save();
 
     const registration = await server.getRegistration();
     // A save or a deletion during the request makes its response obsolete.

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@rackyield/core';
 import { hashKey } from '@tanstack/react-query';
 import { getRefreshOptions } from '@/runtime/app/createBackoff';
 import { observeQuery } from '@/runtime/app/queryCache';
+import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 
 // The server's default poll interval.
@@ -25,6 +26,8 @@ export function startRegistrationSync(session) {
     stores.plan.subscribe(({ entitlement }, previous) => {
       if (hashKey([entitlement?.proof]) !== hashKey([previous.entitlement?.proof])) refetch();
     }),
+    stores.nicknames.subscribe(() => refetch()),
+    stores.sites.subscribe(() => refetch()),
     services.pushGateway.onTokenChange(() => {
       registration.invalidatePushToken();
       refetch();
@@ -32,7 +35,7 @@ export function startRegistrationSync(session) {
     services.pushGateway.onMessage(() => {
       refreshFleet(session);
       queryClient.invalidateQueries({ queryKey: ['events'] });
-      queryClient.invalidateQueries({ queryKey: ['problems'] });
+      queryClient.invalidateQueries({ queryKey: PROBLEMS_QUERY_KEY });
       refetch();
     }),
   ];

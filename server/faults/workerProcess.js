@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { createMarketplaceClient, DAY_MS } from '@rackyield/core';
 import { readProcessOptions } from '../benchmark/processes.js';
-import { createMarketplaceHttpClient } from '../src/createProviders.js';
+import { createMarketplaceHttpClient } from '../src/marketplace/createMarketplaceHttpClient.js';
 import { createConfig, createLogger, isDatabaseUnavailable, startServer } from '../src/index.js';
 import { createApnsSender } from '../src/push/senders/createApnsSender.js';
 import { createFcmSender } from '../src/push/senders/createFcmSender.js';

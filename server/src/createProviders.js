@@ -1,8 +1,7 @@
 /** @import { Dependencies } from './createServices.js' */
-import { Agent } from 'node:https';
-import { createMarketplaceClient, SECOND_MS } from '@rackyield/core';
-import axios from 'axios';
+import { createMarketplaceClient } from '@rackyield/core';
 import { JWT } from 'google-auth-library';
+import { createMarketplaceHttpClient } from './marketplace/createMarketplaceHttpClient.js';
 import { createApnsSender } from './push/senders/createApnsSender.js';
 import { createFcmSender } from './push/senders/createFcmSender.js';
 import { createAppStoreVerifier } from './subscriptions/stores/createAppStoreVerifier.js';
@@ -20,20 +19,6 @@ const GOOGLE_SCOPES = [
   'https://www.googleapis.com/auth/firebase.messaging',
   'https://www.googleapis.com/auth/androidpublisher',
 ];
-
-/**
- * Creates the marketplace's HTTP client. A TLS handshake costs several times the CPU of a poll, so
- * connections are kept alive, and idle ones close before the marketplace is likely to close them.
- * @param {string} baseUrl
- * @returns {import('axios').AxiosInstance}
- */
-export function createMarketplaceHttpClient(baseUrl) {
-  return axios.create({
-    baseURL: baseUrl,
-    maxRedirects: 0,
-    httpsAgent: new Agent({ keepAlive: true, timeout: 45 * SECOND_MS }),
-  });
-}
 
 /**
  * Creates the clients of the real marketplace, push services and stores. Makes no request.

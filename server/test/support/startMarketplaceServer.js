@@ -1,5 +1,5 @@
 import { createMarketplaceClient } from '@rackyield/core';
-import { createMarketplaceHttpClient } from '../../src/createProviders.js';
+import { createMarketplaceHttpClient } from '../../src/marketplace/createMarketplaceHttpClient.js';
 import { readBearerToken, startLoopbackServer } from '../providers/startLoopbackServer.js';
 import { INVALID_KEY_RESPONSE } from './machineRows.js';
 

@@ -51,6 +51,16 @@ export function parseMachineList(body, fetchedAt) {
   return [...machinesById.values()];
 }
 
+/**
+ * Returns a machine of which nothing is known but its id and its number of GPUs.
+ * @param {string} id
+ * @param {number | null} gpuCount
+ * @returns {Machine}
+ */
+export function createBlankMachine(id, gpuCount) {
+  return parseMachine(id, { num_gpus: gpuCount }, new Date(0));
+}
+
 function parseMachine(id, row, fetchedAt) {
   const gpuCount = readCount(row.num_gpus, MAX_GPU_COUNT);
   const maxTempC = parseTemperature(row.gpu_max_cur_temp);

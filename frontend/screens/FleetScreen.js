@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import FleetEmptyState from '@/components/fleet/FleetEmptyState';
 import FleetGrid, { MAX_GRID_MACHINE_COUNT } from '@/components/fleet/FleetGrid';
 import FleetHeader from '@/components/fleet/FleetHeader';
+import FleetItem from '@/components/fleet/FleetItem';
 import FleetList from '@/components/fleet/FleetList';
 import FleetPending from '@/components/fleet/FleetPending';
+import FleetViewMenu from '@/components/fleet/FleetViewMenu';
 import LiveChangeDialog from '@/components/fleet/LiveChangeDialog';
 import Screen from '@/components/ui/Screen';
 import ScreenFrame from '@/components/ui/ScreenFrame';
@@ -11,34 +14,50 @@ import { useFleet, useFleetRefresh } from '@/hooks/fleet/useFleet';
 import { useFleetView } from '@/hooks/fleet/useFleetView';
 import { useReorder } from '@/hooks/fleet/useReorder';
 
-function getItemVariant({ isSearching, isCompact }) {
-  if (isSearching) return 'searchResult';
-  return isCompact ? 'compactRow' : 'card';
-}
-
 function LoadedFleet({ machines }) {
   const view = useFleetView(machines);
   const refresh = useFleetRefresh();
   const { reorderMachines, moveMachine, liveChange, confirmLiveChange, cancelLiveChange } =
     useReorder();
-  const header = <FleetHeader machines={machines} view={view} />;
+  // Not the header's state, because the header mounts again when a choice swaps the grid and the list.
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const header = (
+    <FleetHeader machines={machines} view={view} onOpenMenu={() => setIsMenuOpen(true)} />
+  );
   const fitsGrid = machines.length > 0 && machines.length <= MAX_GRID_MACHINE_COUNT;
+
+  function renderMachine(machine, onLongPress) {
+    const reliabilityProblem = view.reliabilityProblems.find(
+      (problem) => problem.machineId === machine.id,
+    );
+    return (
+      <FleetItem
+        machine={machine}
+        isRow={view.showsRows}
+        note={view.getNote(machine)}
+        reliabilitySeverity={reliabilityProblem?.severity}
+        isMovable={view.showsSavedOrder}
+        onMove={moveMachine}
+        onLongPress={onLongPress}
+      />
+    );
+  }
+
   return (
     <>
-      {fitsGrid && !view.hasFilters ? (
+      {fitsGrid && view.showsSavedOrder && !view.showsRows ? (
         <FleetGrid
           // The grid keeps a dropped card in position, and moves it back only when its data changes.
           machines={liveChange?.machines ?? machines}
+          renderMachine={renderMachine}
           header={header}
           refresh={refresh}
           onReorder={reorderMachines}
-          onMove={moveMachine}
         />
       ) : (
         <FleetList
-          machines={view.machinesByFilter[view.filter]}
-          variant={getItemVariant(view)}
-          isTyping={view.isTyping}
+          view={view}
+          renderMachine={renderMachine}
           header={header}
           emptyState={
             <FleetEmptyState
@@ -49,9 +68,9 @@ function LoadedFleet({ machines }) {
             />
           }
           refresh={refresh}
-          onMove={moveMachine}
         />
       )}
+      {isMenuOpen && <FleetViewMenu view={view} onClose={() => setIsMenuOpen(false)} />}
       {liveChange && (
         <LiveChangeDialog
           liveChange={liveChange}

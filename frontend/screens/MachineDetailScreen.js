@@ -1,18 +1,17 @@
 import { useState } from 'react';
-import FleetPending from '@/components/fleet/FleetPending';
 import RefreshFailureBanner from '@/components/fleet/RefreshFailureBanner';
+import AbsenceCard from '@/components/machine/AbsenceCard';
 import MachineMenu from '@/components/machine/MachineMenu';
 import MoneySection from '@/components/machine/MoneySection';
 import OverviewSection from '@/components/machine/OverviewSection';
 import { getStatusAppearance } from '@/components/machine/statusAppearance';
+import UnknownMachine from '@/components/machine/UnknownMachine';
 import LockedFeature from '@/components/premium/LockedFeature';
 import Chip from '@/components/ui/Chip';
-import EmptyState from '@/components/ui/EmptyState';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { formatModelAndId } from '@/domain/fleet/fleet';
-import { useStoreValue } from '@/hooks/app/useRuntime';
 import { useFleetRefresh, useMachine } from '@/hooks/fleet/useFleet';
 
 const SECTIONS = [
@@ -36,18 +35,6 @@ function MachineSections({ machine }) {
   );
 }
 
-function UnknownMachine() {
-  if (!useStoreValue('fleet', (fleet) => fleet.machines !== null)) return <FleetPending />;
-  return (
-    <EmptyState
-      icon="help"
-      tone="neutral"
-      title="Machine not found"
-      message="Vast.ai does not list this machine for your key. Pull down to check again."
-    />
-  );
-}
-
 /** Everything about one machine. */
 export default function MachineDetailScreen({ route }) {
   const machine = useMachine(route.params.machineId);
@@ -60,12 +47,13 @@ export default function MachineDetailScreen({ route }) {
         title={machine?.name ?? 'Machine'}
         subtitle={machine && formatModelAndId(machine)}
       >
-        {isLive && <Chip {...getStatusAppearance(machine.status)} />}
+        {isLive && <Chip {...getStatusAppearance(machine)} />}
         {isLive && <MachineMenu key={machine.id} machine={machine} />}
       </ScreenHeader>
       <RefreshFailureBanner />
-      {!machine && <UnknownMachine />}
-      {machine?.isLocked && (
+      {!machine && <UnknownMachine key={route.params.machineId} />}
+      {machine?.absentSince && <AbsenceCard key={`absence:${machine.id}`} machine={machine} />}
+      {machine?.isLocked && !machine.absentSince && (
         <LockedFeature
           title="This machine is locked"
           message="The free plan shows one live machine. Premium shows them all."

@@ -17,12 +17,23 @@ export const PERSISTENT_STATES = {
     /** @type {'system' | 'light' | 'dark'} */
     theme: 'system',
     isCompactList: false,
+    isGroupedBySite: false,
+    /** @type {import('@/domain/fleet/sortMachines').FleetSorting} */
+    fleetSorting: 'order',
   },
   order: {
     /** @type {string[]} Includes machines that the marketplace no longer lists. */
     machineIds: [],
     /** @type {string | null} When a reorder last changed the free plan's live machine. */
     liveMachineChangedAt: null,
+  },
+  /** @type {import('@/domain/fleet/knownMachines').KnownMachines} */
+  knownMachines: { byMachineId: {} },
+  visits: {
+    /** @type {string | null} The fetch time of the last machine list that the user saw. */
+    lastSeenAt: null,
+    /** @type {string | null} The value of `lastSeenAt` when the current visit began. */
+    previousVisitEndedAt: null,
   },
   nicknames: {
     /** @type {Record<string, string>} */
@@ -58,6 +69,9 @@ export const PERSISTENT_STATES = {
   },
 };
 
+/** The stores that are reset when another account's key connects. */
+export const ACCOUNT_STORE_NAMES = ['knownMachines', 'visits'];
+
 /** The only store that survives sign-out: a deletion must be retried after the key is gone. */
 export const RETAINED_STORE_NAME = 'deregistrations';
 
@@ -72,6 +86,8 @@ export const MEMORY_STATES = {
   fleet: {
     /** @type {import('@/domain/fleet/fleet').FleetMachine[] | null} In the user's order; null before the first response. */
     machines: null,
+    /** Includes the machines that the free plan locks. */
+    runningCount: 0,
     /** @type {string | null} */
     fetchedAt: null,
     /** @type {import('@rackyield/core').MarketplaceError | null} Of the last refresh. */

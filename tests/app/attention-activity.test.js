@@ -212,10 +212,11 @@ describe('pagination', () => {
   test('requests only the first page on a pull to refresh', async () => {
     const { notificationServer } = await launchActivity(buildEvents(130));
     await scrollToEnd();
+    const earlierCallCount = notificationServer.getCalls('getEvents').length;
 
     await pullToRefresh();
 
-    expect(notificationServer.getCalls('getEvents')).toHaveLength(3);
+    expect(notificationServer.getCalls('getEvents')).toHaveLength(earlierCallCount + 1);
   });
 });
 

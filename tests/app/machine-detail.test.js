@@ -11,6 +11,7 @@ import {
   openTab,
   press,
   pullToRefresh,
+  waitForListRateLimit,
 } from '../support/app/driver';
 
 const ROW = buildMachineRow({
@@ -68,6 +69,7 @@ test('a row with only an id shows dashes and no zero', async () => {
 
 test('a link to a machine that the key does not list says so', async () => {
   await launchSignedIn({ machines: [ROW] });
+  await waitForListRateLimit();
 
   await openLink('rackyield://machine/999');
 

@@ -24,7 +24,7 @@ test('problems in Demo Mode', async ({ app, page }) => {
 
 test('problems and activity on Machine Detail', async ({ app, page }) => {
   await app.enterDemoMode();
-  await clickButton(page, 'Show compact list');
+  await clickButton(page, 'Search');
   await getMachineItem(page, 'garage-02').click();
   await captureWithText(page, 'garage-02 stopped', 'attention-machine');
   await clickButton(page, 'Back');

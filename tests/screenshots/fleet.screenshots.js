@@ -1,5 +1,6 @@
 import { captureScreen, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
 import {
+  chooseView,
   getMachineItem,
   longPress,
   removeCachedResponses,
@@ -77,7 +78,7 @@ test('fleet search on the free plan', async ({ app, page }) => {
 test('compact list in Demo Mode, and Reorder', async ({ app, page }) => {
   await app.enterDemoMode();
   await captureScreen(page, 'fleet-demo');
-  await page.getByLabel('Show compact list').click();
+  await chooseView(page, 'Compact');
   await captureScreen(page, 'fleet-compact');
   await longPress(page, getMachineItem(page, 'atlas-02'));
   await page.mouse.up();
@@ -87,7 +88,7 @@ test('compact list in Demo Mode, and Reorder', async ({ app, page }) => {
 
 test('changing the live machine', async ({ app, page }) => {
   await app.signIn();
-  await page.getByLabel('Show compact list').click();
+  await chooseView(page, 'Compact');
   await captureScreen(page, 'fleet-compact-free');
   await longPress(page, getMachineItem(page, 'atlas-02'));
   await page.mouse.up();

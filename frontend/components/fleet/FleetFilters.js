@@ -1,27 +1,39 @@
+import MachineQueryField from '@/components/machine/MachineQueryField';
 import ChoiceChips from '@/components/ui/ChoiceChips';
-import SearchField from './SearchField';
+import IconButton from '@/components/ui/IconButton';
 
 const FILTER_LABELS = { all: 'All', attention: 'Attention', free: 'Free GPUs', offline: 'Offline' };
 
 /**
- * The search field, while search is open, and the filter chips with their counts.
- * @param {{ view: ReturnType<typeof import('@/hooks/fleet/useFleetView').useFleetView> }} props
+ * The search field, and the filter chips with their counts.
+ * @param {{ view: import('@/hooks/fleet/useFleetView').FleetView }} props
  */
 export default function FleetFilters({ view }) {
+  const { query, setQuery } = view;
   const options = Object.entries(FILTER_LABELS).map(([value, label]) => ({
     value,
     label: `${label} ${view.machinesByFilter[value].length}`,
   }));
   return (
     <>
-      {view.isSearching && (
-        <SearchField
-          query={view.query}
-          onChange={view.setQuery}
-          onFocusChange={view.setIsFieldFocused}
+      <MachineQueryField autoFocus label="Search machines" value={query} onChangeText={setQuery}>
+        {query !== '' && (
+          <IconButton
+            isPlain
+            icon="close-circle"
+            label="Clear search"
+            onPress={() => setQuery('')}
+          />
+        )}
+      </MachineQueryField>
+      {view.hasAllReadings && (
+        <ChoiceChips
+          label="Filter"
+          options={options}
+          value={view.filter}
+          onChange={view.setFilter}
         />
       )}
-      <ChoiceChips label="Filter" options={options} value={view.filter} onChange={view.setFilter} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import PullToRefresh from '@/components/ui/PullToRefresh';
 import { playDragFeedback } from '@/hooks/fleet/useReorder';
 import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
-import FleetItem, { LONG_PRESS_DELAY_MS } from './FleetItem';
+import { LONG_PRESS_DELAY_MS } from './FleetItem';
 
 /** The grid mounts every card, so a larger fleet uses `FleetList`. */
 export const MAX_GRID_MACHINE_COUNT = 40;
@@ -14,12 +14,12 @@ export const MAX_GRID_MACHINE_COUNT = 40;
  * The cards of a small fleet, reordered by long press and drag.
  * @param {object} props
  * @param {import('@/domain/fleet/fleet').FleetMachine[]} props.machines
+ * @param {import('./FleetItem').RenderMachine} props.renderMachine
  * @param {import('react').ReactElement} props.header
  * @param {{ run: () => void, isPending: boolean }} props.refresh
  * @param {(machines: import('@/domain/fleet/fleet').FleetMachine[]) => void} props.onReorder
- * @param {(machineId: string, offset: number) => void} props.onMove
  */
-export default function FleetGrid({ machines, header, refresh, onReorder, onMove }) {
+export default function FleetGrid({ machines, renderMachine, header, refresh, onReorder }) {
   const scrollableRef = useAnimatedRef();
   const isMotionReduced = useReducedMotion();
   const { contentPadding, columnCount } = useScreenLayout();
@@ -38,9 +38,7 @@ export default function FleetGrid({ machines, header, refresh, onReorder, onMove
       {header}
       <Sortable.Grid
         data={machines}
-        renderItem={({ item }) => (
-          <FleetItem machine={item} onMove={onMove} onLongPress={playDragFeedback} />
-        )}
+        renderItem={({ item }) => renderMachine(item, playDragFeedback)}
         columns={columnCount}
         rowGap={space.md}
         columnGap={space.md}

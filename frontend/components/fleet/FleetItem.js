@@ -1,63 +1,89 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import RemoveMachineButton from '@/components/machine/RemoveMachineButton';
 import Card from '@/components/ui/Card';
+import TextButton from '@/components/ui/TextButton';
 import Touchable from '@/components/ui/Touchable';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
 import LockedMachineRow from './LockedMachineRow';
 import { describeMachine, getMoveActionProps } from './machineAccessibility';
 import MachineCard from './MachineCard';
 import MachineRow from './MachineRow';
-import SearchResultRow from './SearchResultRow';
 
 // Shorter than the grid's drag delay, so that releasing a dragged card is never a tap.
 export const LONG_PRESS_DELAY_MS = 300;
 
-/** @typedef {'card' | 'compactRow' | 'searchResult'} FleetItemVariant */
-
-const CONTENT_BY_VARIANT = {
-  card: MachineCard,
-  compactRow: MachineRow,
-  searchResult: SearchResultRow,
-};
-
-function LockedContent({ machine, variant }) {
-  const row = <LockedMachineRow machine={machine} />;
-  return variant === 'card' ? <Card style={{ paddingVertical: 0 }}>{row}</Card> : row;
-}
+/** @typedef {(machine: import('@/domain/fleet/fleet').FleetMachine, onLongPress: (machineId: string) => void) => import('react').ReactElement} RenderMachine */
 
 /**
  * A machine in the fleet, as a card or a row. A tap opens it, or the paywall if it is locked.
  * @param {object} props
  * @param {import('@/domain/fleet/fleet').FleetMachine} props.machine
- * @param {FleetItemVariant} [props.variant]
+ * @param {boolean} props.isRow
+ * @param {string} [props.note] An additional line of text.
+ * @param {'warning' | 'critical'} [props.reliabilitySeverity] Set while reliability is a problem.
+ * @param {boolean} props.isMovable Whether the list is in the user's order, so that a move is visible.
  * @param {(machineId: string, offset: number) => void} props.onMove
  * @param {(machineId: string) => void} props.onLongPress
  */
-function FleetItem({ machine, variant = 'card', onMove, onLongPress }) {
+function FleetItem({ machine, isRow, note, reliabilitySeverity, isMovable, onMove, onLongPress }) {
   const navigation = useNavigation();
-  const LiveContent = CONTENT_BY_VARIANT[variant];
   const detailRoute = { name: 'MachineDetail', params: { machineId: machine.id } };
+  const touchableProps = {
+    'aria-label': describeMachine(machine, note),
+    ...(isMovable && getMoveActionProps(machine.id, onMove)),
+    delayLongPress: LONG_PRESS_DELAY_MS,
+    onLongPress: () => onLongPress(machine.id),
+  };
 
-  function openMachine() {
-    if (machine.isLocked) navigation.navigate('Paywall', { nextRoute: detailRoute });
-    else navigation.navigate(detailRoute.name, detailRoute.params);
+  if (machine.isLocked) {
+    const Container = isRow ? View : Card;
+    // The buttons are siblings, because a screen reader cannot reach one inside another.
+    return (
+      <Container style={[layout.row, styles.locked]}>
+        <Touchable
+          {...touchableProps}
+          onPress={() => navigation.navigate('Paywall', { nextRoute: detailRoute })}
+          style={layout.fill}
+        >
+          <LockedMachineRow machine={machine} />
+        </Touchable>
+        {machine.absentSince ? (
+          <RemoveMachineButton
+            machine={machine}
+            ButtonComponent={TextButton}
+            color="danger"
+            style={styles.action}
+          />
+        ) : (
+          <TextButton
+            label="Set live"
+            aria-label={`Set live: ${machine.name}`}
+            onPress={() => onMove(machine.id, -Infinity)}
+            style={styles.action}
+          />
+        )}
+      </Container>
+    );
   }
-
+  const Content = isRow ? MachineRow : MachineCard;
   return (
     <Touchable
-      aria-label={describeMachine(machine)}
-      {...getMoveActionProps(machine.id, onMove)}
-      delayLongPress={LONG_PRESS_DELAY_MS}
-      onLongPress={() => onLongPress(machine.id)}
-      onPress={openMachine}
-      style={{ flexGrow: 1 }}
+      {...touchableProps}
+      onPress={() => navigation.navigate(detailRoute.name, detailRoute.params)}
+      style={styles.live}
     >
-      {machine.isLocked ? (
-        <LockedContent machine={machine} variant={variant} />
-      ) : (
-        <LiveContent machine={machine} />
-      )}
+      <Content machine={machine} note={note} reliabilitySeverity={reliabilitySeverity} />
     </Touchable>
   );
 }
 
 export default memo(FleetItem);
+
+const styles = StyleSheet.create({
+  live: { flexGrow: 1 },
+  locked: { paddingVertical: 0, gap: 0 },
+  action: { marginRight: -space.sm, maxWidth: '40%' },
+});

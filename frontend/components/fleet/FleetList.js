@@ -1,84 +1,90 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import GroupedCell from '@/components/ui/GroupedCell';
 import PullToRefresh from '@/components/ui/PullToRefresh';
-import { useFleet } from '@/hooks/fleet/useFleet';
 import { playDragFeedback } from '@/hooks/fleet/useReorder';
 import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
-import FleetItem from './FleetItem';
+import SiteHeading from './SiteHeading';
 
 const COLUMN_INSET = space.md / 2;
 // In viewport heights. Wider layouts fit more cards in each, so they keep fewer mounted.
 const WINDOW_SIZES_BY_COLUMN_COUNT = { 1: 5, 2: 2, 3: 1.4 };
-// A keystroke can change every mounted row, so only the visible ones stay mounted. A drag removes
-// the field's focus, which restores the full window for scrolling.
-const TYPING_WINDOW_SIZE = 1;
-// FlatList never unmounts its initial items, so a search has no more than fit above a keyboard.
-const INITIAL_ITEM_COUNTS_BY_VARIANT = { card: 3, compactRow: 6, searchResult: 5 };
+// About one screen. The list counts a section's header as an item.
+const BATCH_SIZES = { cards: 4, rows: 10 };
+
+// SectionList has no `numColumns`, so each of its items is one line of machines.
+function buildSections(groups, columnCount) {
+  return groups
+    .filter(({ machines }) => machines.length > 0)
+    .map(({ site, name, machines }) => ({
+      key: `site:${site?.id ?? ''}`,
+      name,
+      machines,
+      data: Array.from({ length: Math.ceil(machines.length / columnCount) }, (_, lineIndex) =>
+        machines.slice(lineIndex * columnCount, (lineIndex + 1) * columnCount),
+      ),
+    }));
+}
 
 /**
- * The virtualised fleet, for a large fleet, the compact list and search results. A long press opens
- * the Reorder screen, which always shows the whole fleet.
+ * The virtualised fleet, for every view that the grid does not serve. A long press opens the Reorder
+ * screen, which always shows the whole fleet in the user's order.
  * @param {object} props
- * @param {import('@/domain/fleet/fleet').FleetMachine[]} props.machines
- * @param {import('./FleetItem').FleetItemVariant} props.variant
- * @param {boolean} props.isTyping Whether the search field has the focus.
+ * @param {import('@/hooks/fleet/useFleetView').FleetView} props.view
+ * @param {import('./FleetItem').RenderMachine} props.renderMachine
  * @param {import('react').ReactElement} props.header
  * @param {import('react').ReactElement} props.emptyState
  * @param {{ run: () => void, isPending: boolean }} props.refresh
- * @param {(machineId: string, offset: number) => void} props.onMove
  */
-export default function FleetList({
-  machines,
-  variant,
-  isTyping,
-  header,
-  emptyState,
-  refresh,
-  onMove,
-}) {
+export default function FleetList({ view, renderMachine, header, emptyState, refresh }) {
   const navigation = useNavigation();
   const { contentPadding, columnCount } = useScreenLayout();
-  const fleet = useFleet();
-  const hasCards = variant === 'card';
+  const { groups, showsRows } = view;
+  const batchSize = showsRows ? BATCH_SIZES.rows : BATCH_SIZES.cards;
 
   function openReorderScreen(machineId) {
     playDragFeedback();
     navigation.navigate('Reorder', { machineId });
   }
 
-  function renderMachine({ item, index }) {
-    const fleetItem = (
-      <FleetItem machine={item} variant={variant} onMove={onMove} onLongPress={openReorderScreen} />
-    );
-    const cell = hasCards ? (
-      <View style={styles.card}>{fleetItem}</View>
-    ) : (
-      <GroupedCell isFirst={index < columnCount} isLast={index + columnCount >= machines.length}>
-        {fleetItem}
+  function renderCell(machine, index, machineCount) {
+    const item = renderMachine(machine, openReorderScreen);
+    if (!showsRows) return item;
+    return (
+      <GroupedCell isFirst={index < columnCount} isLast={index + columnCount >= machineCount}>
+        {item}
       </GroupedCell>
     );
-    if (columnCount === 1) return cell;
-    return <View style={[styles.column, { width: `${100 / columnCount}%` }]}>{cell}</View>;
+  }
+
+  function renderLine({ item: lineMachines, index: lineIndex, section }) {
+    const hasGap = !showsRows || lineIndex === section.data.length - 1;
+    return (
+      <View style={[styles.line, hasGap && styles.gap]}>
+        {lineMachines.map((machine, columnIndex) => (
+          <View key={machine.id} style={[styles.column, { width: `${100 / columnCount}%` }]}>
+            {renderCell(machine, lineIndex * columnCount + columnIndex, section.machines.length)}
+          </View>
+        ))}
+      </View>
+    );
   }
 
   return (
-    <FlatList
-      // FlatList cannot change its column count in place.
-      key={columnCount}
-      data={machines}
-      // The machine's own id in the whole fleet. A filtered list reuses the same keys in the same
-      // order, so that a keystroke updates the mounted rows instead of mounting new ones.
-      keyExtractor={(_machine, index) => fleet[index].id}
-      renderItem={renderMachine}
-      numColumns={columnCount}
-      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
-      initialNumToRender={INITIAL_ITEM_COUNTS_BY_VARIANT[variant]}
-      maxToRenderPerBatch={hasCards ? 3 : 10}
-      windowSize={isTyping ? TYPING_WINDOW_SIZE : WINDOW_SIZES_BY_COLUMN_COUNT[columnCount]}
+    <SectionList
+      sections={buildSections(groups, columnCount)}
+      keyExtractor={([firstMachine]) => firstMachine.id}
+      renderItem={renderLine}
+      renderSectionHeader={({ section: { name, machines } }) =>
+        name && <SiteHeading name={name} machines={machines} />
+      }
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={batchSize}
+      maxToRenderPerBatch={batchSize}
+      windowSize={WINDOW_SIZES_BY_COLUMN_COUNT[columnCount]}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={styles.gap}
       ListEmptyComponent={emptyState}
       contentContainerStyle={[styles.content, contentPadding]}
       keyboardDismissMode="on-drag"
@@ -90,8 +96,7 @@ export default function FleetList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  header: { marginBottom: space.md },
-  columns: { marginHorizontal: -COLUMN_INSET },
+  gap: { marginBottom: space.md },
+  line: { flexDirection: 'row', marginHorizontal: -COLUMN_INSET },
   column: { paddingHorizontal: COLUMN_INSET },
-  card: { flexGrow: 1, paddingBottom: space.md },
 });

@@ -2,20 +2,14 @@ import Age from '@/components/ui/Age';
 import { formatQuantity } from '@/domain/app/formatNumber';
 import { useStoreValue } from '@/hooks/app/useRuntime';
 
-/**
- * The text under the Fleet title: how many machines run, and the age of the data.
- * @param {{ machineCount: number, liveCount: number, runningCount: number }} props
- */
-export default function FleetSubtitle({ machineCount, liveCount, runningCount }) {
-  const fetchedAt = useStoreValue('fleet', (fleet) => fleet.fetchedAt);
-  const total = formatQuantity(machineCount);
-  const counts = machineCount > 0 ? `${formatQuantity(runningCount)} of ${total} running · ` : '';
+/** The text under the Fleet title: how many machines run, on any plan, and the age of the data. */
+export default function FleetSubtitle() {
+  const { machines, runningCount, fetchedAt } = useStoreValue('fleet', (fleet) => fleet);
+  const machineCount = machines?.length ?? 0;
+  const counts = `${formatQuantity(runningCount)} of ${formatQuantity(machineCount)} running · `;
   return (
     <>
-      {liveCount < machineCount
-        ? `Free plan · ${liveCount} of ${total} live · `
-        : `${counts}Updated `}
-      <Age time={fetchedAt} />
+      {machineCount > 0 && counts}Updated <Age time={fetchedAt} />
     </>
   );
 }

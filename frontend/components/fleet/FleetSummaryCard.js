@@ -2,22 +2,36 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Figure from '@/components/ui/Figure';
-import { formatMoney, formatQuantity, MISSING_VALUE } from '@/domain/app/formatNumber';
+import { formatQuantity, MISSING_VALUE } from '@/domain/app/formatNumber';
+import { summarizeFleet } from '@/domain/fleet/fleet';
+import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { layout } from '@/styles/layout';
+import { useTheme } from '@/styles/ThemeContext';
 import { space } from '@/styles/tokens';
-import FleetStrip from './FleetStrip';
+import FleetMoneyFigure from './FleetMoneyFigure';
+import GpuShareBar from './GpuShareBar';
+import RecentActivityLine from './RecentActivityLine';
 
 /**
- * The totals above the cards.
- * @param {{ machines: import('@rackyield/core').Machine[], summary: import('@/domain/fleet/fleet').FleetSummary }} props
+ * The state of the business, above the machines.
+ * @param {{ machines: import('@/domain/fleet/fleet').LiveMachine[] }} props
  */
-export default function FleetSummaryCard({ machines, summary }) {
-  const { gpuCounts, totalGpuCount, avgEarnPerDay } = summary;
+export default function FleetSummaryCard({ machines }) {
+  const theme = useTheme();
+  const isWide = useScreenLayout().columnCount > 1;
+  const summary = summarizeFleet(machines);
+  const { gpuCounts, totalGpuCount } = summary;
   const isKnown = gpuCounts.unknown < totalGpuCount;
   return (
-    <Card testID="fleet-summary">
-      <View style={styles.figures}>
-        <View accessible style={layout.shrink}>
+    <Card
+      testID="fleet-summary"
+      style={[
+        isWide && styles.wideCard,
+        summary.offlineCount > 0 && { borderColor: theme.tints.danger.border },
+      ]}
+    >
+      <View style={[styles.figures, isWide && layout.fill]}>
+        <View accessible>
           <AppText variant="overline">GPUs rented</AppText>
           <Figure
             variant="hero"
@@ -25,17 +39,22 @@ export default function FleetSummaryCard({ machines, summary }) {
             unit={` of\u00a0${formatQuantity(totalGpuCount)}`}
           />
         </View>
-        <View accessible style={styles.earnings}>
-          <AppText variant="overline">Average per day</AppText>
-          <Figure variant="figure" color="accent" value={formatMoney(avgEarnPerDay)} />
-        </View>
+        <FleetMoneyFigure machines={machines} summary={summary} />
       </View>
-      <FleetStrip machines={machines} summary={summary} />
+      <View style={[layout.stack, isWide && layout.fill]}>
+        <GpuShareBar gpuCounts={gpuCounts} />
+        {summary.offlineCount === 0 && <RecentActivityLine />}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-  earnings: { alignItems: 'flex-end', gap: space.sm },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: space.xxl + space.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
 });

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import AppText from '@/components/ui/AppText';
-import Chip from '@/components/ui/Chip';
 import IconTile from '@/components/ui/IconTile';
 import { formatGpuModel } from '@/domain/fleet/fleet';
 import { layout } from '@/styles/layout';
@@ -12,15 +11,16 @@ import { space } from '@/styles/tokens';
  */
 export default function LockedMachineRow({ machine }) {
   return (
-    <View testID="locked-machine" style={[layout.row, { paddingVertical: space.lg }]}>
+    <View testID="locked-machine" style={[layout.row, { paddingVertical: space.md }]}>
       <IconTile icon="lock-closed" />
       <View style={layout.fill}>
         <AppText variant="heading" color="secondaryText" numberOfLines={1}>
           {machine.name}
         </AppText>
-        <AppText variant="caption">{formatGpuModel(machine)}</AppText>
+        <AppText variant="caption">
+          {machine.absentSince ? 'Missing from Vast.ai' : formatGpuModel(machine)}
+        </AppText>
       </View>
-      <Chip tone="accent" label="Unlock" />
     </View>
   );
 }

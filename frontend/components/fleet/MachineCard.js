@@ -25,11 +25,13 @@ import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
+const COLORS_BY_SEVERITY = { warning: 'warning', critical: 'danger' };
+
 /**
  * A live machine's card.
- * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, note?: string, reliabilitySeverity?: 'warning' | 'critical' }} props
  */
-export default function MachineCard({ machine }) {
+export default function MachineCard({ machine, note, reliabilitySeverity }) {
   const tempThresholdC = useTemperatureThreshold();
   const isOffline = machine.status === 'offline';
   const color = isOffline ? 'secondaryText' : undefined;
@@ -54,8 +56,9 @@ export default function MachineCard({ machine }) {
             )}
           </View>
         </View>
-        <Chip {...getStatusAppearance(machine.status)} />
+        <Chip {...getStatusAppearance(machine)} />
       </View>
+      {note && <AppText variant="smallLabel">{note}</AppText>}
       <Inset style={[layout.row, styles.occupancy]}>
         <OccupancySquares machine={machine} size={22} />
         <AppText variant="smallLabel" color={isOffline ? 'danger' : 'text'} style={styles.count}>
@@ -78,7 +81,7 @@ export default function MachineCard({ machine }) {
         <Stat
           label="Reliability"
           value={formatPercent(machine.reliability)}
-          color={color}
+          color={color ?? COLORS_BY_SEVERITY[reliabilitySeverity]}
           style={styles.stat}
         />
         <Stat

@@ -11,13 +11,13 @@ import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /**
- * A live machine's row in the compact list.
- * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
+ * A live machine's row in the compact list and in search results.
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, note?: string }} props
  */
-export default function MachineRow({ machine }) {
+export default function MachineRow({ machine, note }) {
   const tempThresholdC = useTemperatureThreshold();
   const isOffline = machine.status === 'offline';
-  const status = getStatusAppearance(machine.status);
+  const status = getStatusAppearance(machine);
   return (
     <View testID="machine-row" style={styles.row}>
       <View style={[layout.row, styles.line]}>
@@ -25,20 +25,29 @@ export default function MachineRow({ machine }) {
         <AppText variant="label" numberOfLines={1} style={layout.fill}>
           {machine.name}
         </AppText>
-        <Figure value={formatMoney(machine.avgEarnPerDay)} unit="/day" />
+        <Figure
+          value={formatMoney(machine.avgEarnPerDay)}
+          unit="/day"
+          color={isOffline ? 'secondaryText' : undefined}
+        />
       </View>
       <View style={[layout.row, styles.line]}>
         <OccupancySquares machine={machine} size={13} />
-        <AppText variant="caption" style={styles.occupancy}>
+        <AppText
+          variant="caption"
+          color={isOffline ? 'danger' : undefined}
+          style={styles.occupancy}
+        >
           <OccupancyText machine={machine} />
         </AppText>
         <AppText
           variant="caption"
           color={getTemperatureColor(machine.maxTempC, { isOffline, tempThresholdC })}
         >
-          {formatTemperature(machine.maxTempC)}
+          {formatTemperature(isOffline ? null : machine.maxTempC)}
         </AppText>
       </View>
+      {note && <AppText variant="caption">{note}</AppText>}
     </View>
   );
 }

@@ -19,12 +19,13 @@ const MOVE_OFFSETS = { moveUp: -1, moveDown: 1, moveToTop: -Infinity };
 /**
  * Returns what a screen reader announces for a machine, without the values that are missing.
  * @param {FleetMachine} machine
+ * @param {string} [note]
  * @returns {string}
  */
-export function describeMachine(machine) {
+export function describeMachine(machine, note) {
   if (machine.isLocked) return `${machine.name}, ${formatGpuModel(machine)}, locked, needs Premium`;
   const details = [
-    getStatusAppearance(machine.status).label,
+    getStatusAppearance(machine).label,
     formatGpuModel(machine),
     machine.verified,
     machine.status !== 'offline' && formatOccupancy(getSlotStates(machine)).replace('/', ' of '),
@@ -34,6 +35,7 @@ export function describeMachine(machine) {
     `${formatMoney(machine.pricePerHour)} per GPU-hour`,
     `averages ${formatMoney(machine.avgEarnPerHour)} per hour`,
     `${formatMoney(machine.avgEarnPerDay)} per day`,
+    note,
   ].filter((detail) => detail && !detail.includes(MISSING_VALUE));
   return [machine.name, ...details].join(', ');
 }

@@ -3,9 +3,9 @@ import { useTheme } from '@/styles/ThemeContext';
 
 /**
  * One GPU inside an `Svg`: filled when its state is known, and an outline when it is not.
- * @param {{ state: import('@/domain/fleet/fleet').SlotState, x: number, y?: number, size: number, offlineColor?: string, testID?: string }} props
+ * @param {{ state: import('@/domain/fleet/fleet').SlotState, x: number, y?: number, size: number, testID?: string }} props
  */
-export default function SlotSquare({ state, x, y = 0, size, offlineColor, testID }) {
+export default function SlotSquare({ state, x, y = 0, size, testID }) {
   const theme = useTheme();
   const fill = { rented: theme.rentedSlot, free: theme.freeSlot }[state];
   if (fill) {
@@ -13,7 +13,6 @@ export default function SlotSquare({ state, x, y = 0, size, offlineColor, testID
       <Rect testID={testID} x={x} y={y} width={size} height={size} rx={size * 0.28} fill={fill} />
     );
   }
-  const highlightColor = state === 'offline' ? offlineColor : undefined;
   return (
     <Rect
       testID={testID}
@@ -23,8 +22,8 @@ export default function SlotSquare({ state, x, y = 0, size, offlineColor, testID
       height={size - 1}
       rx={size * 0.28}
       fill="none"
-      stroke={highlightColor ?? theme.slotOutline}
-      strokeDasharray={state === 'offline' && !highlightColor ? '3 2' : undefined}
+      stroke={theme.slotOutline}
+      strokeDasharray={state === 'offline' ? '3 2' : undefined}
     />
   );
 }

@@ -3,6 +3,7 @@ const STATUS_APPEARANCES = {
   stopped: { label: 'Stopped', icon: 'pause', tone: 'neutral' },
   offline: { label: 'Offline', icon: 'cloud-offline', tone: 'danger' },
 };
+const MISSING_STATUS = { label: 'Missing', icon: 'help-circle', tone: 'warning' };
 const UNKNOWN_STATUS = { label: 'Unknown', icon: 'help', tone: 'neutral' };
 
 /** The `Chip` props of each verification state. */
@@ -13,12 +14,12 @@ export const VERIFICATION_APPEARANCES = {
 };
 
 /**
- * Returns the `Chip` props of a status. Each has its own icon, so colour is never the only cue.
- * @param {import('@rackyield/core').Machine['status']} status
+ * Returns the `Chip` props of a machine's status. Each has its own icon, so colour is never the only cue.
+ * @param {import('@/domain/fleet/fleet').LiveMachine} machine
  * @returns {{ label: string, icon: string, tone: import('@/styles/tokens').Tone }}
  */
-export function getStatusAppearance(status) {
-  return STATUS_APPEARANCES[status] ?? UNKNOWN_STATUS;
+export function getStatusAppearance({ status, absentSince }) {
+  return STATUS_APPEARANCES[status] ?? (absentSince ? MISSING_STATUS : UNKNOWN_STATUS);
 }
 
 /**

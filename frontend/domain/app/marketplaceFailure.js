@@ -1,4 +1,5 @@
 /** @import { MarketplaceError } from '@rackyield/core' */
+import { EmptyListError } from '@/domain/fleet/EmptyListError';
 
 /**
  * @typedef {object} MarketplaceFailure
@@ -51,6 +52,12 @@ const FAILURES = {
     icon: 'alert-circle',
     needsNewKey: false,
   },
+  emptyList: {
+    title: 'Vast.ai returned no machines',
+    message: 'This can be a brief fault on their side. Try again in a minute.',
+    icon: 'alert-circle',
+    needsNewKey: false,
+  },
   unreadable: {
     title: 'Unexpected answer from Vast.ai',
     message: 'Try again later. If it continues, check for an app update.',
@@ -79,10 +86,11 @@ export function isKeyRejection(error) {
  */
 export function describeMarketplaceError(error) {
   if (isKeyRejection(error)) return FAILURES.rejected;
+  if (error instanceof EmptyListError) return FAILURES.emptyList;
   if (error.kind === 'missing_permission') return FAILURES.permission;
   if (error.kind === 'two_factor_required') return FAILURES.twoFactor;
   if (error.kind === 'unauthorized') return FAILURES.refused;
   if (error.kind !== 'transient') return FAILURES.unreadable;
-  if (error.status === null) return FAILURES.offline;
+  if (error.status === null && !error.isTimeout) return FAILURES.offline;
   return error.status === 429 ? FAILURES.rateLimited : FAILURES.unavailable;
 }

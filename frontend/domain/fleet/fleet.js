@@ -10,8 +10,9 @@ import { appendNewIds } from './order';
 
 /**
  * `name` is the nickname where there is one, and `hostname` is the marketplace's name.
- * @typedef {Machine & { hostname: string, isLocked: false }} LiveMachine
- * @typedef {Pick<LiveMachine, 'id' | 'name' | 'hostname' | 'gpuName' | 'gpuCount'> & { isLocked: true }} LockedMachine
+ * `absentSince` is set while the marketplace's list lacks the machine.
+ * @typedef {Machine & { hostname: string, absentSince: string | null, isLocked: false }} LiveMachine
+ * @typedef {Pick<LiveMachine, 'id' | 'name' | 'hostname' | 'absentSince' | 'gpuName' | 'gpuCount'> & { isLocked: true }} LockedMachine
  * @typedef {LiveMachine | LockedMachine} FleetMachine
  */
 
@@ -19,7 +20,7 @@ import { appendNewIds } from './order';
  * Builds the fleet that every screen and widget shows. On the free plan only the first machine is
  * live; the others lose their readings here, so nothing downstream can expose them.
  * @param {object} inputs
- * @param {Machine[]} inputs.machines
+ * @param {(Machine & { absentSince?: string })[]} inputs.machines
  * @param {string[]} inputs.machineIds The saved order.
  * @param {Record<string, string>} inputs.nicknames
  * @param {boolean} inputs.isPremium
@@ -32,9 +33,14 @@ export function buildFleet({ machines, machineIds, nicknames, isPremium }) {
     .map((id, index) => {
       const machine = machinesById.get(id);
       const name = isNicknameVisible(nicknames[id]) ? nicknames[id] : machine.name;
-      const names = { name, hostname: machine.name };
-      if (isPremium || index === 0) return { ...machine, ...names, isLocked: false };
-      return { id, ...names, gpuName: machine.gpuName, gpuCount: machine.gpuCount, isLocked: true };
+      const identity = {
+        id,
+        name,
+        hostname: machine.name,
+        absentSince: machine.absentSince ?? null,
+      };
+      if (isPremium || index === 0) return { ...machine, ...identity, isLocked: false };
+      return { ...identity, gpuName: machine.gpuName, gpuCount: machine.gpuCount, isLocked: true };
     });
 }
 
@@ -76,7 +82,7 @@ export function getLiveMachines(fleet) {
 
 /**
  * @typedef {object} FleetSummary
- * @property {number} runningCount Machines.
+ * @property {number} offlineCount Machines.
  * @property {{ rented: number, free: number, offline: number, unknown: number }} gpuCounts
  * @property {number} totalGpuCount
  * @property {string | null} avgEarnPerDay Null when no machine reports one.
@@ -92,7 +98,7 @@ export function summarizeFleet(machines) {
   machines.flatMap(getSlotStates).forEach((slotState) => (gpuCounts[slotState] += 1));
   const averages = machines.map((machine) => machine.avgEarnPerDay).filter(Boolean);
   return {
-    runningCount: machines.filter((machine) => machine.status === 'running').length,
+    offlineCount: machines.filter((machine) => machine.status === 'offline').length,
     gpuCounts,
     totalGpuCount: machines.reduce((count, machine) => count + machine.gpus.length, 0),
     // Rounded first, so that the total equals the sum of the cards.

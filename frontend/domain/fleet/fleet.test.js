@@ -26,6 +26,7 @@ test('a locked machine keeps only its identity', () => {
     id: '2',
     name: 'b',
     hostname: 'b',
+    absentSince: null,
     gpuName: null,
     gpuCount: 1,
     isLocked: true,

@@ -1,28 +1,61 @@
+import { MINUTE_MS } from '@rackyield/core';
 import { useState } from 'react';
+import { formatPercent } from '@/domain/app/formatNumber';
+import { formatModelAndId } from '@/domain/fleet/fleet';
 import { groupByFilter } from '@/domain/fleet/fleetFilter';
 import { searchMachines } from '@/domain/fleet/searchMachines';
-import { useProblems } from '@/hooks/attention/useProblems';
+import { sortMachines } from '@/domain/fleet/sortMachines';
+import { formatFreeFrom, getFreeFrom } from '@/domain/machine/freeFrom';
+import { groupMachinesBySite } from '@/domain/sites/sites';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 import { useStoreValue } from '@/hooks/app/useRuntime';
+import { useProblems } from '@/hooks/attention/useProblems';
+import { useSites } from '@/hooks/sites/useSites';
+
+/** @typedef {ReturnType<typeof useFleetView>} FleetView */
 
 /**
- * Holds the Fleet screen's search and filter, and applies them. Neither affects the saved order.
+ * Applies the Fleet screen's search, filter, sorting and grouping. None affects the saved order.
  * @param {import('@/domain/fleet/fleet').FleetMachine[]} machines
  */
 export function useFleetView(machines) {
-  const prefersCompactList = useStoreValue('preferences', (state) => state.isCompactList);
+  const preferences = useStoreValue('preferences', (state) => state);
+  const sites = useSites();
+  const problems = useProblems();
+  const currentTime = useCurrentTime(MINUTE_MS);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [isFieldFocused, setIsFieldFocused] = useState(false);
   const [query, setQuery] = useState('');
   const [chosenFilter, setFilter] = useState('all');
-  const problemMachineIds = new Set(useProblems().map((problem) => problem.machineId));
 
   // A fleet of one has no controls to leave these modes with.
-  const isSearching = isSearchOpen && machines.length > 1;
-  const isCompact = prefersCompactList && machines.length > 1;
-  const hasFilters = isSearching || isCompact;
-  const filter = hasFilters ? chosenFilter : 'all';
-  const matches = isSearching ? searchMachines(machines, query) : machines;
-  const machinesByFilter = groupByFilter(matches, problemMachineIds);
+  const hasControls = machines.length > 1;
+  // A locked machine has no readings, so "Offline 0" or a sorted list would be false.
+  const hasAllReadings = machines.every((machine) => !machine.isLocked);
+  const isSearching = hasControls && isSearchOpen;
+  const isCompact = hasControls && preferences.isCompactList;
+  const isGrouped = hasControls && preferences.isGroupedBySite && sites.length > 0;
+  const sorting = hasControls && hasAllReadings ? preferences.fleetSorting : 'order';
+  const filter = isSearching && hasAllReadings ? chosenFilter : 'all';
+
+  const sortedMachines = sortMachines(machines, sorting, currentTime);
+  const machinesByFilter = groupByFilter(
+    searchMachines(sortedMachines, isSearching ? query : ''),
+    new Set(problems.map((problem) => problem.machineId)),
+  );
+  // Groups would separate the best search result from the top of the list.
+  const groups =
+    isGrouped && !isSearching
+      ? groupMachinesBySite(sites, sortedMachines)
+      : [{ site: null, name: null, machines: machinesByFilter[filter] }];
+
+  // The value that explains a machine's position, where its card or row does not show it.
+  function getNote(machine) {
+    if (isSearching) return formatModelAndId(machine);
+    if (sorting === 'freeFrom')
+      return formatFreeFrom(getFreeFrom(machine, currentTime), currentTime);
+    const showsReliability = sorting === 'reliability' && isCompact;
+    return showsReliability ? `Reliability ${formatPercent(machine.reliability)}` : undefined;
+  }
 
   function clearFilters() {
     setQuery('');
@@ -32,19 +65,23 @@ export function useFleetView(machines) {
   function toggleSearch() {
     clearFilters();
     setIsSearchOpen(!isSearching);
-    // The field opens with the focus, and the list is sized for typing from its first render.
-    setIsFieldFocused(!isSearching);
   }
 
   return {
+    hasControls,
+    hasAllReadings,
     isSearching,
-    isTyping: isSearching && isFieldFocused,
     isCompact,
-    hasFilters,
+    isGrouped,
+    sorting,
     query,
     filter,
     machinesByFilter,
-    setIsFieldFocused,
+    groups,
+    showsRows: isSearching || isCompact,
+    showsSavedOrder: !isSearching && !isGrouped && sorting === 'order',
+    reliabilityProblems: problems.filter((problem) => problem.kind === 'reliability_drop'),
+    getNote,
     setQuery,
     setFilter,
     clearFilters,

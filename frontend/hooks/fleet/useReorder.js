@@ -36,7 +36,10 @@ export function useReorder() {
   }
 
   function reorderMachines(machines) {
-    const keepsLiveMachine = machines[0].id === stores.fleet.getState().machines?.[0]?.id;
+    const savedMachines = stores.fleet.getState().machines ?? [];
+    // A long press without a move also ends a drag.
+    if (machines.every((machine, index) => machine.id === savedMachines[index]?.id)) return;
+    const keepsLiveMachine = machines[0].id === savedMachines[0]?.id;
     if (keepsLiveMachine || selectIsPremium(stores.plan.getState())) {
       saveOrder(machines);
       return;

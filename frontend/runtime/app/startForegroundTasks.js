@@ -2,13 +2,20 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { retryFailedWrites } from '@/stores/loadStores';
 import { startFleetRefresh } from '@/runtime/fleet/fleetQuery';
+import { startVisitTracking } from '@/runtime/fleet/startVisitTracking';
 import { startPlanSync } from '@/runtime/premium/planSync';
 import { startRegistrationSync } from '@/runtime/alerts/registrationSync';
 import { discardOrphanedKey, restoreSession } from '@/runtime/auth/authentication';
 import { startUptimeImport } from '@/runtime/uptime/uptimeImport';
 
 // Each takes the session, and returns its stop function or a list of them.
-const SESSION_TASKS = [startFleetRefresh, startPlanSync, startRegistrationSync, startUptimeImport];
+const SESSION_TASKS = [
+  startFleetRefresh,
+  startVisitTracking,
+  startPlanSync,
+  startRegistrationSync,
+  startUptimeImport,
+];
 
 /**
  * Starts the work that runs only while the user interface exists. Tasks learn of a resume or a

@@ -4,7 +4,7 @@ import { isKeyRejection } from '@/domain/app/marketplaceFailure';
 import { createQueryClient, deleteCachedQueries } from '@/runtime/app/queryCache';
 import { FLEET_QUERY_KEY } from '@/runtime/fleet/fleetQuery';
 import { resetStores } from '@/stores/loadStores';
-import { RETAINED_STORE_NAME } from '@/stores/storeDefinitions';
+import { ACCOUNT_STORE_NAMES, RETAINED_STORE_NAME } from '@/stores/storeDefinitions';
 import { createSession } from './createSession';
 
 const CREDENTIAL_RECORD = 'credential';
@@ -99,6 +99,7 @@ export async function connectKey(runtime, apiKey, signal) {
   await services.keychain.saveKey(apiKey);
   disposeSession(runtime);
   stores.credential.setState(credential);
+  resetStores(stores, ACCOUNT_STORE_NAMES);
   const session = createSession(runtime, apiKey, createQueryClient());
   session.queryClient.setQueryData(FLEET_QUERY_KEY, response);
   setSession(runtime, session);

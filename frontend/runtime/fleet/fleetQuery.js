@@ -1,6 +1,7 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import { MINUTE_MS, retryAfterRateLimit, SECOND_MS } from '@rackyield/core';
 import { hashKey } from '@tanstack/react-query';
+import { EmptyListError } from '@/domain/fleet/EmptyListError';
 import { getRefreshOptions } from '@/runtime/app/createBackoff';
 import { observeQuery } from '@/runtime/app/queryCache';
 
@@ -13,7 +14,22 @@ const FRESH_DURATION_MS = 5 * SECOND_MS;
  * Defines the machine list query, whose data is `{ machines, fetchedAt }`.
  * @param {Session} session
  */
-export function defineFleetQuery({ queryClient, services, backoffs, apiKey, assertActive }) {
+export function defineFleetQuery({
+  queryClient,
+  services,
+  stores,
+  backoffs,
+  apiKey,
+  assertActive,
+}) {
+  // A marketplace fault can empty the list, so the first empty one fails and is requested again.
+  function rejectFirstEmptyList(response) {
+    const hadMachines = queryClient.getQueryData(FLEET_QUERY_KEY)?.machines.length > 0;
+    const isConfirmed = stores.fleet.getState().error instanceof EmptyListError;
+    if (response.machines.length === 0 && hadMachines && !isConfirmed) throw new EmptyListError();
+    return response;
+  }
+
   queryClient.setQueryDefaults(FLEET_QUERY_KEY, {
     meta: { persist: true },
     // The fleet store shares objects by machine id, which is stable when the list's order is not.
@@ -23,7 +39,7 @@ export function defineFleetQuery({ queryClient, services, backoffs, apiKey, asse
       const fetchMachines = () => services.marketplace.fetchMachines({ apiKey, signal });
       // The refresh after a push collides with the server's poll of the same account.
       const request = retryAfterRateLimit(fetchMachines, { signal, requiresRetryAfter: true });
-      return backoffs.machines.recordOutcome(request, signal);
+      return backoffs.machines.recordOutcome(request.then(rejectFirstEmptyList), signal);
     },
   });
 }

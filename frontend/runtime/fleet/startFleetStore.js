@@ -1,44 +1,60 @@
+import { hashKey } from '@tanstack/react-query';
 import { buildFleet, reuseUnchangedMachines } from '@/domain/fleet/fleet';
+import { listAbsentMachines, updateKnownMachines } from '@/domain/fleet/knownMachines';
 import { appendNewIds } from '@/domain/fleet/order';
+import { onQuerySuccess } from '@/runtime/app/queryCache';
+import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
 import { selectIsPremium } from '@/stores/storeDefinitions';
 import { FLEET_QUERY_HASH, FLEET_QUERY_KEY } from './fleetQuery';
 
+const PROBLEMS_QUERY_HASH = hashKey(PROBLEMS_QUERY_KEY);
+
 /**
- * Keeps the fleet store equal to the last machine list in the user's order, under the user's plan.
+ * Keeps the fleet store equal to the last machine list and the machines that it has dropped, in the
+ * user's order and under the user's plan.
  * @param {import('@/runtime/auth/createSession').Session} session
  * @returns {(() => void)[]} The functions that stop it and empty the store.
  */
 export function startFleetStore({ queryClient, stores }) {
   let lastResponse;
 
-  function updateMachines() {
-    const machines = lastResponse
-      ? reuseUnchangedMachines(
-          stores.fleet.getState().machines,
-          buildFleet({
-            machines: lastResponse.machines,
-            machineIds: stores.order.getState().machineIds,
-            nicknames: stores.nicknames.getState().byMachineId,
-            isPremium: selectIsPremium(stores.plan.getState()),
-          }),
-        )
-      : null;
-    stores.fleet.setState({ machines, fetchedAt: lastResponse?.fetchedAt ?? null });
+  function listMachines() {
+    return [...listAbsentMachines(stores.knownMachines.getState()), ...lastResponse.machines];
   }
 
-  // Saving ids as they appear keeps the marketplace's own order from moving cards later.
-  function saveNewMachineIds() {
+  function updateFleet() {
+    if (!lastResponse) return;
+    const machines = buildFleet({
+      machines: listMachines(),
+      machineIds: stores.order.getState().machineIds,
+      nicknames: stores.nicknames.getState().byMachineId,
+      isPremium: selectIsPremium(stores.plan.getState()),
+    });
+    stores.fleet.setState((fleet) => ({
+      machines: reuseUnchangedMachines(fleet.machines, machines),
+      runningCount: lastResponse.machines.filter(({ status }) => status === 'running').length,
+      fetchedAt: lastResponse.fetchedAt,
+    }));
+  }
+
+  function recordMachines() {
+    if (!lastResponse) return;
+    const { isRegistered } = stores.alerts.getState();
+    const outages = (isRegistered && queryClient.getQueryData(PROBLEMS_QUERY_KEY)?.outages) || [];
+    stores.knownMachines.setState((known) => updateKnownMachines(known, lastResponse, outages));
+    // Saving ids as they appear keeps the marketplace's own order from moving cards later.
     const savedIds = stores.order.getState().machineIds;
-    const listedIds = lastResponse?.machines.map((machine) => machine.id) ?? [];
-    const machineIds = appendNewIds(savedIds, listedIds);
+    const machineIds = appendNewIds(
+      savedIds,
+      listMachines().map(({ id }) => id),
+    );
     if (machineIds !== savedIds) stores.order.setState({ machineIds });
   }
 
   function applyQueryState({ data, error, fetchStatus }) {
     if (data !== lastResponse) {
       lastResponse = data;
-      updateMachines();
-      saveNewMachineIds();
+      recordMachines();
     }
     // A retry clears the query's error; the store keeps it until the retry has an outcome.
     if (fetchStatus === 'idle' && error !== stores.fleet.getState().error) {
@@ -46,19 +62,21 @@ export function startFleetStore({ queryClient, stores }) {
     }
   }
 
-  const restoredState = queryClient.getQueryState(FLEET_QUERY_KEY);
-  if (isMachineList(restoredState?.data)) applyQueryState(restoredState);
-  else queryClient.removeQueries({ queryKey: FLEET_QUERY_KEY });
-
-  return [
+  const inputStores = [stores.knownMachines, stores.order, stores.nicknames, stores.plan];
+  const stopFunctions = [
+    ...inputStores.map((store) => store.subscribe(updateFleet)),
     queryClient.getQueryCache().subscribe(({ type, query }) => {
       if (type === 'updated' && query.queryHash === FLEET_QUERY_HASH) applyQueryState(query.state);
     }),
-    ...[stores.order, stores.nicknames, stores.plan].map((store) =>
-      store.subscribe(updateMachines),
-    ),
+    onQuerySuccess(queryClient, ({ queryHash }) => {
+      if (queryHash === PROBLEMS_QUERY_HASH) recordMachines();
+    }),
     () => stores.fleet.setState(stores.fleet.getInitialState()),
   ];
+  const restoredState = queryClient.getQueryState(FLEET_QUERY_KEY);
+  if (isMachineList(restoredState?.data)) applyQueryState(restoredState);
+  else queryClient.removeQueries({ queryKey: FLEET_QUERY_KEY });
+  return stopFunctions;
 }
 
 function isMachineList(data) {

@@ -12,6 +12,15 @@ export async function searchFleet(page, query) {
   await page.getByLabel('Search machines').fill(query);
 }
 
+/** Selects options of Fleet's view menu by their labels, and closes it. */
+export async function chooseView(page, ...labels) {
+  await page.getByLabel('View options').click();
+  for (const name of labels) {
+    await page.getByRole(name === 'Group by site' ? 'switch' : 'radio', { name }).click();
+  }
+  await page.getByRole('button', { name: 'Done' }).click();
+}
+
 async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return [x + width / 2, y + height / 2];

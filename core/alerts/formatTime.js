@@ -2,24 +2,40 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
 
 const TIME_OF_DAY_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 
+// A phone without a named zone reports its offset. `Intl` accepts no such form on Node 20.
+const OFFSET_ZONE_PATTERN = /^(?:GMT|UTC)?([+-])(0?\d|1[0-8])(?::?([0-5]\d))?$/i;
+
 // Constructing a formatter costs far more than using one.
 const timeOfDayFormatters = new Map();
 
 /**
  * Formats the wall-clock time as `HH:MM`.
  * @param {Date} time
- * @param {string} [timeZone] IANA name.
+ * @param {string} [timeZone] IANA name, or a fixed offset such as `GMT+05:30`.
  * @returns {string}
  * @throws {RangeError} If `timeZone` is unknown.
  */
 export function formatTimeOfDay(time, timeZone = 'UTC') {
+  const { zoneName, shiftedTime } = resolveTimeZone(time, timeZone);
   // Zone names are case-insensitive; one key per zone bounds the cache.
-  const cacheKey = timeZone.toLowerCase();
+  const cacheKey = zoneName.toLowerCase();
   if (!timeOfDayFormatters.has(cacheKey)) {
-    const formatter = new Intl.DateTimeFormat('en-GB', { ...TIME_OF_DAY_OPTIONS, timeZone });
+    const formatter = new Intl.DateTimeFormat('en-GB', {
+      ...TIME_OF_DAY_OPTIONS,
+      timeZone: zoneName,
+    });
     timeOfDayFormatters.set(cacheKey, formatter);
   }
-  return timeOfDayFormatters.get(cacheKey).format(time);
+  return timeOfDayFormatters.get(cacheKey).format(shiftedTime);
+}
+
+// Returns a zone that `Intl` knows, and the time at which its clock reads as `timeZone` does at `time`.
+function resolveTimeZone(time, timeZone) {
+  const [, sign, hours, minutes = 0] = OFFSET_ZONE_PATTERN.exec(timeZone) ?? [];
+  if (!sign) return { zoneName: timeZone, shiftedTime: time };
+  const offsetMs =
+    (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+  return { zoneName: 'UTC', shiftedTime: new Date(time.getTime() + offsetMs) };
 }
 
 /**
@@ -32,8 +48,9 @@ export function formatTimeOfDay(time, timeZone = 'UTC') {
 export function formatEventTime(time, { timeZone, currentTime }) {
   const timeOfDay = `${formatTimeOfDay(time, timeZone)}${timeZone ? '' : ' UTC'}`;
   if (currentTime.getTime() - time.getTime() <= 12 * HOUR_MS) return timeOfDay;
-  const dateOptions = { month: 'short', day: 'numeric', timeZone: timeZone ?? 'UTC' };
-  return `${time.toLocaleDateString('en-US', dateOptions)}, ${timeOfDay}`;
+  const { zoneName, shiftedTime } = resolveTimeZone(time, timeZone ?? 'UTC');
+  const dateOptions = { month: 'short', day: 'numeric', timeZone: zoneName };
+  return `${shiftedTime.toLocaleDateString('en-US', dateOptions)}, ${timeOfDay}`;
 }
 
 /**

@@ -33,3 +33,18 @@ test('an event over 12 hours old also has its local date', () => {
 test('a time without a zone is labelled UTC', () => {
   assert.equal(formatAfter(0), '23:05 UTC');
 });
+
+for (const [timeZone, expected] of [
+  ['GMT+05:30', 'Mar 11, 04:35'],
+  ['GMT-03:30', 'Mar 10, 19:35'],
+  ['UTC+1', 'Mar 11, 00:05'],
+  ['+0545', 'Mar 11, 04:50'],
+  ['Etc/GMT+5', 'Mar 10, 18:05'],
+]) {
+  test(`23:05 UTC in the fixed zone ${timeZone} is ${expected}`, () =>
+    assert.equal(formatAfter(DAY_MS, timeZone), expected));
+}
+
+test('an offset that no place has is rejected', () => {
+  assert.throws(() => formatAfter(0, 'GMT+25:00'), RangeError);
+});

@@ -5,7 +5,6 @@ import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import axios from 'axios';
 import { getApiKey } from '../benchmark/fleets.js';
 import { runWithClient } from '../src/database/databases.js';
-import { PUSH_QUEUE } from '../src/jobs/jobQueue.js';
 import { TEMP_THRESHOLD_C } from './alertModel.js';
 import { comparePushes } from './comparePushes.js';
 import { createRandom } from './createRandom.js';
@@ -95,9 +94,7 @@ async function waitForDrain({ cluster, marketplace }) {
     while (Date.now() - startedAtMs < DRAIN_TIMEOUT_MS) {
       await sleep(SECOND_MS);
       if (!marketplace.pollsByKey.every(isKeyCurrent)) continue;
-      const { rowCount } = await client.query('SELECT FROM pgboss.job WHERE name = $1', [
-        PUSH_QUEUE,
-      ]);
+      const { rowCount } = await client.query('SELECT FROM pending_push');
       if (rowCount === 0) return true;
     }
     return false;

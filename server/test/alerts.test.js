@@ -21,6 +21,7 @@ test('2/4 to 3/4 sends one push, to the registered token', async () => {
     {
       pushToken: host.pushToken,
       apnsEnvironment: 'sandbox',
+      fcmMessageType: 'notification',
       collapseId: server.pushes[0].collapseId,
       expiresAt: new Date('2027-03-10T18:00:30.000Z'),
       message: {
@@ -140,6 +141,7 @@ describe('GET /problems', () => {
     assert.deepEqual(server.listPushKinds(), ['deverified']);
     assert.deepEqual(await host.readJson('/problems'), {
       checkedAt: '2027-03-10T12:02:00.000Z',
+      outages: [],
       problems: [
         {
           machineId: '101',

@@ -168,7 +168,7 @@ test('a registration that is deleted during a poll gets no push and leaves no ro
 test('the state does not advance if its push cannot be enqueued', async () => {
   const host = await server.registerHost();
   host.setMachine(RENTED);
-  const dropConstraint = await addConstraint('pgboss.job', 'false');
+  const dropConstraint = await addConstraint('pending_push', 'false');
   await server.runPollCycle();
   await dropConstraint();
 

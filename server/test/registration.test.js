@@ -83,8 +83,22 @@ describe('PUT /registration', () => {
 
     assert.deepEqual(
       [status, body.message],
-      [400, 'alertSettings.timeZone must be an IANA time zone'],
+      [400, 'alertSettings.timeZone must be an IANA time zone or an offset such as GMT+05:30'],
     );
+  });
+
+  test('applies quiet hours in a zone that is a fixed offset', async () => {
+    // The clock is at 12:00 UTC.
+    const quietHours = { enabled: true, start: '17:30', end: '17:45' };
+    const host = await server.registerHost({
+      alertSettings: { quietHours, timeZone: 'GMT+05:30' },
+    });
+    host.setMachine({ gpu_occupancy: 'D D D x ' });
+
+    await server.runPollCycle();
+
+    const [{ message }] = server.pushes;
+    assert.deepEqual([message.silent, message.body.slice(-5)], [true, '17:30']);
   });
 
   const KEY_FAILURES = [

@@ -109,7 +109,7 @@ test('an unexpected error that holds the request leaks nothing', async () => {
   assertCleanLog(host, 'Request failed');
 });
 
-test('a sender that throws with the push token leaks nothing to the log or the job', async () => {
+test('a sender that throws with the push token leaks nothing to the log or the queue', async () => {
   const host = await server.registerHost();
   server.dependencies.pushSenders.ios = {
     send: (push) => Promise.reject(createLeakingError(push)),
@@ -118,7 +118,7 @@ test('a sender that throws with the push token leaks nothing to the log or the j
 
   await server.pushWorker.deliverDuePushes();
 
-  assertCleanLog(host, 'Push job failed');
+  assertCleanLog(host, 'Push attempt failed');
   assertNoSecret(await dumpDatabase(), host);
 });
 

@@ -185,12 +185,13 @@ test('startServer names MIGRATE_ON_START when the database has no schema', async
   await assert.rejects(startPromise, { name: 'ConfigError', message: /^MIGRATE_ON_START/ });
 });
 
-for (const loopName of ['push', 'prune']) {
+for (const [loopName, table, column] of [
+  ['push', 'pending_push', 'subjects'],
+  ['prune', 'pgboss.job', 'started_on'],
+]) {
   test(`a failing queue query is logged by the ${loopName} loop`, async () => {
-    await server.queryRows('ALTER TABLE pgboss.job RENAME started_on TO renamed');
-    server.addCleanup(() =>
-      server.queryRows('ALTER TABLE pgboss.job RENAME renamed TO started_on'),
-    );
+    await server.queryRows(`ALTER TABLE ${table} RENAME ${column} TO renamed`);
+    server.addCleanup(() => server.queryRows(`ALTER TABLE ${table} RENAME renamed TO ${column}`));
 
     await startRunningServer();
 

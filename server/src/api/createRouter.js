@@ -5,8 +5,14 @@ import { readEventPage } from '../events/eventQueries.js';
 import { readFleetHistory, readMachineHistory } from '../history/readHistory.js';
 import { createPush, enqueuePushes } from '../push/enqueuePushes.js';
 import { deleteInstallation } from '../registrations/deleteRegistrations.js';
-import { findRegistration, readAlertState } from '../registrations/registrationQueries.js';
+import {
+  findReadableMachines,
+  findRegistration,
+  listRegisteredMachineIds,
+  readAlertState,
+} from '../registrations/registrationQueries.js';
 import { saveRegistration } from '../registrations/saveRegistration.js';
+import { checkSubscriptionNow } from '../subscriptions/checkDueSubscriptions.js';
 import { readMonthlyUptimeJson } from '../uptime/uptimeQueries.js';
 import { ApiError } from './ApiError.js';
 import { createRateLimiter } from './middleware.js';
@@ -19,7 +25,7 @@ const TEST_ALERTS_PER_MINUTE = 6;
  * @returns {Router}
  */
 export function createRouter(services) {
-  const { pool, jobQueue, clock, config } = services;
+  const { pool, clock, config } = services;
   const router = Router();
   const limitRegistrations = createRateLimiter(config.registrationsPerMinute);
   const limitTestAlerts = createRateLimiter(TEST_ALERTS_PER_MINUTE, (request, response) =>
@@ -43,8 +49,16 @@ export function createRouter(services) {
   });
 
   router.delete('/registration', async (request, response) => {
-    await deleteInstallation(pool, response.locals.installationHash);
+    const { keepHistory } = request.query;
+    await deleteInstallation(services, response.locals.installationHash, { keepHistory });
     response.status(204).end();
+  });
+
+  router.post('/subscription-check', limitRegistrations, async (request, response) => {
+    const { id } = await requireRegistration(response);
+    const status = await checkSubscriptionNow(services, id);
+    if (status === 'unconfirmed') throw new ApiError('store_unavailable');
+    response.json({ isEntitled: status === 'entitled' });
   });
 
   router.post('/test-alert', limitTestAlerts, async (request, response) => {
@@ -52,22 +66,26 @@ export function createRouter(services) {
     if (deliveryError === 'invalid_token') throw new ApiError('push_token_disabled');
     const currentTime = clock.now();
     const message = createNoticeMessage({ kind: 'test', alertSettings, currentTime });
-    await enqueuePushes(pool, jobQueue, [createPush({ registrationId: id, message, currentTime })]);
+    await enqueuePushes(pool, [createPush({ registrationId: id, message, currentTime })]);
     response.status(202).end();
   });
 
   router.get('/uptime', async (request, response) => {
-    const { keyId } = await requireRegistration(response);
+    const machines = await findReadableMachines(pool, response.locals.installationHash);
+    if (!machines) throw new ApiError('not_registered');
     const { month, machineId, includeSlots } = request.query;
-    const json = await readMonthlyUptimeJson(pool, { keyId, month, machineId, includeSlots });
+    const json = await readMonthlyUptimeJson(pool, { ...machines, month, machineId, includeSlots });
     response.type('json').send(json);
   });
 
   router.get('/history', async (request, response) => {
-    const { keyId } = await requireRegistration(response);
+    const { id } = await requireRegistration(response);
+    const machineIds = await listRegisteredMachineIds(pool, id);
     const { range, machineId } = request.query;
     const readHistory = machineId ? readMachineHistory : readFleetHistory;
-    response.json(await readHistory(pool, { keyId, machineId, range, currentTime: clock.now() }));
+    response.json(
+      await readHistory(pool, { machineIds, machineId, range, currentTime: clock.now() }),
+    );
   });
 
   router.get('/problems', async (request, response) => {

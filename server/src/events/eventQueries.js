@@ -21,7 +21,8 @@ export async function insertEvents(database, events) {
 }
 
 /**
- * Reads one page of a registration's events, newest first, as the API's `EventPage`.
+ * Reads one page of events, newest first, as the API's `EventPage`. It includes the events of the
+ * installation's ended registrations that have a machine in common with this one.
  * @param {Database} database
  * @param {object} query
  * @param {string} query.registrationId
@@ -32,12 +33,23 @@ export async function insertEvents(database, events) {
 export async function readEventPage(database, { registrationId, machineId, cursor, limit }) {
   const [cursorMs, cursorId] = cursor?.split('-') ?? [];
   const { rows } = await database.query(
-    `SELECT id, kind, machine_id AS "machineId", machine_name AS "machineName",
+    `WITH source AS (
+       SELECT $1::bigint AS id
+       UNION ALL
+       SELECT id FROM ended_registration
+       WHERE installation_hash = (SELECT installation_hash FROM registration WHERE id = $1)
+         AND EXISTS (
+           SELECT unnest(machine_ids)
+           INTERSECT SELECT machine_id FROM registration_machine WHERE registration_id = $1)
+     )
+     SELECT event.id, kind, machine_id AS "machineId", machine_name AS "machineName",
        occurred_at AS "occurredAt", details
-     FROM machine_event
-     WHERE registration_id = $1 AND ($2::text IS NULL OR machine_id = $2)
-       AND (occurred_at, id) < ($3, $4)
-     ORDER BY occurred_at DESC, id DESC LIMIT $5`,
+     FROM source, LATERAL (
+       SELECT * FROM machine_event
+       WHERE registration_id = source.id AND ($2::text IS NULL OR machine_id = $2)
+         AND (occurred_at, id) < ($3, $4)
+       ORDER BY occurred_at DESC, id DESC LIMIT $5) AS event
+     ORDER BY occurred_at DESC, event.id DESC LIMIT $5`,
     [
       registrationId,
       machineId,

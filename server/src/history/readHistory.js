@@ -28,12 +28,12 @@ const TOTALS_SQL_BY_STEP = {
 const getStartDate = (axis) => axis.startsAt.slice(0, 10);
 
 /**
- * Reads one machine's history. A machine that the key does not list has only gaps.
+ * Reads one machine's history. A machine that is not in `machineIds` has only gaps.
  * @param {Database} database
- * @param {{ keyId: string, machineId: string, range: HistoryRange, currentTime: Date }} query
+ * @param {{ machineIds: string[], machineId: string, range: HistoryRange, currentTime: Date }} query
  * @returns {Promise<ReturnType<typeof buildMachineHistory>>}
  */
-export async function readMachineHistory(database, { keyId, machineId, range, currentTime }) {
+export async function readMachineHistory(database, { machineIds, machineId, range, currentTime }) {
   const axis = getHistoryAxis({ range, currentTime });
   const { rows } = await database.query(
     `SELECT start_ms AS "startMs", total_samples AS "totalSamples",
@@ -42,34 +42,33 @@ export async function readMachineHistory(database, { keyId, machineId, range, cu
        temp_samples AS "tempSamples", temp_sum AS "tempSum", max_temp_c AS "maxTempC",
        reliability, price_per_hour AS "pricePerHour"
      FROM (${TOTALS_SQL_BY_STEP[axis.stepMs]}) AS totals
-     WHERE machine_id = $2 AND date >= $3
-       AND EXISTS (SELECT FROM marketplace_key WHERE id = $1 AND $2 = ANY (machine_ids))`,
-    [keyId, machineId, getStartDate(axis)],
+     WHERE machine_id = $2 AND date >= $3 AND $2 = ANY ($1::text[])`,
+    [machineIds, machineId, getStartDate(axis)],
   );
   return buildMachineHistory(axis, rows);
 }
 
 /**
- * Reads the occupancy of the machines that a key lists, by GPU model. A day that was recorded
+ * Reads the occupancy of the given machines, by GPU model. A day that was recorded
  * without a model counts towards the machine's latest one.
  * @param {Database} database
- * @param {{ keyId: string, range: HistoryRange, currentTime: Date }} query
+ * @param {{ machineIds: string[], range: HistoryRange, currentTime: Date }} query
  * @returns {Promise<ReturnType<typeof buildFleetHistory>>}
  */
-export async function readFleetHistory(database, { keyId, range, currentTime }) {
+export async function readFleetHistory(database, { machineIds, range, currentTime }) {
   const axis = getHistoryAxis({ range, isFleet: true, currentTime });
   const { rows } = await database.query(
     `WITH listed AS MATERIALIZED (
        SELECT listed_id, (
          SELECT gpu_name FROM uptime_day WHERE machine_id = listed_id AND gpu_name IS NOT NULL
          ORDER BY date DESC LIMIT 1) AS latest_gpu_name
-       FROM marketplace_key, unnest(machine_ids) AS listed_id WHERE id = $1
+       FROM unnest($1::text[]) AS listed_id
      )
      SELECT coalesce(gpu_name, latest_gpu_name) AS "gpuName", start_ms AS "startMs",
        sum(rented_slot_sum)::int AS "rentedSlotSum", sum(known_slot_sum)::int AS "knownSlotSum"
      FROM listed JOIN (${TOTALS_SQL_BY_STEP[axis.stepMs]}) AS totals ON machine_id = listed_id
      WHERE date >= $2 GROUP BY 1, 2`,
-    [keyId, getStartDate(axis)],
+    [machineIds, getStartDate(axis)],
   );
   return buildFleetHistory(axis, rows);
 }

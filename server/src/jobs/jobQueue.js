@@ -1,42 +1,35 @@
 /** @import { Database } from '../database/pool.js' */
 import PgBoss from 'pg-boss';
 
-export const PUSH_QUEUE = 'push';
 export const SUBSCRIPTION_CHECK_QUEUE = 'check-subscriptions';
 export const PRUNE_QUEUE = 'prune';
 
 // pg-boss retries a job that is still active after `expireInSeconds`, which covers a killed process.
 const QUEUE_OPTIONS = {
-  [PUSH_QUEUE]: { expireInSeconds: 45, retryLimit: 100 },
   [SUBSCRIPTION_CHECK_QUEUE]: { expireInSeconds: 300, retryLimit: 0 },
   [PRUNE_QUEUE]: { expireInSeconds: 3600, retryLimit: 2 },
 };
 
-/**
- * Adapts a pool or a transaction's client to pg-boss's `db` option.
- * @param {Database} database
- * @returns {PgBoss.Db}
- */
-export function toJobDatabase(database) {
+// Adapts a pool or a client to pg-boss's `db` option.
+function toJobDatabase(database) {
   return { executeSql: (text, values) => database.query(text, values) };
 }
 
 /**
- * Takes due jobs from a queue. pg-boss's `fetch` reports a failed query as an empty queue, so this
+ * Takes at most one due job from a queue. pg-boss's `fetch` reports a failed query as an empty queue, so this
  * captures the error through the `db` option and rejects with it.
  * @param {{ pool: import('pg').Pool, jobQueue: PgBoss }} services
  * @param {string} queueName
- * @param {number} [batchSize]
  * @returns {Promise<PgBoss.Job[]>}
  */
-export async function fetchJobs({ pool, jobQueue }, queueName, batchSize = 1) {
+export async function fetchJobs({ pool, jobQueue }, queueName) {
   let queryError;
   const executeSql = (text, values) =>
     pool.query(text, values).catch((error) => {
       queryError = error;
       throw error;
     });
-  const jobs = await jobQueue.fetch(queueName, { batchSize, db: { executeSql } });
+  const jobs = await jobQueue.fetch(queueName, { db: { executeSql } });
   if (queryError) throw queryError;
   return jobs;
 }
@@ -69,7 +62,7 @@ export function startJobQueue({ pool, logger }) {
     db: toJobDatabase(pool),
     migrate: false,
     schedule: false,
-    maintenanceIntervalSeconds: 5,
+    maintenanceIntervalSeconds: 60,
     // A completed job is what keeps other processes from repeating a daily one.
     archiveCompletedAfterSeconds: 25 * 3600,
     deleteAfterHours: 1,

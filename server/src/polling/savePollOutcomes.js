@@ -12,11 +12,11 @@ import { dropRegistrations } from '../registrations/deleteRegistrations.js';
  * Saves a batch of outcomes in one transaction, so a crash cannot separate a state change from its
  * push. An outcome whose lease another process has taken is discarded. Saving twice is harmless,
  * because the first commit releases the leases.
- * @param {Pick<Services, 'pool' | 'jobQueue'>} services
+ * @param {Pick<Services, 'pool'>} services
  * @param {PollOutcome[]} outcomes
  * @returns {Promise<void>}
  */
-export function savePollOutcomes({ pool, jobQueue }, outcomes) {
+export function savePollOutcomes({ pool }, outcomes) {
   return runTransaction(pool, async (client) => {
     const leased = await releaseLeases(client, outcomes);
     const updates = await updateAlertStates(
@@ -34,9 +34,9 @@ export function savePollOutcomes({ pool, jobQueue }, outcomes) {
     );
     await insertEvents(client, events);
     await addSamples(client, samples);
-    await enqueuePushes(client, jobQueue, [...notices, ...alertPushes]);
+    await enqueuePushes(client, [...notices, ...alertPushes]);
     for (const { key, completedAt } of leased.filter(({ isKeyDropped }) => isKeyDropped)) {
-      await dropRegistrations(client, jobQueue, {
+      await dropRegistrations(client, {
         registrations: key.registrations,
         kind: 'key_rejected',
         currentTime: completedAt,

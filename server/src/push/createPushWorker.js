@@ -1,26 +1,33 @@
 /** @import { Services } from '../createServices.js' */
+import { SECOND_MS } from '@rackyield/core';
 import { createTaskSet } from '../jobs/createTaskSet.js';
-import { fetchJobs, PUSH_QUEUE } from '../jobs/jobQueue.js';
 import { startLoop } from '../jobs/startLoop.js';
 import { deliverPush } from './deliverPush.js';
+import { claimDuePushes, PUSH_LEASE_DURATION_MS } from './pushQueries.js';
 
 const FETCH_INTERVAL_MS = 250;
 const BATCH_SIZE = 50;
 const MAX_CONCURRENT_DELIVERIES = 500;
+// Leaves the sender's timeouts room to end an attempt before another process may take the push.
+const MAX_CLAIM_DURATION_MS = PUSH_LEASE_DURATION_MS - 25 * SECOND_MS;
 
 /**
- * Creates the consumer of the push queue. Deliveries run concurrently, so a slow one delays no other.
+ * Creates the consumer of the push queue. Registrations are served concurrently, so a slow one
+ * delays no other.
  * @param {Services} services
  */
 export function createPushWorker(services) {
-  const { logger } = services;
-  const deliveries = createTaskSet((error) => logger.error({ err: error }, 'Push job failed'));
+  const { pool, clock, logger } = services;
+  const deliveries = createTaskSet((error) => logger.error({ err: error }, 'Push attempt failed'));
 
   async function startDeliveries() {
-    const batchSize = Math.min(BATCH_SIZE, MAX_CONCURRENT_DELIVERIES - deliveries.countTasks());
-    const jobs = batchSize > 0 ? await fetchJobs(services, PUSH_QUEUE, batchSize) : [];
-    for (const job of jobs) deliveries.addTask(deliverPush(services, job));
-    return jobs.length;
+    const limit = Math.min(BATCH_SIZE, MAX_CONCURRENT_DELIVERIES - deliveries.countTasks());
+    if (limit === 0) return 0;
+    const claimStartMs = performance.now();
+    const pushes = await claimDuePushes(pool, { currentTime: clock.now(), limit });
+    if (performance.now() - claimStartMs > MAX_CLAIM_DURATION_MS) return 0;
+    for (const push of pushes) deliveries.addTask(deliverPush(services, push));
+    return pushes.length;
   }
 
   return {

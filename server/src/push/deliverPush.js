@@ -1,48 +1,41 @@
 /**
  * @import { Services } from '../createServices.js'
- * @import { Push } from './enqueuePushes.js'
+ * @import { ClaimedPush } from './pushQueries.js'
  */
 import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
-import { runTransaction } from '../database/pool.js';
-import { PUSH_QUEUE, toJobDatabase } from '../jobs/jobQueue.js';
 import { hashSecret } from '../secrets/createCipher.js';
+import { completePush, postponePush } from './pushQueries.js';
 
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const REPORTED_FAILURE_COUNT = 5;
+const COMPLETED_OUTCOMES = ['sent', 'superseded'];
 
 /**
- * Makes one delivery attempt, then deletes the job or replaces it with a later attempt. If this
- * throws, the job stays active until pg-boss expires and retries it.
+ * Makes one delivery attempt, then deletes or postpones the push. If this throws, the push is
+ * attempted again when its lease expires.
  * @param {Services} services
- * @param {{ id: string, data: Push }} job
+ * @param {ClaimedPush} push
  * @returns {Promise<void>}
  */
-export async function deliverPush(services, { id: jobId, data: push }) {
-  const { pool, jobQueue, logger, metrics } = services;
+export async function deliverPush(services, push) {
+  const { pool, clock, logger, metrics } = services;
   const { outcome, reason, retryAfterMs = 0 } = await attemptDelivery(services, push);
   metrics.pushResults.inc({ outcome });
-  if (outcome !== 'sent') {
+  if (!COMPLETED_OUTCOMES.includes(outcome)) {
     logger.warn({ registrationId: push.registrationId, outcome, reason }, 'Push not delivered');
   }
   const isFailurePersistent =
     outcome === 'retry' && push.failureCount + 1 >= REPORTED_FAILURE_COUNT;
   if (outcome === 'expired' || isFailurePersistent) await recordDeliveryFailure(services, push);
   if (outcome !== 'retry') {
-    await jobQueue.deleteJob(PUSH_QUEUE, jobId);
+    await completePush(pool, push);
     return;
   }
 
-  // pg-boss's own retry has neither a maximum delay nor a way to apply Retry-After.
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** push.failureCount, MAX_RETRY_DELAY_MS);
   const delayMs = Math.max(backoffMs * (1 + Math.random() / 4), retryAfterMs);
-  await runTransaction(pool, async (client) => {
-    const db = toJobDatabase(client);
-    const { affected } = await jobQueue.deleteJob(PUSH_QUEUE, jobId, { db });
-    if (affected === 0) return;
-    const nextPush = { ...push, failureCount: push.failureCount + 1 };
-    await jobQueue.send(PUSH_QUEUE, nextPush, { db, startAfter: Math.ceil(delayMs / SECOND_MS) });
-  });
+  await postponePush(pool, push, new Date(clock.now().getTime() + delayMs));
 }
 
 // The senders retry after a credential error, so without this the host would never learn of one.
@@ -55,18 +48,17 @@ async function recordDeliveryFailure({ pool, clock }, { registrationId }) {
 }
 
 async function attemptDelivery({ pool, cipher, clock, pushSenders }, push) {
-  const { registrationId, message, collapseId } = push;
-  const expiresAt = new Date(push.expiresAt);
+  const { registrationId, destination, deliveryError, message, collapseId, expiresAt } = push;
   const attemptTime = clock.now();
+  if (push.isSuperseded) return { outcome: 'superseded' };
   if (attemptTime >= expiresAt) return { outcome: 'expired' };
-  const destination = push.destination ?? (await readDestination(pool, registrationId));
-  if (!destination || destination.deliveryError === 'invalid_token') {
-    return { outcome: 'no_destination' };
-  }
+  if (!destination || deliveryError === 'invalid_token') return { outcome: 'no_destination' };
 
-  const { platform, apnsEnvironment, pushTokenCiphertext, deliveryError } = destination;
+  const { platform, apnsEnvironment, pushTokenCiphertext } = destination;
+  // A final push that version 1.0.0 queued has no `fcmMessageType`.
+  const { fcmMessageType = 'notification' } = destination;
   const pushToken = cipher.decrypt(Buffer.from(pushTokenCiphertext, 'base64'));
-  const request = { pushToken, apnsEnvironment, message, collapseId, expiresAt };
+  const request = { pushToken, apnsEnvironment, fcmMessageType, message, collapseId, expiresAt };
   const result = await pushSenders[platform].send(request);
 
   const isRefused = result.outcome === 'invalid_token' || result.outcome === 'rejected';
@@ -85,14 +77,4 @@ async function attemptDelivery({ pool, cipher, clock, pushSenders }, push) {
     );
   }
   return result;
-}
-
-async function readDestination(pool, registrationId) {
-  const { rows } = await pool.query(
-    `SELECT platform, apns_environment AS "apnsEnvironment", delivery_error AS "deliveryError",
-       encode(push_token_ciphertext, 'base64') AS "pushTokenCiphertext"
-     FROM registration WHERE id = $1`,
-    [registrationId],
-  );
-  return rows[0];
 }

@@ -17,12 +17,11 @@ export async function lockSubscription(client, subscriptionHash) {
 /**
  * Drops a subscription's least recently saved registrations beyond the limit, with a last push.
  * @param {PoolClient} client In a transaction that has locked the subscription.
- * @param {import('pg-boss')} jobQueue
  * @param {{ subscriptionHash: Buffer, registrationId: string, currentTime: Date }} input
  *   `registrationId` was just saved, and is always kept.
  * @returns {Promise<void>}
  */
-export async function dropExcessRegistrations(client, jobQueue, input) {
+export async function dropExcessRegistrations(client, input) {
   const { subscriptionHash, registrationId, currentTime } = input;
   const { rows: registrations } = await client.query(
     `SELECT id, revision FROM registration WHERE subscription_hash = $1
@@ -30,5 +29,5 @@ export async function dropExcessRegistrations(client, jobQueue, input) {
     [subscriptionHash, registrationId, MAX_REGISTRATIONS_PER_SUBSCRIPTION],
   );
   const kind = 'registration_limit_exceeded';
-  await dropRegistrations(client, jobQueue, { registrations, kind, currentTime });
+  await dropRegistrations(client, { registrations, kind, currentTime });
 }

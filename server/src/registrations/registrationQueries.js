@@ -44,3 +44,38 @@ export async function readAlertState(database, registrationId) {
   ]);
   return rows[0]?.alert_state ?? null;
 }
+
+/**
+ * Lists the machines of a registration, including absent ones that its state still tracks.
+ * @param {Database} database
+ * @param {string} registrationId
+ * @returns {Promise<string[]>}
+ */
+export async function listRegisteredMachineIds(database, registrationId) {
+  const { rows } = await database.query(
+    'SELECT machine_id FROM registration_machine WHERE registration_id = $1 ORDER BY machine_id',
+    [registrationId],
+  );
+  return rows.map((row) => row.machine_id);
+}
+
+/**
+ * Finds the machines whose data an installation may read: those of its registration or, without
+ * one, those of the registration that ended last, up to `endedAt`.
+ * @param {Database} database
+ * @param {Buffer} installationHash
+ * @returns {Promise<{ machineIds: string[], endedAt: Date | null } | undefined>}
+ */
+export async function findReadableMachines(database, installationHash) {
+  const { rows } = await database.query(
+    `SELECT id, NULL AS "endedAt", ARRAY(
+       SELECT machine_id FROM registration_machine WHERE registration_id = registration.id
+       ORDER BY machine_id) AS "machineIds"
+     FROM registration WHERE installation_hash = $1
+     UNION ALL
+     SELECT id, ended_at, machine_ids FROM ended_registration WHERE installation_hash = $1
+     ORDER BY id DESC LIMIT 1`,
+    [installationHash],
+  );
+  return rows[0];
+}

@@ -7,11 +7,12 @@ import { runTransaction } from '../database/pool.js';
 import { insertEvents } from '../events/eventQueries.js';
 import { evaluateRegistration, listMachineIds, resumeAlertState } from '../polling/evaluatePoll.js';
 import { enqueuePushes } from '../push/enqueuePushes.js';
+import { cancelFinalPushes } from '../push/pushQueries.js';
 import { hashSecret } from '../secrets/createCipher.js';
 import { getNextCheckTime } from '../subscriptions/checkDueSubscriptions.js';
-import { deleteRegistrations, deleteUnusedKeys, lockKeys } from './deleteRegistrations.js';
+import { deleteUnusedKeys, endRegistrations, lockKeys } from './deleteRegistrations.js';
 import { dropExcessRegistrations, lockSubscription } from './limitRegistrations.js';
-import { findRegistration } from './registrationQueries.js';
+import { findRegistration, listRegisteredMachineIds } from './registrationQueries.js';
 import { verifyRegistration } from './verifyRegistration.js';
 
 /**
@@ -32,7 +33,7 @@ export async function saveRegistration(services, installationHash, request) {
 }
 
 async function writeRegistration(client, services, input) {
-  const { installationHash, apiKey, pushToken, subscription, machines } = input;
+  const { installationHash, apiKey, pushToken, subscription, machines, currentTime } = input;
   if (subscription) await lockSubscription(client, input.subscriptionHash);
   const { existing, reinstalled } = await lockRegistrations(client, installationHash, pushToken);
   // Another request can have deleted or changed what the verification relied on.
@@ -40,13 +41,19 @@ async function writeRegistration(client, services, input) {
   if (!subscription && !existing) throw new ApiError('store_unavailable');
   if (!machines && !isSameKey) throw new ApiError('marketplace_unavailable');
 
-  await deleteRegistrations(client, reinstalled);
+  // Another account's key starts a new registration, so that it inherits no events or pushes.
+  const isSameAccount = isSameKey || (await hasCommonMachine(client, existing, machines));
+  const replaced = existing && !isSameAccount ? [{ id: existing.id, revision: null }] : [];
+  await endRegistrations(client, { registrations: [...reinstalled, ...replaced], currentTime });
+  await adoptDeviceHistory(client, installationHash, pushToken);
+  await cancelFinalPushes(client, installationHash);
+
   const keyId = machines ? await upsertKey(client, services, input) : existing.key_id;
-  // This save voids the state update of a poll in flight, which may be the first after a gap.
-  const alertState = existing
+  // This save discards the state update of a poll in flight, which may be the first after a gap.
+  const alertState = isSameAccount
     ? resumeAlertState(existing.alert_state, {
         lastSuccessAtMs: existing.last_success_at.getTime(),
-        currentTime: input.currentTime,
+        currentTime,
       })
     : null;
   const registrationId = await upsertRegistration(client, services, {
@@ -56,11 +63,10 @@ async function writeRegistration(client, services, input) {
     alertState,
   });
   if (!isSameKey) {
-    await setBaseline(client, services, { ...input, registrationId, alertState });
+    await setBaseline(client, { ...input, registrationId, alertState });
     if (existing) await deleteUnusedKeys(client, [existing.key_id]);
   }
-  if (subscription)
-    await dropExcessRegistrations(client, services.jobQueue, { ...input, registrationId });
+  if (subscription) await dropExcessRegistrations(client, { ...input, registrationId });
   return findRegistration(client, installationHash);
 }
 
@@ -85,6 +91,22 @@ async function lockRegistrations(client, installationHash, pushToken) {
     [installationHash],
   );
   return { existing: rows[0], reinstalled: matches.filter((match) => match.is_reinstalled) };
+}
+
+// The machine list does not identify its account, so a machine in common does.
+async function hasCommonMachine(client, registration, machines) {
+  if (!registration) return false;
+  const knownIds = new Set(await listRegisteredMachineIds(client, registration.id));
+  return machines.some(({ id }) => knownIds.has(id));
+}
+
+// The same phone has a new installation token after a reinstall, and in version 1.0.0 after a Login.
+async function adoptDeviceHistory(client, installationHash, pushToken) {
+  await client.query(
+    `UPDATE ended_registration SET installation_hash = $1
+     WHERE push_token_hash = $2 AND installation_hash <> $1`,
+    [installationHash, hashSecret(pushToken)],
+  );
 }
 
 // The marketplace has just accepted the key, which ends any rejection and any long backoff.
@@ -126,13 +148,13 @@ async function upsertRegistration(client, { cipher }, input) {
     `INSERT INTO registration (installation_hash, key_id, saved_at, platform, apns_environment,
        push_token_hash, push_token_ciphertext, alert_settings, alert_state,
        store, subscription_ciphertext, next_subscription_check_at, store_unavailable_since,
-       subscription_hash)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+       subscription_hash, fcm_message_type)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
      ON CONFLICT (installation_hash) DO UPDATE SET
        key_id = $2, saved_at = $3, platform = $4, apns_environment = $5, push_token_hash = $6,
        push_token_ciphertext = $7, alert_settings = $8, alert_state = $9, store = $10,
        subscription_ciphertext = $11, next_subscription_check_at = $12,
-       store_unavailable_since = $13, subscription_hash = $14,
+       store_unavailable_since = $13, subscription_hash = $14, fcm_message_type = $15,
        delivery_error = NULL, delivery_error_at = NULL, revision = registration.revision + 1
      RETURNING id`,
     [
@@ -146,6 +168,7 @@ async function upsertRegistration(client, { cipher }, input) {
       JSON.stringify(input.alertSettings),
       JSON.stringify(input.alertState),
       ...subscriptionValues,
+      input.fcmMessageType ?? 'notification',
     ],
   );
   return rows[0].id;
@@ -153,7 +176,7 @@ async function upsertRegistration(client, { cipher }, input) {
 
 // The key check is the first report, so a change before the first poll is not missed. After a
 // replaced key, machines that the new key also lists keep their state; the others are not missing.
-async function setBaseline(client, { jobQueue }, input) {
+async function setBaseline(client, input) {
   const { registrationId, alertState, alertSettings, machines, currentTime } = input;
   const listedIds = new Set(listMachineIds(machines));
   const keptStates = Object.entries(alertState?.machines ?? {}).filter(([machineId]) =>
@@ -171,5 +194,5 @@ async function setBaseline(client, { jobQueue }, input) {
     alertStateJson,
   ]);
   await insertEvents(client, events);
-  await enqueuePushes(client, jobQueue, pushes);
+  await enqueuePushes(client, pushes);
 }

@@ -44,7 +44,10 @@ function verifyTimeZone(timeZone) {
   try {
     formatTimeOfDay(new Date(0), timeZone);
   } catch {
-    throw new ApiError('invalid_request', 'alertSettings.timeZone must be an IANA time zone');
+    throw new ApiError(
+      'invalid_request',
+      'alertSettings.timeZone must be an IANA time zone or an offset such as GMT+05:30',
+    );
   }
 }
 

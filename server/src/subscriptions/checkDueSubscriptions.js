@@ -6,6 +6,8 @@ import { dropRegistrations } from '../registrations/deleteRegistrations.js';
 const BATCH_SIZE = 20;
 const RETRY_DELAY_MS = 15 * MINUTE_MS;
 const MAX_STORE_OUTAGE_MS = 72 * HOUR_MS;
+const SUBSCRIPTION_COLUMNS = `id, revision, store, subscription_ciphertext AS "subscriptionCiphertext",
+  store_unavailable_since AS "storeUnavailableSince"`;
 
 /**
  * Returns when to ask the store next: at the end of the entitlement, and daily to detect a refund.
@@ -39,6 +41,20 @@ export async function checkDueSubscriptions(services, signal) {
   } while (registrations.length === BATCH_SIZE && !signal?.aborted);
 }
 
+/**
+ * Asks the store about one registration's subscription now, with the effects of a scheduled check.
+ * @param {Services} services
+ * @param {string} registrationId
+ * @returns {Promise<'entitled' | 'ended' | 'unconfirmed'>}
+ */
+export async function checkSubscriptionNow(services, registrationId) {
+  const { rows } = await services.pool.query(
+    `SELECT ${SUBSCRIPTION_COLUMNS} FROM registration WHERE id = $1`,
+    [registrationId],
+  );
+  return rows.length === 0 ? 'ended' : checkSubscription(services, rows[0]);
+}
+
 // Moving the due time is both the lease and the retry after a store outage.
 async function claimDueRegistrations({ pool, clock }) {
   const currentTime = clock.now();
@@ -47,15 +63,14 @@ async function claimDueRegistrations({ pool, clock }) {
      WHERE id = ANY (ARRAY(
        SELECT id FROM registration WHERE next_subscription_check_at <= $1
        ORDER BY next_subscription_check_at LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED))
-     RETURNING id, revision, store, subscription_ciphertext AS "subscriptionCiphertext",
-       store_unavailable_since AS "storeUnavailableSince"`,
+     RETURNING ${SUBSCRIPTION_COLUMNS}`,
     [currentTime, new Date(currentTime.getTime() + RETRY_DELAY_MS), BATCH_SIZE],
   );
   return rows;
 }
 
 async function checkSubscription(services, registration) {
-  const { pool, jobQueue, cipher, clock, logger, metrics, subscriptionVerifiers } = services;
+  const { pool, cipher, clock, logger, metrics, subscriptionVerifiers } = services;
   const { id, revision, store, subscriptionCiphertext, storeUnavailableSince } = registration;
   const reference = JSON.parse(cipher.decrypt(subscriptionCiphertext));
   const result = await subscriptionVerifiers[store].checkSubscription(reference);
@@ -63,10 +78,12 @@ async function checkSubscription(services, registration) {
   metrics.subscriptionResults.inc({ status: result.status });
 
   async function dropRegistration(kind) {
-    await runTransaction(pool, (client) =>
-      dropRegistrations(client, jobQueue, { registrations: [registration], kind, currentTime }),
+    const endedCount = await runTransaction(pool, (client) =>
+      dropRegistrations(client, { registrations: [registration], kind, currentTime }),
     );
+    if (endedCount === 0) return 'unconfirmed';
     logger.info({ registrationId: id, kind }, 'Registration dropped');
+    return 'ended';
   }
 
   if (result.status === 'entitled') {
@@ -81,16 +98,17 @@ async function checkSubscription(services, registration) {
         getNextCheckTime(result.entitledUntil, currentTime),
       ],
     );
-  } else if (result.status === 'not_entitled') {
-    await dropRegistration('subscription_lapsed');
-  } else if (currentTime - (storeUnavailableSince ?? currentTime) >= MAX_STORE_OUTAGE_MS) {
-    await dropRegistration('subscription_unverified');
-  } else {
-    const { status, reason = 'The reference does not match APP_ID and PRODUCT_ID' } = result;
-    logger.warn({ registrationId: id, store, status, reason }, 'Subscription not confirmed');
-    await pool.query(
-      'UPDATE registration SET store_unavailable_since = $3 WHERE id = $1 AND revision = $2',
-      [id, revision, storeUnavailableSince ?? currentTime],
-    );
+    return 'entitled';
   }
+  if (result.status === 'not_entitled') return dropRegistration('subscription_lapsed');
+  if (currentTime - (storeUnavailableSince ?? currentTime) >= MAX_STORE_OUTAGE_MS) {
+    return dropRegistration('subscription_unverified');
+  }
+  const { status, reason = 'The reference does not match APP_ID and PRODUCT_ID' } = result;
+  logger.warn({ registrationId: id, store, status, reason }, 'Subscription not confirmed');
+  await pool.query(
+    'UPDATE registration SET store_unavailable_since = $3 WHERE id = $1 AND revision = $2',
+    [id, revision, storeUnavailableSince ?? currentTime],
+  );
+  return 'unconfirmed';
 }

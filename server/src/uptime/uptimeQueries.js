@@ -4,6 +4,7 @@
  */
 import {
   getUptimeSlot,
+  getUtcDate,
   measureReadings,
   measureUptime,
   UPTIME_SLOTS_PER_DAY,
@@ -36,24 +37,31 @@ const DAY_JSON_SQL = `concat('{"date":"', date, '","onlineSamples":', online_sam
     THEN ',"sampledSlots":' || translate(sampled_slots::text, '{})', '[]]') END, '}')`;
 
 /**
- * Reads one month of the machines that a key lists, as the JSON text of the API's `MonthlyUptime`.
+ * Reads one month of the given machines, as the JSON text of the API's `MonthlyUptime`.
  * A large fleet has megabytes of it, so PostgreSQL's text is passed on without being parsed.
  * @param {Database} database
- * @param {{ keyId: string, month: string, machineId?: string, includeSlots?: boolean }} query
- *   `month` is `YYYY-MM`.
+ * @param {{ machineIds: string[], endedAt: Date | null, month: string, machineId?: string, includeSlots?: boolean }} query
+ *   `month` is `YYYY-MM`. Days after `endedAt` are omitted.
  * @returns {Promise<string>}
  */
-export async function readMonthlyUptimeJson(database, { keyId, month, machineId, includeSlots }) {
+export async function readMonthlyUptimeJson(database, query) {
+  const { machineIds, endedAt, month, machineId, includeSlots } = query;
   const { rows } = await database.query(
     `SELECT listed.machine_id, month.days
-     FROM marketplace_key, unnest(machine_ids) AS listed (machine_id), LATERAL (
+     FROM unnest($1::text[]) AS listed (machine_id), LATERAL (
        SELECT string_agg(${DAY_JSON_SQL}, ',') AS days FROM (
          SELECT * FROM uptime_day
-         WHERE machine_id = listed.machine_id
+         WHERE machine_id = listed.machine_id AND date <= $5::date
            AND date >= $2::date AND date < ($2::date + interval '1 month')::date
          ORDER BY date) AS day) AS month
-     WHERE id = $1 AND ($3::text IS NULL OR listed.machine_id = $3) AND month.days IS NOT NULL`,
-    [keyId, `${month}-01`, machineId, includeSlots === true],
+     WHERE ($3::text IS NULL OR listed.machine_id = $3) AND month.days IS NOT NULL`,
+    [
+      machineIds,
+      `${month}-01`,
+      machineId,
+      includeSlots === true,
+      endedAt ? getUtcDate(endedAt) : 'infinity',
+    ],
   );
   const machines = rows.map(
     (row) => `{"machineId":${JSON.stringify(row.machine_id)},"days":[${row.days}]}`,

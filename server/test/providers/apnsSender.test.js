@@ -44,6 +44,18 @@ test('sends the priority, expiration and collapse id as headers', async () => {
   assert.equal(headers['apns-collapse-id'], 'alert-1');
 });
 
+test('sends an outage as time-sensitive, with the acknowledge action', async () => {
+  const message = { isUrgent: true, data: { kind: 'offline', machineIds: ['42'] } };
+
+  await sender.send(buildPushRequest({ message }));
+
+  const { aps } = server.notifications[0].payload;
+  assert.deepEqual(
+    [aps['interruption-level'], aps.sound, aps.category],
+    ['time-sensitive', 'default', 'outage'],
+  );
+});
+
 test('sends a silent message without sound', async () => {
   await sender.send(buildPushRequest({ message: { silent: true } }));
 

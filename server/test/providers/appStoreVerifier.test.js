@@ -118,10 +118,10 @@ test('a guessed transaction id is not a proof', async () => {
   assert.deepEqual(result, { status: 'invalid' });
 });
 
-test('a transaction that the store does not know is invalid', async () => {
-  const unknownReference = { ...REFERENCE, originalTransactionId: '2000' };
+test('a signed transaction that the store does not have yet is unavailable', async () => {
+  store.enqueueResponse({ status: 404, body: { errorCode: 4040010 } });
 
-  assert.equal((await createVerifier().checkSubscription(unknownReference)).status, 'invalid');
+  assert.equal((await createVerifier().verifyProof(proof)).status, 'unavailable');
 });
 
 for (const [description, response] of [

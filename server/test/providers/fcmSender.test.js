@@ -17,8 +17,43 @@ beforeEach(async () => {
 
 afterEach(() => server.close());
 
-test('sends a high-priority notification with its data as a JSON string', async () => {
+test('sends a high-priority data-only message with the keys that expo-notifications displays', async () => {
   assert.deepEqual(await sendPush({ pushToken: 'device:token' }), { outcome: 'sent' });
+  assert.deepEqual(server.messages, [
+    {
+      token: 'device:token',
+      data: {
+        title: 'rig-1 is offline',
+        message: 'Last seen 11:58 UTC',
+        body: '{"kind":"offline","machineId":"42"}',
+        channelId: 'alerts',
+        tag: 'alert-1',
+      },
+      android: { priority: 'HIGH', ttl: '21600s' },
+    },
+  ]);
+});
+
+test('sends an outage on the urgent channel, with the acknowledge action', async () => {
+  await sendPush({ message: { isUrgent: true, data: { kind: 'offline', machineIds: ['42'] } } });
+
+  const { channelId, categoryId } = server.messages[0].data;
+  assert.deepEqual([channelId, categoryId], ['alerts-urgent', 'outage']);
+});
+
+test('sends a silent data-only message on the quiet channel', async () => {
+  await sendPush({ message: { silent: true } });
+
+  assert.equal(server.messages[0].data.channelId, 'alerts-quiet');
+});
+
+test('sends a notification message only on a channel that version 1.0.0 has', async () => {
+  await sendPush({
+    pushToken: 'device:token',
+    fcmMessageType: 'notification',
+    message: { isUrgent: true },
+  });
+
   assert.deepEqual(server.messages, [
     {
       token: 'device:token',
@@ -33,8 +68,8 @@ test('sends a high-priority notification with its data as a JSON string', async 
   ]);
 });
 
-test('sends a silent message on the quiet channel', async () => {
-  await sendPush({ message: { silent: true } });
+test('sends a silent notification message on the quiet channel', async () => {
+  await sendPush({ fcmMessageType: 'notification', message: { silent: true } });
 
   assert.deepEqual(server.messages[0].android.notification, {
     channel_id: 'alerts-quiet',

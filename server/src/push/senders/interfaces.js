@@ -1,15 +1,10 @@
-/**
- * @typedef {object} PushMessage
- * @property {string} title
- * @property {string} body
- * @property {{ kind: string, machineId?: string }} data
- * @property {boolean} [silent] Delivers the notification without sound.
- */
+/** @import { PushMessage } from '@rackyield/core' */
 
 /**
  * @typedef {object} PushRequest
  * @property {string} pushToken
  * @property {'production' | 'sandbox'} [apnsEnvironment] Required for APNs.
+ * @property {'data' | 'notification'} [fcmMessageType] `data` if omitted.
  * @property {PushMessage} message
  * @property {string} collapseId A notification replaces an earlier one with the same value.
  * @property {Date} expiresAt

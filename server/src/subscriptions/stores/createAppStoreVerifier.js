@@ -8,12 +8,11 @@ import { verifyAppleJws } from './verifyAppleJws.js';
 const ENVIRONMENTS = ['Production', 'Sandbox'];
 const ACCESS_TOKEN_LIFETIME_SECONDS = 300;
 const STATUS = { active: 1, expired: 2, billingRetry: 3, gracePeriod: 4, revoked: 5 };
-const UNKNOWN_TRANSACTION_ERROR_CODES = new Set([
+// The "not found" codes, such as 4040010, are absent. Apple signed the transaction, so they mean that
+// its server does not have it yet.
+const INVALID_TRANSACTION_ERROR_CODES = new Set([
   4000006, // InvalidTransactionIdError
   4000008, // InvalidOriginalTransactionIdError
-  4040001, // AccountNotFoundError
-  4040005, // OriginalTransactionIdNotFoundError
-  4040010, // TransactionIdNotFoundError
 ]);
 
 /**
@@ -77,7 +76,7 @@ export function createAppStoreVerifier({
   }
 
   async function parseResponse({ status, data: body }, reference) {
-    if (UNKNOWN_TRANSACTION_ERROR_CODES.has(body?.errorCode)) return { status: 'invalid' };
+    if (INVALID_TRANSACTION_ERROR_CODES.has(body?.errorCode)) return { status: 'invalid' };
     if (status !== 200) return { status: 'unavailable', reason: `App Store HTTP ${status}` };
 
     const { environment, originalTransactionId } = reference;

@@ -63,6 +63,8 @@ export const PERSISTENT_STATES = {
     /** @type {import('@/domain/sites/sites').Site[]} */
     items: [],
   },
+  /** @type {import('@/domain/statement/statement').BusinessDetails} */
+  business: { name: '', address: '', taxNumber: '' },
   deregistrations: {
     /** @type {string[]} Installation tokens whose registration still has to be deleted. */
     pendingTokens: [],

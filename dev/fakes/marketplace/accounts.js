@@ -14,18 +14,22 @@ import { TWO_SITE_ROWS } from './twoSiteRows.js';
  * @property {EarningsRow[] | ((range: object) => EarningsRow[])} [earnings] By default, generated
  *   around each machine's `earn_day`. A function takes the argument of `generateEarningsRows`.
  * @property {number} [balance] By default, the earnings since the last Friday.
+ * @property {object[]} [invoices] Raw rows. By default, weekly payouts of the earnings.
  */
 
 const DELETED_MACHINE_ROW = { id: 40999, earn_day: 9.4 };
 
-// Adds a deleted machine, omits one day in nine, and charges one machine an adjustment every week.
+// One machine has a service-level rental, whose income is corrected downwards once a week.
+function moveIncomeToServiceLevel({ gpu_earn: income, ...row }) {
+  return { ...row, gpu_earn: 0, sla_earn: row.day % 7 === 0 ? -3.75 : income };
+}
+
+// Adds a deleted machine and omits one day in nine.
 function generateIrregularEarningsRows({ machineRows, ...range }) {
   return generateEarningsRows({ ...range, machineRows: [...machineRows, DELETED_MACHINE_ROW] })
     .filter((row) => row.day % 9 !== 0)
     .map((row) =>
-      row.machine_id === IRREGULAR_MACHINE_ROWS[0].id && row.day % 7 === 0
-        ? { ...row, sla_earn: -3.75 }
-        : row,
+      row.machine_id === IRREGULAR_MACHINE_ROWS[0].id ? moveIncomeToServiceLevel(row) : row,
     );
 }
 

@@ -77,7 +77,7 @@ export function createAccountStore({ clock }) {
   const controls = {
     /** @param {AccountOptions} options Replaces an account that has the same key. */
     addAccount({ apiKey, machines = [], permissions = ['machine_read', 'billing_read'], ...rest }) {
-      const { earnings = generateEarningsRows, balance, requiresTwoFactor } = rest;
+      const { earnings = generateEarningsRows, balance, invoices, requiresTwoFactor } = rest;
       const getEarningsRows = ({ startDay, endDay }) =>
         Array.isArray(earnings)
           ? earnings.filter(({ day }) => day >= startDay && day <= endDay)
@@ -89,6 +89,7 @@ export function createAccountStore({ clock }) {
         requiresTwoFactor,
         isRevoked: false,
         balance,
+        invoices,
         getEarningsRows,
       });
     },

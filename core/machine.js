@@ -78,3 +78,22 @@ export function countFreeGpus(machine) {
 export function isOccupancyKnown(machine) {
   return machine.gpus.length > 0 && machine.gpus.every((gpu) => gpu.rented !== null);
 }
+
+/**
+ * Reports whether the marketplace has lost contact with the machine.
+ * @param {Pick<Machine, 'status'>} machine
+ * @returns {boolean}
+ */
+export function isOffline({ status }) {
+  return status === 'offline';
+}
+
+/**
+ * Reports whether the report shows the machine online. A row with neither a status nor a last
+ * contact shows nothing.
+ * @param {Pick<Machine, 'status' | 'lastSeenAt'>} machine
+ * @returns {boolean}
+ */
+export function isKnownOnline({ status, lastSeenAt }) {
+  return status === null ? Boolean(lastSeenAt) : status !== 'offline';
+}

@@ -7,6 +7,16 @@ export const UPTIME_SLOT_MS = 5 * MINUTE_MS;
 export const UPTIME_SLOTS_PER_DAY = DAY_MS / UPTIME_SLOT_MS;
 
 /**
+ * Returns the time from `timestamp` to `currentTime`, which is negative for a later timestamp.
+ * @param {string} timestamp ISO 8601.
+ * @param {Date} currentTime
+ * @returns {number}
+ */
+export function getElapsedMs(timestamp, currentTime) {
+  return currentTime.getTime() - Date.parse(timestamp);
+}
+
+/**
  * Returns the number of whole UTC days since 1970-01-01, the marketplace's unit for ranges.
  * @param {Date} time
  * @returns {number}

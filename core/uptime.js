@@ -1,6 +1,5 @@
 /** @import { Machine } from './machine.js' */
-import { isKnownOnline } from './alerts/availabilityRules.js';
-import { countFreeGpus, countRentedGpus } from './machine.js';
+import { countFreeGpus, countRentedGpus, isKnownOnline } from './machine.js';
 
 /**
  * @typedef {object} UptimeMeasurement

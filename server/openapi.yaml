@@ -554,15 +554,19 @@ components:
       description: The values of an event or a problem. Each property names the kinds that have it.
       additionalProperties: false
       properties:
-        rentedGpuCount: { type: integer, description: 'rented; offline, if known.' }
+        rentedGpuCount: { type: integer, description: 'rented, rental_ended; offline, if known.' }
         addedGpuCount: { type: integer, description: rented. }
+        endedGpuCount: { type: integer, description: rental_ended. }
         rentalType:
           type: [string, 'null']
           enum: [on_demand, interruptible, reserved, null]
           description: rented; null if the added GPUs differ in type.
-        gpuCount: { type: integer, description: 'rented, gpu_missing.' }
+        gpuCount: { type: integer, description: 'rented, rental_ended, gpu_missing, idle.' }
         expectedGpuCount: { type: integer, description: gpu_missing. }
         freeGpuCount: { type: integer, description: 'idle, unlisted.' }
+        minRentalGpuCount:
+          type: integer
+          description: idle, if the smallest rental needs more GPUs than are free.
         outageDurationMs: { type: integer, description: online. }
         tempC: { type: number, description: temperature. }
         tempThresholdC: { type: integer, description: temperature. }
@@ -570,6 +574,18 @@ components:
         listingEndsAt: { type: string, format: date-time, description: listing_ending. }
         diskFreeGb: { type: number, description: low_disk. }
         diskTotalGb: { type: number, description: low_disk. }
+        diskRentableGb:
+          type: number
+          description: low_disk, if less than the free space; idle, if too little for a rental.
+        reportCount: { type: integer, description: reported. }
+        addedReportCount: { type: integer, description: reported. }
+        reliability: { type: number, description: reliability_drop. }
+        highReliability: { type: number, description: 'reliability_drop; of the last 7 days.' }
+        conditionKind: { type: string, description: 'flapping, cleared; the kind that flaps.' }
+        isFlapping: { type: boolean, description: Any event of a condition while it flaps. }
+        siteId: { type: string, description: "offline, online; if part of a site's outage." }
+        siteName: { type: string, description: With `siteId`. }
+        siteMachineCount: { type: integer, description: With `siteId`. }
 
     Problem:
       type: object
@@ -579,7 +595,17 @@ components:
         machineId: { $ref: '#/components/schemas/MachineId' }
         kind:
           type: string
-          enum: [error, deverified, gpu_missing, low_disk, listing_ending, idle]
+          enum:
+            [
+              error,
+              deverified,
+              gpu_missing,
+              reported,
+              reliability_drop,
+              idle,
+              low_disk,
+              listing_ending,
+            ]
         severity: { type: string, enum: [critical, warning] }
         since:
           $ref: '#/components/schemas/NullableTimestamp'
@@ -603,7 +629,8 @@ components:
     ProblemList:
       type: object
       description: >-
-        Only the server can detect `idle` and `gpu_missing`; for the other kinds it adds `since`.
+        Only the server can detect `idle`, `gpu_missing`, `reported` and `reliability_drop`; for the
+        other kinds it adds `since`.
         Pass a machine's problems to `createMachineHistory` and the result to `findMachineProblems`
         to combine them with the phone's own data.
       additionalProperties: false
@@ -642,6 +669,11 @@ components:
             - low_disk
             - listing_ending
             - idle
+            - reported
+            - reliability_drop
+            - rental_ended
+            - flapping
+            - cleared
         machineId: { $ref: '#/components/schemas/MachineId' }
         machineName: { type: string }
         occurredAt: { $ref: '#/components/schemas/Timestamp' }

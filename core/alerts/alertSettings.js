@@ -1,4 +1,5 @@
 /** @import { Machine } from '../machine.js' */
+import { ALERT_TOGGLES, getGoverningKind } from './alertKinds.js';
 import { formatTimeOfDay } from './formatTime.js';
 
 /**
@@ -8,12 +9,18 @@ import { formatTimeOfDay } from './formatTime.js';
  * @property {boolean} offline Also covers `online` and `missing`.
  * @property {boolean} tempEnabled
  * @property {number} tempThresholdC
- * @property {boolean} [health] Error, deverified, listing ending, low disk and GPU missing.
+ * @property {boolean} [health] Covers the kinds of `ALERT_KINDS` that name it.
  * @property {boolean} [idle]
+ * @property {boolean} [rentalEnded]
+ * @property {5 | 15 | 60} [reminderMinutes] Repeats an offline push; no reminders if omitted.
+ * @property {Record<string, string>} [nicknames] By machine id; they replace hostnames in pushes.
+ * @property {Site[]} [sites]
  * @property {{ enabled: boolean, start: string, end: string }} [quietHours] Times are `HH:MM`.
  * @property {string} [timeZone] IANA name; UTC if omitted.
  * @property {{ machineId: string, until: string | null }[]} [mutes] A null `until` never expires.
  */
+
+/** @typedef {{ id: string, name: string, machineIds: string[] }} Site */
 
 export const MIN_TEMP_THRESHOLD_C = 60;
 export const MAX_TEMP_THRESHOLD_C = 95;
@@ -31,40 +38,25 @@ export const DEFAULT_ALERT_SETTINGS = Object.freeze({
   mutes: [],
 });
 
-const TOGGLE_BY_EVENT_KIND = {
-  rented: 'rented',
-  stopped: 'stopped',
-  offline: 'offline',
-  online: 'offline',
-  missing: 'offline',
-  temperature: 'tempEnabled',
-  error: 'health',
-  deverified: 'health',
-  gpu_missing: 'health',
-  low_disk: 'health',
-  listing_ending: 'health',
-  idle: 'idle',
-};
-
 /**
  * Reports whether at least one alert toggle is on.
  * @param {AlertSettings} alertSettings
  * @returns {boolean}
  */
 export function isAnyAlertEnabled(alertSettings) {
-  return Object.values(TOGGLE_BY_EVENT_KIND).some((toggle) => alertSettings[toggle] === true);
+  return ALERT_TOGGLES.some((toggle) => alertSettings[toggle] === true);
 }
 
 /**
  * Reports whether an event is pushed: its toggle is on and its machine is not muted.
  * @param {AlertSettings} alertSettings
- * @param {{ kind: string, machineId: string }} event
+ * @param {{ kind: string, machineId: string, details?: object }} event
  * @param {Date} currentTime
  * @returns {boolean}
  */
-export function isPushAllowed(alertSettings, { kind, machineId }, currentTime) {
-  const isEnabled = alertSettings[TOGGLE_BY_EVENT_KIND[kind]] === true;
-  return isEnabled && !isMachineMuted(alertSettings, machineId, currentTime);
+export function isPushAllowed(alertSettings, event, currentTime) {
+  const isEnabled = alertSettings[getGoverningKind(event).toggle] === true;
+  return isEnabled && !isMachineMuted(alertSettings, event.machineId, currentTime);
 }
 
 /**

@@ -1,81 +1,143 @@
 /**
- * @import { Machine } from '../machine.js'
- * @import { Rule, RuleContext } from './alertState.js'
+ * Opens and ends outages. `outagePushes.js` pushes them once every machine has been evaluated.
  */
-import { MINUTE_MS } from '../time.js';
-import { isUnderMaintenance } from './alertSettings.js';
-import { countLastRentedGpus } from './rentalRules.js';
+/**
+ * @import { MachineState } from './alertState.js'
+ * @import { Rule, RuleContext } from './ruleContext.js'
+ */
+import { isKnownOnline } from '../machine.js';
+import { getElapsedMs, MINUTE_MS, SECOND_MS } from '../time.js';
+import { interruptHealthRules } from './healthRules.js';
+import {
+  endIncident,
+  escalateIncident,
+  openIncident,
+  recordIncidentEvent,
+  updateIncident,
+} from './incidents.js';
+import { areSlotsKnown, countRentedSlots } from './slots.js';
 
-const OFFLINE_CONFIRMATION_MS = 10 * MINUTE_MS;
+export const OUTAGE_KIND = 'offline';
+const OFFLINE_REPORT_EXPIRY_MS = 2 * MINUTE_MS;
 const MISSING_CONFIRMATION_MS = 10 * MINUTE_MS;
+const CONFIRMATION_CONTACT_AGE_MS = 30 * SECOND_MS;
+const MAX_CONFIRMATION_CONTACT_AGE_MS = 40 * SECOND_MS;
+// The marketplace allows one machine list per 2.5 s.
+const MIN_CONFIRMATION_DELAY_MS = 3 * SECOND_MS;
 
 /**
- * Reports whether the report shows the machine online. A row with neither a status nor a last
- * contact shows nothing.
- * @param {Machine} machine
- * @returns {boolean}
- */
-export function isKnownOnline({ status, lastSeenAt }) {
-  return status === null ? Boolean(lastSeenAt) : status !== 'offline';
-}
-
-/**
- * Handles an offline report: the second in a row confirms the outage, or the first if the last
- * contact is over 10 minutes old.
+ * Handles an offline report. The second one confirms the outage.
  * @type {Rule}
  */
 export function applyOfflineRule(machine, context) {
+  const { state, currentTime, isOutageHeld } = context;
+  if (state.outage?.kind === 'offline') return;
+  const reportedAt = currentTime.toISOString();
+  const since = machine.lastSeenAt ?? reportedAt;
+  if (!state.hasBeenOnline) {
+    // The app showed it as offline when alerts were set up, so only its recovery is pushed.
+    state.outage = { kind: 'offline', since };
+    updateIncident(context, OUTAGE_KIND, { isEndExpected: true });
+  } else if (!state.offlineReport) {
+    state.offlineReport = { since, reportedAt };
+  } else if (!isOutageHeld) {
+    confirmOutage(context);
+  }
+}
+
+/**
+ * Turns the machine's offline report into an outage.
+ * @param {RuleContext} context
+ */
+export function confirmOutage(context) {
+  const { state } = context;
+  const wasMissing = Boolean(state.outage);
+  startOutage(context, { kind: 'offline', since: state.offlineReport.since });
+  if (wasMissing) escalateIncident(context, OUTAGE_KIND, createOfflineEvent(state));
+  else openIncident(context, OUTAGE_KIND, createOfflineEvent(state));
+}
+
+/**
+ * Handles a listed machine that is not reported offline.
+ * @type {Rule}
+ */
+export function applyOnlineRule(machine, context) {
   const { state, currentTime } = context;
-  if (!state.hasBeenOnline) return;
-
-  const since = state.outage?.since ?? machine.lastSeenAt ?? currentTime.toISOString();
-  if (!state.outage) {
-    state.outage = { since, phase: 'unconfirmed' };
-    if (currentTime.getTime() - Date.parse(since) <= OFFLINE_CONFIRMATION_MS) return;
+  const { outage, offlineReport } = state;
+  // A row without `timeout` derives its status from stale rentals, so it does not show contact.
+  const hasContact = isKnownOnline(machine) && machine.lastSeenAt !== null;
+  if (offlineReport) {
+    const ageMs = getElapsedMs(offlineReport.reportedAt, currentTime);
+    if (hasContact || ageMs >= OFFLINE_REPORT_EXPIRY_MS) delete state.offlineReport;
   }
+  if (!outage || !(outage.kind === 'missing' ? isKnownOnline(machine) : hasContact)) return;
 
-  const rentedGpuCount = countLastRentedGpus(state);
-  const details = rentedGpuCount === null ? {} : { rentedGpuCount };
-  const event = { kind: 'offline', occurredAt: since, details };
-  if (state.outage.phase === 'unconfirmed') {
-    context.recordEvent(event);
-    state.outage = { since, phase: 'deferred' };
-  }
-  if (state.outage.phase === 'deferred' && !isUnderMaintenance(machine, currentTime)) {
-    state.outage = { since, phase: context.pushEvent(event) ? 'pushed' : 'not_pushed' };
-  }
-}
-
-/**
- * Ends an outage. `online` is pushed only after an `offline` that was pushed.
- * @param {RuleContext} context
- */
-export function applyOnlineRule({ state, currentTime, recordEvent, pushEvent }) {
-  const { outage } = state;
-  if (!outage) return;
+  const outageDurationMs = Math.max(0, getElapsedMs(outage.since, currentTime));
   delete state.outage;
-  if (outage.phase === 'unconfirmed') return;
-
-  const outageDurationMs = Math.max(0, currentTime.getTime() - Date.parse(outage.since));
-  const event = { kind: 'online', details: { outageDurationMs } };
-  recordEvent(event);
-  if (outage.phase === 'pushed') pushEvent(event);
+  state.recovery = {
+    occurredAt: currentTime.toISOString(),
+    outageDurationMs,
+    ...(outage.site && { site: outage.site }),
+  };
+  endIncident(context, OUTAGE_KIND);
+  const event = { kind: 'online', details: { outageDurationMs, ...outage.site } };
+  recordIncidentEvent(context, OUTAGE_KIND, event);
 }
 
 /**
- * Handles a known machine that is absent from a successful response. `missing` is not pushed after
- * an `offline` that was pushed.
+ * Handles a known machine that is absent from a successful response. An outage in progress
+ * continues, so its phone is not told twice.
  * @param {RuleContext} context
  */
-export function applyMissingRule({ state, currentTime, recordEvent, pushEvent }) {
+export function applyMissingRule(context) {
+  const { state, currentTime, isOutageHeld } = context;
+  delete state.offlineReport;
   state.absence ??= { since: currentTime.toISOString(), isRecorded: false };
   const { since, isRecorded } = state.absence;
-  const isConfirmed = currentTime.getTime() - Date.parse(since) >= MISSING_CONFIRMATION_MS;
-  if (!isConfirmed || isRecorded || !state.hasBeenOnline) return;
-  if (isUnderMaintenance(state, currentTime)) return;
+  if (isRecorded || isOutageHeld || !(state.hasBeenOnline || state.outage)) return;
+  if (getElapsedMs(since, currentTime) < MISSING_CONFIRMATION_MS) return;
 
   state.absence = { since, isRecorded: true };
   const event = { kind: 'missing', occurredAt: since };
-  recordEvent(event);
-  if (state.outage?.phase !== 'pushed') pushEvent(event);
+  if (state.outage) {
+    recordIncidentEvent(context, OUTAGE_KIND, event);
+  } else {
+    startOutage(context, { kind: 'missing', since });
+    openIncident(context, OUTAGE_KIND, event);
+  }
+}
+
+/**
+ * Returns the `offline` event of the outage in progress.
+ * @param {MachineState} state
+ * @returns {import('./ruleContext.js').EventInput}
+ */
+export function createOfflineEvent({ outage, slots }) {
+  const details = areSlotsKnown(slots) ? { rentedGpuCount: countRentedSlots(slots) } : {};
+  return { kind: 'offline', occurredAt: outage.since, details };
+}
+
+/**
+ * Returns when to poll again to confirm offline reports: when every last contact is 30 s old, or
+ * the oldest is 40 s old if that comes first, and no sooner than in 3 s.
+ * @param {{ since: string }[]} offlineReports
+ * @param {Date} currentTime
+ * @returns {Date | null} Null without a report.
+ */
+export function getConfirmationTime(offlineReports, currentTime) {
+  if (offlineReports.length === 0) return null;
+  const contactTimesMs = offlineReports.map(({ since }) => Date.parse(since));
+  const dueMs = Math.min(
+    Math.max(...contactTimesMs) + CONFIRMATION_CONTACT_AGE_MS,
+    Math.min(...contactTimesMs) + MAX_CONFIRMATION_CONTACT_AGE_MS,
+  );
+  return new Date(Math.max(dueMs, currentTime.getTime() + MIN_CONFIRMATION_DELAY_MS));
+}
+
+function startOutage(context, outage) {
+  const { state } = context;
+  delete state.offlineReport;
+  delete state.recovery;
+  state.outage = outage;
+  interruptHealthRules(context);
 }

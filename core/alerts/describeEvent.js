@@ -1,77 +1,12 @@
-/** @import { EventKind, MachineEvent } from './alertState.js' */
-import { IDLE_DURATION_MS } from '../problems/problemRules.js';
-import { DAY_MS } from '../time.js';
-import { formatDuration } from './formatTime.js';
+/** @import { MachineEvent } from './alertState.js' */
+import { ALERT_KINDS } from './alertKinds.js';
 
-const RENTAL_TYPE_LABELS = {
-  on_demand: 'on demand',
-  interruptible: 'interruptible',
-  reserved: 'reserved',
-};
+const MAX_LISTED_NAME_COUNT = 3;
 
-/**
- * The wording of each event kind, most urgent first. `describeOne` completes a sentence that starts
- * with the machine's name, and `plural` one that starts with "3 machines".
- * @type {Record<EventKind, { plural: string, describeOne: (details: object, event: MachineEvent) => [string, string] }>}
- */
-export const EVENT_TEXTS = {
-  offline: {
-    plural: 'went offline',
-    describeOne: ({ rentedGpuCount }) => ['went offline', describeLastRentals(rentedGpuCount)],
-  },
-  temperature: {
-    plural: 'are running hot',
-    describeOne: ({ tempC, tempThresholdC }) => [
-      `reached ${Math.round(tempC)}°C`,
-      `Your limit is ${tempThresholdC}°C`,
-    ],
-  },
-  missing: {
-    plural: 'are missing',
-    describeOne: () => ['is missing', 'It is no longer reported by the marketplace'],
-  },
-  error: {
-    plural: 'report an error',
-    describeOne: ({ errorText }) => ['reports an error', errorText],
-  },
-  deverified: {
-    plural: 'were deverified',
-    describeOne: () => ['was deverified', 'Most renters will not see it in search'],
-  },
-  gpu_missing: {
-    plural: 'lost GPUs',
-    describeOne: ({ gpuCount, expectedGpuCount }) => [
-      `lost ${formatGpuCount(expectedGpuCount - gpuCount)}`,
-      `It now reports ${gpuCount} of ${expectedGpuCount}`,
-    ],
-  },
-  low_disk: {
-    plural: 'are low on disk space',
-    describeOne: ({ diskFreeGb, diskTotalGb }) => [
-      'is low on disk space',
-      `${Math.floor(diskFreeGb)} GB free of ${Math.round(diskTotalGb)} GB`,
-    ],
-  },
-  listing_ending: {
-    plural: 'will be unlisted soon',
-    describeOne: ({ listingEndsAt }, { occurredAt }) => [
-      'will be unlisted soon',
-      `Listing ends in ${formatRemainingTime(Date.parse(listingEndsAt) - Date.parse(occurredAt))}`,
-    ],
-  },
-  stopped: { plural: 'stopped', describeOne: () => ['stopped', 'Its last rental ended'] },
-  idle: {
-    plural: 'are idle',
-    describeOne: () => ['is idle', `No GPU was rented for ${formatDuration(IDLE_DURATION_MS)}`],
-  },
-  online: {
-    plural: 'are back online',
-    describeOne: ({ outageDurationMs }) => [
-      'is back online',
-      `It was offline for ${formatDuration(outageDurationMs)}`,
-    ],
-  },
-  rented: { plural: 'rented', describeOne: (details) => ['rented', describeRental(details)] },
+// The server is deployed ahead of the installed apps, so it can send a kind that is new.
+const UNKNOWN_KIND_WORDING = {
+  plural: 'have an update',
+  describeOne: () => ['', 'Update Rackyield to see this event'],
 };
 
 /**
@@ -80,28 +15,44 @@ export const EVENT_TEXTS = {
  * @returns {{ title: string, detail: string }}
  */
 export function describeEvent(event) {
-  const [predicate, detail] = EVENT_TEXTS[event.kind].describeOne(event.details, event);
-  return { title: `${event.machineName} ${predicate}`, detail };
+  return joinLines(event.machineName, getWording(event).describeOne(event.details, event));
 }
 
-function formatGpuCount(gpuCount, qualifier = '') {
-  return `${gpuCount} ${qualifier}${gpuCount === 1 ? 'GPU' : 'GPUs'}`;
+/**
+ * Returns the two lines for events of one kind: "Berlin is offline" if they are one site's
+ * incident, and otherwise "3 machines went offline".
+ * @param {MachineEvent[]} events At least one.
+ * @returns {{ title: string, detail: string }}
+ */
+export function describeEventGroup(events) {
+  const { details } = events[0];
+  const { describeSite, plural, reminderPlural } = getWording(events[0]);
+  const isOneSite =
+    details.siteId !== undefined &&
+    events.every((event) => event.details.siteId === details.siteId);
+  if (isOneSite && describeSite) return joinLines(details.siteName, describeSite(details));
+  if (events.length === 1) return describeEvent(events[0]);
+  return {
+    title: `${events.length} machines ${details.isReminder ? reminderPlural : plural}`,
+    detail: formatNameList(events.map(({ machineName }) => machineName)),
+  };
 }
 
-// The event usually comes seconds after the 7-day mark, where "6 d 23 h" would read oddly.
-function formatRemainingTime(remainingMs) {
-  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
-  return `${Math.round(remainingMs / DAY_MS)} days`;
+/**
+ * Formats the first three names: `rig-1, rig-2, rig-3 and 9 more`.
+ * @param {string[]} names
+ * @returns {string}
+ */
+export function formatNameList(names) {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return unlistedCount > 0 ? `${listedNames} and ${unlistedCount} more` : listedNames;
 }
 
-function describeLastRentals(rentedGpuCount) {
-  if (rentedGpuCount === undefined) return 'The marketplace lost contact with it';
-  if (rentedGpuCount === 0) return 'No GPUs were rented';
-  return `${formatGpuCount(rentedGpuCount)} ${rentedGpuCount === 1 ? 'was' : 'were'} rented`;
+function getWording({ kind }) {
+  return ALERT_KINDS[kind]?.wording ?? UNKNOWN_KIND_WORDING;
 }
 
-function describeRental({ addedGpuCount, rentedGpuCount, gpuCount, rentalType }) {
-  const added = formatGpuCount(addedGpuCount, rentedGpuCount > addedGpuCount ? 'more ' : '');
-  const rental = rentalType ? `${added} ${RENTAL_TYPE_LABELS[rentalType]}` : added;
-  return `${rental}, now ${rentedGpuCount}/${gpuCount}`;
+function joinLines(name, [predicate, detail]) {
+  return { title: predicate ? `${name} ${predicate}` : name, detail };
 }

@@ -44,7 +44,68 @@ const CASES = [
     'will be unlisted soon',
     'Listing ends in 1 d 1 h',
   ],
-  ['idle', { freeGpuCount: 2 }, 'is idle', 'No GPU was rented for 6 h'],
+  [
+    'low_disk',
+    { diskFreeGb: 1200, diskRentableGb: 3, diskTotalGb: 2000 },
+    'is low on disk space',
+    'Renters can get 3 GB of 2000 GB',
+  ],
+  ['idle', { freeGpuCount: 2 }, 'is idle', 'At least half of its GPUs were free for 6 h'],
+  [
+    'idle',
+    { freeGpuCount: 7, gpuCount: 8, minRentalGpuCount: 8 },
+    'has 7 idle GPUs',
+    'Its smallest rental is 8 GPUs',
+  ],
+  [
+    'idle',
+    { freeGpuCount: 8, gpuCount: 8, diskRentableGb: 3 },
+    'is idle',
+    'Renters can get 3 GB of disk',
+  ],
+  [
+    'error',
+    { errorText: 'Machine does not support VMs' },
+    'reports a warning',
+    'Machine does not support VMs',
+  ],
+  [
+    'reported',
+    { reportCount: 5, addedReportCount: 1 },
+    'was reported by a renter',
+    '1 new report, 5 in total',
+  ],
+  [
+    'reported',
+    { reportCount: 3, addedReportCount: 3 },
+    'was reported by renters',
+    '3 new reports, 3 in total',
+  ],
+  [
+    'reliability_drop',
+    { reliability: 0.88, highReliability: 0.997 },
+    'fell to 88.0% reliability',
+    'Its high of the last 7 days is 99.7%',
+  ],
+  [
+    'rental_ended',
+    { endedGpuCount: 7, rentedGpuCount: 1, gpuCount: 8 },
+    'had a rental end',
+    '7 GPUs freed, now 1/8',
+  ],
+  [
+    'offline',
+    { isReminder: true, outageDurationMs: 15 * MINUTE_MS },
+    'is still offline',
+    'No contact for 15 min',
+  ],
+  [
+    'flapping',
+    { conditionKind: 'offline' },
+    'is unstable',
+    'It was offline 4 times in an hour. You get one more alert when it settles',
+  ],
+  ['cleared', { conditionKind: 'temperature' }, 'is stable again', 'It is no longer too hot'],
 ];
 
 for (const [kind, details, predicate, detail] of CASES) {
@@ -60,3 +121,10 @@ for (const [kind, details, predicate, detail] of CASES) {
     assert.deepEqual(describeEvent(event), { title: `rig-1 ${predicate}`, detail });
   });
 }
+
+test('an unknown kind is described generically', () => {
+  assert.deepEqual(describeEvent({ kind: 'fan_failure', machineName: 'rig-1', details: {} }), {
+    title: 'rig-1',
+    detail: 'Update Rackyield to see this event',
+  });
+});

@@ -1,28 +1,23 @@
-/** @import { AlertState, MachineState } from './alertState.js' */
-import { findProblem } from '../problems/findMachineProblems.js';
+/** @import { AlertState } from './alertState.js' */
+import { listMachineStates } from './alertState.js';
+import { discardProblemTimers } from './healthRules.js';
 
 /**
  * Returns `state` without the periods that are still being timed: unconfirmed outages, unrecorded
- * absences and idle periods that are not yet a problem. Call it after a gap between reports, which
- * the rules would otherwise count as observed time. Last known values stay, so a change during the
- * gap is still reported.
+ * absences and the waits before a problem. Call it after a gap between reports, which the rules
+ * would otherwise count as observed time. Last known values stay, so a change during the gap is
+ * still reported.
  * @param {AlertState | null} state
  * @returns {AlertState | null}
  */
 export function discardUnconfirmedPeriods(state) {
   if (!state) return state;
-  const entries = Object.entries(state.machines).map(([machineId, machineState]) => [
-    machineId,
-    discardMachinePeriods(machineState),
-  ]);
-  return { ...state, machines: Object.fromEntries(entries) };
-}
-
-/** @param {MachineState} previousState */
-function discardMachinePeriods(previousState) {
-  const state = { ...previousState };
-  if (state.outage?.phase === 'unconfirmed') delete state.outage;
-  if (!state.absence?.isRecorded) delete state.absence;
-  if (!findProblem(state.problems, 'idle')) delete state.idleSince;
-  return state;
+  const entries = listMachineStates(state);
+  for (const [, machineState] of entries) {
+    delete machineState.offlineReport;
+    if (!machineState.absence?.isRecorded) delete machineState.absence;
+    discardProblemTimers(machineState);
+  }
+  // Without `checkedSince`, which the next report sets.
+  return { machines: Object.fromEntries(entries) };
 }

@@ -3,19 +3,32 @@
  * @import { AlertSettings } from './alertSettings.js'
  * @import { AlertState, MachineEvent } from './alertState.js'
  */
-import { DAY_MS } from '../time.js';
-import { isPushAllowed } from './alertSettings.js';
+import { isKnownOnline, isOffline } from '../machine.js';
+import { DAY_MS, getElapsedMs } from '../time.js';
 import {
-  isKnownOnline,
   applyMissingRule,
   applyOfflineRule,
   applyOnlineRule,
+  getConfirmationTime,
 } from './availabilityRules.js';
-import { applyHealthRules, endIdlePeriod } from './healthRules.js';
-import { applyRentedRule, applyStoppedRule } from './rentalRules.js';
+import { applyHealthRules } from './healthRules.js';
+import { expireIncidents } from './incidents.js';
+import { pushOutages } from './outagePushes.js';
+import { applyRentalRules } from './rentalRules.js';
+import { applySiteRules } from './siteRules.js';
 import { applyTemperatureRule } from './temperatureRule.js';
+import { upgradeMachineState } from './upgradeMachineState.js';
 
-const ABSENT_STATE_RETENTION_MS = DAY_MS;
+export const ABSENT_MACHINE_RETENTION_MS = 30 * DAY_MS;
+
+/**
+ * @typedef {object} AlertEvaluation
+ * @property {MachineEvent[]} events What happened, whether or not it is pushed.
+ * @property {MachineEvent[]} alerts What to push now. A reminder, or an alert that had to wait, was
+ *   in the `events` of an earlier call.
+ * @property {AlertState} nextState It differs from `previousState` after any event or alert.
+ * @property {Date | null} confirmationTime When to poll again to confirm a first offline report.
+ */
 
 /**
  * Applies the alert rules to one successful machine list. Pure; never call it for a failed request.
@@ -24,71 +37,75 @@ const ABSENT_STATE_RETENTION_MS = DAY_MS;
  * @param {Machine[]} input.machines
  * @param {AlertSettings} input.alertSettings
  * @param {Date} input.currentTime
- * @returns {{ alerts: MachineEvent[], events: MachineEvent[], nextState: AlertState }} `alerts` is
- *   what to push now. `events` is what happened, whether or not it is pushed. An `offline` alert
- *   that a maintenance window deferred was in the `events` of an earlier call.
+ * @param {boolean} [input.isOutageHeld] Leaves new outages and absences unconfirmed, while the
+ *   marketplace is suspected. The first call without it confirms those that remain.
+ * @returns {AlertEvaluation}
  */
-export function evaluateAlerts({ previousState, machines, alertSettings, currentTime }) {
+export function evaluateAlerts(input) {
+  const { previousState, machines, alertSettings, currentTime, isOutageHeld = false } = input;
   const previousStates = previousState?.machines ?? {};
   const nextStates = {};
-  const result = { alerts: [], events: [], nextState: { machines: nextStates } };
-  const evaluation = { result, alertSettings, currentTime };
+  const events = [];
+  const alerts = [];
 
-  for (const machine of machines) {
-    const state = { ...previousStates[machine.id], name: machine.name };
-    evaluateListedMachine(machine, createRuleContext(machine.id, state, evaluation));
-    nextStates[machine.id] = state;
+  function createContext(machineId) {
+    const state = upgradeMachineState(previousStates[machineId]);
+    const context = { machineId, state, alertSettings, currentTime, isOutageHeld, events, alerts };
+    if (state.incidents) expireIncidents(context);
+    nextStates[machineId] = state;
+    return context;
   }
-  for (const machineId of Object.keys(previousStates)) {
-    if (nextStates[machineId]) continue;
-    const state = { ...previousStates[machineId] };
-    applyMissingRule(createRuleContext(machineId, state, evaluation));
-    if (state.absence.isRecorded) endIdlePeriod(state);
-    const absenceMs = currentTime.getTime() - Date.parse(state.absence.since);
-    if (absenceMs < ABSENT_STATE_RETENTION_MS) nextStates[machineId] = state;
-  }
-  return result;
+
+  const listedContexts = machines.map(({ id }) => createContext(id));
+  const absentContexts = Object.keys(previousStates)
+    .filter((id) => !nextStates[id] && !isExpired(previousStates[id], currentTime))
+    .map(createContext);
+  const contexts = [...listedContexts, ...absentContexts];
+
+  machines.forEach((machine, index) => applyAvailabilityRules(machine, listedContexts[index]));
+  absentContexts.forEach(applyMissingRule);
+  if (contexts.some(({ state }) => state.outage))
+    applySiteRules(contexts, { alertSettings, events });
+  pushOutages(contexts.filter(({ state }) => state.outage || state.recovery));
+  machines.forEach((machine, index) => applyReadingRules(machine, listedContexts[index]));
+
+  const firstOfflineReports = listedContexts
+    .filter(
+      ({ machineId, state }) => state.offlineReport && !previousStates[machineId].offlineReport,
+    )
+    .map(({ state }) => state.offlineReport);
+  const checkedSince = previousState?.checkedSince ?? currentTime.toISOString();
+  return {
+    alerts,
+    events,
+    nextState: { machines: nextStates, checkedSince },
+    confirmationTime: isOutageHeld ? null : getConfirmationTime(firstOfflineReports, currentTime),
+  };
 }
 
-function evaluateListedMachine(machine, context) {
+function applyAvailabilityRules(machine, context) {
   const { state } = context;
+  state.name = machine.name;
   delete state.absence;
   if (machine.maintenanceWindows?.length > 0) state.maintenanceWindows = machine.maintenanceWindows;
   else delete state.maintenanceWindows;
 
-  if (machine.status === 'offline') {
-    applyOfflineRule(machine, context);
-    if (state.outage?.phase !== 'unconfirmed') endIdlePeriod(state);
-    return;
-  }
-  const isOnline = isKnownOnline(machine);
-  // A row without `timeout` derives its status from stale rentals, so it cannot end an outage.
-  if (isOnline && machine.lastSeenAt !== null) applyOnlineRule(context);
-  if (state.outage) return;
+  if (isOffline(machine)) applyOfflineRule(machine, context);
+  else applyOnlineRule(machine, context);
+}
 
-  applyRentedRule(machine, context);
-  applyStoppedRule(machine, context);
+function applyReadingRules(machine, context) {
+  const { state } = context;
+  // An offline machine's readings are stale.
+  if (state.outage || state.offlineReport) return;
+
+  const isOnline = isKnownOnline(machine);
+  applyRentalRules(machine, context);
   applyTemperatureRule(machine, context);
   if (isOnline || state.hasBeenOnline) applyHealthRules(machine, context);
   if (isOnline) state.hasBeenOnline = true;
 }
 
-function createRuleContext(machineId, state, { result, alertSettings, currentTime }) {
-  function createEvent({ kind, details = {}, occurredAt = currentTime.toISOString() }) {
-    return { kind, machineId, machineName: state.name, occurredAt, details };
-  }
-  function recordEvent(input) {
-    result.events.push(createEvent(input));
-  }
-  function pushEvent(input) {
-    const event = createEvent(input);
-    const isAllowed = isPushAllowed(alertSettings, event, currentTime);
-    if (isAllowed) result.alerts.push(event);
-    return isAllowed;
-  }
-  function emitEvent(input) {
-    recordEvent(input);
-    pushEvent(input);
-  }
-  return { state, alertSettings, currentTime, recordEvent, pushEvent, emitEvent };
+function isExpired({ absence }, currentTime) {
+  return absence && getElapsedMs(absence.since, currentTime) >= ABSENT_MACHINE_RETENTION_MS;
 }

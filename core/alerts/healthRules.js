@@ -1,62 +1,82 @@
-/** @import { MachineState, Rule } from './alertState.js' */
-import { findMachineProblems, findProblem } from '../problems/findMachineProblems.js';
-import { isVacant, PROBLEM_RULES } from '../problems/problemRules.js';
-import { DAY_MS } from '../time.js';
+/**
+ * @import { MachineState } from './alertState.js'
+ * @import { Rule, RuleContext } from './ruleContext.js'
+ */
+import { detectProblem } from '../problems/findMachineProblems.js';
+import { findProblem } from '../problems/problem.js';
+import { ALERT_KINDS, TRACKED_PROBLEM_KINDS } from './alertKinds.js';
+import {
+  endIncident,
+  escalateIncident,
+  openIncident,
+  pushEndedState,
+  pushOpenState,
+} from './incidents.js';
 
-// Without an expiry, a GPU that the host removed on purpose would be a problem forever.
-const GPU_MISSING_EXPIRY_MS = 7 * DAY_MS;
-
-// `offline` and `temperature` have their own rules, and `unlisted` has no alert.
-const TRACKED_KINDS = ['error', 'deverified', 'gpu_missing', 'idle', 'low_disk', 'listing_ending'];
-const TRACKED_RULES = PROBLEM_RULES.filter(({ kind }) => TRACKED_KINDS.includes(kind));
+const TRACKED_RULES = TRACKED_PROBLEM_KINDS.map((kind) => ({
+  kind,
+  rule: ALERT_KINDS[kind].problem,
+}));
 
 /**
- * Emits one event when a health or idle problem starts. A problem in the machine's first online
- * report emits nothing, and a report that lacks the field does not end a problem.
+ * Opens and ends the tracked problems. A problem in the machine's first online report has no event,
+ * and a report that lacks the field does not end a problem.
  * @type {Rule}
  */
-export function applyHealthRules(machine, { state, alertSettings, currentTime, emitEvent }) {
-  updateIdleSince(machine, state, currentTime);
-  updateExpectedGpuCount(machine, state, currentTime);
+export function applyHealthRules(machine, context) {
+  const { state, alertSettings, currentTime } = context;
   const { tempThresholdC } = alertSettings;
-  const found = findMachineProblems({ machine, currentTime, tempThresholdC, history: state });
-
+  const input = { machine, currentTime, tempThresholdC, history: state };
   const problems = [];
-  for (const { kind, isDecidable } of TRACKED_RULES) {
+  for (const { kind, rule } of TRACKED_RULES) {
     const previous = findProblem(state.problems, kind);
-    const current = isDecidable(machine) ? findProblem(found, kind) : previous;
-    if (!current) continue;
-    if (previous || !state.hasBeenOnline) {
-      problems.push(current);
-    } else {
-      problems.push({ ...current, since: current.since ?? currentTime.toISOString() });
-      emitEvent({ kind, details: current.details });
+    let current = previous;
+    if (rule.isDecidable(machine)) {
+      rule.updateHistory?.(input);
+      current = detectProblem(kind, input);
     }
+    if (current && state.hasBeenOnline) {
+      const event = { kind, details: current.details };
+      if (!previous) {
+        current.since ??= currentTime.toISOString();
+        openIncident(context, kind, event);
+      } else if (rule.hasEscalated?.(previous, current)) {
+        escalateIncident(context, kind, event);
+      }
+      pushOpenState(context, kind, { event });
+    }
+    if (current) problems.push(current);
+    else if (previous) endIncident(context, kind);
+    if (!current && state.incidents) pushEndedState(context, kind);
   }
   setProblems(state, problems);
 }
 
 /**
- * Ends the idle period of a machine that is no longer known to be online.
+ * Ends the problems that need an online machine, and restarts the waits before a problem.
+ * @param {RuleContext} context
+ */
+export function interruptHealthRules(context) {
+  const { state } = context;
+  for (const { kind, rule } of TRACKED_RULES) {
+    if (!rule.isEndedByOutage || !findProblem(state.problems, kind)) continue;
+    setProblems(
+      state,
+      state.problems.filter((problem) => problem.kind !== kind),
+    );
+    endIncident(context, kind);
+  }
+  discardProblemTimers(state);
+}
+
+/**
+ * Restarts each wait that has not yet become a problem.
  * @param {MachineState} state
  */
-export function endIdlePeriod(state) {
-  if (!state.idleSince) return;
-  delete state.idleSince;
-  setProblems(state, state.problems?.filter(({ kind }) => kind !== 'idle') ?? []);
-}
-
-function updateIdleSince(machine, state, currentTime) {
-  const isMachineVacant = isVacant(machine);
-  if (isMachineVacant === true) state.idleSince ??= currentTime.toISOString();
-  if (isMachineVacant === false) endIdlePeriod(state);
-}
-
-function updateExpectedGpuCount({ gpuCount }, state, currentTime) {
-  if (!Number.isFinite(gpuCount)) return;
-  const since = findProblem(state.problems, 'gpu_missing')?.since;
-  const isExpired = since && currentTime.getTime() - Date.parse(since) >= GPU_MISSING_EXPIRY_MS;
-  state.expectedGpuCount = isExpired ? gpuCount : Math.max(gpuCount, state.expectedGpuCount ?? 0);
+export function discardProblemTimers(state) {
+  for (const { kind, rule } of TRACKED_RULES) {
+    if (rule.timerField && !findProblem(state.problems, kind)) delete state[rule.timerField];
+  }
 }
 
 function setProblems(state, problems) {

@@ -1,17 +1,30 @@
 /**
  * @import { AlertSettings } from './alertSettings.js'
- * @import { MachineEvent } from './alertState.js'
+ * @import { AlertState, MachineEvent } from './alertState.js'
  */
-import { isWithinQuietHours } from './alertSettings.js';
-import { describeEvent, EVENT_TEXTS } from './describeEvent.js';
+import { ALERT_KINDS, EVENT_KINDS, getGoverningKind } from './alertKinds.js';
+import { isPushAllowed, isWithinQuietHours } from './alertSettings.js';
+import { getOfflineSite, listMachineStates } from './alertState.js';
+import { describeEventGroup, formatNameList } from './describeEvent.js';
 import { formatEventTime } from './formatTime.js';
 
 /**
  * @typedef {object} PushMessage
  * @property {string} title
  * @property {string} body
- * @property {{ kind: string, machineId?: string }} data A tap opens `machineId`, or Fleet without it.
+ * @property {PushData} data
  * @property {boolean} silent
+ * @property {boolean} isUrgent Time-sensitive on iOS, and on the urgent channel on Android.
+ * @property {string[]} subjects What it reports on, such as `12:offline`. Later pushes that have
+ *   all of its subjects supersede it. Without subjects it is never superseded.
+ */
+
+/**
+ * @typedef {object} PushData
+ * @property {string} kind
+ * @property {string} [machineId] A tap opens this machine, or Fleet without it.
+ * @property {string[]} [machineIds] The outages that opening the push acknowledges.
+ * @property {true} [isMachineListTruncated] The push reports more outages than `machineIds` holds.
  */
 
 /** @typedef {keyof typeof NOTICE_TEXTS} NoticeKind */
@@ -19,8 +32,8 @@ import { formatEventTime } from './formatTime.js';
 // These limits keep any message under the 4096 bytes that APNs and FCM accept.
 const MAX_NAME_LENGTH = 40;
 const MAX_BODY_LENGTH = 300;
-const MAX_LISTED_NAME_COUNT = 3;
-const ALWAYS_AUDIBLE_KINDS = ['offline', 'temperature', 'test'];
+const MAX_MACHINE_ID_COUNT = 50;
+const OUTAGE_ALERT_KINDS = ['offline', 'missing'];
 
 const NOTICE_TEXTS = {
   test: ['Test alert', 'Alerts reach this phone'],
@@ -54,25 +67,43 @@ const NOTICE_TEXTS = {
  * @param {MachineEvent[]} input.alerts At least one.
  * @param {AlertSettings} input.alertSettings
  * @param {Date} input.currentTime
+ * @param {AlertState | null} [input.alertState] The state after the alerts. APNs keeps only the last
+ *   push for an unreachable phone, so the body names the machines that are still offline.
  * @returns {PushMessage}
  */
-export function createAlertMessage({ alerts, alertSettings, currentTime }) {
-  const [firstGroup, ...otherGroups] = Object.keys(EVENT_TEXTS)
-    .map((kind) => alerts.filter((alert) => alert.kind === kind))
-    .filter((group) => group.length > 0);
-  const { title, detail } = describeGroup(firstGroup);
-  const sentences = [detail, ...otherGroups.map((group) => describeGroup(group).title)];
+export function createAlertMessage(input) {
+  const { alerts, alertSettings, currentTime } = input;
+  const namedAlerts = alerts.map((alert) => ({
+    ...alert,
+    machineName: getDisplayName(alert.machineId, alert.machineName, alertSettings),
+  }));
+  const [firstGroup, ...otherGroups] = groupAlerts(namedAlerts);
+  const { title, detail } = describeEventGroup(firstGroup);
+  const sentences = [detail, ...otherGroups.map((group) => describeEventGroup(group).title)];
 
   const { kind, machineId, occurredAt } = firstGroup[0];
   const isOneMachine = alerts.every((alert) => alert.machineId === machineId);
-  return createMessage({
+  const outageIds = alerts
+    .filter((alert) => OUTAGE_ALERT_KINDS.includes(alert.kind))
+    .map((alert) => alert.machineId);
+  const isAlertUrgent = isUrgent(firstGroup[0]);
+  return {
     title,
-    text: truncateText(sentences.join('. '), MAX_BODY_LENGTH),
-    data: isOneMachine ? { kind, machineId } : { kind },
-    occurredAt: new Date(occurredAt),
-    alertSettings,
-    currentTime,
-  });
+    body: formatBody(truncateText(sentences.join('. '), MAX_BODY_LENGTH), {
+      ...input,
+      occurredAt: new Date(occurredAt),
+      reportedIds: new Set(outageIds),
+    }),
+    data: {
+      kind,
+      ...(isOneMachine && { machineId }),
+      ...(outageIds.length > 0 && { machineIds: outageIds.slice(0, MAX_MACHINE_ID_COUNT) }),
+      ...(outageIds.length > MAX_MACHINE_ID_COUNT && { isMachineListTruncated: true }),
+    },
+    silent: !isAlertUrgent && isWithinQuietHours(alertSettings, currentTime),
+    isUrgent: isAlertUrgent,
+    subjects: alerts.map(getSubject),
+  };
 }
 
 /**
@@ -82,36 +113,85 @@ export function createAlertMessage({ alerts, alertSettings, currentTime }) {
  * @param {AlertSettings} input.alertSettings
  * @param {Date} input.currentTime
  * @param {Date} [input.occurredAt] For `status_unknown`, the last successful poll.
+ * @param {AlertState | null} [input.alertState] As for `createAlertMessage`.
  * @returns {PushMessage}
  */
-export function createNoticeMessage({
-  kind,
-  alertSettings,
-  currentTime,
-  occurredAt = currentTime,
-}) {
+export function createNoticeMessage(input) {
+  const { kind, alertSettings, currentTime, occurredAt = currentTime } = input;
   const [title, text] = NOTICE_TEXTS[kind];
-  return createMessage({ title, text, data: { kind }, occurredAt, alertSettings, currentTime });
-}
-
-function createMessage({ title, text, data, occurredAt, alertSettings, currentTime }) {
-  const time = formatEventTime(occurredAt, { timeZone: alertSettings.timeZone, currentTime });
-  // `data.kind` is the most urgent kind, so no other alert in the message is always audible.
-  const silent =
-    !ALWAYS_AUDIBLE_KINDS.includes(data.kind) && isWithinQuietHours(alertSettings, currentTime);
-  return { title, body: `${text} · ${time}`, data, silent };
-}
-
-function describeGroup(alerts) {
-  const names = alerts
-    .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(({ machineName }) => truncateText(machineName, MAX_NAME_LENGTH));
-  if (alerts.length === 1) return describeEvent({ ...alerts[0], machineName: names[0] });
-  const unlistedCount = alerts.length - names.length;
+  // The test alert takes the path of an outage, so it shows whether Focus lets one through.
+  const isTest = kind === 'test';
   return {
-    title: `${alerts.length} machines ${EVENT_TEXTS[alerts[0].kind].plural}`,
-    detail: `${names.join(', ')}${unlistedCount > 0 ? ` and ${unlistedCount} more` : ''}`,
+    title,
+    body: formatBody(text, { ...input, occurredAt, reportedIds: new Set() }),
+    data: { kind },
+    silent: !isTest && isWithinQuietHours(alertSettings, currentTime),
+    isUrgent: isTest,
+    subjects: isTest ? [] : ['service'],
   };
+}
+
+// Groups by kind and site. News comes before reminders, urgent before other kinds, and a site
+// before single machines.
+function groupAlerts(alerts) {
+  const groups = new Map();
+  for (const alert of [...alerts].sort(compareImportance)) {
+    const { siteId, isReminder } = alert.details;
+    const key = `${alert.kind}/${siteId}/${isReminder}`;
+    if (groups.has(key)) groups.get(key).push(alert);
+    else groups.set(key, [alert]);
+  }
+  return [...groups.values()];
+}
+
+function compareImportance(first, second) {
+  const comparePriority = (hasPriority) => hasPriority(second) - hasPriority(first);
+  return (
+    comparePriority(isUrgent) ||
+    comparePriority(({ details }) => !details.isReminder) ||
+    EVENT_KINDS.indexOf(first.kind) - EVENT_KINDS.indexOf(second.kind) ||
+    comparePriority(({ details }) => details.siteId !== undefined)
+  );
+}
+
+function isUrgent(alert) {
+  return getGoverningKind(alert).isUrgent === true;
+}
+
+function getSubject({ kind, machineId, occurredAt, details }) {
+  const { incidentKind = kind, detectRentalChange } = ALERT_KINDS[kind];
+  // A rental is not a state that a later push replaces.
+  if (detectRentalChange) return `${machineId}:${kind}:${occurredAt}`;
+  return `${machineId}:${details.conditionKind ?? incidentKind}`;
+}
+
+function formatBody(text, input) {
+  const { occurredAt, alertSettings, currentTime } = input;
+  const time = formatEventTime(occurredAt, { timeZone: alertSettings.timeZone, currentTime });
+  const offlineNames = listStillOfflineNames(input);
+  const stillOffline =
+    offlineNames.length > 0 ? `\nStill offline: ${formatNameList(offlineNames)}` : '';
+  return `${text} · ${time}${stillOffline}`;
+}
+
+// The outages of earlier pushes. A site that is offline is named once.
+function listStillOfflineNames({ alertState, reportedIds, alertSettings, currentTime }) {
+  const namesByKey = new Map();
+  const reportedKeys = new Set();
+  for (const [machineId, { name, outage, absence }] of listMachineStates(alertState)) {
+    // A machine that has left the list and been acknowledged was probably retired.
+    if (!outage?.pushedAt || (absence && outage.acknowledgedAt)) continue;
+    if (!isPushAllowed(alertSettings, { kind: outage.kind, machineId }, currentTime)) continue;
+    const site = getOfflineSite(outage);
+    const key = site ? `site/${site.siteId}` : machineId;
+    namesByKey.set(key, site?.siteName ?? getDisplayName(machineId, name, alertSettings));
+    if (reportedIds.has(machineId)) reportedKeys.add(key);
+  }
+  return [...namesByKey].filter(([key]) => !reportedKeys.has(key)).map(([, name]) => name);
+}
+
+function getDisplayName(machineId, hostname, { nicknames }) {
+  return truncateText(nicknames?.[machineId] || hostname, MAX_NAME_LENGTH);
 }
 
 // Counts code points, so a surrogate pair is never split.

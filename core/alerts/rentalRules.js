@@ -1,63 +1,26 @@
-/** @import { MachineState, Rule } from './alertState.js' */
-import { countRentedGpus } from '../machine.js';
-
-const RENTED = '1';
-const FREE = '0';
-const UNKNOWN = '?';
+/** @import { Rule } from './ruleContext.js' */
+import { ALERT_KINDS, RENTAL_CHANGE_KINDS } from './alertKinds.js';
+import { pushEvent, recordEvent } from './ruleContext.js';
+import { mergeSlots } from './slots.js';
 
 /**
- * Returns how many GPUs were rented when the machine was last online.
- * @param {MachineState} state
- * @returns {number | null} Null if a slot was never reported.
- */
-export function countLastRentedGpus({ slots }) {
-  return slots && !slots.includes(UNKNOWN) ? countRentedSlots(slots) : null;
-}
-
-/**
- * Emits `rented` when a slot that was last known to be free is rented.
+ * Records and pushes each change from the last known occupancy.
  * @type {Rule}
  */
-export function applyRentedRule(machine, { state, emitEvent }) {
-  const { gpus } = machine;
-  if (gpus.length === 0) return;
-  const previousSlots = state.slots ?? '';
-  let slots = '';
-  gpus.forEach(({ rented }, index) => {
-    if (rented === null) slots += previousSlots[index] ?? UNKNOWN;
-    else slots += rented ? RENTED : FREE;
-  });
-  if (slots === previousSlots) return;
-  state.slots = slots;
+export function applyRentalRules(machine, context) {
+  const { state } = context;
+  const previous = { slots: state.slots ?? '', rentalStatus: state.rentalStatus };
+  const slots = mergeSlots(previous.slots, machine.gpus);
+  const rentalStatus = machine.status ?? previous.rentalStatus;
+  if (slots === previous.slots && rentalStatus === previous.rentalStatus) return;
+  if (slots) state.slots = slots;
+  if (rentalStatus) state.rentalStatus = rentalStatus;
 
-  const addedGpus = gpus.filter(({ rented }, index) => rented && previousSlots[index] === FREE);
-  if (addedGpus.length === 0) return;
-  // Adding or losing a GPU renumbers the slots, which can move an old rental onto a free index.
-  const isRenumbered = slots.length !== previousSlots.length;
-  if (isRenumbered && countRentedSlots(slots) <= countRentedSlots(previousSlots)) return;
-
-  const { rentalType = null } = addedGpus[0];
-  emitEvent({
-    kind: 'rented',
-    details: {
-      addedGpuCount: addedGpus.length,
-      rentedGpuCount: countRentedGpus(machine),
-      gpuCount: gpus.length,
-      rentalType: addedGpus.every((gpu) => gpu.rentalType === rentalType) ? rentalType : null,
-    },
-  });
-}
-
-/**
- * Emits `stopped` when a machine that was last known to be running is stopped.
- * @type {Rule}
- */
-export function applyStoppedRule({ status }, { state, emitEvent }) {
-  if (status === null) return;
-  if (status === 'stopped' && state.rentalStatus === 'running') emitEvent({ kind: 'stopped' });
-  state.rentalStatus = status;
-}
-
-function countRentedSlots(slots) {
-  return slots.split(RENTED).length - 1;
+  const change = { machine, previous, current: { slots, rentalStatus } };
+  for (const kind of RENTAL_CHANGE_KINDS) {
+    const details = ALERT_KINDS[kind].detectRentalChange(change);
+    if (!details) continue;
+    recordEvent(context, { kind, details });
+    pushEvent(context, { kind, details });
+  }
 }

@@ -1,54 +1,8 @@
-/** @import { Machine } from '../machine.js' */
-import { PROBLEM_RULES } from './problemRules.js';
+/** @import { MachineHistory, Problem, ProblemInput } from './problem.js' */
+import { ALERT_KINDS, PROBLEM_KINDS } from '../alerts/alertKinds.js';
+import { findProblem } from './problem.js';
 
-/**
- * @typedef {'offline' | 'error' | 'deverified' | 'gpu_missing' | 'temperature' | 'idle'
- *   | 'unlisted' | 'low_disk' | 'listing_ending'} ProblemKind
- */
-
-/**
- * The values of a problem or an event. Each property names the kinds that have it.
- * @typedef {object} Details
- * @property {number} [rentedGpuCount] rented; offline event, if known.
- * @property {number} [addedGpuCount] rented.
- * @property {'on_demand' | 'interruptible' | 'reserved' | null} [rentalType] rented; null if the
- *   added GPUs differ in type.
- * @property {number} [gpuCount] rented, gpu_missing.
- * @property {number} [expectedGpuCount] gpu_missing.
- * @property {number} [freeGpuCount] idle, unlisted.
- * @property {number} [outageDurationMs] online.
- * @property {number} [tempC] temperature.
- * @property {number} [tempThresholdC] temperature.
- * @property {string} [errorText] error.
- * @property {string} [listingEndsAt] listing_ending.
- * @property {number} [diskFreeGb] low_disk.
- * @property {number} [diskTotalGb] low_disk.
- */
-
-/**
- * @typedef {object} Problem
- * @property {string} machineId
- * @property {ProblemKind} kind
- * @property {'critical' | 'warning'} severity
- * @property {string | null} since When the problem started, if known.
- * @property {Details} details
- */
-
-/**
- * What earlier reports showed. `state.machines[machineId]` of `evaluateAlerts` has this shape.
- * @typedef {object} MachineHistory
- * @property {string} [idleSince] Start of the current period without a rental.
- * @property {number} [expectedGpuCount]
- * @property {Problem[]} [problems] The problems in progress, which supply `since`.
- */
-
-/**
- * @typedef {object} ProblemInput
- * @property {Machine} machine
- * @property {Date} currentTime
- * @property {number} tempThresholdC
- * @property {MachineHistory} [history] Without it, `idle` and `gpu_missing` are never found.
- */
+const SEVERITY_RANKS = { critical: 0, warning: 1 };
 
 /**
  * Returns a machine's problems, most severe first. A missing field is never a problem, and neither
@@ -57,37 +11,50 @@ import { PROBLEM_RULES } from './problemRules.js';
  * @returns {Problem[]}
  */
 export function findMachineProblems(input) {
-  const { machine, history } = input;
-  const problems = [];
-  for (const { kind, severity, isDecidable, detect, getStartTime } of PROBLEM_RULES) {
-    const details = isDecidable(machine) ? detect(input) : null;
-    if (details === null) continue;
-    const since = getStartTime?.(input) ?? findProblem(history?.problems, kind)?.since ?? null;
-    problems.push({ machineId: machine.id, kind, severity, since, details });
-  }
-  return problems;
+  return PROBLEM_KINDS.filter((kind) => ALERT_KINDS[kind].problem.isDecidable(input.machine))
+    .flatMap((kind) => detectProblem(kind, input) ?? [])
+    .sort(compareSeverity);
 }
 
 /**
- * Converts one machine's problems from `GET /problems` to the `history` of `findMachineProblems`,
- * which then drops those that newer machine data contradicts.
- * @param {Problem[]} problems
- * @returns {MachineHistory}
+ * Orders critical problems before warnings.
+ * @param {Pick<Problem, 'severity'>} first
+ * @param {Pick<Problem, 'severity'>} second
+ * @returns {number}
  */
-export function createMachineHistory(problems) {
+export function compareSeverity(first, second) {
+  return SEVERITY_RANKS[first.severity] - SEVERITY_RANKS[second.severity];
+}
+
+/**
+ * Applies one kind's rule to a report that is decidable for it.
+ * @param {string} kind
+ * @param {ProblemInput} input
+ * @returns {Problem | undefined}
+ */
+export function detectProblem(kind, input) {
+  const { machine, history } = input;
+  const rule = ALERT_KINDS[kind].problem;
+  const details = rule.detect(input);
+  if (details === null) return undefined;
   return {
-    problems,
-    idleSince: findProblem(problems, 'idle')?.since,
-    expectedGpuCount: findProblem(problems, 'gpu_missing')?.details.expectedGpuCount,
+    machineId: machine.id,
+    kind,
+    severity: rule.getSeverity?.(details, machine) ?? rule.severity,
+    since: rule.getStartTime?.(input) ?? findProblem(history?.problems, kind)?.since ?? null,
+    details,
   };
 }
 
 /**
- * Returns the problem of the given kind.
- * @param {Problem[] | undefined} problems
- * @param {ProblemKind} kind
- * @returns {Problem | undefined}
+ * Converts one machine's problems from `GET /problems` to the `history` of `findMachineProblems`,
+ * which then drops those that newer machine data contradicts. Ignores an unknown kind.
+ * @param {Problem[]} problems
+ * @returns {MachineHistory}
  */
-export function findProblem(problems, kind) {
-  return problems?.find((problem) => problem.kind === kind);
+export function createMachineHistory(problems) {
+  const histories = problems.map((problem) =>
+    ALERT_KINDS[problem.kind]?.problem?.restoreHistory?.(problem),
+  );
+  return Object.assign({ problems }, ...histories);
 }

@@ -91,7 +91,7 @@ test("an error problem has the marketplace's text", () => {
 
 const SERVER_PROBLEMS = [
   ['gpu_missing', 'critical', { gpuCount: 3, expectedGpuCount: 4 }],
-  ['idle', 'warning', { freeGpuCount: 3 }],
+  ['idle', 'warning', { freeGpuCount: 3, gpuCount: 3 }],
 ].map(([kind, severity, details]) => {
   return { machineId: '1', kind, severity, since: getTimestamp(-DAY_MS), details };
 });
@@ -105,5 +105,5 @@ test("the server's problems are found again from the history they convert to", (
 test("the server's problems are dropped when newer data contradicts them", () => {
   const history = createMachineHistory(SERVER_PROBLEMS);
 
-  assert.deepEqual(findProblems(buildMachine({ occupancy: 'Dxxx' }), history), []);
+  assert.deepEqual(findProblems(buildMachine({ occupancy: 'DDDx' }), history), []);
 });

@@ -104,7 +104,8 @@ describe('machine controls', () => {
     'idle',
   ])('startProblem causes only the %s problem', async (kind) => {
     const { fake, fetchMachine } = createFixture();
-    const history = { expectedGpuCount: 4, idleSince: '2027-03-17T00:00:00Z' };
+    const idleSince = kind === 'idle' ? '2027-03-17T00:00:00Z' : undefined;
+    const history = { expectedGpuCount: 4, idleSince };
     fake.startProblem(apiKey, 1, kind);
     const machine = await fetchMachine();
     const problems = findMachineProblems({

@@ -29,6 +29,7 @@ test('2/4 to 3/4 sends one push, to the registered token', async () => {
         body: '1 more GPU on demand, now 3/4 · 13:00',
         data: { kind: 'rented', machineId: '101' },
         silent: false,
+        isUrgent: false,
       },
     },
   ]);
@@ -181,7 +182,7 @@ describe('GET /problems', () => {
       problems.map(({ kind, details }) => [kind, details]),
       [
         ['gpu_missing', { gpuCount: 3, expectedGpuCount: 4 }],
-        ['idle', { freeGpuCount: 3 }],
+        ['idle', { freeGpuCount: 3, gpuCount: 3 }],
       ],
     );
   });

@@ -118,6 +118,7 @@ test('an outage that starts and one that ends during a gap are both reported', a
   for (const timeout of [1800, 0]) {
     host.setMachine({ timeout });
     await server.runPollCycle(HOUR_MS);
+    await server.runPollCycle();
   }
 
   assert.deepEqual(server.listPushKinds(), ['offline', 'online']);

@@ -161,6 +161,7 @@ describe('PUT /registration', () => {
     const host = await server.registerHost();
     host.setMachine({ timeout: 700 });
     await server.runPollCycle();
+    await server.runPollCycle();
 
     await host.putRegistration().expect(200);
     host.setMachine({ timeout: 0 });

@@ -63,14 +63,14 @@ describe('listProblems', () => {
   });
 
   test('drops the server’s idle problem once the machine is rented', () => {
-    expect(listRowProblems([{ slots: 'Dx' }], { serverProblems: [IDLE_PROBLEM] })).toEqual([]);
+    expect(listRowProblems([{ slots: 'DD' }], { serverProblems: [IDLE_PROBLEM] })).toEqual([]);
   });
 
   test.each([
     ['the average per day, rounded down', { ...DEVERIFIED, earn_day: 11.49 }, 11],
     ['the average per day, rounded up', { ...DEVERIFIED, earn_day: 11.5 }, 12],
     ['0 without an average', { ...DEVERIFIED, earn_day: null }, 0],
-    ['0 for a hot machine', { gpu_max_cur_temp: 80 }, 0],
+    ['0 for a hot machine', { slots: 'DD', gpu_max_cur_temp: 80 }, 0],
     ['GPUs × price × 24 for an idle machine', { slots: 'xx', listed_gpu_cost: 0.46 }, 22],
     ['0 for an idle machine without a price', { slots: 'xx', listed_gpu_cost: null }, 0],
   ])('estimates %s', (_, fields, expectedRisk) => {

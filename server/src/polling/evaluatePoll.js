@@ -6,11 +6,13 @@
  */
 import {
   createAlertMessage,
+  createBlankMachine,
   createNoticeMessage,
   discardUnconfirmedPeriods,
   evaluateAlerts,
   getBackoffDelayMs,
   isAnyAlertEnabled,
+  listAbsentOutageIds,
   MINUTE_MS,
   UPTIME_SLOT_MS,
 } from '@rackyield/core';
@@ -85,13 +87,16 @@ export function resumeAlertState(storedState, { lastSuccessAtMs, currentTime }) 
  * @param {AlertSettings} input.alertSettings
  * @param {Machine[]} input.machines
  * @param {Date} input.currentTime
- * @returns {Pick<RegistrationUpdate, 'alertStateJson' | 'events' | 'pushes'>}
+ * @returns {Pick<RegistrationUpdate, 'alertStateJson' | 'events' | 'pushes'> & { nextState: AlertState }}
  */
 export function evaluateRegistration(input) {
   const { registrationId, alertSettings, currentTime } = input;
   const { alerts, events, nextState } = evaluateAlerts(input);
-  const message = alerts.length > 0 && createAlertMessage({ alerts, alertSettings, currentTime });
+  const message =
+    alerts.length > 0 &&
+    createAlertMessage({ alerts, alertSettings, currentTime, alertState: nextState });
   return {
+    nextState,
     alertStateJson: JSON.stringify(nextState),
     events: events.map((event) => ({ registrationId, ...event })),
     pushes: message ? [createPush({ registrationId, message, currentTime })] : [],
@@ -108,17 +113,25 @@ export function evaluateRegistration(input) {
 export function evaluateSuccessfulPoll(key, machines, currentTime) {
   const times = { lastSuccessAtMs: key.lastSuccessAtMs, currentTime };
   const registrationUpdates = [];
+  const absentOutageIds = new Set();
   for (const { id, revision, alertSettings, alertStateJson } of key.registrations) {
     const previousState = resumeAlertState(JSON.parse(alertStateJson), times);
     const input = { registrationId: id, previousState, alertSettings, machines, currentTime };
-    const update = evaluateRegistration(input);
+    const { nextState, ...update } = evaluateRegistration(input);
+    for (const machineId of listAbsentOutageIds(nextState)) absentOutageIds.add(machineId);
     // Every event and alert changes the state, so unchanged state leaves nothing to write.
     if (update.alertStateJson !== alertStateJson) {
       registrationUpdates.push({ id, revision, ...update });
     }
   }
 
-  const machineIds = listMachineIds(machines);
+  // The marketplace stops listing a machine after some days offline, and that time is downtime.
+  const absentMachines = Array.from(absentOutageIds, (id) => ({
+    ...createBlankMachine(id, null),
+    status: 'offline',
+  }));
+  const sampledMachines = [...machines, ...absentMachines];
+  const machineIds = listMachineIds(sampledMachines);
   const slotStartMs = currentTime.getTime() - (currentTime.getTime() % UPTIME_SLOT_MS);
   const isSampleDue = (key.lastSampledAtMs ?? 0) < slotStartMs;
   const recovered = key.registrations.filter(({ isStatusUnknown }) => isStatusUnknown);
@@ -134,7 +147,7 @@ export function evaluateSuccessfulPoll(key, machines, currentTime) {
       machineIds: machineIds.join() === key.machineIdList ? undefined : machineIds,
     },
     registrationUpdates,
-    uptimeSamples: isSampleDue ? createUptimeSamples(machines, currentTime) : [],
+    uptimeSamples: isSampleDue ? createUptimeSamples(sampledMachines, currentTime) : [],
     statusUpdates: recovered.map(({ id }) => ({ id, isStatusUnknown: false })),
     notices: createNotices(recovered.filter(hasEnabledAlert), {
       kind: 'status_recovered',

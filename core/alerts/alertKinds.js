@@ -14,7 +14,6 @@ import { deverified, reliabilityDrop, reported } from './kinds/reputationKinds.j
  * @typedef {object} AlertKind
  * @property {string} [toggle] The property of `AlertSettings` that enables its push.
  * @property {true} [isUrgent] Its push sounds during quiet hours and is time-sensitive.
- * @property {string} [incidentKind] The incident that it reports on, if that has another kind.
  * @property {ProblemRule} [problem] Present if it appears in Needs attention.
  * @property {(change: RentalChange) => Details | null} [detectRentalChange] Present if it is a
  *   change of occupancy, which is pushed at once or never.

@@ -2,7 +2,7 @@
  * @import { AlertSettings } from './alertSettings.js'
  * @import { AlertState, MachineEvent } from './alertState.js'
  */
-import { ALERT_KINDS, EVENT_KINDS, getGoverningKind } from './alertKinds.js';
+import { EVENT_KINDS, getGoverningKind } from './alertKinds.js';
 import { isPushAllowed, isWithinQuietHours } from './alertSettings.js';
 import { getOfflineSite, listMachineStates } from './alertState.js';
 import { describeEventGroup, formatNameList } from './describeEvent.js';
@@ -15,8 +15,6 @@ import { formatEventTime } from './formatTime.js';
  * @property {PushData} data
  * @property {boolean} silent
  * @property {boolean} isUrgent Time-sensitive on iOS, and on the urgent channel on Android.
- * @property {string[]} subjects What it reports on, such as `12:offline`. Later pushes that have
- *   all of its subjects supersede it. Without subjects it is never superseded.
  */
 
 /**
@@ -102,7 +100,6 @@ export function createAlertMessage(input) {
     },
     silent: !isAlertUrgent && isWithinQuietHours(alertSettings, currentTime),
     isUrgent: isAlertUrgent,
-    subjects: alerts.map(getSubject),
   };
 }
 
@@ -127,7 +124,6 @@ export function createNoticeMessage(input) {
     data: { kind },
     silent: !isTest && isWithinQuietHours(alertSettings, currentTime),
     isUrgent: isTest,
-    subjects: isTest ? [] : ['service'],
   };
 }
 
@@ -156,13 +152,6 @@ function compareImportance(first, second) {
 
 function isUrgent(alert) {
   return getGoverningKind(alert).isUrgent === true;
-}
-
-function getSubject({ kind, machineId, occurredAt, details }) {
-  const { incidentKind = kind, detectRentalChange } = ALERT_KINDS[kind];
-  // A rental is not a state that a later push replaces.
-  if (detectRentalChange) return `${machineId}:${kind}:${occurredAt}`;
-  return `${machineId}:${details.conditionKind ?? incidentKind}`;
 }
 
 function formatBody(text, input) {

@@ -28,7 +28,6 @@ test("one alert states the event's time in the phone's zone and opens its machin
     data: { kind: 'offline', machineId: '1', machineIds: ['1'] },
     silent: false,
     isUrgent: true,
-    subjects: ['1:offline'],
   });
 });
 

@@ -33,7 +33,6 @@ export const offline = {
 /** @type {AlertKind} */
 export const missing = {
   toggle: 'offline',
-  incidentKind: 'offline',
   wording: {
     plural: 'are missing',
     describeOne: () => ['is missing', 'It is no longer reported by the marketplace'],
@@ -43,7 +42,6 @@ export const missing = {
 /** @type {AlertKind} */
 export const online = {
   toggle: 'offline',
-  incidentKind: 'offline',
   wording: {
     plural: 'are back online',
     describeOne: ({ outageDurationMs }) => [

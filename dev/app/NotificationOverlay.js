@@ -20,6 +20,9 @@ export function NotificationOverlay({ tray }) {
 
   if (!notification) return null;
   const { message, onOpen } = notification;
+  const source = ['RACKYIELD', message.silent && 'SILENT', message.isUrgent && 'TIME SENSITIVE']
+    .filter(Boolean)
+    .join(' · ');
 
   function handleOpen() {
     dismiss();
@@ -34,15 +37,25 @@ export function NotificationOverlay({ tray }) {
         onPress={handleOpen}
         style={styles.text}
       >
-        <Text style={styles.source}>{message.silent ? 'RACKYIELD · SILENT' : 'RACKYIELD'}</Text>
+        <Text style={styles.source}>{source}</Text>
         <Text style={styles.title}>{message.title}</Text>
         <Text style={styles.body}>{message.body}</Text>
       </Pressable>
+      {message.data.machineIds?.length > 0 && (
+        <Pressable
+          role="button"
+          testID="notification-action"
+          onPress={handleOpen}
+          style={styles.button}
+        >
+          <Text style={styles.body}>I’m on it</Text>
+        </Pressable>
+      )}
       <Pressable
         role="button"
         aria-label="Dismiss notification"
         onPress={dismiss}
-        style={styles.dismissButton}
+        style={styles.button}
       >
         <Text style={styles.title}>×</Text>
       </Pressable>
@@ -63,7 +76,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 8px 24px #00000066',
   },
   text: { flex: 1, gap: 2, padding: 14 },
-  dismissButton: { width: 44, alignItems: 'center', justifyContent: 'center' },
+  button: { minWidth: 44, alignItems: 'center', justifyContent: 'center' },
   source: { color: '#CBD5E1', fontSize: 11, letterSpacing: 0.6 },
   title: { color: '#FFFFFF', fontSize: 15, fontWeight: '600' },
   body: { color: '#F1F5F9', fontSize: 14 },

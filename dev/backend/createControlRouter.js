@@ -3,9 +3,9 @@ import { DEFAULT_ALERT_SETTINGS, findMachineProblems, parseMachineList } from '@
 import express from 'express';
 import { PURCHASE_OUTCOMES } from '../fakes/createFakeBilling.js';
 import { ENDPOINT_NAMES } from '../fakes/createFakeMarketplace.js';
-import { PROBLEM_KINDS } from '../fakes/marketplace/createAccountStore.js';
 import { FAILURE_RESPONSES } from '../fakes/marketplace/responses.js';
 import { TEST_KEY_DESCRIPTIONS, TEST_KEYS } from '../fakes/testKeys.js';
+import { MACHINE_CASES } from './scenarios/machineCases.js';
 
 const PAGE_DIRECTORY = fileURLToPath(new URL('controlPage', import.meta.url));
 const MAX_LISTED_MACHINE_COUNT = 20;
@@ -36,7 +36,7 @@ export function createControlRouter({ fakes, backendStatus, clock }) {
         status: failure?.status ?? null,
       })),
       endpointNames: ENDPOINT_NAMES,
-      problemKinds: PROBLEM_KINDS,
+      machineCases: Object.entries(MACHINE_CASES).map(([name, [label]]) => [name, label]),
       purchaseOutcomes: PURCHASE_OUTCOMES,
     });
   });
@@ -49,6 +49,7 @@ export function createControlRouter({ fakes, backendStatus, clock }) {
       ...backendStatus,
       isKeyRevoked: marketplace.isKeyRevoked(apiKey),
       machineCount: rows.length,
+      locations: [...new Set(rows.map((row) => row.geolocation).filter(Boolean))],
       machines: describeMachines(listedRows, clock.now()),
       ...marketplace.getState(),
       billing: billing.getState(),

@@ -8,6 +8,7 @@ import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 import { createControlRouter } from './createControlRouter.js';
 import { createMarketplaceHandler } from './createMarketplaceHandler.js';
 import { createProxy } from './createProxy.js';
+import { createScenarios } from './scenarios/createScenarios.js';
 import { startNotificationServer } from './startNotificationServer.js';
 
 /**
@@ -50,12 +51,7 @@ export async function startDevBackend({
     clock,
   });
   app.use('/server', server.handleRequest);
-  const scenarios = {
-    async startProblem(apiKey, machineId, kind) {
-      fakes.marketplace.startProblem(apiKey, machineId, kind);
-      if (kind === 'idle') await server.backdateIdlePeriod?.(machineId);
-    },
-  };
+  const scenarios = createScenarios({ marketplace: fakes.marketplace, server, clock });
   const backendStatus = { marketplaceUrl, serverErrorMessage: server.errorMessage };
   app.use(createControlRouter({ fakes: { ...fakes, scenarios }, clock, backendStatus }));
 

@@ -3,7 +3,7 @@ import { createFakeServerRouter } from './createFakeServerRouter.js';
 /**
  * @typedef {object} RunningServer
  * @property {import('express').RequestHandler} handleRequest
- * @property {(machineId: string) => Promise<unknown>} [backdateIdlePeriod]
+ * @property {ReturnType<import('./scenarios/createServerControls.js').createServerControls>} [controls]
  * @property {() => Promise<void>} [stop]
  * @property {object} [fake] The fake server, with its controls.
  * @property {string} [errorMessage] Why the real server is not running, and what to do.

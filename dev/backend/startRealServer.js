@@ -1,14 +1,14 @@
-import { createMarketplaceClient, HOUR_MS, SECOND_MS } from '@rackyield/core';
+import { createMarketplaceClient, SECOND_MS } from '@rackyield/core';
 import axios from 'axios';
 import { createConfig } from '../../server/src/config/createConfig.js';
 import { createLogger } from '../../server/src/createLogger.js';
 import { createDatabaseIfMissing, runWithClient } from '../../server/src/database/databases.js';
 import { startServer } from '../../server/src/startServer.js';
 import { createProxy } from './createProxy.js';
+import { createServerControls } from './scenarios/createServerControls.js';
 
 // Twice the marketplace's limit for the machine list, which the app shares.
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
-const IDLE_BACKDATE_MS = 6 * HOUR_MS;
 // Constant, so that registrations in the development database survive a restart.
 const ENCRYPTION_SECRET = Buffer.from('rackyield-development-secret-key').toString('base64');
 
@@ -53,14 +53,7 @@ export async function startRealServer({ databaseUrl, marketplaceUrl, fakes, cloc
 
   return {
     handleRequest: createProxy(server.url),
-    // The new revision makes the server discard a poll that read the previous state.
-    backdateIdlePeriod: (machineId) =>
-      runQuery(
-        `UPDATE registration SET revision = revision + 1, alert_state =
-           jsonb_set(alert_state::jsonb, ARRAY['machines', $1, 'idleSince'], to_jsonb($2::text))
-         WHERE alert_state -> 'machines' -> $1::text IS NOT NULL`,
-        [String(machineId), new Date(clock.now() - IDLE_BACKDATE_MS).toISOString()],
-      ),
+    controls: createServerControls({ databaseUrl, clock }),
     stop() {
       stopFollowingBilling();
       return server.stop();
@@ -71,6 +64,9 @@ export async function startRealServer({ databaseUrl, marketplaceUrl, fakes, cloc
 function createFakePushSender(pushGateway) {
   return {
     async send({ pushToken, message }) {
+      if (pushGateway.getState().isServiceDown) {
+        return { outcome: 'retry', reason: 'isServiceDown=true' };
+      }
       if (pushToken !== pushGateway.getState().pushToken) {
         return { outcome: 'invalid_token', reason: 'The push token was rotated' };
       }

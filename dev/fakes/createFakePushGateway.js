@@ -18,6 +18,7 @@ export function createFakePushGateway() {
     promptCount: 0,
     pushToken: FAKE_PUSH_TOKEN,
     isTokenAvailable: true,
+    isServiceDown: false,
     isStopped: false,
     urgentAlertAccess: 'blocked',
   };

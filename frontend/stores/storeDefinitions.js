@@ -59,6 +59,10 @@ export const PERSISTENT_STATES = {
     /** @type {Record<string, import('@/domain/profit/costs').MachineCosts>} */
     byMachineId: {},
   },
+  readReports: {
+    /** @type {Record<string, string>} The `since` of the last `reported` problem that was read. */
+    byMachineId: {},
+  },
   sites: {
     /** @type {import('@/domain/sites/sites').Site[]} */
     items: [],

@@ -1,6 +1,14 @@
 import { createButton, createElement, createField, createRow, createSelect } from './elements.js';
 
 const COLUMN_TITLES = ['Machine', 'Rent or free a GPU', 'Hottest °C', 'Change'];
+const SKIPPED_MINUTES = {
+  '5 min': 5,
+  '10 min': 10,
+  '30 min': 30,
+  '1 h': 60,
+  '6 h': 360,
+  '3 d': 4320,
+};
 
 /**
  * Creates the controls of one marketplace account and its machines.
@@ -27,6 +35,8 @@ export function createAccountPanel(context) {
         : createButton('Revoke key', callAccount('revokeKey')),
       createButton('Add machine', callAccount('addMachine')),
     ),
+    createTimeRow(context),
+    ...state.locations.map((location) => createLocationRow(location, context)),
     state.machines.length > 0 &&
       createElement(
         'table',
@@ -37,6 +47,25 @@ export function createAccountPanel(context) {
     state.machines.length < state.machineCount &&
       createElement('small', {}, `The first ${state.machines.length} of ${state.machineCount}`),
   ];
+}
+
+function createTimeRow({ apiKey, callFake }) {
+  const buttons = Object.entries(SKIPPED_MINUTES).map(([text, minutes]) =>
+    createButton(`Skip ${text}`, () => callFake('scenarios', 'skipTime', apiKey, minutes * 60_000)),
+  );
+  return createRow(createElement('span', { className: 'caption' }, 'Time'), ...buttons);
+}
+
+function createLocationRow(location, { apiKey, callFake }) {
+  const createPowerButton = (text, isOn) =>
+    createButton(text, () => callFake('scenarios', 'setLocationPower', apiKey, location, isOn), {
+      ariaLabel: `${text} in ${location}`,
+    });
+  return createRow(
+    createElement('span', { className: 'caption' }, location),
+    createPowerButton('Cut power', false),
+    createPowerButton('Restore power', true),
+  );
 }
 
 function createMachineRow(machine, { options, apiKey, callFake }) {
@@ -60,10 +89,11 @@ function createMachineRow(machine, { options, apiKey, callFake }) {
       ? createButton('Bring online', () => callMachine('setOnline'))
       : createButton('Take offline', () => callMachine('setOffline')),
     createSelect({
-      label: 'Start a problem',
-      choices: [['', 'Start a problem…'], ...options.problemKinds],
+      label: 'Cause a case',
+      choices: [['', 'Cause a case…'], ...options.machineCases],
       value: '',
-      onChange: (kind) => callFake('scenarios', 'startProblem', apiKey, machine.id, kind),
+      onChange: (caseName) =>
+        caseName && callFake('scenarios', 'runCase', apiKey, machine.id, caseName),
     }),
     createButton('Maintenance', () => callMachine('scheduleMaintenance')),
     createButton('Reset', () => callMachine('resetMachine')),

@@ -48,6 +48,8 @@ export function createSelect({ label, choices, value, onChange }) {
   function onchange({ target }) {
     target.blur();
     onChange(target.value);
+    // The next render shows the new state. Without one, the same choice must be possible again.
+    target.value = value;
   }
   return createElement('select', { ariaLabel: label, onchange }, ...options);
 }

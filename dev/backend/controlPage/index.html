@@ -14,6 +14,7 @@
       <p id="status"></p>
     </header>
     <p id="error" role="alert" hidden></p>
+    <p id="progress" role="status" hidden>Waiting for the server to poll…</p>
     <main>
       <section class="wide">
         <h2>Account</h2>

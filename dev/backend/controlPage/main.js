@@ -11,6 +11,7 @@ import { createBillingPanel, createFailurePanel, createPushPanel } from './servi
  */
 
 const REFRESH_INTERVAL_MS = 2000;
+const PROGRESS_DELAY_MS = 500;
 const PANELS = {
   account: createAccountPanel,
   failures: createFailurePanel,
@@ -34,13 +35,19 @@ function showError(error) {
 }
 
 function callFake(fakeName, methodName, ...values) {
+  const progress = document.getElementById('progress');
+  const progressTimer = setTimeout(() => (progress.hidden = false), PROGRESS_DELAY_MS);
   fetchJson(`fakes/${fakeName}/${methodName}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(values),
   })
     .then(refreshPage)
-    .then(() => showError(null), showError);
+    .then(() => showError(null), showError)
+    .finally(() => {
+      clearTimeout(progressTimer);
+      progress.hidden = true;
+    });
 }
 
 function selectAccount(selectedKey) {

@@ -114,6 +114,24 @@ export function createPushPanel({ state: { push, pushMessages }, callFake }) {
       value: push.permissionAnswer,
       onChange: (answer) => callFake('pushGateway', 'setPermissionAnswer', answer),
     }),
+    createField({
+      label: 'Do Not Disturb',
+      choices: [
+        ['unsupported', 'iOS: time-sensitive'],
+        ['blocked', 'Android: silences alerts'],
+        ['allowed', 'Android: overridden'],
+      ],
+      value: push.urgentAlertAccess,
+      onChange: (urgentAlertAccess) =>
+        callFake('pushGateway', 'updateState', { urgentAlertAccess }),
+    }),
+    createField({
+      label: 'Push service',
+      choices: ['available', 'down'],
+      value: push.isServiceDown ? 'down' : 'available',
+      onChange: (value) =>
+        callFake('pushGateway', 'updateState', { isServiceDown: value === 'down' }),
+    }),
     createRow(createButton('Rotate push token', () => callFake('pushGateway', 'rotateToken'))),
     ...(messageItems.length > 0 ? messageItems : [createElement('small', {}, 'No push sent yet')]),
   ];

@@ -26,6 +26,7 @@ h2,
 header p,
 small,
 label > span,
+.caption,
 th {
   color: #94a3b8;
 }
@@ -59,7 +60,8 @@ label {
   align-items: center;
   gap: 8px;
 }
-label > span {
+label > span,
+.caption {
   min-width: 108px;
 }
 label > select {
@@ -103,6 +105,9 @@ button {
 button:hover {
   border-color: #94a3b8;
 }
+td select {
+  width: 150px;
+}
 input {
   width: 72px;
 }
@@ -118,11 +123,15 @@ input {
 .problem {
   color: #f59e0b;
 }
-#error {
+#error,
+#progress {
   position: sticky;
   top: 8px;
   margin-top: 12px;
   padding: 10px 16px;
   border-radius: 12px;
   background: #7f1d1d;
+}
+#progress {
+  background: #1e3a8a;
 }

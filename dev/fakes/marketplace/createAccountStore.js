@@ -25,9 +25,12 @@ const PROBLEM_FIELD_BUILDERS = {
   listing_ending: (row, time) => ({ listed: true, end_date: getUnixSeconds(time, 3 * DAY_MS) }),
   low_disk: (row) => ({ avail_disk_space: Math.floor(row.max_disk_space * 0.04) }),
   gpu_missing: (row) => buildOccupancyFields(getSlotLetters(row).slice(0, -1)),
+  reported: (row) => ({ num_reports: (row.num_reports ?? 0) + 1 }),
+  reliability_drop: (row) => ({ reliability2: Number((row.reliability2 - 0.036).toFixed(4)) }),
+  underpriced: (row) => ({ listed: true, listed_gpu_cost: row.listed_gpu_cost / 10 }),
   idle: (row) => ({ listed: true, ...buildOccupancyFields('x'.repeat(row.num_gpus)) }),
 };
-export const PROBLEM_KINDS = Object.keys(PROBLEM_FIELD_BUILDERS);
+const PROBLEM_KINDS = Object.keys(PROBLEM_FIELD_BUILDERS);
 
 /**
  * Holds the fake marketplace's accounts. `controls` changes them; each machine control takes the

@@ -58,6 +58,7 @@ BEGIN
   -- A retry was a new job, so only the expiry time shows when a push was created.
   ORDER BY data ->> 'expiresAt';
 
+  DELETE FROM pgboss.job WHERE name = 'push';
   PERFORM pgboss.delete_queue(name) FROM pgboss.queue WHERE name = 'push';
 END $$;
 

@@ -142,6 +142,7 @@ describe('GET /problems', () => {
     assert.deepEqual(server.listPushKinds(), ['deverified']);
     assert.deepEqual(await host.readJson('/problems'), {
       checkedAt: '2027-03-10T12:02:00.000Z',
+      checkedSince: '2027-03-10T12:00:00.000Z',
       outages: [],
       problems: [
         {

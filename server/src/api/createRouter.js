@@ -1,9 +1,10 @@
 /** @import { Services } from '../createServices.js' */
-import { createNoticeMessage, listTrackedProblems } from '@rackyield/core';
+import { createNoticeMessage, listOpenOutages, listTrackedProblems } from '@rackyield/core';
 import { Router } from 'express';
 import { readEventPage } from '../events/eventQueries.js';
 import { readFleetHistory, readMachineHistory } from '../history/readHistory.js';
 import { createPush, enqueuePushes } from '../push/enqueuePushes.js';
+import { acknowledgeOutages } from '../registrations/acknowledgeOutages.js';
 import { deleteInstallation } from '../registrations/deleteRegistrations.js';
 import {
   findReadableMachines,
@@ -61,11 +62,18 @@ export function createRouter(services) {
     response.json({ isEntitled: status === 'entitled' });
   });
 
+  router.post('/acknowledgements', async (request, response) => {
+    const { id } = await requireRegistration(response);
+    await acknowledgeOutages(services, { registrationId: id, machineIds: request.body.machineIds });
+    response.status(204).end();
+  });
+
   router.post('/test-alert', limitTestAlerts, async (request, response) => {
     const { id, alertSettings, deliveryError } = await requireRegistration(response);
     if (deliveryError === 'invalid_token') throw new ApiError('push_token_disabled');
     const currentTime = clock.now();
-    const message = createNoticeMessage({ kind: 'test', alertSettings, currentTime });
+    const alertState = await readAlertState(pool, id);
+    const message = createNoticeMessage({ kind: 'test', alertSettings, alertState, currentTime });
     await enqueuePushes(pool, [createPush({ registrationId: id, message, currentTime })]);
     response.status(202).end();
   });
@@ -90,8 +98,13 @@ export function createRouter(services) {
 
   router.get('/problems', async (request, response) => {
     const { id, lastSuccessfulPollAt } = await requireRegistration(response);
-    const problems = listTrackedProblems(await readAlertState(pool, id));
-    response.json({ checkedAt: lastSuccessfulPollAt, problems, outages: [] });
+    const alertState = await readAlertState(pool, id);
+    response.json({
+      checkedAt: lastSuccessfulPollAt,
+      checkedSince: alertState?.checkedSince,
+      problems: listTrackedProblems(alertState),
+      outages: listOpenOutages(alertState),
+    });
   });
 
   router.get('/events', async (request, response) => {

@@ -99,7 +99,7 @@ export function evaluateRegistration(input) {
     nextState,
     alertStateJson: JSON.stringify(nextState),
     events: events.map((event) => ({ registrationId, ...event })),
-    pushes: message ? [createPush({ registrationId, message, currentTime })] : [],
+    pushes: message ? [createPush({ registrationId, message, alerts, currentTime })] : [],
   };
 }
 

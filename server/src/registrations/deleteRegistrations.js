@@ -67,7 +67,8 @@ export async function endRegistrations(client, { registrations, currentTime }) {
          ARRAY(SELECT machine_id FROM registration_machine WHERE registration_id = deleted.id), $3
        FROM deleted
      )
-     SELECT id, key_id AS "keyId", alert_settings AS "alertSettings", ${DESTINATION_SQL} AS destination
+     SELECT id, key_id AS "keyId", alert_settings AS "alertSettings",
+       alert_state AS "alertState", ${DESTINATION_SQL} AS destination
      FROM deleted`,
     [ids, revisions, currentTime],
   );
@@ -86,11 +87,11 @@ export async function endRegistrations(client, { registrations, currentTime }) {
  */
 export async function dropRegistrations(client, { registrations, kind, currentTime }) {
   const deletedRows = await endRegistrations(client, { registrations, currentTime });
-  const pushes = deletedRows.map(({ id, alertSettings, destination }) =>
+  const pushes = deletedRows.map(({ id, alertSettings, alertState, destination }) =>
     createPush({
       registrationId: id,
       destination,
-      message: createNoticeMessage({ kind, alertSettings, currentTime }),
+      message: createNoticeMessage({ kind, alertSettings, alertState, currentTime }),
       currentTime,
     }),
   );

@@ -174,17 +174,12 @@ async function upsertRegistration(client, { cipher }, input) {
   return rows[0].id;
 }
 
-// The key check is the first report, so a change before the first poll is not missed. After a
-// replaced key, machines that the new key also lists keep their state; the others are not missing.
+// The key check is the first report, so a change before the first poll is not missed.
 async function setBaseline(client, input) {
   const { registrationId, alertState, alertSettings, machines, currentTime } = input;
-  const listedIds = new Set(listMachineIds(machines));
-  const keptStates = Object.entries(alertState?.machines ?? {}).filter(([machineId]) =>
-    listedIds.has(machineId),
-  );
   const { alertStateJson, events, pushes } = evaluateRegistration({
     registrationId,
-    previousState: { machines: Object.fromEntries(keptStates) },
+    previousState: alertState,
     alertSettings,
     machines,
     currentTime,

@@ -1,5 +1,11 @@
 import { expect, generateMachineRows, test, TEST_KEYS } from '../support/browser/fixtures.js';
-import { chooseView, dragOnto, getMachineItem, longPress, searchFleet } from '../support/browser/fleet.js';
+import {
+  chooseView,
+  dragOnto,
+  getMachineItem,
+  longPress,
+  searchFleet,
+} from '../support/browser/fleet.js';
 
 // The grid positions cards with transforms, so the document's order says nothing.
 async function expectFirstMachine(page, expectedName) {
@@ -87,7 +93,11 @@ for (const [machineCount, pressedPosition] of [
   [9, 6],
   [14, 12],
 ]) {
-  test(`Reorder opened from row ${pressedPosition} of ${machineCount} saves a drag where it ends`, async ({ app, page, backend }) => {
+  test(`Reorder opened from row ${pressedPosition} of ${machineCount} saves a drag where it ends`, async ({
+    app,
+    page,
+    backend,
+  }) => {
     const machines = generateMachineRows({ machineCount, seed: 7 });
     const { hostname } = machines[pressedPosition - 1];
     const targetPosition = pressedPosition - 4;

@@ -1,7 +1,5 @@
 /** @import { Machine } from '@rackyield/core' */
-import { createBlankMachine, DAY_MS } from '@rackyield/core';
-
-const ABSENT_RETENTION_MS = 30 * DAY_MS;
+import { ABSENT_MACHINE_RETENTION_MS, createBlankMachine } from '@rackyield/core';
 
 /**
  * What the phone keeps of each machine, so that it can show one that the marketplace drops.
@@ -16,7 +14,7 @@ const ABSENT_RETENTION_MS = 30 * DAY_MS;
 /** @typedef {{ byMachineId: Record<string, KnownMachine> }} KnownMachines */
 
 const hasExpired = (absentSince, time) =>
-  Date.parse(time) - Date.parse(absentSince) >= ABSENT_RETENTION_MS;
+  Date.parse(time) - Date.parse(absentSince) >= ABSENT_MACHINE_RETENTION_MS;
 
 /**
  * Applies a machine list, and the server's open outages of the machines that the list lacks.

@@ -33,8 +33,9 @@ CREATE TABLE machine_hours (
   PRIMARY KEY (machine_id, date),
   -- Whatever deletes uptime deletes the history with it.
   FOREIGN KEY (machine_id, date) REFERENCES uptime_day ON DELETE CASCADE
--- A row grows through its day. Pages filled loosely at midnight keep its new versions.
-) WITH (fillfactor = 35);
+-- Each sample rewrites a row. Frequent vacuums reuse that space, where a low fillfactor would leave
+-- it empty in the pages of the 35 finished days.
+) WITH (autovacuum_vacuum_scale_factor = 0.05);
 
 -- Down Migration
 

@@ -25,6 +25,13 @@ const TOTALS_SQL_BY_STEP = {
     WHERE hours.total_samples[hour] IS NOT NULL`,
 };
 
+// An object by machine id, which PostgreSQL builds once, and only if a row needs it.
+const LATEST_GPU_NAMES_SQL = `
+  SELECT jsonb_object_agg(listed_id, (
+    SELECT gpu_name FROM uptime_day WHERE machine_id = listed_id AND gpu_name IS NOT NULL
+    ORDER BY date DESC LIMIT 1))
+  FROM unnest($1::text[]) AS listed_id`;
+
 const getStartDate = (axis) => axis.startsAt.slice(0, 10);
 
 /**
@@ -58,16 +65,11 @@ export async function readMachineHistory(database, { machineIds, machineId, rang
 export async function readFleetHistory(database, { machineIds, range, currentTime }) {
   const axis = getHistoryAxis({ range, isFleet: true, currentTime });
   const { rows } = await database.query(
-    `WITH listed AS MATERIALIZED (
-       SELECT listed_id, (
-         SELECT gpu_name FROM uptime_day WHERE machine_id = listed_id AND gpu_name IS NOT NULL
-         ORDER BY date DESC LIMIT 1) AS latest_gpu_name
-       FROM unnest($1::text[]) AS listed_id
-     )
-     SELECT coalesce(gpu_name, latest_gpu_name) AS "gpuName", start_ms AS "startMs",
-       sum(rented_slot_sum)::int AS "rentedSlotSum", sum(known_slot_sum)::int AS "knownSlotSum"
-     FROM listed JOIN (${TOTALS_SQL_BY_STEP[axis.stepMs]}) AS totals ON machine_id = listed_id
-     WHERE date >= $2 GROUP BY 1, 2`,
+    `SELECT coalesce(gpu_name, (${LATEST_GPU_NAMES_SQL}) ->> machine_id) AS "gpuName",
+       start_ms AS "startMs", sum(rented_slot_sum)::int AS "rentedSlotSum",
+       sum(known_slot_sum)::int AS "knownSlotSum"
+     FROM (${TOTALS_SQL_BY_STEP[axis.stepMs]}) AS totals
+     WHERE machine_id = ANY ($1) AND date >= $2 GROUP BY 1, 2`,
     [machineIds, getStartDate(axis)],
   );
   return buildFleetHistory(axis, rows);

@@ -33,7 +33,7 @@ export function createUptimeSamples(machines, sampleTime) {
 const DAY_JSON_SQL = `concat('{"date":"', date, '","onlineSamples":', online_samples,
   ',"totalSamples":', total_samples, ',"occupancySamples":', occupancy_samples,
   ',"rentedSlotSum":', rented_slot_sum, ',"knownSlotSum":', known_slot_sum,
-  CASE WHEN $4 AND total_samples < ${UPTIME_SLOTS_PER_DAY}
+  CASE WHEN $3 AND total_samples < ${UPTIME_SLOTS_PER_DAY}
     THEN ',"sampledSlots":' || translate(sampled_slots::text, '{})', '[]]') END, '}')`;
 
 /**
@@ -47,18 +47,13 @@ const DAY_JSON_SQL = `concat('{"date":"', date, '","onlineSamples":', online_sam
 export async function readMonthlyUptimeJson(database, query) {
   const { machineIds, endedAt, month, machineId, includeSlots } = query;
   const { rows } = await database.query(
-    `SELECT listed.machine_id, month.days
-     FROM unnest($1::text[]) AS listed (machine_id), LATERAL (
-       SELECT string_agg(${DAY_JSON_SQL}, ',') AS days FROM (
-         SELECT * FROM uptime_day
-         WHERE machine_id = listed.machine_id AND date <= $5::date
-           AND date >= $2::date AND date < ($2::date + interval '1 month')::date
-         ORDER BY date) AS day) AS month
-     WHERE ($3::text IS NULL OR listed.machine_id = $3) AND month.days IS NOT NULL`,
+    `SELECT machine_id, string_agg(${DAY_JSON_SQL}, ',' ORDER BY date) AS days FROM uptime_day
+     WHERE machine_id = ANY ($1) AND date <= $4::date
+       AND date >= $2::date AND date < ($2::date + interval '1 month')::date
+     GROUP BY machine_id ORDER BY machine_id`,
     [
-      machineIds,
+      machineId ? machineIds.filter((id) => id === machineId) : machineIds,
       `${month}-01`,
-      machineId,
       includeSlots === true,
       endedAt ? getUtcDate(endedAt) : 'infinity',
     ],

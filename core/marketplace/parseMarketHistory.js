@@ -7,7 +7,8 @@ import { readQuantity, readText } from './fields.js';
  * @property {string} gpuName
  * @property {[number, number][]} medianPrices Milliseconds since 1970, and the median asking price
  *   in USD per GPU-hour.
- * @property {number | null} utilization The share of GPUs rented over the whole period, 0 to 1.
+ * @property {[number, number, number][]} gpuCounts Milliseconds since 1970, and the numbers of
+ *   rented and of available GPUs.
  */
 
 /**
@@ -23,30 +24,19 @@ export function parseMarketHistory(body) {
   return Object.entries(body.gpus)
     .map(([name, entry]) => ({
       gpuName: readText(name),
-      medianPrices: parseMedianPrices(entry?.pricing),
-      utilization: parseUtilization(entry?.supply_demand),
+      // A price of 0 means that no GPU of the model was available.
+      medianPrices: readPoints(entry?.pricing, ['avail_median']).filter(([, price]) => price > 0),
+      gpuCounts: readPoints(entry?.supply_demand, ['rented_verified', 'avail_verified']),
     }))
     .filter(({ gpuName }) => gpuName !== null);
 }
 
-function readPairs(firstValues, secondValues) {
-  if (!Array.isArray(firstValues) || !Array.isArray(secondValues)) return [];
-  return firstValues
-    .map((value, index) => [readQuantity(value), readQuantity(secondValues[index])])
-    .filter((pair) => !pair.includes(null));
-}
-
-// A price of 0 means that no GPU of the model was available.
-function parseMedianPrices(pricing) {
-  return readPairs(pricing?.timestamps, pricing?.avail_median)
-    .filter(([, price]) => price > 0)
-    .map(([seconds, price]) => [seconds * SECOND_MS, price])
+// Turns parallel arrays into one point per timestamp.
+function readPoints(columns, columnNames) {
+  if (!Array.isArray(columns?.timestamps)) return [];
+  return columns.timestamps
+    .map((seconds, index) => [seconds, ...columnNames.map((name) => columns[name]?.[index])])
+    .filter((point) => point.every((value) => readQuantity(value) !== null))
+    .map(([seconds, ...values]) => [seconds * SECOND_MS, ...values])
     .sort(([firstMs], [secondMs]) => firstMs - secondMs);
-}
-
-function parseUtilization(supplyAndDemand) {
-  const counts = readPairs(supplyAndDemand?.rented_verified, supplyAndDemand?.avail_verified);
-  const rentedSum = counts.reduce((sum, [rentedCount]) => sum + rentedCount, 0);
-  const availableSum = counts.reduce((sum, [, availableCount]) => sum + availableCount, 0);
-  return rentedSum + availableSum > 0 ? rentedSum / (rentedSum + availableSum) : null;
 }

@@ -1,6 +1,7 @@
 /** @import { FakeResponse } from './marketplace/responses.js' */
 import { getDayNumber, MACHINE_LIST_INTERVAL_MS, SECOND_MS } from '@rackyield/core';
 import { buildEarningsBody } from '../../frontend/demo/sampleData/earnings.js';
+import { buildMarketHistoryBody } from '../../frontend/demo/sampleData/marketHistory.js';
 import { SAMPLE_MARKET_METRICS_BODY } from '../../frontend/demo/sampleData/marketMetrics.js';
 import { createCallGate } from './createCallGate.js';
 import { BUILT_IN_ACCOUNTS } from './marketplace/accounts.js';
@@ -30,6 +31,12 @@ const ENDPOINTS = [
     path: '/api/v0/users/me/machine-earnings/',
     permission: 'billing_read',
     minIntervalMs: 2 * SECOND_MS,
+  },
+  {
+    name: 'marketHistory',
+    path: '/api/v0/metrics/gpu/history/',
+    permission: 'machine_read',
+    minIntervalMs: 3 * SECOND_MS,
   },
   {
     name: 'metrics',
@@ -121,6 +128,7 @@ export function createFakeMarketplace({ clock }) {
       return buildPermissionResponse(`${endpoint.permission} permission group`);
     }
     if (endpoint.name === 'earnings') return buildEarningsResponse(account, query);
+    if (endpoint.name === 'marketHistory') return buildMarketHistoryResponse(query);
     if (endpoint.name === 'metrics') return buildResponse(200, SAMPLE_MARKET_METRICS_BODY);
     const rows = controls.getMachineRows(apiKey);
     return buildResponse(200, { machines: listMachineRows(rows, request) });
@@ -188,6 +196,12 @@ export function createFakeMarketplace({ clock }) {
       requestLog.filter(({ endpoint }) => endpointName === 'all' || endpoint === endpointName),
     clearRequests: () => void requestLog.splice(0),
   };
+}
+
+function buildMarketHistoryResponse(query) {
+  const [start, end, step] = [query.start, query.end, query.step].map(Number);
+  const gpuNames = query.gpu_name.split(',');
+  return buildResponse(200, buildMarketHistoryBody({ gpuNames, start, end, step }));
 }
 
 function expandEndpointName(endpointName) {

@@ -5,6 +5,7 @@ import { useSession } from '@/hooks/app/useRuntime';
 import AttentionScreen from '@/screens/AttentionScreen';
 import CostsScreen from '@/screens/CostsScreen';
 import HelpScreen from '@/screens/HelpScreen';
+import GpuModelScreen from '@/screens/GpuModelScreen';
 import KeyHelpScreen from '@/screens/KeyHelpScreen';
 import LoginScreen from '@/screens/LoginScreen';
 import MachineDetailScreen from '@/screens/MachineDetailScreen';
@@ -49,6 +50,7 @@ export default function RootNavigator({ linking }) {
             <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
             <Stack.Screen name="Reorder" component={ReorderScreen} />
             <Stack.Screen name="Attention" component={AttentionScreen} />
+            <Stack.Screen name="GpuModel" component={GpuModelScreen} />
             <Stack.Screen name="Statement" component={StatementScreen} />
             <Stack.Screen name="Costs" component={CostsScreen} />
             <Stack.Screen name="Sites" component={SitesScreen} />

@@ -19,8 +19,8 @@ const SECTIONS = [
   { value: 'money', label: 'Money', Section: MoneySection },
 ];
 
-function MachineSections({ machine }) {
-  const [sectionName, setSectionName] = useState('overview');
+function MachineSections({ machine, initialSection = 'overview' }) {
+  const [sectionName, setSectionName] = useState(initialSection);
   const { Section } = SECTIONS.find(({ value }) => value === sectionName);
   return (
     <>
@@ -60,7 +60,9 @@ export default function MachineDetailScreen({ route }) {
         />
       )}
       {/* A notification can switch the machine, and an open dialog must not follow. */}
-      {isLive && <MachineSections key={machine.id} machine={machine} />}
+      {isLive && (
+        <MachineSections key={machine.id} machine={machine} initialSection={route.params.section} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import ConsoleButton from '@/components/app/ConsoleButton';
 import MachineEarningsCard from '@/components/earnings/MachineEarningsCard';
+import PriceOutcomesCard from '@/components/history/PriceOutcomesCard';
 import MarketContextCard from '@/components/market/MarketContextCard';
 import MachineProfitCard from '@/components/profit/MachineProfitCard';
 import Columns from '@/components/ui/Columns';
@@ -19,6 +20,7 @@ export default function MoneySection({ machine }) {
         {isPremium && <MachineProfitCard machine={machine} />}
       </>
       <>
+        {isPremium && <PriceOutcomesCard machine={machine} />}
         {isPremium && <MarketContextCard machine={machine} />}
         <ConsoleButton
           variant="secondary"

@@ -58,3 +58,12 @@ export function formatTemperature(tempC) {
 export function formatPercent(ratio) {
   return ratio === null ? MISSING_VALUE : `${new Decimal(ratio).times(100).toFixed(1)}%`;
 }
+
+/**
+ * Returns a ratio from 0 to 1 as "84%".
+ * @param {number | null} ratio
+ * @returns {string}
+ */
+export function formatWholePercent(ratio) {
+  return ratio === null ? MISSING_VALUE : `${Math.round(ratio * 100)}%`;
+}

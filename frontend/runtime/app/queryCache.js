@@ -79,3 +79,19 @@ export function createQueryPersister(records) {
 export function deleteCachedQueries(records) {
   records.remove((name) => name.startsWith(RECORD_PREFIX));
 }
+
+/**
+ * Deletes from storage all but the newest `meta.maxStoredCount` responses whose query key starts
+ * like that of `query`.
+ * @param {{ queryClient: QueryClient, records: RecordStorage }} session
+ * @param {import('@tanstack/react-query').Query} query
+ */
+export function deleteOldestQueries({ queryClient, records }, { queryKey, meta }) {
+  const oldestNames = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKey.slice(0, 1) })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(meta.maxStoredCount)
+    .map(({ queryHash }) => RECORD_PREFIX + queryHash);
+  if (oldestNames.length > 0) records.remove((name) => oldestNames.includes(name));
+}

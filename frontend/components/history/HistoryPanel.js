@@ -1,0 +1,70 @@
+import { MINUTE_MS } from '@rackyield/core';
+import { View } from 'react-native';
+import Age from '@/components/ui/Age';
+import AppText from '@/components/ui/AppText';
+import Columns from '@/components/ui/Columns';
+import { listOutages, listPriceChanges } from '@/domain/history/historyChanges';
+import {
+  findLastSampledIndex,
+  formatInterval,
+  getAxisLabels,
+} from '@/domain/history/historySeries';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
+import { useChartCursor, useCursorIndex } from '@/hooks/charts/useChartCursor';
+import { layout } from '@/styles/layout';
+import { space } from '@/styles/tokens';
+import HistoryChangeList from './HistoryChangeList';
+import {
+  AskingPriceChart,
+  ReliabilityChart,
+  RentedGpusChart,
+  TemperatureChart,
+} from './historyCharts';
+
+function CursorTime({ plot: { history, cursor } }) {
+  const index = useCursorIndex(cursor) ?? findLastSampledIndex(history);
+  return <AppText variant="smallLabel">{formatInterval(history, index)}</AppText>;
+}
+
+/**
+ * The four charts of one response, with one cursor, and its outages and price changes.
+ * @param {{ history: import('@/domain/history/historySeries').MachineHistory, fetchedAt: string, range: import('@rackyield/core').HistoryRange, gpuName: string | null }} props
+ */
+export default function HistoryPanel({ history, fetchedAt, range, gpuName }) {
+  const cursor = useChartCursor();
+  const axisLabels = getAxisLabels(history, useCurrentTime(MINUTE_MS));
+  const outages = listOutages(history);
+  const priceChanges = listPriceChanges(history);
+  const plot = { history, cursor, outages, axisLabels };
+  const hasGaps = history.series.totalSamples.slice(0, -1).includes(null);
+  return (
+    <>
+      <View style={[layout.spread, { paddingHorizontal: space.xs }]}>
+        <CursorTime plot={plot} />
+        <AppText variant="footnote">
+          Updated <Age time={fetchedAt} />
+        </AppText>
+      </View>
+      <Columns>
+        <>
+          <RentedGpusChart plot={plot} />
+          <ReliabilityChart plot={plot} />
+        </>
+        <>
+          <TemperatureChart plot={plot} />
+          <AskingPriceChart
+            plot={plot}
+            range={range}
+            gpuName={gpuName}
+            priceChanges={priceChanges}
+          />
+        </>
+      </Columns>
+      <HistoryChangeList plot={plot} changes={[...outages, ...priceChanges]} />
+      <AppText variant="footnote" isCentered>
+        {hasGaps && 'Blank stretches were not checked. '}
+        Dashed lines are your temperature limit and the market’s median asking price.
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { SECOND_MS, UPTIME_SLOT_MS } from '@rackyield/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
+
+// A response has up to 30 kB, and every stored one is read at launch.
+const MAX_STORED_COUNT = 16;
+// The first sample follows a registration within one poll.
+const FIRST_SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
+
+function getRefreshIntervalMs({ state }) {
+  const isEmpty = state.data?.history.series?.totalSamples.every((count) => count === null);
+  return isEmpty ? FIRST_SAMPLE_INTERVAL_MS : UPTIME_SLOT_MS;
+}
+
+/**
+ * Returns one machine's history, or the fleet's without `machineId`. The last response stays
+ * readable offline. Nothing is returned or requested without a registration.
+ * @param {{ range: import('@rackyield/core').HistoryRange, machineId?: string }} request
+ * @returns {{ isRegistered: boolean, history?: object, fetchedAt?: string, hasFailed: boolean, retry: { onPress: () => void, isBusy: boolean } }}
+ *   `history` is a `MachineHistory` or a `FleetHistory`.
+ */
+export function useServerHistory({ range, machineId }) {
+  const { server, services } = useSession();
+  const isFocused = useIsFocused();
+  const isRegistered = useStoreValue('alerts', (alerts) => alerts.isRegistered);
+  const { data, isError, isFetching, refetch } = useQuery({
+    queryKey: ['history', machineId ?? 'fleet', range],
+    queryFn: async () => ({
+      history: await server.getHistory({ range, machineId }),
+      fetchedAt: services.clock.now().toISOString(),
+    }),
+    enabled: isRegistered && isFocused,
+    staleTime: getRefreshIntervalMs,
+    refetchInterval: getRefreshIntervalMs,
+    refetchOnReconnect: true,
+    meta: { persist: true, maxStoredCount: MAX_STORED_COUNT },
+  });
+  return {
+    ...(isRegistered && data),
+    isRegistered,
+    hasFailed: isRegistered && isError,
+    retry: { onPress: () => refetch(), isBusy: isFetching },
+  };
+}

@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
-import { ABSENT, evaluateReports, getTimestamp, listAlertKinds, OFFLINE } from './testSupport.js';
+import {
+  ABSENT,
+  evaluateReports,
+  getTimestamp,
+  listAlertKinds,
+  OFFLINE,
+  ONLINE,
+} from './testSupport.js';
 
-const ONLINE = {};
 const NO_INFORMATION = { occupancy: '', lastSeenAt: null };
 const WINDOW = { startsAt: getTimestamp(HOUR_MS), endsAt: getTimestamp(2 * HOUR_MS) };
 const SCHEDULED = { maintenanceWindows: [WINDOW] };

@@ -58,6 +58,21 @@ const IDLE_CASES = [
     [VACANT, OFFLINE, OFFLINE, vacantAt(6 * HOUR_MS)],
     ['offline', 'online'],
   ],
+  [
+    'half of the GPUs free for 6 hours sends idle',
+    [{ occupancy: 'DDxx' }, { occupancy: 'DDxx', atMs: 6 * HOUR_MS }],
+    ['idle'],
+  ],
+  [
+    'under half of the GPUs free sends nothing',
+    [{ occupancy: 'DDDxx' }, { occupancy: 'DDDxx', atMs: DAY_MS }],
+    [],
+  ],
+  [
+    'a rental that leaves half free keeps the idle period',
+    [VACANT, { occupancy: 'Dxxx', atMs: 6 * HOUR_MS }],
+    ['rented', 'idle'],
+  ],
   ['one offline report keeps the idle period', [VACANT, OFFLINE, vacantAt(6 * HOUR_MS)], ['idle']],
   [
     'a missing machine restarts the idle period',
@@ -123,3 +138,25 @@ for (const [diskFreeGb, expectedKinds] of [
     assert.deepEqual(listAlertKinds(reports), expectedKinds);
   });
 }
+
+test('listing_ending is sent again after the end date was removed and set again', () => {
+  const ending = { listingEndsAt: getTimestamp(DAY_MS), isListingIndefinite: false };
+  const removed = { listingEndsAt: null, isListingIndefinite: true };
+
+  assert.deepEqual(listAlertKinds([HEALTHY, ending, removed, ending]), [
+    'listing_ending',
+    'listing_ending',
+  ]);
+});
+
+test('an error that replaces the VM warning is pushed', () => {
+  const reports = ['Machine does not support VMs', 'Xid 79'].map((errorText) => ({ errorText }));
+
+  assert.deepEqual(listAlertKinds(reports), ['error']);
+});
+
+test('low_disk does not end when the rentable space is missing', () => {
+  const reports = [500, 3, null, 3].map((diskRentableGb) => ({ diskRentableGb }));
+
+  assert.deepEqual(listAlertKinds(reports), ['low_disk']);
+});

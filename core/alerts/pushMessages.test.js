@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { MINUTE_MS } from '../time.js';
 import { EVENT_KINDS } from './alertKinds.js';
 import { createAlertMessage, createNoticeMessage } from './pushMessages.js';
-import { ALL_ALERTS_ON, getTimestamp, START_TIME } from './testSupport.js';
+import {
+  ALL_ALERTS_ON,
+  createMute,
+  evaluateFleetReports,
+  getTimestamp,
+  OFFLINE,
+  ONLINE,
+  START_TIME,
+} from './testSupport.js';
 
 const SETTINGS = { ...ALL_ALERTS_ON, timeZone: 'America/New_York' };
 const QUIET_SETTINGS = { ...SETTINGS, quietHours: { enabled: true, start: '06:00', end: '08:00' } };
@@ -92,4 +100,55 @@ test('the longest names and error text give a well-formed message under 2,000 by
 
   assert.ok((title + body).isWellFormed());
   assert.ok(Buffer.byteLength(title + body) < 2000);
+});
+
+test('a nickname replaces the hostname', () => {
+  const settings = { ...SETTINGS, nicknames: { 1: 'Attic' } };
+
+  assert.equal(createMessage([buildAlert('stopped')], settings).title, 'Attic stopped');
+});
+
+for (const [conditionKind, isUrgent] of [
+  ['offline', true],
+  ['low_disk', false],
+]) {
+  test(`flapping of ${conditionKind} is ${isUrgent ? 'urgent' : 'not urgent'}`, () => {
+    const alert = buildAlert('flapping', '1', { details: { conditionKind } });
+
+    assert.equal(createMessage([alert]).isUrgent, isUrgent);
+  });
+}
+
+test('a push of 600 outages carries 50 machine ids and says that there are more', () => {
+  const alerts = Array.from({ length: 600 }, (_, index) => buildAlert('offline', `${index}`));
+
+  const { data } = createMessage(alerts);
+
+  assert.deepEqual([data.machineIds.length, data.isMachineListTruncated], [50, true]);
+});
+
+describe('a later push', () => {
+  const OUTAGE = [ONLINE, OFFLINE, OFFLINE].map((machine) => ({
+    machines: { 1: machine, 2: ONLINE },
+  }));
+  const rental = { machines: { 1: OFFLINE, 2: { occupancy: 'DDDx' } } };
+  const getLastBody = (reports, settings) =>
+    evaluateFleetReports(reports, settings).messages.at(-1).body;
+
+  test('names the machines that are still offline', () => {
+    const body = getLastBody([...OUTAGE, rental], { nicknames: { 1: 'Attic' } });
+
+    assert.equal(body, '1 more GPU on demand, now 3/4 · 12:01 UTC\nStill offline: Attic');
+  });
+
+  test('does not name the outage that it reports', () => {
+    assert.doesNotMatch(getLastBody(OUTAGE), /Still offline/);
+  });
+
+  test('does not name a muted machine', () => {
+    assert.doesNotMatch(
+      getLastBody([...OUTAGE, { ...rental, settings: createMute(null) }]),
+      /Still offline/,
+    );
+  });
 });

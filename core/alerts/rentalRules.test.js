@@ -11,7 +11,7 @@ const CASES = [
   ['a rental on a partly rented machine sends rented once', ['DDxx', 'DDDx', 'DDDx'], ['rented']],
   ['one rental ending as another starts sends rented', ['Dxxx', 'xDxx'], ['rented']],
   ['a change of rental type sends nothing', ['Ixxx', 'Dxxx'], []],
-  ['the end of one of several rentals sends nothing', ['DDxx', 'Dxxx'], []],
+  ['the end of one of several rentals sends nothing without `rentalEnded`', ['DDxx', 'Dxxx'], []],
   ['the end of the last rental sends stopped once', ['Dxxx', 'xxxx', 'xxxx'], ['stopped']],
   ['a slot that was never known sends nothing when rented', ['D?xx', 'DDxx'], []],
   ['an unknown report between two rented ones sends nothing', ['DDxx', '????', 'DDxx'], []],
@@ -62,4 +62,25 @@ test('a rental that started while the machine was absent sends rented on return'
   const reports = [{ occupancy: 'Dxxx' }, ABSENT, { occupancy: 'DDxx' }];
 
   assert.deepEqual(listAlertKinds(reports), ['rented']);
+});
+
+for (const [name, occupancies, expectedKinds] of [
+  ['fewer rented GPUs send rental_ended once', ['DDDD', 'Dxxx', 'Dxxx'], ['rental_ended']],
+  ['the last rental sends stopped and not rental_ended', ['DDxx', 'xxxx'], ['stopped']],
+  ['a replaced rental does not send rental_ended', ['Dxxx', 'xDxx'], ['rented']],
+  ['a lost GPU does not send rental_ended', ['DDDD', 'DDD'], ['gpu_missing']],
+  ['an unknown slot does not send rental_ended', ['DDxx', 'D?xx'], []],
+]) {
+  test(name, () => {
+    assert.deepEqual(
+      listAlertKinds(createReports(...occupancies), { rentalEnded: true }),
+      expectedKinds,
+    );
+  });
+}
+
+test('rental_ended has the freed, rented and total GPU counts', () => {
+  const [{ details }] = evaluateReports(createReports('DDDDDDDD', 'Dxxxxxxx')).events;
+
+  assert.deepEqual(details, { endedGpuCount: 7, rentedGpuCount: 1, gpuCount: 8 });
 });

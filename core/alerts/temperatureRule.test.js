@@ -25,6 +25,16 @@ const CASES = [
     [82, 83],
   ],
   [
+    'the quiet period starts only with a push',
+    [{ maxTempC: 81, settings: { tempEnabled: false } }, { maxTempC: 99 }, { maxTempC: 98 }],
+    [99],
+  ],
+  [
+    'a reading below the threshold is not pushed when the toggle is turned on',
+    [{ maxTempC: 81, settings: { tempEnabled: false } }, { maxTempC: 78 }],
+    [],
+  ],
+  [
     'raising the threshold by enough re-arms for the new one',
     [
       { maxTempC: 82 },

@@ -1,7 +1,11 @@
 /** @import { Machine } from '../machine.js' */
 import { parseMachineList } from '../marketplace/parseMachineList.js';
 import { SECOND_MS } from '../time.js';
+import { acknowledgeIncidents } from './alertState.js';
 import { evaluateAlerts } from './evaluateAlerts.js';
+import { createAlertMessage } from './pushMessages.js';
+
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export const START_TIME = new Date('2027-03-10T12:00:00.000Z');
 
@@ -46,37 +50,97 @@ export function buildMachine({ occupancy = 'DDxx', ...overrides } = {}) {
   return { ...parseMachineList({ machines: [row] }, START_TIME)[0], ...overrides };
 }
 
+/** A report without overrides. */
+export const ONLINE = {};
 /** Machine overrides for an offline report without a time of last contact. */
 export const OFFLINE = { status: 'offline', lastSeenAt: null };
 /** A report that does not list the machine. */
 export const ABSENT = { isAbsent: true };
 
 /**
- * Evaluates successive reports of one machine, passing the state through JSON as the server does.
- * @param {object[]} reports Overrides for `buildMachine`, plus optionally `atMs` (time after
- *   `START_TIME`; by default 30 s after the previous report) and `settings` for this report only.
- * @param {object} [settings] Overrides for `ALL_ALERTS_ON`.
+ * Returns settings that mute one machine.
+ * @param {number | null} untilMs Time after `START_TIME`; null never expires.
+ * @param {string} [machineId]
  */
-export function evaluateReports(reports, settings) {
-  const result = { alerts: [], events: [], state: null };
-  let offsetMs = -30 * SECOND_MS;
-  for (const { atMs, isAbsent, settings: reportSettings, ...overrides } of reports) {
-    offsetMs = atMs ?? offsetMs + 30 * SECOND_MS;
-    const { alerts, events, nextState } = evaluateAlerts({
-      previousState: result.state,
-      machines: isAbsent ? [] : [buildMachine(overrides)],
-      alertSettings: { ...ALL_ALERTS_ON, ...settings, ...reportSettings },
-      currentTime: new Date(getTimestamp(offsetMs)),
+export function createMute(untilMs, machineId = '1') {
+  return { mutes: [{ machineId, until: untilMs === null ? null : getTimestamp(untilMs) }] };
+}
+
+/**
+ * Evaluates successive reports of a fleet, passing the state through JSON as the server does.
+ * @param {object[]} reports Each has `machines`, the overrides for `buildMachine` by machine id, and
+ *   optionally `atMs` (time after `START_TIME`; by default 30 s after the previous report),
+ *   `settings` for this report only, `isOutageHeld`, and `acknowledgedIds` to apply before it.
+ * @param {object} [settings] Overrides for `ALL_ALERTS_ON`.
+ * @param {object | null} [initialState]
+ */
+export function evaluateFleetReports(reports, settings, initialState = null) {
+  const result = { alerts: [], events: [], messages: [], state: initialState };
+  let offsetMs = -POLL_INTERVAL_MS;
+  for (const report of reports) {
+    offsetMs = report.atMs ?? offsetMs + POLL_INTERVAL_MS;
+    const currentTime = new Date(getTimestamp(offsetMs));
+    const alertSettings = { ...ALL_ALERTS_ON, ...settings, ...report.settings };
+    const { acknowledgedIds: machineIds, isOutageHeld } = report;
+    const { alerts, events, nextState, confirmationTime } = evaluateAlerts({
+      previousState: machineIds
+        ? acknowledgeIncidents(result.state, { machineIds, currentTime })
+        : result.state,
+      machines: Object.entries(report.machines)
+        .filter(([, overrides]) => !overrides.isAbsent)
+        .map(([id, overrides]) => buildMachine({ id, name: `rig-${id}`, ...overrides })),
+      alertSettings,
+      currentTime,
+      isOutageHeld,
     });
     result.alerts.push(...alerts);
     result.events.push(...events);
     result.state = JSON.parse(JSON.stringify(nextState));
+    result.confirmationTime = confirmationTime;
+    if (alerts.length > 0) {
+      const message = createAlertMessage({
+        alerts,
+        alertSettings,
+        currentTime,
+        alertState: nextState,
+      });
+      result.messages.push({ ...message, atMs: offsetMs });
+    }
   }
   return {
     ...result,
     alertKinds: result.alerts.map(({ kind }) => kind),
     eventKinds: result.events.map(({ kind }) => kind),
+    titles: result.messages.map(({ title }) => title),
   };
+}
+
+/**
+ * Evaluates successive reports of machine 1.
+ * @param {object[]} reports Overrides for `buildMachine`, with the options of `evaluateFleetReports`.
+ * @param {object} [settings]
+ */
+export function evaluateReports(reports, settings) {
+  const fleetReports = reports.map(
+    ({ atMs, settings, isOutageHeld, acknowledgedIds, ...overrides }) => ({
+      atMs,
+      settings,
+      isOutageHeld,
+      acknowledgedIds,
+      machines: { 1: overrides },
+    }),
+  );
+  return evaluateFleetReports(fleetReports, settings);
+}
+
+/**
+ * Returns as many copies of `report` as are evaluated in `durationMs`.
+ * @param {object} report
+ * @param {number} durationMs
+ * @returns {object[]}
+ */
+export function repeatReport(report, durationMs) {
+  return Array(durationMs / POLL_INTERVAL_MS).fill(report);
 }
 
 /**

@@ -38,6 +38,16 @@ const CASES = [
     { listed: false, occupancy: 'DDDD', listingEndsAt: getTimestamp(DAY_MS) },
     [],
   ],
+  [
+    'a listing that renews itself',
+    { listingEndsAt: getTimestamp(6 * DAY_MS), isListingIndefinite: true },
+    [],
+  ],
+  [
+    '3 GB rentable of 1200 GB free',
+    { diskRentableGb: 3, diskFreeGb: 1200, diskTotalGb: 2000 },
+    ['low_disk'],
+  ],
   ['10% free disk', { diskFreeGb: 100 }, []],
   ['just under 10% free disk', { diskFreeGb: 99.9 }, ['low_disk']],
   ['a disk capacity of 0', { diskFreeGb: 0, diskTotalGb: 0 }, []],
@@ -106,4 +116,49 @@ test("the server's problems are dropped when newer data contradicts them", () =>
   const history = createMachineHistory(SERVER_PROBLEMS);
 
   assert.deepEqual(findProblems(buildMachine({ occupancy: 'DDDx' }), history), []);
+});
+
+for (const [errorText, expectedSeverity] of [
+  ['Error: machine does not support VMs.', 'warning'],
+  ['Machine does not support VMs', 'warning'],
+  ['Machine does not support VMs. GPU 1 has fallen off the bus', 'critical'],
+]) {
+  test(`"${errorText}" is ${expectedSeverity}`, () => {
+    assert.equal(findProblems(buildMachine({ errorText }))[0].severity, expectedSeverity);
+  });
+}
+
+for (const [name, overrides, expectedCause] of [
+  ['the minimum rental size', { minRentalGpuCount: 4 }, { minRentalGpuCount: 4 }],
+  ['the disk', { diskRentableGb: 19, diskTotalGb: null }, { diskRentableGb: 19 }],
+  ['no cause if a rental fits', { minRentalGpuCount: 3, diskRentableGb: 500 }, {}],
+]) {
+  test(`an idle problem names ${name}`, () => {
+    const machine = buildMachine({ occupancy: 'Dxxx', ...overrides });
+
+    const [{ details }] = findProblems(machine, createIdleHistory(DAY_MS));
+
+    assert.deepEqual(details, { freeGpuCount: 3, gpuCount: 4, ...expectedCause });
+  });
+}
+
+for (const [name, overrides, expectedKinds] of [
+  ['under half of the 10th percentile', { pricePerHour: '0.139' }, ['underpriced']],
+  ['half of the 10th percentile', { pricePerHour: '0.14' }, []],
+  ['unknown', { pricePerHour: null }, []],
+  ['low on an unlisted machine', { pricePerHour: '0.01', listed: false, occupancy: 'DD' }, []],
+]) {
+  test(`finds ${expectedKinds[0] ?? 'no problem'} for a price that is ${name}`, () => {
+    const input = { currentTime: START_TIME, tempThresholdC: 80, market: { priceP10: '0.28' } };
+
+    const problems = findMachineProblems({ ...input, machine: buildMachine(overrides) });
+
+    assert.deepEqual(listKinds(problems), expectedKinds);
+  });
+}
+
+test("a server's problem of an unknown kind is ignored", () => {
+  const history = createMachineHistory([{ ...SERVER_PROBLEMS[0], kind: 'fan_failure' }]);
+
+  assert.deepEqual(findProblems(buildMachine(), history), []);
 });

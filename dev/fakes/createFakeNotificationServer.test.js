@@ -13,7 +13,8 @@ async function createRegisteredServer() {
   const pushGateway = createFakePushGateway();
   const clock = { now: () => new Date('2027-03-17T12:00:00Z') };
   const marketplace = createFakeMarketplace({ clock });
-  marketplace.addAccount({ apiKey: REQUEST.apiKey });
+  const machines = [buildMachineRow({ id: 1 }), buildMachineRow({ id: 2 })];
+  marketplace.addAccount({ apiKey: REQUEST.apiKey, machines });
   const billing = createFakeBilling({ clock });
   billing.grantPremium();
   const server = createFakeNotificationServer({ clock, pushGateway, marketplace, billing });

@@ -1,4 +1,4 @@
-import { collectDefaultMetrics, Counter, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 /** Creates the Prometheus metrics. No label holds a key, a token or a machine. */
 export function createMetrics() {
@@ -17,6 +17,16 @@ export function createMetrics() {
       name: 'rackyield_polls_total',
       help: 'Polls by result: success or the kind of marketplace error',
       labelNames: ['result'],
+      registers,
+    }),
+    pollRate: new Gauge({
+      name: 'rackyield_poll_rate_limit',
+      help: 'Polls per second that this process allows itself',
+      registers,
+    }),
+    faultPolls: new Counter({
+      name: 'rackyield_marketplace_fault_polls_total',
+      help: 'Polls whose result was attributed to a fault of the marketplace',
       registers,
     }),
     pushResults: new Counter({

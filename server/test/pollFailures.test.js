@@ -43,13 +43,15 @@ for (const [name, response] of [
   });
 }
 
-test('failures back off by 30, 60 and then 120 seconds', async () => {
+test('failures back off by 30, 60 and then 120 seconds, less the jitter', async (context) => {
+  context.mock.method(Math, 'random', () => 0);
   const host = await registerFailingHost(BAD_GATEWAY_RESPONSE);
 
   assert.deepEqual(await listPollSeconds(host, 360), [30, 60, 120, 240, 360]);
 });
 
-test('a longer Retry-After replaces the backoff', async () => {
+test('a longer Retry-After replaces the backoff', async (context) => {
+  context.mock.method(Math, 'random', () => 0);
   const host = await registerFailingHost({ status: 429, headers: { 'Retry-After': '200' } });
 
   assert.deepEqual(await listPollSeconds(host, 240), [30, 230]);
@@ -160,7 +162,7 @@ describe('unknown status', () => {
     await server.runPollCycle();
     assert.deepEqual(server.pushes, []);
 
-    await server.runPollCycle(9 * MINUTE_MS);
+    await server.runPollCycle(9.5 * MINUTE_MS);
 
     assert.deepEqual(server.listPushKinds(), ['status_unknown']);
   });
@@ -226,7 +228,7 @@ describe('rejected keys', () => {
     );
   });
 
-  test('any other answer restarts the 10 minutes', async () => {
+  test('any other answer but a 429 restarts the 10 minutes', async () => {
     const host = await server.registerHost();
 
     for (const response of [INVALID_KEY_RESPONSE, BAD_GATEWAY_RESPONSE, INVALID_KEY_RESPONSE]) {

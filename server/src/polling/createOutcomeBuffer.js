@@ -3,7 +3,7 @@
  * @import { PollOutcome } from './evaluatePoll.js'
  */
 import { isDatabaseUnavailable } from '../database/pool.js';
-import { evaluateFailedPoll } from './evaluatePoll.js';
+import { evaluateFailedPoll } from './evaluateFailedPoll.js';
 import { savePollOutcomes } from './savePollOutcomes.js';
 
 const MAX_BATCH_SIZE = 200;

@@ -2,10 +2,12 @@
 import { MarketplaceError, SECOND_MS } from '@rackyield/core';
 import { createTaskSet } from '../jobs/createTaskSet.js';
 import { startLoop } from '../jobs/startLoop.js';
-import { claimDueKeys, LEASE_DURATION_MS } from './claimDueKeys.js';
+import { claimDueKeys, countKeys, LEASE_DURATION_MS } from './claimDueKeys.js';
 import { createOutcomeBuffer } from './createOutcomeBuffer.js';
+import { createPollRate } from './createPollRate.js';
 import { createTokenBucket } from './createTokenBucket.js';
-import { evaluateFailedPoll, evaluateSuccessfulPoll } from './evaluatePoll.js';
+import { evaluateFailedPoll } from './evaluateFailedPoll.js';
+import { evaluateSuccessfulPoll } from './evaluatePoll.js';
 
 // Frequent small claims spread the responses, so parsing them never blocks API requests for long.
 const CLAIM_INTERVAL_MS = 25;
@@ -19,11 +21,19 @@ const POLL_TIMEOUT_MS = LEASE_DURATION_MS - 5 * SECOND_MS;
  * Creates the poller. Each key is fetched on its own, outside any transaction, and results are
  * saved on a timer, so a slow or failing key delays no other.
  * @param {Services} services
+ * @param {() => number} [getMonotonicMs] Times the request rate.
  */
-export function createPoller(services) {
+export function createPoller(services, getMonotonicMs = () => performance.now()) {
   const { pool, cipher, clock, config, logger, marketplace, metrics } = services;
+  const { pollIntervalMs, maxPollsPerSecond } = config;
   const buffer = createOutcomeBuffer(services);
   const polls = createTaskSet((error) => logger.error({ err: error }, 'Poll abandoned'));
+  const pollRate = createPollRate({
+    maxPollsPerSecond,
+    countKeys: () => countKeys(pool),
+    getMonotonicMs,
+  });
+  const tokenBucket = createTokenBucket(pollRate.getPollsPerSecond, getMonotonicMs);
 
   // The client's own timeout restarts with every byte, so a trickling response would outlast the lease.
   async function fetchMachines(apiKey) {
@@ -41,19 +51,21 @@ export function createPoller(services) {
     try {
       const machines = await fetchMachines(cipher.decrypt(key.keyCiphertext));
       outcome = evaluateSuccessfulPoll(key, machines, clock.now());
+      pollRate.recordPoll({ isRateLimited: false });
     } catch (error) {
       const isMarketplaceError = error instanceof MarketplaceError;
       logger[isMarketplaceError ? 'warn' : 'error']({ err: error, keyId: key.id }, 'Poll failed');
       const failure = isMarketplaceError ? error : { kind: 'provider_error' };
       outcome = evaluateFailedPoll(key, failure, clock.now());
+      pollRate.recordPoll({ isRateLimited: error.status === 429 });
     }
     metrics.pollResults.inc({ result: outcome.keyUpdate.pollingError ?? 'success' });
+    if (outcome.isMarketplaceFault) metrics.faultPolls.inc();
     buffer.addOutcome(outcome);
   }
 
   async function startPolls(limit) {
     const currentTime = clock.now();
-    const { pollIntervalMs } = config;
     const keys = await claimDueKeys(pool, { currentTime, limit, pollIntervalMs });
     for (const key of keys) {
       metrics.pollLag.observe((currentTime.getTime() - key.dueAtMs) / SECOND_MS);
@@ -62,18 +74,22 @@ export function createPoller(services) {
     return keys.length;
   }
 
-  function startClaimLoop() {
-    const tokenBucket = createTokenBucket(config.maxPollsPerSecond);
-    async function runIteration() {
-      const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - buffer.countOutcomes();
-      const limit = Math.min(MAX_CLAIM_SIZE, capacity, tokenBucket.countTokens());
-      if (limit < 1) return CLAIM_INTERVAL_MS;
-      const claimedCount = await startPolls(limit);
-      tokenBucket.takeTokens(claimedCount);
-      if (claimedCount === 0) return IDLE_CLAIM_INTERVAL_MS;
-      return claimedCount === MAX_CLAIM_SIZE ? 0 : CLAIM_INTERVAL_MS;
-    }
-    return startLoop({ name: 'claim', runIteration, logger });
+  // Returns the delay before the next call.
+  async function startAllowedPolls() {
+    await pollRate.updateRate();
+    metrics.pollRate.set(pollRate.getPollsPerSecond());
+    const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - buffer.countOutcomes();
+    const limit = Math.min(MAX_CLAIM_SIZE, capacity, tokenBucket.countTokens());
+    if (limit < 1) return CLAIM_INTERVAL_MS;
+    const claimedCount = await startPolls(limit);
+    tokenBucket.takeTokens(claimedCount);
+    if (claimedCount === 0) return IDLE_CLAIM_INTERVAL_MS;
+    return claimedCount === MAX_CLAIM_SIZE ? 0 : CLAIM_INTERVAL_MS;
+  }
+
+  async function finishPolls() {
+    await polls.waitForTasks();
+    await buffer.flushOutcomes();
   }
 
   function startFlushLoop() {
@@ -85,8 +101,14 @@ export function createPoller(services) {
     /** Polls the keys that are due, once and without the rate cap, and saves the outcomes. */
     async pollDueKeys() {
       await startPolls(MAX_UNSAVED_POLLS);
-      await polls.waitForTasks();
-      await buffer.flushOutcomes();
+      await finishPolls();
+    },
+
+    /** Polls the due keys that the rate cap allows now, and saves the outcomes. */
+    async pollAllowedKeys() {
+      let delayMs = 0;
+      while (delayMs === 0) delayMs = await startAllowedPolls();
+      await finishPolls();
     },
 
     /**
@@ -94,7 +116,7 @@ export function createPoller(services) {
      * @returns {() => Promise<void>} Stops after saving the polls in progress.
      */
     start() {
-      const stopClaimLoop = startClaimLoop();
+      const stopClaimLoop = startLoop({ name: 'claim', runIteration: startAllowedPolls, logger });
       const stopFlushLoop = startFlushLoop();
       return async () => {
         await stopClaimLoop();

@@ -6,7 +6,10 @@ import { createTokenBucket } from './createTokenBucket.js';
 function countTakenTokens({ tokensPerSecond, stepMs, durationMs }) {
   let currentMs = 0;
   let takenCount = 0;
-  const bucket = createTokenBucket(tokensPerSecond, () => currentMs);
+  const bucket = createTokenBucket(
+    () => tokensPerSecond,
+    () => currentMs,
+  );
   for (; currentMs <= durationMs; currentMs += stepMs) {
     const tokenCount = bucket.countTokens();
     bucket.takeTokens(tokenCount);

@@ -3,24 +3,26 @@
  * @import { Push } from '../push/enqueuePushes.js'
  * @import { UptimeSample } from '../uptime/uptimeQueries.js'
  * @import { ClaimedKey } from './claimDueKeys.js'
+ * @import { Symptom } from './marketplaceFaults.js'
  */
 import {
   createAlertMessage,
   createBlankMachine,
-  createNoticeMessage,
   discardUnconfirmedPeriods,
   evaluateAlerts,
-  getBackoffDelayMs,
-  isAnyAlertEnabled,
   listAbsentOutageIds,
+  listUnconfirmedKinds,
   MINUTE_MS,
+  SECOND_MS,
   UPTIME_SLOT_MS,
 } from '@rackyield/core';
 import { createPush } from '../push/enqueuePushes.js';
 import { createUptimeSamples } from '../uptime/uptimeQueries.js';
+import { createNotices } from './createNotices.js';
+import { createObservation, isOutageHeld } from './marketplaceFaults.js';
 
-const INVALID_KEY_DROP_DELAY_MS = 10 * MINUTE_MS;
-const STATUS_UNKNOWN_DELAY_MS = 10 * MINUTE_MS;
+// Longer than any run of collisions with another client of the account.
+const MIN_INTERRUPTION_MS = 90 * SECOND_MS;
 // Longer than the longest poll interval and the longest backoff.
 const OBSERVATION_GAP_MS = 10 * MINUTE_MS;
 
@@ -31,6 +33,10 @@ const OBSERVATION_GAP_MS = 10 * MINUTE_MS;
  * @property {string | null} pollingError
  * @property {Date | null} invalidKeySince
  * @property {Date} [nextPollAt]
+ * @property {Date} [scheduledPollAt] Set if `nextPollAt` is a confirming poll.
+ * @property {Date} [observedAt] Replaces `symptom` and `symptomSince`, also with absent values.
+ * @property {Symptom} [symptom]
+ * @property {Date} [symptomSince]
  * @property {Date} [lastSuccessAt]
  * @property {Date} [lastSampledAt]
  * @property {string[]} [machineIds]
@@ -56,6 +62,7 @@ const OBSERVATION_GAP_MS = 10 * MINUTE_MS;
  * @property {{ id: string, isStatusUnknown: boolean }[]} statusUpdates By registration id.
  * @property {Push[]} notices
  * @property {boolean} isKeyDropped
+ * @property {boolean} isMarketplaceFault Whether the key's symptom was attributed to the marketplace.
  */
 
 /**
@@ -87,16 +94,18 @@ export function resumeAlertState(storedState, { lastSuccessAtMs, currentTime }) 
  * @param {AlertSettings} input.alertSettings
  * @param {Machine[]} input.machines
  * @param {Date} input.currentTime
- * @returns {Pick<RegistrationUpdate, 'alertStateJson' | 'events' | 'pushes'> & { nextState: AlertState }}
+ * @param {boolean} [input.isOutageHeld]
+ * @returns {Pick<RegistrationUpdate, 'alertStateJson' | 'events' | 'pushes'> & { nextState: AlertState, confirmationTime: Date | null }}
  */
 export function evaluateRegistration(input) {
   const { registrationId, alertSettings, currentTime } = input;
-  const { alerts, events, nextState } = evaluateAlerts(input);
+  const { alerts, events, nextState, confirmationTime } = evaluateAlerts(input);
   const message =
     alerts.length > 0 &&
     createAlertMessage({ alerts, alertSettings, currentTime, alertState: nextState });
   return {
     nextState,
+    confirmationTime,
     alertStateJson: JSON.stringify(nextState),
     events: events.map((event) => ({ registrationId, ...event })),
     pushes: message ? [createPush({ registrationId, message, alerts, currentTime })] : [],
@@ -111,30 +120,25 @@ export function evaluateRegistration(input) {
  * @returns {PollOutcome}
  */
 export function evaluateSuccessfulPoll(key, machines, currentTime) {
-  const times = { lastSuccessAtMs: key.lastSuccessAtMs, currentTime };
-  const registrationUpdates = [];
-  const absentOutageIds = new Set();
-  for (const { id, revision, alertSettings, alertStateJson } of key.registrations) {
-    const previousState = resumeAlertState(JSON.parse(alertStateJson), times);
-    const input = { registrationId: id, previousState, alertSettings, machines, currentTime };
-    const { nextState, ...update } = evaluateRegistration(input);
-    for (const machineId of listAbsentOutageIds(nextState)) absentOutageIds.add(machineId);
-    // Every event and alert changes the state, so unchanged state leaves nothing to write.
-    if (update.alertStateJson !== alertStateJson) {
-      registrationUpdates.push({ id, revision, ...update });
-    }
-  }
+  const evaluations = evaluateRegistrations(key, machines, currentTime);
+  const states = evaluations.map(({ nextState }) => nextState);
+  const unconfirmedKinds = states.flatMap(listUnconfirmedKinds);
+  const symptom = ['offline', 'missing'].find((kind) => unconfirmedKinds.includes(kind)) ?? null;
 
-  // The marketplace stops listing a machine after some days offline, and that time is downtime.
-  const absentMachines = Array.from(absentOutageIds, (id) => ({
-    ...createBlankMachine(id, null),
-    status: 'offline',
-  }));
-  const sampledMachines = [...machines, ...absentMachines];
+  // When the marketplace returns from an outage, its machines need time to reconnect.
+  const isAfterInterruption =
+    key.failureCount > 0 && currentTime.getTime() - key.lastSuccessAtMs >= MIN_INTERRUPTION_MS;
+  const isMarketplaceFault = key.marketplaceFaults.includes(symptom);
+  // A doubtful list neither counts as downtime nor hastens the second report.
+  const isDoubtful = isMarketplaceFault || (symptom === 'offline' && isAfterInterruption);
+
+  const sampledMachines = [...machines, ...listAbsentOfflineMachines(states)];
   const machineIds = listMachineIds(sampledMachines);
   const slotStartMs = currentTime.getTime() - (currentTime.getTime() % UPTIME_SLOT_MS);
-  const isSampleDue = (key.lastSampledAtMs ?? 0) < slotStartMs;
-  const recovered = key.registrations.filter(({ isStatusUnknown }) => isStatusUnknown);
+  const isSampleDue = !isDoubtful && (key.lastSampledAtMs ?? 0) < slotStartMs;
+  const recovered = key.registrations
+    .map((registration, index) => ({ ...registration, alertState: states[index] }))
+    .filter(({ isStatusUnknown }) => isStatusUnknown);
   return {
     key,
     completedAt: currentTime,
@@ -144,68 +148,49 @@ export function evaluateSuccessfulPoll(key, machines, currentTime) {
       invalidKeySince: null,
       lastSuccessAt: currentTime,
       lastSampledAt: isSampleDue ? currentTime : undefined,
-      machineIds: machineIds.join() === key.machineIdList ? undefined : machineIds,
+      machineIds: isDoubtful || machineIds.join() === key.machineIdList ? undefined : machineIds,
+      ...createObservation(key, symptom, currentTime),
+      ...(!isDoubtful && scheduleConfirmingPoll(key, evaluations)),
     },
-    registrationUpdates,
+    registrationUpdates: evaluations.flatMap(({ update }) => update ?? []),
     uptimeSamples: isSampleDue ? createUptimeSamples(sampledMachines, currentTime) : [],
     statusUpdates: recovered.map(({ id }) => ({ id, isStatusUnknown: false })),
-    notices: createNotices(recovered.filter(hasEnabledAlert), {
-      kind: 'status_recovered',
-      currentTime,
-    }),
+    notices: createNotices(recovered, { kind: 'status_recovered', currentTime }),
     isKeyDropped: false,
+    isMarketplaceFault,
   };
 }
 
-/**
- * Computes the outcome of a failed poll, which says nothing about any machine.
- * @param {ClaimedKey} key
- * @param {{ kind: string, retryAfterMs?: number | null }} failure A `MarketplaceErrorKind`.
- * @param {Date} currentTime
- * @returns {PollOutcome}
- */
-export function evaluateFailedPoll(key, { kind, retryAfterMs }, currentTime) {
-  const currentMs = currentTime.getTime();
-  const failureCount = key.failureCount + 1;
-  const delayMs = getBackoffDelayMs(failureCount, retryAfterMs);
-  const isKeyInvalid = kind === 'invalid_key';
-  const invalidKeySinceMs = key.invalidKeySinceMs ?? currentMs;
-
-  // No poll can succeed before Retry-After ends, and waiting for it would delay the notice.
-  const outageMs = currentMs + (retryAfterMs ?? 0) - key.lastSuccessAtMs;
-  // An invalid key gets its own notice when it is dropped.
-  const isNoticeDue = !isKeyInvalid && outageMs >= STATUS_UNKNOWN_DELAY_MS;
-  const recipients = key.registrations.filter(
-    (registration) => isNoticeDue && !registration.isStatusUnknown && hasEnabledAlert(registration),
-  );
-  const notice = { kind: 'status_unknown', currentTime, occurredAt: new Date(key.lastSuccessAtMs) };
-  return {
-    key,
-    completedAt: currentTime,
-    keyUpdate: {
-      failureCount,
-      pollingError: kind,
-      invalidKeySince: isKeyInvalid ? new Date(invalidKeySinceMs) : null,
-      nextPollAt: new Date(currentMs + delayMs),
-    },
-    registrationUpdates: [],
-    uptimeSamples: [],
-    statusUpdates: recipients.map(({ id }) => ({ id, isStatusUnknown: true })),
-    notices: createNotices(recipients, notice),
-    isKeyDropped: isKeyInvalid && currentMs - invalidKeySinceMs >= INVALID_KEY_DROP_DELAY_MS,
-  };
-}
-
-function hasEnabledAlert({ alertSettings }) {
-  return isAnyAlertEnabled(alertSettings);
-}
-
-function createNotices(registrations, notice) {
-  return registrations.map(({ id, alertSettings }) =>
-    createPush({
+function evaluateRegistrations(key, machines, currentTime) {
+  const times = { lastSuccessAtMs: key.lastSuccessAtMs, currentTime };
+  return key.registrations.map(({ id, revision, alertSettings, alertStateJson }) => {
+    const { nextState, confirmationTime, ...changes } = evaluateRegistration({
       registrationId: id,
-      message: createNoticeMessage({ ...notice, alertSettings }),
-      currentTime: notice.currentTime,
-    }),
+      previousState: resumeAlertState(JSON.parse(alertStateJson), times),
+      alertSettings,
+      machines,
+      currentTime,
+      isOutageHeld: isOutageHeld(key, currentTime),
+    });
+    // Every event and alert changes the state, so unchanged state leaves nothing to write.
+    const update = changes.alertStateJson === alertStateJson ? null : { id, revision, ...changes };
+    return { nextState, confirmationTime, update };
+  });
+}
+
+// The marketplace stops listing a machine after some days offline, and that time is downtime.
+function listAbsentOfflineMachines(states) {
+  return Array.from(new Set(states.flatMap(listAbsentOutageIds)), (id) => ({
+    ...createBlankMachine(id, null),
+    status: 'offline',
+  }));
+}
+
+// Returns the part of a `KeyUpdate` that adds a poll, unless the scheduled one comes first.
+function scheduleConfirmingPoll({ nextPollAtMs }, evaluations) {
+  const confirmationMs = Math.min(
+    ...evaluations.map(({ confirmationTime }) => confirmationTime ?? Infinity),
   );
+  if (confirmationMs >= nextPollAtMs) return {};
+  return { nextPollAt: new Date(confirmationMs), scheduledPollAt: new Date(nextPollAtMs) };
 }

@@ -7,6 +7,7 @@ import { insertEvents } from '../events/eventQueries.js';
 import { addSamples } from '../history/addSamples.js';
 import { enqueuePushes } from '../push/enqueuePushes.js';
 import { dropRegistrations } from '../registrations/deleteRegistrations.js';
+import { updateMarketplaceFaults } from './marketplaceFaults.js';
 
 /**
  * Saves a batch of outcomes in one transaction, so a crash cannot separate a state change from its
@@ -42,6 +43,7 @@ export function savePollOutcomes({ pool }, outcomes) {
         currentTime: completedAt,
       });
     }
+    await updateMarketplaceFaults(client, leased);
   });
 }
 
@@ -60,12 +62,18 @@ async function releaseLeases(client, outcomes) {
        polling_error = input."pollingError",
        invalid_key_since = input."invalidKeySince",
        next_poll_at = coalesce(input."nextPollAt", next_poll_at),
+       scheduled_poll_at = input."scheduledPollAt",
+       observed_at = coalesce(input."observedAt", observed_at),
+       symptom = CASE WHEN input."observedAt" IS NULL THEN key.symptom ELSE input.symptom END,
+       symptom_since =
+         CASE WHEN input."observedAt" IS NULL THEN symptom_since ELSE input."symptomSince" END,
        last_success_at = coalesce(input."lastSuccessAt", last_success_at),
        last_sampled_at = coalesce(input."lastSampledAt", last_sampled_at),
        machine_ids = coalesce(input."machineIds", machine_ids)
      FROM json_to_recordset($1) AS input (
        id bigint, "leaseToken" uuid, "failureCount" int, "pollingError" text,
-       "invalidKeySince" timestamptz, "nextPollAt" timestamptz,
+       "invalidKeySince" timestamptz, "nextPollAt" timestamptz, "scheduledPollAt" timestamptz,
+       "observedAt" timestamptz, symptom text, "symptomSince" timestamptz,
        "lastSuccessAt" timestamptz, "lastSampledAt" timestamptz, "machineIds" text[])
      WHERE key.id = ANY ($2) AND key.id = input.id AND key.lease_token = input."leaseToken"
      RETURNING key.id || '/' || input."leaseToken" AS lease`,

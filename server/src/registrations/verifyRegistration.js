@@ -4,6 +4,7 @@
  */
 import { formatTimeOfDay, MarketplaceError, retryAfterRateLimit, SECOND_MS } from '@rackyield/core';
 import { ApiError } from '../api/ApiError.js';
+import { listMarketplaceFaults } from '../polling/marketplaceFaults.js';
 import { hashSecret } from '../secrets/createCipher.js';
 import { findRegistration } from './registrationQueries.js';
 
@@ -60,7 +61,7 @@ async function verifyPurchase({ subscriptionVerifiers, logger }, proof) {
   return null;
 }
 
-async function verifyKey({ marketplace, logger }, apiKey) {
+async function verifyKey({ marketplace, pool, logger }, apiKey) {
   try {
     const signal = AbortSignal.timeout(KEY_CHECK_TIMEOUT_MS);
     const fetchMachines = () => marketplace.fetchMachines({ apiKey, signal });
@@ -68,7 +69,9 @@ async function verifyKey({ marketplace, logger }, apiKey) {
   } catch (error) {
     if (!(error instanceof MarketplaceError)) throw error;
     const errorCode = ERROR_CODE_BY_KEY_FAULT[error.kind];
-    if (errorCode) throw new ApiError(errorCode);
+    if (errorCode && !(await listMarketplaceFaults(pool)).includes(error.kind)) {
+      throw new ApiError(errorCode);
+    }
     logger.warn({ err: error }, 'Marketplace unavailable at registration');
     return null;
   }

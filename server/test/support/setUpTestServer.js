@@ -43,7 +43,8 @@ export function setUpTestServer() {
   beforeEach(async () => {
     Object.assign(server, await createTestServer(database.databaseUrl));
     await server.services.pool.query(`
-      DELETE FROM registration; DELETE FROM marketplace_key; DELETE FROM uptime_day;
+      DELETE FROM registration; DELETE FROM marketplace_key; DELETE FROM marketplace_fault;
+      DELETE FROM uptime_day;
       DELETE FROM ended_registration; DELETE FROM machine_event; DELETE FROM pending_push;
       DELETE FROM pgboss.job`);
   });

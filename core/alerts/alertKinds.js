@@ -14,6 +14,7 @@ import { deverified, reliabilityDrop, reported } from './kinds/reputationKinds.j
  * @typedef {object} AlertKind
  * @property {string} [toggle] The property of `AlertSettings` that enables its push.
  * @property {true} [isUrgent] Its push sounds during quiet hours and is time-sensitive.
+ * @property {string} [incidentKind] The condition that it reports on, if that is shared by kinds.
  * @property {ProblemRule} [problem] Present if it appears in Needs attention.
  * @property {(change: RentalChange) => Details | null} [detectRentalChange] Present if it is a
  *   change of occupancy, which is pushed at once or never.
@@ -106,6 +107,10 @@ export const EVENT_KINDS = listKinds(({ wording }) => wording);
 export const PROBLEM_KINDS = listKinds(({ problem }) => problem);
 /** The kinds that `GET /problems` lists. */
 export const TRACKED_PROBLEM_KINDS = listKinds(({ problem }) => problem?.isTracked);
+/** The events of a machine going down or coming back. */
+export const AVAILABILITY_KINDS = listKinds(({ incidentKind }) => incidentKind === 'offline');
+/** The kinds of an outage, which the host can acknowledge. */
+export const OUTAGE_KINDS = AVAILABILITY_KINDS.filter((kind) => kind !== 'online');
 export const RENTAL_CHANGE_KINDS = listKinds(({ detectRentalChange }) => detectRentalChange);
 /** The properties of `AlertSettings` that enable pushes. */
 export const ALERT_TOGGLES = [
@@ -119,6 +124,16 @@ export const ALERT_TOGGLES = [
  */
 export function getGoverningKind({ kind, details }) {
   return ALERT_KINDS[details?.conditionKind ?? kind];
+}
+
+/**
+ * Returns the condition that an event reports on: `offline` for every availability event, and for
+ * `flapping` the kind that flaps.
+ * @param {Pick<MachineEvent, 'kind' | 'details'>} event
+ * @returns {string}
+ */
+export function getIncidentKind({ kind, details }) {
+  return details.conditionKind ?? ALERT_KINDS[kind]?.incidentKind ?? kind;
 }
 
 function listKinds(predicate) {

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { MINUTE_MS, SECOND_MS } from '../time.js';
-import { ALERT_TOGGLES } from './alertKinds.js';
+import { ALERT_TOGGLES, AVAILABILITY_KINDS } from './alertKinds.js';
 import { acknowledgeIncidents } from './alertState.js';
 import { describeEvent } from './describeEvent.js';
 import { discardUnconfirmedPeriods } from './discardUnconfirmedPeriods.js';
@@ -17,7 +17,6 @@ const GAP_MS = 11 * MINUTE_MS;
 const MAINTENANCE = {
   maintenanceWindows: [{ startsAt: getTimestamp(0), endsAt: getTimestamp(10 * MINUTE_MS) }],
 };
-const AVAILABILITY_KINDS = ['offline', 'missing', 'online'];
 
 const readingsArbitrary = fc.record({
   occupancy: fc.constantFrom('DDDx', 'DDxx', 'xxxx', 'DDx', '????'),

@@ -17,7 +17,7 @@ import {
 } from './incidents.js';
 import { areSlotsKnown, countRentedSlots } from './slots.js';
 
-export const OUTAGE_KIND = 'offline';
+export const INCIDENT_KIND = 'offline';
 const OFFLINE_REPORT_EXPIRY_MS = 2 * MINUTE_MS;
 const MISSING_CONFIRMATION_MS = 10 * MINUTE_MS;
 const CONFIRMATION_CONTACT_AGE_MS = 30 * SECOND_MS;
@@ -37,7 +37,7 @@ export function applyOfflineRule(machine, context) {
   if (!state.hasBeenOnline) {
     // The app showed it as offline when alerts were set up, so only its recovery is pushed.
     state.outage = { kind: 'offline', since };
-    updateIncident(context, OUTAGE_KIND, { isEndExpected: true });
+    updateIncident(context, INCIDENT_KIND, { isEndExpected: true });
   } else if (!state.offlineReport) {
     state.offlineReport = { since, reportedAt };
   } else if (!isOutageHeld) {
@@ -53,8 +53,8 @@ export function confirmOutage(context) {
   const { state } = context;
   const wasMissing = Boolean(state.outage);
   startOutage(context, { kind: 'offline', since: state.offlineReport.since });
-  if (wasMissing) escalateIncident(context, OUTAGE_KIND, createOfflineEvent(state));
-  else openIncident(context, OUTAGE_KIND, createOfflineEvent(state));
+  if (wasMissing) escalateIncident(context, INCIDENT_KIND, createOfflineEvent(state));
+  else openIncident(context, INCIDENT_KIND, createOfflineEvent(state));
 }
 
 /**
@@ -79,9 +79,9 @@ export function applyOnlineRule(machine, context) {
     outageDurationMs,
     ...(outage.site && { site: outage.site }),
   };
-  endIncident(context, OUTAGE_KIND);
+  endIncident(context, INCIDENT_KIND);
   const event = { kind: 'online', details: { outageDurationMs, ...outage.site } };
-  recordIncidentEvent(context, OUTAGE_KIND, event);
+  recordIncidentEvent(context, INCIDENT_KIND, event);
 }
 
 /**
@@ -100,10 +100,10 @@ export function applyMissingRule(context) {
   state.absence = { since, isRecorded: true };
   const event = { kind: 'missing', occurredAt: since };
   if (state.outage) {
-    recordIncidentEvent(context, OUTAGE_KIND, event);
+    recordIncidentEvent(context, INCIDENT_KIND, event);
   } else {
     startOutage(context, { kind: 'missing', since });
-    openIncident(context, OUTAGE_KIND, event);
+    openIncident(context, INCIDENT_KIND, event);
   }
 }
 

@@ -2,7 +2,7 @@
 import { DAY_MS, getElapsedMs, MINUTE_MS } from '../time.js';
 import { isMachineMuted, isUnderMaintenance } from './alertSettings.js';
 import { getOfflineSite } from './alertState.js';
-import { createOfflineEvent, OUTAGE_KIND } from './availabilityRules.js';
+import { createOfflineEvent, INCIDENT_KIND } from './availabilityRules.js';
 import { pushEndedState, pushOpenState } from './incidents.js';
 
 const REMINDER_PERIOD_MS = DAY_MS;
@@ -40,7 +40,9 @@ function pushOutage(context, isSiteReminded) {
 
   const isReminder = isReminderDue(context) || (isSiteReminded && acceptsReminders(context));
   const event = createOutageAlert(context, isReminder);
-  if (!pushOpenState(context, OUTAGE_KIND, { event, isRepeatDue: isReminder, isEndPushed: true })) {
+  if (
+    !pushOpenState(context, INCIDENT_KIND, { event, isRepeatDue: isReminder, isEndPushed: true })
+  ) {
     return;
   }
   state.outage = { ...state.outage, pushedAt: currentTime.toISOString() };
@@ -65,12 +67,12 @@ function pushRecovery(context) {
   // The machine may already be down again.
   if (state.offlineReport || state.absence) return;
   // Restarts during maintenance are expected, so they send no `flapping` push.
-  if (state.incidents?.[OUTAGE_KIND]?.flapping && isUnderMaintenance(state, currentTime)) return;
+  if (state.incidents?.[INCIDENT_KIND]?.flapping && isUnderMaintenance(state, currentTime)) return;
 
   const { occurredAt, outageDurationMs, site } = state.recovery;
   const event = { kind: 'online', occurredAt, details: { outageDurationMs, ...site } };
-  pushEndedState(context, OUTAGE_KIND, event);
-  const { isEndExpected, flapping } = state.incidents?.[OUTAGE_KIND] ?? {};
+  pushEndedState(context, INCIDENT_KIND, event);
+  const { isEndExpected, flapping } = state.incidents?.[INCIDENT_KIND] ?? {};
   if (!isEndExpected && !flapping) delete state.recovery;
 }
 

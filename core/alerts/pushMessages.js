@@ -2,7 +2,7 @@
  * @import { AlertSettings } from './alertSettings.js'
  * @import { AlertState, MachineEvent } from './alertState.js'
  */
-import { EVENT_KINDS, getGoverningKind } from './alertKinds.js';
+import { EVENT_KINDS, getGoverningKind, OUTAGE_KINDS } from './alertKinds.js';
 import { isPushAllowed, isWithinQuietHours } from './alertSettings.js';
 import { getOfflineSite, listMachineStates } from './alertState.js';
 import { describeEventGroup, formatNameList } from './describeEvent.js';
@@ -31,7 +31,6 @@ import { formatEventTime } from './formatTime.js';
 const MAX_NAME_LENGTH = 40;
 const MAX_BODY_LENGTH = 300;
 const MAX_MACHINE_ID_COUNT = 50;
-const OUTAGE_ALERT_KINDS = ['offline', 'missing'];
 
 const NOTICE_TEXTS = {
   test: ['Test alert', 'Alerts reach this phone'],
@@ -82,7 +81,7 @@ export function createAlertMessage(input) {
   const { kind, machineId, occurredAt } = firstGroup[0];
   const isOneMachine = alerts.every((alert) => alert.machineId === machineId);
   const outageIds = alerts
-    .filter((alert) => OUTAGE_ALERT_KINDS.includes(alert.kind))
+    .filter((alert) => OUTAGE_KINDS.includes(alert.kind))
     .map((alert) => alert.machineId);
   const isAlertUrgent = isUrgent(firstGroup[0]);
   return {

@@ -6,6 +6,7 @@ import { formatNounCount } from './wording.js';
 /** @type {AlertKind} `availabilityRules.js` confirms the outage across reports. */
 export const offline = {
   toggle: 'offline',
+  incidentKind: 'offline',
   isUrgent: true,
   problem: {
     severity: 'critical',
@@ -33,6 +34,7 @@ export const offline = {
 /** @type {AlertKind} */
 export const missing = {
   toggle: 'offline',
+  incidentKind: 'offline',
   wording: {
     plural: 'are missing',
     describeOne: () => ['is missing', 'It is no longer reported by the marketplace'],
@@ -42,6 +44,7 @@ export const missing = {
 /** @type {AlertKind} */
 export const online = {
   toggle: 'offline',
+  incidentKind: 'offline',
   wording: {
     plural: 'are back online',
     describeOne: ({ outageDurationMs }) => [

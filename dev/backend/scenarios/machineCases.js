@@ -57,13 +57,7 @@ export const MACHINE_CASES = {
   ],
   gpu_missing: ['Missing GPU', setProblem('gpu_missing')],
   deverified: ['Deverified', setProblem('deverified')],
-  reported: [
-    'Renter report',
-    // An omitted count is no baseline for a rise.
-    ({ row, updateRow }) => updateRow({ num_reports: row.num_reports ?? null }),
-    waitForPoll,
-    setProblem('reported'),
-  ],
+  reported: ['Renter report', setProblem('reported')],
   reliability_drop: [
     'Reliability down for 30 minutes',
     setProblem('reliability_drop'),

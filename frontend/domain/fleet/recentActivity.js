@@ -1,10 +1,9 @@
 /** @import { ActivityEvent } from '@/domain/activity/activity' */
-import { MINUTE_MS } from '@rackyield/core';
+import { AVAILABILITY_KINDS, MINUTE_MS } from '@rackyield/core';
 import { formatCount, formatQuantity } from '@/domain/app/formatNumber';
 import { formatLocalDateTime } from '@/domain/app/formatTime';
 
 const MAX_CHECK_AGE_MS = 10 * MINUTE_MS;
-const OUTAGE_KINDS = ['offline', 'missing', 'online'];
 const RENTAL_END_KINDS = ['stopped', 'rental_ended'];
 
 /**
@@ -17,7 +16,7 @@ const RENTAL_END_KINDS = ['stopped', 'rental_ended'];
 
 // A recovery counts too, because its outage may have started before the period.
 function countDownMachines(events) {
-  const outageEvents = events.filter(({ kind }) => OUTAGE_KINDS.includes(kind));
+  const outageEvents = events.filter(({ kind }) => AVAILABILITY_KINDS.includes(kind));
   return new Set(outageEvents.map((event) => event.machineId)).size;
 }
 
@@ -51,7 +50,8 @@ export function describeRecentActivity(inputs) {
   const downCount = countDownMachines(recentEvents);
   const rentalCount = countEvents(['rented']);
   const endCount = countEvents(RENTAL_END_KINDS);
-  const problemCount = recentEvents.length - countEvents(OUTAGE_KINDS) - rentalCount - endCount;
+  const problemCount =
+    recentEvents.length - countEvents(AVAILABILITY_KINDS) - rentalCount - endCount;
   const isTruncated = hasOlderEvents && recentEvents.length === events.length;
   const gap = describeGap(coverage, since, currentTime);
   const hasNoOutage = downCount === 0 && !gap && !isTruncated && !hasAbsentMachine;

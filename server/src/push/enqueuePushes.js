@@ -3,7 +3,7 @@
  * @import { Database } from '../database/pool.js'
  */
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, getGoverningKind, HOUR_MS } from '@rackyield/core';
+import { DAY_MS, getIncidentKind, HOUR_MS } from '@rackyield/core';
 
 const PUSH_LIFETIME_MS = 6 * HOUR_MS;
 // An outage or a recovery stays true until a later push supersedes it, so it waits out a weekend.
@@ -38,7 +38,7 @@ const POLLING_NOTICE_KINDS = ['status_unknown', 'status_recovered'];
  */
 export function createPush({ registrationId, destination, message, alerts = [], currentTime }) {
   const outageSubjects = alerts
-    .filter((alert) => getGoverningKind(alert).toggle === 'offline')
+    .filter((alert) => getIncidentKind(alert) === 'offline')
     .map(({ machineId }) => `${machineId}:offline`);
   const subjects = POLLING_NOTICE_KINDS.includes(message.data.kind) ? ['polling'] : outageSubjects;
   const lifetimeMs = outageSubjects.length > 0 ? OUTAGE_PUSH_LIFETIME_MS : PUSH_LIFETIME_MS;

@@ -1,6 +1,5 @@
 import { createMarketplaceClient } from '@rackyield/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios from 'axios';
 import { Platform } from 'react-native';
 import { createInstallationToken } from '@/platform/installationToken';
 import { createNotificationServerClient } from '@/services/createNotificationServerClient';
@@ -9,10 +8,8 @@ import { connectToBackend } from './connectToBackend';
 import { createDevPushGateway } from './createDevPushGateway';
 
 // Each module loads only on its platform, because native modules can throw on import in a browser.
-const createPlatformServices =
-  Platform.OS === 'web'
-    ? require('./createBrowserServices').createBrowserServices
-    : require('./createPhoneServices').createPhoneServices;
+export const platform =
+  Platform.OS === 'web' ? require('./browserPlatform') : require('./phonePlatform');
 
 /**
  * Creates the services of the dev app: real clients and storage, and stand-ins for the store and
@@ -25,7 +22,7 @@ const createPlatformServices =
 export function createDevServices({ backendUrl, notificationTray }) {
   const clock = { now: () => new Date() };
   const backend = connectToBackend(backendUrl);
-  const createHttpClient = (path) => axios.create({ baseURL: backendUrl + path });
+  const createHttpClient = (path) => platform.createHttpClient(backendUrl + path);
   return {
     clock,
     storage: AsyncStorage,
@@ -35,9 +32,8 @@ export function createDevServices({ backendUrl, notificationTray }) {
     billing: createRemoteBilling(backend),
     pushGateway: createDevPushGateway({ backend, notificationTray }),
     localNotifier: createOverlayNotifier(notificationTray),
-    widgets: { publish: async () => {} },
     supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL ?? 'support@rackyield.example',
-    ...createPlatformServices(),
+    ...platform.createServices(),
   };
 }
 

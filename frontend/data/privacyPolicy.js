@@ -33,15 +33,17 @@ export const PRIVACY_POLICY = {
       heading: 'How long the server keeps it',
       paragraphs: [
         'Activity is kept for 90 days. Uptime is kept by machine ID for the current month and the 24 before it, and is deleted 30 days after the machine was last checked.',
-        'Your key, your activity and the rest are deleted when you sign out, when Premium ends or cannot be confirmed for three days, or when Vast.ai no longer accepts your key. An alert that is waiting to be sent is kept for up to 6 more hours.',
-        'Turning every alert off keeps them, so that Activity and uptime continue. A key that several phones use is deleted with the last of them.',
+        'Your key and notification token are deleted at once when Vast.ai no longer accepts the key, when you replace it, and when Premium ends or cannot be confirmed for three days. An alert that is waiting to be sent is kept for up to 6 more hours.',
+        'Your activity and uptime outlast the key by at least 30 days and at most 90, so a new key of the same account or a new subscription finds them. Another account’s key cannot see them, and is sent to the server only if you turn alerts on again.',
+        'Turning every alert off keeps your key, so that Activity and uptime continue. A key that several phones use is deleted with the last of them.',
       ],
     },
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Sign out in Settings to delete your data from the phone and the server; uptime follows 30 days later. Without a connection, the app asks the server again the next time it is open and online.',
-        'Sign out before you uninstall. Otherwise the server keeps your data until Premium ends, or until 30 days after it learns that alerts cannot reach your phone. You can also delete the key at Vast.ai at any time, which ends all access.',
+        'Sign out in Settings deletes all your data from the phone and the server. Stop checking, in Alerts, deletes your key from the server, and your activity and uptime from both. After a rejected key, the login screen offers the same as Sign out.',
+        'If the server cannot be reached, the app says that the deletion is pending and keeps asking, also in the background.',
+        'Sign out before you uninstall. Otherwise the server keeps your key until Premium ends, or until 30 days after it learns that alerts cannot reach your phone. You can also delete the key at Vast.ai at any time, which ends all access.',
       ],
     },
     {

@@ -34,7 +34,7 @@ export default function RuntimeRoot({ runtime, linking }) {
               <RecoveryScreen
                 reason="keychain"
                 onRetry={() => restoreSession(runtime)}
-                onEnterKey={() => discardKey(runtime)}
+                onEnterKey={() => discardKey(runtime, 'unreadable')}
               />
             ) : (
               <RootNavigator linking={linking} />

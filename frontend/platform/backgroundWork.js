@@ -4,6 +4,7 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import { refreshInBackground } from '@/runtime/app/backgroundRefresh';
+import { selectPendingDeletionCount } from '@/stores/storeDefinitions';
 import { drawStoredSnapshot } from './widgetsAndroid';
 
 const TASK_NAME = 'refresh-fleet';
@@ -34,20 +35,26 @@ export function registerBackgroundWork(loadRuntime) {
   }
 
   // The system keeps the schedule between launches, so a failure here leaves the last one in place.
-  loadRuntime().then(scheduleWhileSignedIn, () => {});
+  loadRuntime().then(scheduleWhileNeeded, () => {});
 }
 
-function scheduleWhileSignedIn({ stores }) {
+function scheduleWhileNeeded({ stores }) {
   const mutex = new Mutex();
-  function updateSchedule({ session, isKeychainLocked }) {
-    if (isKeychainLocked) return;
+  let wasNeeded;
+  function updateSchedule() {
+    const { session, isKeychainLocked } = stores.auth.getState();
+    const isNeeded =
+      session !== null || selectPendingDeletionCount(stores.deregistrations.getState()) > 0;
+    if (isKeychainLocked || isNeeded === wasNeeded) return;
+    wasNeeded = isNeeded;
     const applySchedule = () =>
-      session
+      isNeeded
         ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
         : BackgroundTask.unregisterTaskAsync(TASK_NAME);
     // Background refresh is best effort, and the next launch tries again.
     mutex.runExclusive(applySchedule).catch(() => {});
   }
-  updateSchedule(stores.auth.getState());
+  updateSchedule();
   stores.auth.subscribe(updateSchedule);
+  stores.deregistrations.subscribe(updateSchedule);
 }

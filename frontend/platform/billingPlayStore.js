@@ -26,8 +26,10 @@ export function createPlayStoreBilling(nativeModule) {
   }
 
   async function processPurchases(purchases) {
-    const paidPurchases = purchases.filter(isPremiumPurchase).filter((item) => item.isPurchased);
-    if (paidPurchases.length === 0) return NO_ENTITLEMENT;
+    const premiumPurchases = purchases.filter(isPremiumPurchase);
+    const paidPurchases = premiumPurchases.filter((item) => item.isPurchased);
+    const isPurchasePending = premiumPurchases.some((item) => item.isPending);
+    if (paidPurchases.length === 0) return { ...NO_ENTITLEMENT, isPurchasePending };
 
     // Google refunds a purchase that is not acknowledged within three days. A failure does not
     // withhold what was paid for; the next query repeats the acknowledgement.
@@ -64,9 +66,7 @@ export function createPlayStoreBilling(nativeModule) {
         : purchases;
     const entitlement = await processPurchases(ownedPurchases);
     if (entitlement.premium) return { outcome: 'purchased', entitlement };
-    if (ownedPurchases.filter(isPremiumPurchase).some((item) => item.isPending)) {
-      return { outcome: 'pending', entitlement: null };
-    }
+    if (entitlement.isPurchasePending) return { outcome: 'pending', entitlement: null };
     throw new Error(`purchase returned no ${PRODUCT_ID} purchase, responseCode ${responseCode}`);
   }
 

@@ -107,13 +107,16 @@ describe('getEntitlement', () => {
   });
 
   test.each([
-    ['no purchase', []],
-    ['a pending purchase', [PENDING_PURCHASE]],
-    ['another product', [{ ...NEW_PURCHASE, productIds: ['other'] }]],
-  ])('is free and acknowledges nothing for %s', async (_description, purchases) => {
-    expect(await readEntitlement(...purchases)).toEqual(NO_ENTITLEMENT);
-    expect(nativeModule.acknowledgePurchase).not.toHaveBeenCalled();
-  });
+    ['no purchase', [], false],
+    ['a pending purchase', [PENDING_PURCHASE], true],
+    ['another product', [{ ...PENDING_PURCHASE, productIds: ['other'] }], false],
+  ])(
+    'is free and acknowledges nothing for %s',
+    async (_description, purchases, isPurchasePending) => {
+      expect(await readEntitlement(...purchases)).toEqual({ ...NO_ENTITLEMENT, isPurchasePending });
+      expect(nativeModule.acknowledgePurchase).not.toHaveBeenCalled();
+    },
+  );
 
   test('rejects when the query fails', async () => {
     nativeModule.getPurchases.mockRejectedValue(new Error('responseCode 2'));

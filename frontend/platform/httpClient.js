@@ -2,8 +2,7 @@ import axios from 'axios';
 import { fetch } from 'expo/fetch';
 
 /**
- * Creates an axios instance that uses only HTTPS and follows no redirect, since requests carry the
- * key. React Native's XMLHttpRequest always follows redirects, so it uses Expo's fetch.
+ * Creates the HTTP client of a release, which uses only HTTPS, since requests carry the key.
  * @param {string | undefined} baseUrl
  * @returns {import('axios').AxiosInstance}
  * @throws {TypeError} If `baseUrl` is not an HTTPS URL.
@@ -12,6 +11,16 @@ export function createHttpClient(baseUrl) {
   if (!/^https:\/\/[^\s/]+/.test(baseUrl ?? '')) {
     throw new TypeError(`baseUrl must be an HTTPS URL, received ${baseUrl}`);
   }
+  return createFetchClient(baseUrl);
+}
+
+/**
+ * Creates an axios instance that follows no redirect. React Native's XMLHttpRequest always follows
+ * redirects, so it uses Expo's fetch.
+ * @param {string} baseUrl
+ * @returns {import('axios').AxiosInstance}
+ */
+export function createFetchClient(baseUrl) {
   return axios.create({
     baseURL: baseUrl,
     adapter: 'fetch',

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import IndependenceNotice from '@/components/app/IndependenceNotice';
 import LegalLink from '@/components/app/LegalLink';
+import EarlierDataButton from '@/components/auth/EarlierDataButton';
 import KeyForm from '@/components/auth/KeyForm';
+import PendingDeletionBanner from '@/components/auth/PendingDeletionBanner';
 import ReadOnlyKeyNote from '@/components/auth/ReadOnlyKeyNote';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
@@ -16,7 +18,7 @@ import { space } from '@/styles/tokens';
 
 /** Takes the host's API key, or opens Demo Mode. */
 export default function LoginScreen() {
-  const wasKeyRejected = useStoreValue('auth', (auth) => auth.wasKeyRejected);
+  const wasKeyRejected = useStoreValue('credential', ({ endReason }) => endReason === 'rejected');
   const demo = useAction(useDemoMode().enterDemo);
   return (
     <Screen>
@@ -37,9 +39,10 @@ export default function LoginScreen() {
                 tone="danger"
                 icon="close-circle"
                 title="Key rejected"
-                message="Vast.ai no longer accepts your key. Connect a new one; your machine order and history are kept."
+                message="Vast.ai no longer accepts your key, so alerts have stopped. Connect a new one; your history and settings are kept."
               />
             )}
+            <PendingDeletionBanner />
             <KeyForm submitLabel="Connect" />
             <ReadOnlyKeyNote />
             <Button
@@ -49,6 +52,7 @@ export default function LoginScreen() {
               onPress={demo.run}
               isBusy={demo.isPending}
             />
+            <EarlierDataButton />
           </>
         </Columns>
       </View>

@@ -12,8 +12,8 @@ export default function ReplaceKeyScreen({ navigation }) {
       <KeyForm submitLabel="Use this key" onConnected={navigation.goBack} />
       <ReadOnlyKeyNote />
       <AppText variant="caption" isCentered>
-        Your current key stays in use until Vast.ai accepts the new one. Machine order, uptime,
-        nicknames and costs are kept.
+        Your current key stays in use until Vast.ai accepts the new one. Your history and settings
+        are kept. With another account’s key, alerts stay off until you turn them on again.
       </AppText>
     </Screen>
   );

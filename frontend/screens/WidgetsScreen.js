@@ -1,16 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import Banner from '@/components/ui/Banner';
+import UpgradeBanner from '@/components/premium/UpgradeBanner';
 import Columns from '@/components/ui/Columns';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import WidgetGallery from '@/components/widgets/WidgetGallery';
 import WidgetInstructions from '@/components/widgets/WidgetInstructions';
-import { useDemoMode, useIsPremium } from '@/hooks/app/useRuntime';
+import { useDemoMode } from '@/hooks/app/useRuntime';
 
 /** A preview of each home-screen widget, and the steps to add one. */
 export default function WidgetsScreen() {
-  const navigation = useNavigation();
-  const isPremium = useIsPremium();
   const { isDemo } = useDemoMode();
   return (
     <Screen>
@@ -24,15 +21,7 @@ export default function WidgetsScreen() {
       <Columns>
         <WidgetGallery />
         <>
-          {!isPremium && (
-            <Banner
-              tone="accent"
-              icon="diamond"
-              title="More with Premium"
-              message="Up to four machines and the earnings widget"
-              onPress={() => navigation.navigate('Paywall')}
-            />
-          )}
+          <UpgradeBanner message="Up to four machines and the earnings widget" />
           <WidgetInstructions />
         </>
       </Columns>

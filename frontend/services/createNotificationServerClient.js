@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@rackyield/core';
-import { NotificationServerError } from './NotificationServerError';
+import { NotificationServerError } from './NotificationServerError.js';
 
 // A registration waits for the server's own requests to the marketplace and the store.
 const REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
+// Reading the status involves no other service, and its failure is how an outage is found.
+const STATUS_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
  * Creates the client of the API that `server/openapi.yaml` describes.
@@ -15,9 +17,9 @@ export function createNotificationServerClient({ httpClient }) {
     let response;
     try {
       response = await httpClient.request({
+        timeout: REQUEST_TIMEOUT_MS,
         ...request,
         headers: { Authorization: `Bearer ${installationToken}` },
-        timeout: REQUEST_TIMEOUT_MS,
       });
     } catch (error) {
       throw new NotificationServerError({
@@ -36,7 +38,7 @@ export function createNotificationServerClient({ httpClient }) {
     putRegistration: (token, data) =>
       sendRequest(token, { method: 'put', url: '/registration', data }),
     getRegistration: (token) =>
-      sendRequest(token, { url: '/registration' }).catch((error) => {
+      sendRequest(token, { url: '/registration', timeout: STATUS_TIMEOUT_MS }).catch((error) => {
         if (error.code === 'not_registered') return null;
         throw error;
       }),

@@ -73,6 +73,7 @@
  * @property {string | null} expiresAt End of the paid or grace period; Google Play reports none.
  * @property {boolean | null} willRenew
  * @property {boolean} inGracePeriod
+ * @property {boolean} [isPurchasePending] Only Google Play reports it.
  * @property {'store' | 'demo'} source
  * @property {ProofOfPurchase | null} proof
  */

@@ -1,5 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { persist } from 'zustand/middleware';
-import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import { MEMORY_STATES, PERSISTENT_STATES, RETAINED_STORE_NAME } from './storeDefinitions';
 
@@ -31,7 +31,7 @@ export async function loadPersistentStores(records) {
   const storage = {
     getItem: (name) => ({ state: storedStates[names.indexOf(name)] }),
     setItem: (name, { state }) =>
-      shallow(state, PERSISTENT_STATES[name])
+      replaceEqualDeep(PERSISTENT_STATES[name], state) === PERSISTENT_STATES[name]
         ? records.remove((recordName) => recordName === name)
         : records.write(name, state),
   };

@@ -10,6 +10,10 @@ export const PERSISTENT_STATES = {
     validatedAt: null,
     /** @type {boolean | null} Null until the first earnings response. */
     hasBillingScope: null,
+    /** @type {'rejected' | 'unreadable' | null} Why the key was discarded; null while it is in use. */
+    endReason: null,
+    /** @type {string[] | null} The discarded key's machines, which identify its account. */
+    machineIds: null,
   },
   preferences: {
     /** @type {1 | 5 | 15 | 30} */
@@ -42,6 +46,8 @@ export const PERSISTENT_STATES = {
   plan: {
     /** @type {import('@/services/interfaces').Entitlement | null} Null until the store answers. */
     entitlement: null,
+    /** @type {string | null} When the store last answered a purchase with `pending`. */
+    purchasePendingSince: null,
   },
   alerts: {
     /** @type {components['schemas']['AlertSettings'] | null} As last accepted by the server. */
@@ -52,6 +58,10 @@ export const PERSISTENT_STATES = {
     registeredInputs: null,
     /** @type {string | null} Set before a PUT is sent, because one that times out can still succeed. */
     submittedInstallationToken: null,
+    /** Whether the server may hold the history of a registration that has ended. */
+    hasServerHistory: false,
+    /** Whether Fleet has yet to say that another account's key turned alerts off. */
+    hasAccountChangeNotice: false,
   },
   costs: {
     /** @type {string | null} USD per kWh. */
@@ -70,8 +80,10 @@ export const PERSISTENT_STATES = {
   /** @type {import('@/domain/statement/statement').BusinessDetails} */
   business: { name: '', address: '', taxNumber: '' },
   deregistrations: {
-    /** @type {string[]} Installation tokens whose registration still has to be deleted. */
+    /** @type {string[]} Installation tokens whose key and history still have to be deleted. */
     pendingTokens: [],
+    /** @type {string[]} Installation tokens whose key alone still has to be deleted. */
+    suspendedTokens: [],
   },
 };
 
@@ -87,7 +99,6 @@ export const MEMORY_STATES = {
     /** @type {import('@/runtime/auth/createSession').Session | null} */
     session: null,
     isKeychainLocked: false,
-    wasKeyRejected: false,
   },
   fleet: {
     /** @type {import('@/domain/fleet/fleet').FleetMachine[] | null} In the user's order; null before the first response. */
@@ -109,4 +120,13 @@ export const MEMORY_STATES = {
  */
 export function selectIsPremium(plan) {
   return plan.entitlement?.premium === true;
+}
+
+/**
+ * Counts the deletions that the server has not confirmed.
+ * @param {typeof PERSISTENT_STATES.deregistrations} deregistrations
+ * @returns {number}
+ */
+export function selectPendingDeletionCount({ pendingTokens, suspendedTokens }) {
+  return pendingTokens.length + suspendedTokens.length;
 }

@@ -19,6 +19,7 @@ import {
   signOut,
   submitKey,
 } from '../support/app/driver';
+import { refreshWithConfirmation } from '../support/app/history';
 
 const OTHER_KEY = 'test-other-account';
 const launchFleet = () =>
@@ -107,7 +108,7 @@ describe('a rejected key', () => {
       const { fakeMarketplace } = await launchFleet();
       fakeMarketplace.setFailure('machines', failureName);
 
-      await pullToRefresh();
+      await refreshWithConfirmation();
 
       expect(queryLoginButton()).toBeOnTheScreen();
       expect(screen.getByText('Key rejected')).toBeOnTheScreen();
@@ -120,7 +121,7 @@ describe('a rejected key', () => {
       const { fakeMarketplace } = await launchFleet();
       fakeMarketplace.setFailure('machines', failureName);
 
-      await pullToRefresh();
+      await refreshWithConfirmation();
 
       expect(getMachineNames()).toEqual(['rig-a', 'rig-b']);
       expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
@@ -131,7 +132,7 @@ describe('a rejected key', () => {
     const services = await launchFleet();
     services.fakeMarketplace.revokeKey(API_KEY);
 
-    await pullToRefresh();
+    await refreshWithConfirmation();
 
     expect(await services.keychain.readKey()).toBeNull();
     expect(await listStoredKeys(services)).not.toContainEqual(expect.stringContaining('.cache.'));
@@ -141,7 +142,7 @@ describe('a rejected key', () => {
     const services = await launchFleet();
     services.fakeMarketplace.revokeKey(API_KEY);
 
-    await pullToRefresh();
+    await refreshWithConfirmation();
 
     expect(await listStoredKeys(services)).toContain('rackyield.uptime.2026-11-18');
   });
@@ -149,8 +150,8 @@ describe('a rejected key', () => {
   test('keeps the order for the next sign-in', async () => {
     const { fakeMarketplace } = await launchFleet();
     await dragMachine('rig-b', 0);
-    fakeMarketplace.setFailure('machines', 'deletedKey', { requestCount: 1 });
-    await pullToRefresh();
+    fakeMarketplace.setFailure('machines', 'deletedKey', { requestCount: 2 });
+    await refreshWithConfirmation();
 
     await submitKey(API_KEY);
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import PendingDeletionBanner from '@/components/auth/PendingDeletionBanner';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Columns from '@/components/ui/Columns';
@@ -25,6 +26,7 @@ export default function AlertSettings({ header, form }) {
     <View style={layout.fill}>
       <Screen>
         {header}
+        <PendingDeletionBanner />
         {!form.isSetUp && (
           <AppText variant="caption">
             Saving sends your API key to Rackyield’s alert server, which stores it encrypted and

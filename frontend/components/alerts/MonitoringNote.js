@@ -3,6 +3,7 @@ import AppText from '@/components/ui/AppText';
 import Dialog from '@/components/ui/Dialog';
 import TextButton from '@/components/ui/TextButton';
 import { useSession } from '@/hooks/app/useRuntime';
+import { stopChecking } from '@/runtime/alerts/stopChecking';
 
 /**
  * Offers to delete the registration, and says that it stays when every alert is off.
@@ -15,7 +16,7 @@ export default function MonitoringNote({ form }) {
   function confirmStop() {
     setIsDialogOpen(false);
     form.discardEdits();
-    session.registration.stop();
+    stopChecking(session);
   }
 
   return (
@@ -36,7 +37,7 @@ export default function MonitoringNote({ form }) {
           icon="trash"
           tone="danger"
           title="Stop checking your machines?"
-          message="This deletes your API key, alert settings and Activity history for this phone from the alert server. You stay signed in."
+          message="This stops alerts and deletes your API key from the alert server. Your alert settings, Activity and uptime history are deleted there and on this phone. You stay signed in."
           confirmButton={{ label: 'Stop checking', variant: 'danger', onPress: confirmStop }}
           onClose={() => setIsDialogOpen(false)}
         />

@@ -1,6 +1,6 @@
 import Banner from '@/components/ui/Banner';
 
-const NOTICES = {
+export const NOTICES = {
   cancelled: {
     tone: 'info',
     icon: 'information-circle',
@@ -11,7 +11,13 @@ const NOTICES = {
     tone: 'info',
     icon: 'time',
     title: 'Waiting for approval',
-    message: 'Premium unlocks when the store confirms the payment. You can close this screen.',
+    message: 'Premium unlocks when the store confirms the payment.',
+  },
+  unknown: {
+    tone: 'warning',
+    icon: 'cloud-offline',
+    title: 'Plan not confirmed',
+    message: 'The store has not answered yet. A subscription unlocks as soon as it does.',
   },
   failed: {
     tone: 'danger',
@@ -47,7 +53,7 @@ const NOTICES = {
 };
 
 /**
- * The outcome of a store action. Renders nothing for an outcome without a notice.
+ * The outcome of a store action, or the plan's state. Renders nothing for an outcome without a notice.
  * @param {{ outcome: string | undefined }} props
  */
 export default function BillingNotice({ outcome }) {

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
+import { usePlanState } from '@/hooks/premium/usePlanState';
+import { NOTICES } from './BillingNotice';
 
 /**
  * Stands in for a Premium screen's content on the free plan. After a purchase the paywall returns
@@ -9,6 +11,10 @@ import EmptyState from '@/components/ui/EmptyState';
  */
 export default function LockedFeature({ icon = 'lock-closed', title, message }) {
   const navigation = useNavigation();
+  const planState = usePlanState();
+  if (planState === 'unknown' || planState === 'pending') {
+    return <EmptyState {...NOTICES[planState]} />;
+  }
   return (
     <EmptyState icon={icon} title={title} message={message}>
       <Button

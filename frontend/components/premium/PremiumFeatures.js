@@ -8,19 +8,11 @@ import { space } from '@/styles/tokens';
 
 // App Review Guideline 4.10 forbids charging for push notifications, so the feature is monitoring.
 const FEATURES = [
-  { icon: 'grid', title: 'Unlimited machines', caption: 'Every machine live, in your order' },
-  {
-    icon: 'pulse',
-    title: 'Round-the-clock monitoring',
-    caption: 'Rented, stopped, offline and heat alerts',
-  },
-  {
-    icon: 'stats-chart',
-    title: 'Earnings dashboard',
-    caption: 'Balance, daily chart and projection',
-  },
-  { icon: 'document-text', title: 'PDF statements', caption: 'Ready for your accountant' },
-  { icon: 'apps', title: 'Earnings widget', caption: 'Today’s total on your home screen' },
+  { icon: 'alarm', title: 'Monitoring that wakes you', caption: 'Outage alerts, day and night' },
+  { icon: 'grid', title: 'Every machine live', caption: 'Unlimited, grouped by site' },
+  { icon: 'pulse', title: 'History', caption: 'Rentals, heat and reliability' },
+  { icon: 'stats-chart', title: 'Earnings and profit', caption: 'After power, with a widget' },
+  { icon: 'wallet', title: 'Payouts and statements', caption: 'Ready for your accountant' },
 ];
 
 /**

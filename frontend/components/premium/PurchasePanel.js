@@ -5,8 +5,10 @@ import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import TextButton from '@/components/ui/TextButton';
 import { usePurchase, useRestore, useStorePrice } from '@/hooks/premium/useBilling';
+import { usePlanState } from '@/hooks/premium/usePlanState';
 import { space } from '@/styles/tokens';
 import BillingNotice from './BillingNotice';
+import BillingScopeNotice from './BillingScopeNotice';
 import PriceLabel from './PriceLabel';
 
 /** The price, Subscribe, Restore, the outcome of the last attempt, and the legal links. */
@@ -14,6 +16,9 @@ export default function PurchasePanel() {
   const { price, isUnavailable, refetchPrice } = useStorePrice();
   const purchase = usePurchase();
   const restore = useRestore();
+  const isAwaitingApproval = usePlanState() === 'pending';
+  // A pending purchase can be declined later, so its notice follows the plan and not the result.
+  const outcome = purchase.result === 'pending' ? undefined : (purchase.result ?? restore.result);
 
   function startPurchase() {
     restore.reset();
@@ -38,12 +43,13 @@ export default function PurchasePanel() {
       ) : (
         <PriceLabel price={price} />
       )}
-      <BillingNotice outcome={purchase.result ?? restore.result} />
+      <BillingScopeNotice />
+      <BillingNotice outcome={isAwaitingApproval ? 'pending' : outcome} />
       <Button
         label={purchase.isPending ? 'Waiting for the store' : 'Subscribe'}
         onPress={startPurchase}
         isBusy={purchase.isPending}
-        isDisabled={!price || restore.isPending}
+        isDisabled={!price || restore.isPending || isAwaitingApproval}
       />
       <View>
         <View style={styles.links}>

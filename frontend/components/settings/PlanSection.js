@@ -24,12 +24,12 @@ function StoreActionRow({ icon, title, action }) {
 /** The plan's status, with Manage and Restore. */
 export default function PlanSection() {
   const navigation = useNavigation();
-  const entitlement = useStoreValue('plan', (plan) => plan.entitlement);
+  const plan = useStoreValue('plan', (state) => state);
   const isPremium = useIsPremium();
   const manage = useManageSubscription();
   const restore = useRestore();
-  const { title, caption, chip } = describePlan(entitlement, useCurrentTime(HOUR_MS));
-  const hasStore = entitlement?.source !== 'demo';
+  const { title, caption, chip } = describePlan(plan, useCurrentTime(HOUR_MS));
+  const hasStore = plan.entitlement?.source !== 'demo';
   // A later purchase or lapse can contradict the last restore.
   const isRestoreResultOutdated = restore.result === (isPremium ? 'nothingToRestore' : 'restored');
 

@@ -1,4 +1,4 @@
-import { isAnyAlertEnabled, MINUTE_MS } from '@rackyield/core';
+import { isAnyAlertEnabled, MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import { describeAlertFailure } from './alertFailure';
 import { formatAge } from '@/domain/app/formatTime';
 
@@ -6,8 +6,9 @@ import { formatAge } from '@/domain/app/formatTime';
  * The outcome of the latest request for the registration.
  * @typedef {object} RegistrationStatus
  * @property {string} checkedAt
- * @property {{ code: string, status: number | null, since: string } | null} failure `since` is the
- *   time of the first consecutive failure. The properties below are absent with a failure.
+ * @property {{ code: string, status: number | null, isServerAtFault: boolean, since: string } | null} failure
+ *   `since` is the time of the server's first consecutive fault. The properties below are absent
+ *   with a failure.
  * @property {string} [lastSuccessfulPollAt] On the phone's clock, like `checkedAt`.
  * @property {string | null} [pollingError]
  * @property {string | null} [deliveryError]
@@ -24,8 +25,8 @@ import { formatAge } from '@/domain/app/formatTime';
 const MAX_POLL_AGE_MS = 10 * MINUTE_MS;
 // Longer than the longest backoff delay, so only time in the background exceeds it.
 const MAX_STATUS_AGE_MS = 3 * MINUTE_MS;
-// A restart of the server is shorter.
-const MIN_OUTAGE_DURATION_MS = MINUTE_MS;
+// Two consecutive checks: at most a minute after the server stops, and longer than its restart.
+const MIN_OUTAGE_DURATION_MS = 30 * SECOND_MS;
 
 // `transient` and `provider_error` matter only once the last successful poll is old.
 const POLLING_MESSAGES = {
@@ -47,14 +48,12 @@ function findServerProblem({ checkedAt, lastSuccessfulPollAt, pollingError, deli
   return deliveryError ? DELIVERY_MESSAGE : null;
 }
 
-function findRequestProblem({ checkedAt, failure }, { isRegistered, fleetFetchedAt }) {
-  const { status, since } = failure;
+function findRequestProblem({ checkedAt, failure }, { isRegistered }) {
+  const { status, since, isServerAtFault } = failure;
   const isRefusal = failure.code !== 'unreachable' && status >= 400 && status < 500;
   if (!isRegistered || (isRefusal && failure.code !== 'rate_limited')) {
     return describeAlertFailure(failure);
   }
-  // A 5xx response, or a machine list between two failures, shows that the phone is online.
-  const isServerAtFault = status >= 500 || (fleetFetchedAt > since && fleetFetchedAt <= checkedAt);
   const isSustained = Date.parse(checkedAt) - Date.parse(since) >= MIN_OUTAGE_DURATION_MS;
   if (!isServerAtFault || !isSustained) return null;
   return failure.code === 'unreachable' ? OUTAGE_MESSAGE : describeAlertFailure(failure);
@@ -67,7 +66,6 @@ function findRequestProblem({ checkedAt, failure }, { isRegistered, fleetFetched
  * @param {boolean} inputs.isRegistered
  * @param {boolean} inputs.isPermissionMissing
  * @param {RegistrationStatus | undefined} inputs.status
- * @param {string | null} inputs.fleetFetchedAt
  * @param {Date} inputs.currentTime
  * @returns {AlertHealth}
  */

@@ -22,12 +22,13 @@ export function buildRegistrationStatus(registration, currentTime) {
 /**
  * Returns the status after a failed request.
  * @param {RegistrationStatus | undefined} previousStatus
- * @param {{ code: string, status: number | null }} error
+ * @param {{ code: string, status: number | null, isServerAtFault: boolean }} failure
  * @param {Date} currentTime
  * @returns {RegistrationStatus}
  */
-export function buildFailedStatus(previousStatus, { code, status }, currentTime) {
+export function buildFailedStatus(previousStatus, failure, currentTime) {
   const checkedAt = currentTime.toISOString();
-  const since = previousStatus?.failure?.since ?? checkedAt;
-  return { checkedAt, failure: { code, status, since } };
+  const previous = previousStatus?.failure;
+  const since = previous?.isServerAtFault ? previous.since : checkedAt;
+  return { checkedAt, failure: { ...failure, since } };
 }

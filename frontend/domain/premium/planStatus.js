@@ -1,3 +1,4 @@
+import { DAY_MS } from '@rackyield/core';
 import { formatDate, getLocalDate } from '@/domain/app/formatTime';
 
 /**
@@ -7,20 +8,67 @@ import { formatDate, getLocalDate } from '@/domain/app/formatTime';
  * @property {{ label: string, tone: import('@/styles/tokens').Tone }} chip
  */
 
+/**
+ * @typedef {import('@/stores/loadStores').States['plan']} StoredPlan
+ * @typedef {'premium' | 'free' | 'pending' | 'unknown'} PlanState `unknown` until the store answers.
+ */
+
 const ACTIVE_CHIP = { label: 'Active', tone: 'accent' };
+// Apple reports neither a pending nor a declined request, and an unanswered one expires after a day.
+const PENDING_PURCHASE_LIFETIME_MS = DAY_MS;
+const STATUSES_WITHOUT_PREMIUM = {
+  free: {
+    title: 'Free plan',
+    caption: 'One live machine',
+    chip: { label: 'Upgrade', tone: 'accent' },
+  },
+  pending: {
+    title: 'Purchase pending',
+    caption: 'The store has not confirmed it yet',
+    chip: { label: 'Waiting', tone: 'info' },
+  },
+  unknown: {
+    title: 'Plan not confirmed',
+    caption: 'The store has not answered yet',
+    chip: { label: 'Checking', tone: 'warning' },
+  },
+};
+
+/**
+ * Returns what is known about the plan.
+ * @param {StoredPlan} plan
+ * @param {Date} currentTime
+ * @returns {PlanState}
+ */
+export function getPlanState({ entitlement, purchasePendingSince }, currentTime) {
+  if (entitlement?.premium) return 'premium';
+  const pendingAgeMs = Math.abs(currentTime - Date.parse(purchasePendingSince));
+  if (entitlement?.isPurchasePending ?? pendingAgeMs < PENDING_PURCHASE_LIFETIME_MS)
+    return 'pending';
+  return entitlement ? 'free' : 'unknown';
+}
+
+/**
+ * Reports whether a cancelled subscription has passed its end date, which needs no answer from the
+ * store. The widgets apply the same rule.
+ * @param {import('@/services/interfaces').Entitlement | null} entitlement
+ * @param {Date} currentTime
+ * @returns {boolean}
+ */
+export function hasCancelledPlanEnded(entitlement, currentTime) {
+  return entitlement?.willRenew === false && Date.parse(entitlement.expiresAt) <= currentTime;
+}
 
 /**
  * Describes the plan for Settings.
- * @param {import('@/services/interfaces').Entitlement | null} entitlement
+ * @param {StoredPlan} plan
  * @param {Date} currentTime
  * @returns {PlanStatus}
  */
-export function describePlan(entitlement, currentTime) {
-  if (!entitlement?.premium) {
-    const chip = { label: 'Upgrade', tone: 'accent' };
-    return { title: 'Free plan', caption: 'One live machine', chip };
-  }
-  return { title: 'Premium', ...describeSubscription(entitlement, currentTime) };
+export function describePlan(plan, currentTime) {
+  const planState = getPlanState(plan, currentTime);
+  if (planState !== 'premium') return STATUSES_WITHOUT_PREMIUM[planState];
+  return { title: 'Premium', ...describeSubscription(plan.entitlement, currentTime) };
 }
 
 function describeSubscription({ source, expiresAt, willRenew, inGracePeriod }, currentTime) {

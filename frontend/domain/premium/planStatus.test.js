@@ -1,3 +1,4 @@
+import { DAY_MS } from '@rackyield/core';
 import { describePlan } from './planStatus';
 
 const CURRENT_TIME = new Date(2026, 10, 18, 14);
@@ -9,8 +10,17 @@ const SUBSCRIPTION = {
   source: 'store',
 };
 
-test.each([[null], [{ premium: false }]])('the entitlement %j is the free plan', (entitlement) => {
-  expect(describePlan(entitlement, CURRENT_TIME).title).toBe('Free plan');
+const getTimeBefore = (ageMs) => new Date(CURRENT_TIME - ageMs).toISOString();
+
+test.each([
+  [null, null, 'Plan not confirmed'],
+  [{ premium: false }, null, 'Free plan'],
+  [{ premium: false }, getTimeBefore(DAY_MS - 1), 'Purchase pending'],
+  [{ premium: false }, getTimeBefore(DAY_MS), 'Free plan'],
+  [{ premium: false, isPurchasePending: true }, null, 'Purchase pending'],
+  [{ premium: false, isPurchasePending: false }, getTimeBefore(0), 'Free plan'],
+])('the entitlement %j, pending since %s, is "%s"', (entitlement, purchasePendingSince, title) => {
+  expect(describePlan({ entitlement, purchasePendingSince }, CURRENT_TIME).title).toBe(title);
 });
 
 test.each([
@@ -24,9 +34,11 @@ test.each([
   [{ inGracePeriod: true }, 'Update payment by Dec 4', 'Unpaid'],
   [{ source: 'demo' }, 'Included in Demo Mode', 'Demo'],
 ])('a subscription with %j reads "%s"', (fields, caption, chipLabel) => {
-  expect(describePlan({ ...SUBSCRIPTION, ...fields }, CURRENT_TIME)).toMatchObject({
-    title: 'Premium',
-    caption,
-    chip: { label: chipLabel },
-  });
+  expect(describePlan({ entitlement: { ...SUBSCRIPTION, ...fields } }, CURRENT_TIME)).toMatchObject(
+    {
+      title: 'Premium',
+      caption,
+      chip: { label: chipLabel },
+    },
+  );
 });

@@ -19,7 +19,6 @@ export function useAlertHealth() {
     // Android can report a revoked permission as undetermined. Demo Mode has not asked yet.
     isPermissionMissing: permission === 'denied' || (permission === 'undetermined' && !isDemo),
     status: useStore(useSession().registration.statusStore),
-    fleetFetchedAt: useStoreValue('fleet', (fleet) => fleet.fetchedAt),
     currentTime: useCurrentTime(MINUTE_MS),
   });
 }

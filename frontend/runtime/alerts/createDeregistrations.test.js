@@ -1,5 +1,6 @@
-import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
+import { MACHINE_LIST_INTERVAL_MS, MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import { NotificationServerError } from '@/services/NotificationServerError';
+import { selectPendingDeletionCount } from '@/stores/storeDefinitions';
 import { API_KEY } from '../../../tests/support/app/createTestServices';
 import {
   getSession,
@@ -21,7 +22,8 @@ const getServerSettings = ({ services }) =>
 
 async function rejectKey(runtime) {
   runtime.services.fakeMarketplace.revokeKey(API_KEY);
-  await refreshFleet(getSession(runtime));
+  refreshFleet(getSession(runtime));
+  await runTimers(MACHINE_LIST_INTERVAL_MS);
 }
 
 async function endPremium({ services }) {
@@ -62,7 +64,7 @@ describe.each([
     const nextRuntime = await launchRuntime(runtime.services);
 
     expect(countRegistrations(nextRuntime)).toBe(0);
-    expect(nextRuntime.stores.deregistrations.getState().pendingTokens).toEqual([]);
+    expect(selectPendingDeletionCount(nextRuntime.stores.deregistrations.getState())).toBe(0);
   });
 
   test('deletes the registration of a PUT that was in flight', async () => {
@@ -147,7 +149,8 @@ test('a slow first save is not mistaken for a failed one', async () => {
 test('a new sign-in after a rejected key resumes the saved alerts', async () => {
   const runtime = await launchRegisteredRuntime();
   await rejectKey(runtime);
-  runtime.services.fakeMarketplace.addAccount({ apiKey: 'second-key' });
+  runtime.services.fakeMarketplace.addKey(API_KEY, 'second-key');
+  await runTimers(MACHINE_LIST_INTERVAL_MS);
 
   await connectKey(runtime, 'second-key');
   await runTimers();
@@ -179,10 +182,10 @@ describe('resubscribing', () => {
     expect(getServerSettings(runtime).offline).toBe(true);
   });
 
-  test('cancels a deletion that is waiting for a retry', async () => {
+  test('cancels a subscription check that is waiting for a retry', async () => {
     const runtime = await launchRegisteredRuntime();
     const { notificationServer } = runtime.services;
-    notificationServer.setUnreachable('deleteRegistration');
+    notificationServer.setUnreachable('checkSubscription');
     await endPremium(runtime);
 
     await restartPremium(runtime);
@@ -190,16 +193,16 @@ describe('resubscribing', () => {
     await resumeRuntime();
     await runTimers(5 * MINUTE_MS);
 
-    expect(notificationServer.getCalls('deleteRegistration')).toHaveLength(1);
+    expect(notificationServer.getCalls('checkSubscription')).toHaveLength(1);
   });
 
-  test('registers after a deletion that is in flight', async () => {
+  test('registers after a subscription check that ended the registration', async () => {
     const runtime = await launchRegisteredRuntime();
-    const releaseDeletion = runtime.services.notificationServer.holdCalls('deleteRegistration');
+    const releaseImport = runtime.services.notificationServer.holdCalls('getUptime');
     await endPremium(runtime);
 
     await restartPremium(runtime);
-    releaseDeletion();
+    releaseImport();
     await runTimers();
 
     expect(getServerSettings(runtime).offline).toBe(true);

@@ -8,6 +8,7 @@ import { createStore } from 'zustand/vanilla';
 import { buildFailedStatus, buildRegistrationStatus } from '@/domain/alerts/registrationStatus';
 import { applyLabels } from '@/domain/alerts/labels';
 import { listActiveMutes } from '@/domain/alerts/mutes';
+import { isMarketplaceReachable } from '@/runtime/fleet/fleetQuery';
 import { NotificationServerError } from '@/services/NotificationServerError';
 import { selectIsPremium } from '@/stores/storeDefinitions';
 import { applyRegistrationEvent, getRegistrationState } from './registrationState';
@@ -50,6 +51,9 @@ export function createRegistration(session) {
   }
 
   async function submit(updateSettings) {
+    await deregistrations.flushErasure(installationToken);
+    // An erasure unregisters the phone from the push service.
+    if (stores.alerts.getState().submittedInstallationToken === null) cachedDevice = null;
     const inputs = await readInputs();
     if (!selectIsPremium(stores.plan.getState())) {
       throw new NotificationServerError({ code: 'subscription_inactive' });
@@ -58,11 +62,11 @@ export function createRegistration(session) {
     const settings = updateSettings?.(savedSettings ?? DEFAULT_ALERT_SETTINGS) ?? savedSettings;
     if (settings === null) return;
 
-    deregistrations.cancel(installationToken);
+    deregistrations.cancelSuspension(installationToken);
     const submission = { submittedInstallationToken: installationToken };
     // Sign-out deletes only a registration that storage knows of, so the key is not sent without one.
     if ((await applyRegistrationEvent(stores, 'submit', submission)) === false) {
-      deregistrations.enqueue();
+      deregistrations.suspend();
       throw new NotificationServerError({ code: 'storage_unavailable' });
     }
     const mutes = listActiveMutes(settings, services.clock.now());
@@ -92,7 +96,7 @@ export function createRegistration(session) {
   // A first save that failed on the phone may still have succeeded on the server.
   function discardUnsavedRegistration() {
     session.assertActive();
-    if (stores.alerts.getState().savedSettings === null) deregistrations.enqueue();
+    if (stores.alerts.getState().savedSettings === null) deregistrations.suspend();
   }
 
   async function reconcileSavedSettings() {
@@ -120,6 +124,20 @@ export function createRegistration(session) {
     resubmittedPushTokens.add(pushToken);
   }
 
+  // Without a response, only an answer from the marketplace shows that the phone is online.
+  async function recordFailure(error) {
+    const { code, status } = error;
+    const hasNoResponse = code === 'unreachable' && !status;
+    const isServerAtFault =
+      status >= 500 || (hasNoResponse && (await isMarketplaceReachable(session)));
+    const failure = { code, status, isServerAtFault };
+    statusStore.setState(
+      buildFailedStatus(statusStore.getState(), failure, services.clock.now()),
+      true,
+    );
+    throw error;
+  }
+
   return {
     /** Holds the latest `RegistrationStatus`, or undefined before the first request. */
     statusStore,
@@ -129,11 +147,6 @@ export function createRegistration(session) {
      * @type {(updateSettings?: (savedSettings: AlertSettings) => AlertSettings) => Promise<void>}
      */
     save,
-    /** Deletes the registration and the saved settings at the user's request. */
-    stop() {
-      deregistrations.enqueue();
-      applyRegistrationEvent(stores, 'stop');
-    },
     invalidatePushToken: () => void (cachedDevice = null),
     /** Makes the server's registration equal to the saved settings. Sends nothing without any. */
     async reconcile() {
@@ -142,11 +155,7 @@ export function createRegistration(session) {
       if (stores.alerts.getState().savedSettings === null) {
         await deregistrations.mutex.runExclusive(discardUnsavedRegistration);
       } else if (selectIsPremium(stores.plan.getState())) {
-        await reconcileSavedSettings().catch((error) => {
-          const currentTime = services.clock.now();
-          statusStore.setState((status) => buildFailedStatus(status, error, currentTime), true);
-          throw error;
-        });
+        await reconcileSavedSettings().catch(recordFailure);
       }
     },
   };

@@ -1,4 +1,5 @@
 /** @import { States, Stores } from '@/stores/loadStores' */
+import { PERSISTENT_STATES } from '@/stores/storeDefinitions';
 
 /**
  * - `off`: alerts are not set up.
@@ -16,12 +17,22 @@ const UNREGISTERED = {
 
 // The states in which each event applies, and the fields of the `alerts` store that it sets.
 const TRANSITIONS = {
-  submit: { from: ['off', 'suspended'] },
+  submit: { from: ['off', 'suspended'], fields: { hasAccountChangeNotice: false } },
   accept: { from: ['submitted', 'registered'], fields: { isRegistered: true } },
   invalidate: { from: ['registered'], fields: { isRegistered: false } },
-  suspend: { from: ['submitted', 'registered'], fields: UNREGISTERED },
+  suspend: {
+    from: ['submitted', 'registered'],
+    fields: { ...UNREGISTERED, hasServerHistory: true },
+  },
   recover: { from: ['off'] },
-  stop: { from: ['suspended'], fields: { savedSettings: null } },
+  changeAccount: {
+    from: ['suspended'],
+    fields: { savedSettings: null, hasAccountChangeNotice: true },
+  },
+  erase: {
+    from: ['off', 'suspended', 'submitted', 'registered'],
+    fields: PERSISTENT_STATES.alerts,
+  },
 };
 
 /**

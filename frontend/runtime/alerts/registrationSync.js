@@ -33,7 +33,7 @@ export function startRegistrationSync(session) {
       refetch();
     }),
     services.pushGateway.onMessage(() => {
-      refreshFleet(session);
+      if (backoffs.machines.allowsRequest()) refreshFleet(session);
       queryClient.invalidateQueries({ queryKey: ['events'] });
       queryClient.invalidateQueries({ queryKey: PROBLEMS_QUERY_KEY });
       refetch();

@@ -81,7 +81,7 @@ describe('registering again', () => {
 
   test('follows a replaced key', async () => {
     const runtime = await launchRegisteredRuntime();
-    runtime.services.fakeMarketplace.addAccount({ apiKey: 'second-key' });
+    runtime.services.fakeMarketplace.addKey(API_KEY, 'second-key');
     await runTimers(SECOND_MS);
 
     await connectKey(runtime, 'second-key');

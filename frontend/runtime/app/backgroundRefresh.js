@@ -15,29 +15,31 @@ export const MIN_FLEET_AGE_MS = MINUTE_MS;
 
 /**
  * Refreshes the entitlement, the fleet with its uptime sample, the earnings and the widgets without
- * a user interface. A failed request leaves the cache unchanged.
+ * a user interface, and retries the pending deletions. A failed request changes nothing.
  * @param {import('./loadRuntime').Runtime} runtime
  * @returns {Promise<void>} Resolves once every write is stored.
  */
 export async function refreshInBackground(runtime) {
-  const { services, stores, records } = runtime;
+  const { services, stores, records, deregistrations } = runtime;
   if (stores.auth.getState().isKeychainLocked) await restoreSession(runtime);
   const { session, isKeychainLocked } = stores.auth.getState();
-  if (isKeychainLocked) return;
-  // This repairs widgets whose update at sign-out failed.
-  if (!session) return services.widgets.publish(getWidgetSnapshot(runtime));
-
   await waitUntilDeadline(
-    Promise.all([refreshOutdatedFleet(session), refreshPlanAndEarnings(session)]),
+    Promise.allSettled([
+      deregistrations.sendPending(),
+      session && refreshOutdatedFleet(session),
+      session && refreshPlanAndEarnings(session),
+    ]),
   );
+  if (isKeychainLocked) return;
   // A response delivered after the process resumes would get the time of the resume. A query that
   // the running app observes is active and continues.
   await Promise.all(
     [FLEET_QUERY_KEY, RECENT_EARNINGS_QUERY_KEY].map((queryKey) =>
-      session.queryClient.cancelQueries({ queryKey, type: 'inactive' }),
+      session?.queryClient.cancelQueries({ queryKey, type: 'inactive' }),
     ),
   );
-  // An unchanged snapshot is published too: its age and the date affect how it is drawn.
+  // An unchanged snapshot is published too: its age and the date affect how it is drawn, and
+  // the update at sign-out can have failed.
   await Promise.all([
     services.widgets.publish(getWidgetSnapshot(runtime)),
     records.waitForWrites(),

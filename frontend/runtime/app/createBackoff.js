@@ -8,7 +8,8 @@ import { getBackoffDelayMs, SECOND_MS } from '@rackyield/core';
  * @property {() => number | null} getRetryDelayMs Time until the next attempt; null after a success.
  * @property {() => boolean} allowsRequest Whether a resume or a reconnect may send a request.
  * @property {() => Error | undefined} getLastError
- * @property {() => void} reset
+ * @property {() => boolean} isRetryAfterPending Whether the last `Retry-After` forbids any request.
+ * @property {() => void} reset Ends the backoff at the user's request, unless `Retry-After` is pending.
  */
 
 /**
@@ -25,10 +26,10 @@ export function createBackoff(clock) {
     failure = { count, delayMs, failedAt: clock.now(), error };
   }
 
-  function getRemainingMs() {
-    // The absolute value keeps a clock that was set back from extending the delay.
-    return failure.delayMs - Math.abs(clock.now() - failure.failedAt);
-  }
+  // The absolute value keeps a clock that was set back from extending the delay.
+  const getElapsedMs = () => Math.abs(clock.now() - failure.failedAt);
+  const getRemainingMs = () => failure.delayMs - getElapsedMs();
+  const isRetryAfterPending = () => failure !== null && getElapsedMs() < failure.error.retryAfterMs;
 
   return {
     async recordOutcome(request, signal, isIgnored) {
@@ -45,7 +46,10 @@ export function createBackoff(clock) {
     // A request without a response is neither a rate limit nor a 5xx, so it may be repeated now.
     allowsRequest: () => !failure?.error.status || getRemainingMs() <= 0,
     getLastError: () => failure?.error,
-    reset: () => void (failure = null),
+    isRetryAfterPending,
+    reset() {
+      if (!isRetryAfterPending()) failure = null;
+    },
   };
 }
 

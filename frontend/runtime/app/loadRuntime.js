@@ -1,6 +1,6 @@
 /** @import { Services } from '@/services/interfaces' */
 import { createDeregistrations } from '@/runtime/alerts/createDeregistrations';
-import { restoreSession, startSessionRules } from '@/runtime/auth/authentication';
+import { restoreSession } from '@/runtime/auth/authentication';
 import { startWidgetSync } from '@/runtime/widgets/widgetSync';
 import { createRecordStorage } from '@/services/createRecordStorage';
 import { createMemoryStores, loadPersistentStores } from '@/stores/loadStores';
@@ -33,7 +33,6 @@ export async function loadRuntime(services, options) {
   const queryPersister = createQueryPersister(records);
   const deregistrations = createDeregistrations({ services, stores });
   const runtime = { ...options, services, records, stores, queryPersister, deregistrations };
-  startSessionRules(runtime);
   await restoreSession(runtime);
   startWidgetSync(runtime);
   return runtime;

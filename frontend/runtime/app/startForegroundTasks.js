@@ -4,16 +4,23 @@ import { retryFailedWrites } from '@/stores/loadStores';
 import { startFleetRefresh } from '@/runtime/fleet/fleetQuery';
 import { startVisitTracking } from '@/runtime/fleet/startVisitTracking';
 import { startPlanSync } from '@/runtime/premium/planSync';
+import { startLapseCheck } from '@/runtime/alerts/lapseCheck';
 import { startRegistrationSync } from '@/runtime/alerts/registrationSync';
-import { discardOrphanedKey, restoreSession } from '@/runtime/auth/authentication';
+import {
+  discardOrphanedKey,
+  restoreSession,
+  startKeyRejectionHandling,
+} from '@/runtime/auth/authentication';
 import { startUptimeImport } from '@/runtime/uptime/uptimeImport';
 
 // Each takes the session, and returns its stop function or a list of them.
 const SESSION_TASKS = [
+  startKeyRejectionHandling,
   startFleetRefresh,
   startVisitTracking,
   startPlanSync,
   startRegistrationSync,
+  startLapseCheck,
   startUptimeImport,
 ];
 

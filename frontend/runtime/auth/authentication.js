@@ -1,16 +1,20 @@
 /** @import { Runtime } from '@/runtime/app/loadRuntime' */
 import { retryAfterRateLimit } from '@rackyield/core';
 import { isKeyRejection } from '@/domain/app/marketplaceFailure';
+import { isSameAccount } from '@/domain/auth/account';
+import { applyRegistrationEvent } from '@/runtime/alerts/registrationState';
 import { createQueryClient, deleteCachedQueries } from '@/runtime/app/queryCache';
 import { FLEET_QUERY_KEY } from '@/runtime/fleet/fleetQuery';
 import { resetStores } from '@/stores/loadStores';
-import { ACCOUNT_STORE_NAMES, RETAINED_STORE_NAME } from '@/stores/storeDefinitions';
+import {
+  ACCOUNT_STORE_NAMES,
+  PERSISTENT_STATES,
+  RETAINED_STORE_NAME,
+} from '@/stores/storeDefinitions';
 import { createSession } from './createSession';
 
-const CREDENTIAL_RECORD = 'credential';
-
-function setSession({ stores }, session, wasKeyRejected = false) {
-  stores.auth.setState({ session, isKeychainLocked: false, wasKeyRejected });
+function setSession({ stores }, session) {
+  stores.auth.setState({ session, isKeychainLocked: false });
 }
 
 function disposeSession({ stores, records }) {
@@ -20,8 +24,14 @@ function disposeSession({ stores, records }) {
 
 // The iOS keychain outlives an uninstall and the app's storage does not, so a key without a
 // credential record belongs to an earlier installation.
-async function hasCredentialRecord({ records }) {
-  return (await records.listNames(CREDENTIAL_RECORD)).length > 0;
+async function isKeyExpected({ records, stores }) {
+  const hasRecord = (await records.listNames('credential')).length > 0;
+  return hasRecord && stores.credential.getState().endReason === null;
+}
+
+function listAccountMachineIds({ stores }) {
+  const listedIds = stores.fleet.getState().machines?.map(({ id }) => id);
+  return listedIds ?? stores.credential.getState().machineIds ?? stores.order.getState().machineIds;
 }
 
 /**
@@ -33,13 +43,13 @@ export async function restoreSession(runtime) {
   const { services, stores, queryPersister, deregistrations } = runtime;
   const queryClient = createQueryClient();
   const [apiKey] = await Promise.all([
-    (await hasCredentialRecord(runtime)) ? services.keychain.readKey().catch(() => {}) : null,
+    (await isKeyExpected(runtime)) ? services.keychain.readKey().catch(() => {}) : null,
     queryPersister.restoreQueries(queryClient),
   ]);
   if (stores.auth.getState().session) return;
   if (apiKey === undefined) return stores.auth.setState({ isKeychainLocked: true });
   if (apiKey === null) {
-    deregistrations.enqueue();
+    deregistrations.suspend();
     return setSession(runtime, null);
   }
   if (!stores.credential.getState().installationToken) {
@@ -63,18 +73,43 @@ export function discardCachedResponses(runtime) {
 }
 
 /**
- * Deletes a key that an earlier installation left in the keychain. Call it only in the foreground,
- * where storage is certain to be readable.
+ * Deletes a key that an earlier installation or a failed deletion left in the keychain. Call it only
+ * in the foreground, where storage is certain to be readable.
  * @param {Runtime} runtime
  */
 export async function discardOrphanedKey(runtime) {
-  if (await hasCredentialRecord(runtime)) return;
+  if (await isKeyExpected(runtime)) return;
   if (runtime.stores.auth.getState().session === null) await runtime.services.keychain.deleteKey();
 }
 
+// The server keeps history under the installation token, so a later key reuses it. A token that a
+// backup restored without its key is replaced, because the original phone may still use it.
+function buildCredential({ services, stores }, validatedAt) {
+  const { installationToken, endReason } = stores.credential.getState();
+  const isTokenOwned = endReason !== null || stores.auth.getState().session !== null;
+  return {
+    ...PERSISTENT_STATES.credential,
+    installationToken: (isTokenOwned && installationToken) || services.createInstallationToken(),
+    validatedAt,
+  };
+}
+
+// The record is stored first, because a key without one is discarded.
+async function saveFirstKey({ services, stores }, apiKey, credential) {
+  const previousCredential = stores.credential.getState();
+  try {
+    const isStored = await stores.credential.setState(credential);
+    if (!isStored) throw new Error('The credential record could not be written');
+    await services.keychain.saveKey(apiKey);
+  } catch (error) {
+    stores.credential.setState(previousCredential);
+    throw error;
+  }
+}
+
 /**
- * Validates `apiKey` with one machine list request, then stores it and opens its session. Nothing
- * changes if it rejects.
+ * Validates `apiKey` with one machine list request, then stores it and opens its session. Another
+ * account's key turns alerts off. Nothing changes if it rejects.
  * @param {Runtime} runtime
  * @param {string} apiKey
  * @param {AbortSignal} [signal] Abandons the attempt while the request is in flight.
@@ -82,43 +117,42 @@ export async function discardOrphanedKey(runtime) {
  * @throws {Error} A `MarketplaceError`, or an error from the keychain or storage.
  */
 export async function connectKey(runtime, apiKey, signal) {
-  const { services, stores, records } = runtime;
+  const { services, stores, deregistrations } = runtime;
   const previousSession = stores.auth.getState().session;
   const fetchMachines = () => services.marketplace.fetchMachines({ apiKey, signal });
   const response = await retryAfterRateLimit(fetchMachines, { signal });
   if (signal?.aborted || stores.auth.getState().session !== previousSession) return null;
 
-  const credential = {
-    installationToken: previousSession?.installationToken ?? services.createInstallationToken(),
-    validatedAt: response.fetchedAt,
-    hasBillingScope: null,
-  };
-  if (!previousSession && !(await records.write(CREDENTIAL_RECORD, credential))) {
-    throw new Error('The credential record could not be written');
-  }
-  await services.keychain.saveKey(apiKey);
+  const isAccountKept =
+    apiKey === previousSession?.apiKey ||
+    isSameAccount(listAccountMachineIds(runtime), response.machines);
+  const credential = buildCredential(runtime, response.fetchedAt);
+  await (previousSession
+    ? services.keychain.saveKey(apiKey)
+    : saveFirstKey(runtime, apiKey, credential));
   disposeSession(runtime);
+  if (!isAccountKept) {
+    deregistrations.suspend();
+    applyRegistrationEvent(stores, 'changeAccount');
+    resetStores(stores, ACCOUNT_STORE_NAMES);
+  }
   stores.credential.setState(credential);
-  resetStores(stores, ACCOUNT_STORE_NAMES);
   const session = createSession(runtime, apiKey, createQueryClient());
   session.queryClient.setQueryData(FLEET_QUERY_KEY, response);
   setSession(runtime, session);
   return session;
 }
 
-function endSession(runtime, wasKeyRejected) {
-  disposeSession(runtime);
-  runtime.deregistrations.enqueue();
-  setSession(runtime, null, wasKeyRejected);
-}
-
 /**
- * Deletes the key and everything stored on the phone. Nothing changes if the keychain rejects.
+ * Deletes the key and everything stored on the phone, and queues the same deletion on the server.
+ * Nothing changes if the keychain rejects.
  * @param {Runtime} runtime
  */
 export async function signOut(runtime) {
   await runtime.services.keychain.deleteKey();
-  endSession(runtime);
+  disposeSession(runtime);
+  runtime.deregistrations.erase();
+  setSession(runtime, null);
   resetStores(runtime.stores);
   await Promise.allSettled([
     runtime.records.remove((name) => name !== RETAINED_STORE_NAME),
@@ -127,26 +161,28 @@ export async function signOut(runtime) {
 }
 
 /**
- * Deletes the key and the cached responses, and returns to Login. The user's own data stays.
+ * Deletes the key and the cached responses, and returns to Login. History and the user's own data stay.
  * @param {Runtime} runtime
- * @param {boolean} [wasKeyRejected]
+ * @param {'rejected' | 'unreadable'} endReason
  */
-export function discardKey(runtime, wasKeyRejected) {
-  endSession(runtime, wasKeyRejected);
-  resetStores(runtime.stores, [CREDENTIAL_RECORD]);
-  // If this fails the key is orphaned, and the next launch discards it.
+export function discardKey(runtime, endReason) {
+  runtime.stores.credential.setState({ endReason, machineIds: listAccountMachineIds(runtime) });
+  disposeSession(runtime);
+  runtime.deregistrations.suspend();
+  setSession(runtime, null);
+  // If this fails the key is orphaned, and the next resume discards it.
   runtime.services.keychain.deleteKey().catch(() => {});
 }
 
 /**
- * Ends the session when the machine list rejects the key, and the registration when Premium ends.
- * @param {Runtime} runtime
+ * Discards the key once the machine list has rejected it and the fleet query's confirming request.
+ * @param {import('./createSession').Session} session
+ * @returns {() => void} Unsubscribes.
  */
-export function startSessionRules(runtime) {
-  runtime.stores.fleet.subscribe(({ error }, previous) => {
-    if (error && error !== previous.error && isKeyRejection(error)) discardKey(runtime, true);
-  });
-  runtime.stores.plan.subscribe(({ entitlement }) => {
-    if (entitlement?.premium === false) runtime.deregistrations.enqueue();
+export function startKeyRejectionHandling(session) {
+  return session.stores.fleet.subscribe(({ error }, previous) => {
+    if (!error || error === previous.error || !isKeyRejection(error)) return;
+    const { fetchFailureCount } = session.queryClient.getQueryState(FLEET_QUERY_KEY);
+    if (fetchFailureCount > 1) discardKey(session, 'rejected');
   });
 }

@@ -41,6 +41,7 @@ export function createSession(runtime, apiKey, queryClient) {
       earnings: createBackoff(clock),
       market: createBackoff(clock),
       registration: createBackoff(clock),
+      lapseCheck: createBackoff(clock),
     },
     requestQueues: {
       earnings: createRequestQueue(clock, runtime.requestSpacingMs ?? EARNINGS_SPACING_MS),

@@ -1,6 +1,12 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
-import { MINUTE_MS, retryAfterRateLimit, SECOND_MS } from '@rackyield/core';
-import { hashKey } from '@tanstack/react-query';
+import {
+  MACHINE_LIST_INTERVAL_MS,
+  MINUTE_MS,
+  retryAfterRateLimit,
+  SECOND_MS,
+} from '@rackyield/core';
+import { focusManager, hashKey } from '@tanstack/react-query';
+import { isKeyRejection } from '@/domain/app/marketplaceFailure';
 import { EmptyListError } from '@/domain/fleet/EmptyListError';
 import { getRefreshOptions } from '@/runtime/app/createBackoff';
 import { observeQuery } from '@/runtime/app/queryCache';
@@ -30,7 +36,15 @@ export function defineFleetQuery({
     return response;
   }
 
+  // Only the open app observes the query, so a background task never confirms a rejection.
+  function shouldConfirmRejection(failureCount, error) {
+    const isObserved = queryClient.getQueryCache().get(FLEET_QUERY_HASH).isActive();
+    return failureCount === 0 && isKeyRejection(error) && isObserved && focusManager.isFocused();
+  }
+
   queryClient.setQueryDefaults(FLEET_QUERY_KEY, {
+    retry: shouldConfirmRejection,
+    retryDelay: MACHINE_LIST_INTERVAL_MS,
     meta: { persist: true },
     // The fleet store shares objects by machine id, which is stable when the list's order is not.
     structuralSharing: false,
@@ -46,11 +60,25 @@ export function defineFleetQuery({
 
 /**
  * Requests the machine list now, or joins the request in flight. A failure goes to the fleet store.
+ * Nothing is sent before the marketplace's `Retry-After` has passed.
  * @param {Session} session
  * @returns {Promise<void>}
  */
-export function refreshFleet({ queryClient }) {
-  return queryClient.prefetchQuery({ queryKey: FLEET_QUERY_KEY });
+export async function refreshFleet({ queryClient, backoffs }) {
+  if (backoffs.machines.isRetryAfterPending()) return;
+  await queryClient.prefetchQuery({ queryKey: FLEET_QUERY_KEY });
+}
+
+/**
+ * Refreshes the machine list, subject to its backoff, and reports whether the marketplace answered.
+ * @param {Session} session
+ * @returns {Promise<boolean>}
+ */
+export async function isMarketplaceReachable(session) {
+  const { stores, backoffs } = session;
+  if (!stores.device.getState().isConnected) return false;
+  if (backoffs.machines.allowsRequest()) await refreshFleet(session);
+  return stores.fleet.getState().error?.status !== null;
 }
 
 /**

@@ -1,6 +1,7 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import { MINUTE_MS } from '@rackyield/core';
 import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
+import { hasCancelledPlanEnded } from '@/domain/premium/planStatus';
 import { observeQuery } from '@/runtime/app/queryCache';
 
 const ENTITLEMENT_QUERY_KEY = ['entitlement'];
@@ -8,12 +9,21 @@ const ENTITLEMENT_QUERY_KEY = ['entitlement'];
 function saveEntitlement({ stores, signal }, entitlement) {
   const previous = stores.plan.getState().entitlement;
   const isChanged = replaceEqualDeep(previous, entitlement) !== previous;
-  if (isChanged && !signal.aborted) stores.plan.setState({ entitlement });
+  if (!isChanged || signal.aborted) return;
+  stores.plan.setState({ entitlement, ...(entitlement.premium && { purchasePendingSince: null }) });
 }
 
 function getEntitlementQueryOptions(session) {
+  const { services, stores } = session;
+
+  function deriveEndedEntitlement(error) {
+    const { entitlement } = stores.plan.getState();
+    if (!hasCancelledPlanEnded(entitlement, services.clock.now())) throw error;
+    return { ...entitlement, premium: false };
+  }
+
   async function queryFn({ signal }) {
-    const entitlement = await session.services.billing.getEntitlement();
+    const entitlement = await services.billing.getEntitlement().catch(deriveEndedEntitlement);
     if (!signal.aborted) saveEntitlement(session, entitlement);
     return entitlement;
   }
@@ -44,6 +54,11 @@ export async function purchasePremium(session) {
   if (entitlement) {
     cancelRead(session);
     saveEntitlement(session, entitlement);
+  } else if (outcome === 'pending' && !session.signal.aborted) {
+    session.stores.plan.setState({
+      purchasePendingSince: session.services.clock.now().toISOString(),
+    });
+    await refreshEntitlement(session);
   }
   return outcome;
 }

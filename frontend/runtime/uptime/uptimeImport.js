@@ -8,7 +8,12 @@ import { importServerUptime } from './uptimeHistory';
 const UPTIME_IMPORT_QUERY_KEY = ['uptimeImport'];
 const SERVER_RETENTION_MONTH_COUNT = 24;
 
-async function importMonthsSinceLastImport(session) {
+/**
+ * Copies the whole fleet's server uptime for each month since the last daily import.
+ * @param {Session} session
+ * @returns {Promise<{ month: string }>} The current month.
+ */
+export async function importRecentUptime(session) {
   const currentMonth = getUtcMonth(session.services.clock.now());
   const lastMonth = session.queryClient.getQueryData(UPTIME_IMPORT_QUERY_KEY)?.month;
   const firstMonth = lastMonth ?? addMonths(currentMonth, -1);
@@ -20,8 +25,8 @@ async function importMonthsSinceLastImport(session) {
 }
 
 /**
- * Copies the whole fleet's server uptime to the phone once a day, after a refresh, so that a lapse
- * does not lose the months and machines that the user never opened.
+ * Copies the whole fleet's server uptime to the phone once a day, after a refresh, so that the
+ * months and machines that the user never opened outlast the server's retention.
  * @param {Session} session
  * @returns {() => void} Stops importing.
  */
@@ -31,7 +36,7 @@ export function startUptimeImport(session) {
     if (queryHash !== FLEET_QUERY_HASH || !stores.alerts.getState().isRegistered) return;
     queryClient.prefetchQuery({
       queryKey: UPTIME_IMPORT_QUERY_KEY,
-      queryFn: () => importMonthsSinceLastImport(session),
+      queryFn: () => importRecentUptime(session),
       staleTime: DAY_MS,
       meta: { persist: true },
     });

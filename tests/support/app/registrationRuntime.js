@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { connectKey } from '@/runtime/auth/authentication';
 import { startForegroundTasks } from '@/runtime/app/startForegroundTasks';
+import { buildMachineRow } from '../../../dev/fakes/createFakeMarketplace';
 import { API_KEY, createTestServices } from './createTestServices';
 
 let stopTasks = null;
@@ -34,7 +35,9 @@ export async function launchRuntime(services) {
 
 /** Launches a runtime on new services and signs in with Premium. */
 export async function launchPremiumRuntime() {
-  const runtime = await launchRuntime(createTestServices({ isPremium: true }));
+  const runtime = await launchRuntime(
+    createTestServices({ isPremium: true, machines: [buildMachineRow({ id: 1 })] }),
+  );
   await connectKey(runtime, API_KEY);
   await runTimers(MACHINE_LIST_INTERVAL_MS);
   return runtime;

@@ -1,12 +1,18 @@
+import axios from 'axios';
 import { TextDatePicker } from '../fakes/TextDatePicker';
 
 const KEYCHAIN_ENTRY_NAME = 'dev-keychain';
 
+/** Creates an axios instance on the browser's own transport. */
+export function createHttpClient(baseUrl) {
+  return axios.create({ baseURL: baseUrl });
+}
+
 /**
  * Creates the browser preview's stand-ins for the services that need a phone.
- * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'applyNativeTheme' | 'DatePicker'>}
+ * @returns {Pick<import('@/services/interfaces').Services, 'keychain' | 'network' | 'documents' | 'widgets' | 'applyNativeTheme' | 'DatePicker'>}
  */
-export function createBrowserServices() {
+export function createServices() {
   return {
     keychain: {
       readKey: async () => localStorage.getItem(KEYCHAIN_ENTRY_NAME),
@@ -15,6 +21,7 @@ export function createBrowserServices() {
     },
     network: { onChange: subscribeToConnection },
     documents: createBrowserDocuments(),
+    widgets: { publish: async () => {} },
     applyNativeTheme: () => {},
     DatePicker: TextDatePicker,
   };

@@ -1,0 +1,26 @@
+// The first element of each query key, and the prefix of each record, with activity or uptime.
+const HISTORY_QUERY_NAMES = [
+  'events',
+  'problems',
+  'history',
+  'uptime',
+  'serverUptime',
+  'uptimeImport',
+];
+const HISTORY_RECORD_PREFIXES = ['uptime.', 'serverUptime.'];
+
+/**
+ * Erases the alert settings, the activity and the uptime from the phone, and queues their deletion
+ * from the server together with the key.
+ * @param {import('@/runtime/auth/createSession').Session} session
+ */
+export function stopChecking({ deregistrations, records, queryClient, queryPersister }) {
+  deregistrations.erase();
+  records.remove((name) => HISTORY_RECORD_PREFIXES.some((prefix) => name.startsWith(prefix)));
+  for (const name of HISTORY_QUERY_NAMES) {
+    // `resetQueries` would request the events again before the server has erased them.
+    const queries = queryClient.getQueryCache().findAll({ queryKey: [name] });
+    queries.forEach((query) => query.reset());
+    queryPersister.removeQueries({ queryKey: [name] }).catch(() => {});
+  }
+}

@@ -35,9 +35,13 @@ export function applyOfflineRule(machine, context) {
   const reportedAt = currentTime.toISOString();
   const since = machine.lastSeenAt ?? reportedAt;
   if (!state.hasBeenOnline) {
-    // The app showed it as offline when alerts were set up, so only its recovery is pushed.
+    // The app showed it as offline when its alert was set up, so only the recovery is pushed. With
+    // the toggle off, the phone has been told nothing.
     state.outage = { kind: 'offline', since };
-    updateIncident(context, INCIDENT_KIND, { isEndExpected: true });
+    const incident = context.alertSettings.offline
+      ? { isEndExpected: true }
+      : { isStartPending: true };
+    updateIncident(context, INCIDENT_KIND, incident);
   } else if (!state.offlineReport) {
     state.offlineReport = { since, reportedAt };
   } else if (!isOutageHeld) {

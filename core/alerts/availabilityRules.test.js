@@ -29,6 +29,11 @@ const CASES = [
     ['online'],
   ],
   [
+    'a baseline outage that ended while the toggle was off is not replayed',
+    [{ ...OFFLINE, settings: { offline: false } }, { settings: { offline: false } }, ONLINE],
+    [],
+  ],
+  [
     'a machine that was offline at its baseline alerts after it has been online',
     [OFFLINE, ONLINE, OFFLINE, OFFLINE],
     ['online', 'offline'],

@@ -1,38 +1,37 @@
-import { View } from 'react-native';
-import ProblemList from '@/components/attention/ProblemList';
+import AcknowledgementBanner from '@/components/alerts/AcknowledgementBanner';
+import CauseList from '@/components/attention/CauseList';
 import FleetPending from '@/components/fleet/FleetPending';
 import RefreshFailureBanner from '@/components/fleet/RefreshFailureBanner';
+import Age from '@/components/ui/Age';
 import Screen from '@/components/ui/Screen';
-import ScreenFrame from '@/components/ui/ScreenFrame';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { describeRisk } from '@/domain/attention/describeProblem';
-import { summarizeProblems } from '@/domain/attention/problems';
-import { useProblems } from '@/hooks/attention/useProblems';
+import { describeLoss } from '@/domain/attention/describeCause';
 import { useStoreValue } from '@/hooks/app/useRuntime';
-import { layout } from '@/styles/layout';
+import { useCauses, useProblemRefresh } from '@/hooks/attention/useProblems';
 
-/** The fleet's problems, by severity and then by revenue at risk. */
-export default function AttentionScreen() {
-  const isFleetLoaded = useStoreValue('fleet', (fleet) => fleet.machines !== null);
-  const problems = useProblems();
-  const risk = describeRisk(summarizeProblems(problems).dailyRiskDollars);
-  const header = (
-    <View style={layout.stack}>
-      <ScreenHeader hasBackButton title="Needs attention" subtitle={risk && `${risk} (estimate)`} />
-      <RefreshFailureBanner />
-    </View>
-  );
-  if (!isFleetLoaded) {
-    return (
-      <Screen>
-        {header}
-        <FleetPending />
-      </Screen>
-    );
-  }
+function Subtitle({ causes, fetchedAt }) {
+  const loss = describeLoss(causes);
   return (
-    <ScreenFrame>
-      <ProblemList problems={problems} header={header} />
-    </ScreenFrame>
+    <>
+      {loss && `${loss} (estimate)\n`}Updated <Age time={fetchedAt} />
+    </>
+  );
+}
+
+/** What is wrong with the fleet now, worst first. */
+export default function AttentionScreen() {
+  const fetchedAt = useStoreValue('fleet', (fleet) => fleet.fetchedAt);
+  const causes = useCauses();
+  return (
+    <Screen refresh={useProblemRefresh()}>
+      <ScreenHeader
+        hasBackButton
+        title="Needs attention"
+        subtitle={fetchedAt && <Subtitle causes={causes} fetchedAt={fetchedAt} />}
+      />
+      <RefreshFailureBanner />
+      <AcknowledgementBanner />
+      {fetchedAt ? <CauseList causes={causes} /> : <FleetPending />}
+    </Screen>
   );
 }

@@ -35,6 +35,7 @@ describe('saving', () => {
     ['Is rented', 'rented'],
     ['Stops', 'stopped'],
     ['Goes offline', 'offline'],
+    ['A rental ends', 'rentalEnded'],
     ['Has a health problem', 'health'],
     ['Sits idle', 'idle'],
   ])('the switch "%s" registers only %s', async (title, name) => {

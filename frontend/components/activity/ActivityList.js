@@ -1,48 +1,31 @@
 import { MINUTE_MS } from '@rackyield/core';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import AcknowledgementBanner from '@/components/alerts/AcknowledgementBanner';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
-import GroupedCell from '@/components/ui/GroupedCell';
 import PullToRefresh from '@/components/ui/PullToRefresh';
 import ScreenFrame from '@/components/ui/ScreenFrame';
 import SectionLabel from '@/components/ui/SectionLabel';
-import { formatDayLabel, groupEventsByDay } from '@/domain/activity/activity';
-import { formatLocalTime } from '@/domain/app/formatTime';
+import { applyMachineNames, formatDayLabel, groupEntriesByDay } from '@/domain/activity/activity';
+import { collapseEvents } from '@/domain/activity/entries';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 import { useEvents } from '@/hooks/activity/useEvents';
 import { useFleet } from '@/hooks/fleet/useFleet';
+import { useSites } from '@/hooks/sites/useSites';
 import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import ActivityEmptyState from './ActivityEmptyState';
-import EventRow from './EventRow';
+import EntryCell from './EntryCell';
 import MachineFilter from './MachineFilter';
 import MachinePicker from './MachinePicker';
 
-function DayHeader({ date }) {
-  const label = formatDayLabel(date, useCurrentTime(MINUTE_MS));
+function DayHeader({ label }) {
   return (
     <View style={styles.dayHeader}>
       <SectionLabel>{label}</SectionLabel>
     </View>
-  );
-}
-
-// `machineName` is undefined for a machine that has left the fleet, which has no screen to open.
-function EventCell({ event, machineName, isFirst, isLast }) {
-  const navigation = useNavigation();
-  const openMachine = () => navigation.navigate('MachineDetail', { machineId: event.machineId });
-  return (
-    <GroupedCell isFirst={isFirst} isLast={isLast}>
-      <EventRow
-        event={event}
-        machineName={machineName}
-        timeLabel={formatLocalTime(event.occurredAt)}
-        onPress={machineName ? openMachine : undefined}
-      />
-    </GroupedCell>
   );
 }
 
@@ -75,12 +58,14 @@ function NextPageFooter({ nextPage }) {
 export default function ActivityList({ header, onOpenSettings }) {
   const { contentPadding } = useScreenLayout();
   const machines = useFleet() ?? [];
-  const machinesById = new Map(machines.map((machine) => [machine.id, machine]));
+  const currentTime = useCurrentTime(MINUTE_MS);
+  const [expandedIds, setExpandedIds] = useState([]);
   const [selectedMachineId, setSelectedMachineId] = useState();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const selectedMachine = machinesById.get(selectedMachineId);
+  const selectedMachine = machines.find(({ id }) => id === selectedMachineId);
   const feed = useEvents(selectedMachine?.id);
   const { status, events, refresh, nextPage } = feed;
+  const entries = collapseEvents(applyMachineNames(events, machines), useSites());
   const hasFilter = selectedMachine
     ? status !== 'notRegistered'
     : machines.length > 1 && events.length > 0;
@@ -90,9 +75,14 @@ export default function ActivityList({ header, onOpenSettings }) {
     setSelectedMachineId(machineId);
   }
 
+  function toggleEntry({ id, isExpanded }) {
+    setExpandedIds(isExpanded ? expandedIds.filter((other) => other !== id) : [...expandedIds, id]);
+  }
+
   const listHeader = (
     <View style={layout.stack}>
       {header}
+      <AcknowledgementBanner />
       {status === 'stale' && (
         <Banner
           tone="warning"
@@ -115,12 +105,13 @@ export default function ActivityList({ header, onOpenSettings }) {
   return (
     <ScreenFrame>
       <SectionList
-        sections={groupEventsByDay(events)}
-        renderSectionHeader={({ section }) => <DayHeader date={section.key} />}
+        sections={groupEntriesByDay(entries, expandedIds)}
+        renderSectionHeader={({ section }) => <DayHeader label={formatDayLabel(section.key, currentTime)} />}
         renderItem={({ item, index, section }) => (
-          <EventCell
-            event={item}
-            machineName={machinesById.get(item.machineId)?.name}
+          <EntryCell
+            row={item}
+            currentTime={currentTime}
+            onToggle={() => toggleEntry(item)}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}
           />

@@ -1,34 +1,36 @@
-import { describeEvent } from '@rackyield/core';
-import { KIND_APPEARANCES } from '@/components/attention/kindAppearances';
+import { View } from 'react-native';
+import { getKindAppearance } from '@/components/attention/kindAppearances';
 import AppText from '@/components/ui/AppText';
+import Icon from '@/components/ui/Icon';
 import ListRow from '@/components/ui/ListRow';
-
-// The server is deployed ahead of the installed apps, so it can send a kind that is new.
-const UNKNOWN_KIND_APPEARANCE = { icon: 'ellipsis-horizontal', tone: 'neutral' };
+import { describeEntry } from '@/domain/activity/entries';
+import { layout } from '@/styles/layout';
 
 /**
- * One event. `machineName` replaces the hostname that the server recorded.
- * @param {{ event: import('@/domain/activity/activity').ActivityEvent, machineName?: string, timeLabel: string, onPress?: () => void }} props
+ * One entry of Activity. `isExpanded` is given only for an entry that can be expanded.
+ * @param {{ entry: import('@/domain/activity/entries').ActivityEntry, timeLabel: string, currentTime: Date, isExpanded?: boolean, onPress?: () => void }} props
  */
-export default function EventRow({ event, machineName, timeLabel, onPress }) {
-  const name = machineName ?? event.machineName;
-  const appearance = KIND_APPEARANCES[event.kind];
-  const { title, detail } = appearance
-    ? describeEvent({ ...event, machineName: name })
-    : { title: name, detail: 'Update Rackyield to see this event' };
+export default function EventRow({ entry, timeLabel, currentTime, isExpanded, onPress }) {
+  const { title, detail } = describeEntry(entry, currentTime);
   return (
     <ListRow
       accessible
       testID="event-row"
       aria-label={`${title}. ${detail}. ${timeLabel}`}
-      {...(appearance ?? UNKNOWN_KIND_APPEARANCE)}
+      aria-expanded={isExpanded}
+      {...getKindAppearance(entry)}
       title={title}
       caption={detail}
       onPress={onPress}
     >
-      <AppText variant="caption" style={{ textAlign: 'right' }}>
-        {timeLabel}
-      </AppText>
+      <View style={layout.end}>
+        <AppText variant="caption" style={{ textAlign: 'right' }}>
+          {timeLabel}
+        </AppText>
+        {isExpanded !== undefined && (
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
+        )}
+      </View>
     </ListRow>
   );
 }

@@ -6,7 +6,8 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Divider from '@/components/ui/Divider';
 import TextButton from '@/components/ui/TextButton';
-import { formatDayLabel } from '@/domain/activity/activity';
+import { applyMachineNames, formatDayLabel } from '@/domain/activity/activity';
+import { collapseEvents } from '@/domain/activity/entries';
 import { formatLocalTime, getLocalDate } from '@/domain/app/formatTime';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 import { useEvents } from '@/hooks/activity/useEvents';
@@ -17,17 +18,18 @@ import EventSkeleton from './EventSkeleton';
 
 const RECENT_EVENT_COUNT = 5;
 
-function RecentEvents({ events, machineName }) {
+function RecentEvents({ events, machine }) {
   const currentTime = useCurrentTime(MINUTE_MS);
+  const entries = collapseEvents(applyMachineNames(events, [machine]), []);
   return (
     <View style={styles.events}>
-      {events.slice(0, RECENT_EVENT_COUNT).map((event, index) => {
-        const dayLabel = formatDayLabel(getLocalDate(event.occurredAt), currentTime);
-        const timeLabel = `${dayLabel}\n${formatLocalTime(event.occurredAt)}`;
+      {entries.slice(0, RECENT_EVENT_COUNT).map((entry, index) => {
+        const dayLabel = formatDayLabel(getLocalDate(entry.occurredAt), currentTime);
+        const timeLabel = `${dayLabel}\n${formatLocalTime(entry.occurredAt)}`;
         return (
-          <Fragment key={event.id}>
+          <Fragment key={entry.id}>
             {index > 0 && <Divider />}
-            <EventRow event={event} machineName={machineName} timeLabel={timeLabel} />
+            <EventRow entry={entry} currentTime={currentTime} timeLabel={timeLabel} />
           </Fragment>
         );
       })}
@@ -72,7 +74,7 @@ export default function RecentActivityCard({ machine }) {
       {status === 'current' && events.length === 0 && (
         <StatusLine message="Nothing yet. Rentals and outages will show up here." />
       )}
-      {events.length > 0 && <RecentEvents events={events} machineName={machine.name} />}
+      {events.length > 0 && <RecentEvents events={events} machine={machine} />}
     </Card>
   );
 }

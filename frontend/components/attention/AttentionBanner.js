@@ -1,23 +1,34 @@
+import { MINUTE_MS } from '@rackyield/core';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import AcknowledgementBanner from '@/components/alerts/AcknowledgementBanner';
 import Banner from '@/components/ui/Banner';
-import { describeRisk } from '@/domain/attention/describeProblem';
-import { formatCount } from '@/domain/app/formatNumber';
-import { summarizeProblems } from '@/domain/attention/problems';
-import { useProblems } from '@/hooks/attention/useProblems';
+import { describeAttention } from '@/domain/attention/describeCause';
+import { useCurrentTime } from '@/hooks/app/useCurrentTime';
+import { useCauses } from '@/hooks/attention/useProblems';
 
-/** Fleet's link to Needs attention. Renders nothing without a problem. */
-export default function AttentionBanner() {
+function CausesBanner({ causes }) {
   const navigation = useNavigation();
-  const { machineCount, dailyRiskDollars } = summarizeProblems(useProblems());
-  if (machineCount === 0) return null;
-  const verb = machineCount === 1 ? 'needs' : 'need';
+  const { isOutage, ...text } = describeAttention(causes, useCurrentTime(MINUTE_MS));
   return (
-    <Banner
-      tone="warning"
-      icon="warning"
-      title={`${formatCount(machineCount, 'machine')} ${verb} attention`}
-      message={describeRisk(dailyRiskDollars) ?? 'See what to do'}
-      onPress={() => navigation.navigate('Attention')}
-    />
+    <View testID="attention-banner">
+      <Banner
+        tone={isOutage ? 'danger' : 'warning'}
+        icon={isOutage ? 'cloud-offline' : 'warning'}
+        {...text}
+        onPress={() => navigation.navigate('Attention')}
+      />
+    </View>
+  );
+}
+
+/** Fleet's link to Needs attention, while there is a problem. */
+export default function AttentionBanner() {
+  const causes = useCauses();
+  return (
+    <>
+      {causes.length > 0 && <CausesBanner causes={causes} />}
+      <AcknowledgementBanner />
+    </>
   );
 }

@@ -1,14 +1,22 @@
+import AcknowledgementBanner from '@/components/alerts/AcknowledgementBanner';
+import { listCauses } from '@/domain/attention/causes';
 import { useAcknowledgeOnOpen } from '@/hooks/alerts/useAcknowledgement';
 import { useProblems } from '@/hooks/attention/useProblems';
-import ProblemCard from './ProblemCard';
+import CauseCard from './CauseCard';
 
 /**
- * One card for each of the machine's problems.
+ * One card for each cause of the machine's problems. Showing it acknowledges the machine's outage.
  * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MachineProblems({ machine }) {
+  const causes = listCauses({ problems: useProblems(), machines: [machine], sites: [] });
   useAcknowledgeOnOpen(machine.id);
-  return useProblems()
-    .filter((problem) => problem.machineId === machine.id)
-    .map((problem) => <ProblemCard key={problem.kind} problem={problem} machine={machine} />);
+  return (
+    <>
+      <AcknowledgementBanner />
+      {causes.map((cause) => (
+        <CauseCard key={cause.key} cause={cause} isOnMachineScreen />
+      ))}
+    </>
+  );
 }

@@ -1,17 +1,50 @@
 /** @import { components } from '@/services/api' */
 import { groupByKey } from '@/domain/app/collections';
 import { formatDate, getLocalDate } from '@/domain/app/formatTime';
+import { createEntry } from './entries';
 
 /** @typedef {components['schemas']['Event']} ActivityEvent */
 
 /**
- * Groups events by their date in the phone's time zone, as the sections of a `SectionList`.
- * @param {ActivityEvent[]} events Newest first.
- * @returns {{ key: string, data: ActivityEvent[] }[]} `key` is `YYYY-MM-DD`.
+ * `isExpanded` is set for an entry of several events, and `isNested` for each of those events.
+ * @typedef {import('./entries').ActivityEntry & { isExpanded?: boolean, isNested?: true }} ActivityRow
  */
-export function groupEventsByDay(events) {
-  const eventsByDate = groupByKey(events, (event) => getLocalDate(event.occurredAt));
-  return [...eventsByDate].map(([key, data]) => ({ key, data }));
+
+/**
+ * Returns `events` under the machines' present names. One that has left the fleet keeps the name
+ * that the server recorded.
+ * @param {ActivityEvent[]} events
+ * @param {{ id: string, name: string }[]} machines
+ * @returns {ActivityEvent[]}
+ */
+export function applyMachineNames(events, machines) {
+  const names = new Map(machines.map(({ id, name }) => [id, name]));
+  return events.map((event) => ({
+    ...event,
+    machineName: names.get(event.machineId) ?? event.machineName,
+  }));
+}
+
+/**
+ * Groups entries by their date in the phone's time zone, as the sections of a `SectionList`. An
+ * expanded entry is followed by its events, each under its own date.
+ * @param {import('./entries').ActivityEntry[]} entries Newest first.
+ * @param {string[]} expandedIds
+ * @returns {{ key: string, data: ActivityRow[] }[]} `key` is `YYYY-MM-DD`.
+ */
+export function groupEntriesByDay(entries, expandedIds) {
+  const rows = entries.flatMap((entry) => {
+    if (entry.events.length === 1) return entry;
+    const isExpanded = expandedIds.includes(entry.id);
+    const nestedRows = isExpanded
+      ? entry.events.map((event) => ({ ...createEntry(event), isNested: true }))
+      : [];
+    return [{ ...entry, isExpanded }, ...nestedRows];
+  });
+  const rowsByDate = groupByKey(rows, (row) => getLocalDate(row.occurredAt));
+  return [...rowsByDate]
+    .map(([key, data]) => ({ key, data }))
+    .sort((first, second) => second.key.localeCompare(first.key));
 }
 
 /**

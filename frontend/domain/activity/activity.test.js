@@ -1,15 +1,16 @@
-import { formatDayLabel, groupEventsByDay } from './activity';
+import { formatDayLabel, groupEntriesByDay } from './activity';
+import { createEntry } from './entries';
 
 test('events on either side of local midnight belong to different days', () => {
-  const events = [
+  const entries = [
     new Date(2026, 10, 18, 23, 59),
     new Date(2026, 10, 18, 0, 0),
     new Date(2026, 10, 17, 23, 59),
-  ].map((time) => ({ occurredAt: time.toISOString() }));
+  ].map((time) => createEntry({ occurredAt: time.toISOString() }));
 
-  expect(groupEventsByDay(events)).toEqual([
-    { key: '2026-11-18', data: [events[0], events[1]] },
-    { key: '2026-11-17', data: [events[2]] },
+  expect(groupEntriesByDay(entries, [])).toEqual([
+    { key: '2026-11-18', data: [entries[0], entries[1]] },
+    { key: '2026-11-17', data: [entries[2]] },
   ]);
 });
 

@@ -6,23 +6,14 @@ import { HOURS_PER_DAY } from '@/domain/app/calendar';
 const roundDollars = (amount) => Math.max(new Decimal(amount).round().toNumber(), 0);
 
 /**
- * Reports whether the machine earns nothing because it is offline or absent from the machine list.
- * @param {LiveMachine} machine
- * @returns {boolean}
- */
-export function isMachineDown({ status, absentSince }) {
-  return status === 'offline' || Boolean(absentSince);
-}
-
-/**
- * Estimates what the machines that are down would earn in a day, from their averages.
+ * Estimates what the offline machines would earn in a day, from their averages.
  * @param {LiveMachine[]} machines
- * @returns {number | null} Whole dollars. Null if no machine that is down reports an average.
+ * @returns {number | null} Whole dollars. Null if no offline machine reports an average.
  */
 export function getOutageLoss(machines) {
   return sumEstimates(
     machines
-      .filter(isMachineDown)
+      .filter(({ status }) => status === 'offline')
       .map(({ avgEarnPerDay }) => (avgEarnPerDay === null ? null : roundDollars(avgEarnPerDay))),
   );
 }

@@ -1,55 +1,65 @@
 /**
- * @import { Problem } from '@rackyield/core'
- * @import { FleetMachine, LiveMachine } from '@/domain/fleet/fleet'
+ * @import { GpuMarket, Problem } from '@rackyield/core'
+ * @import { FleetMachine } from '@/domain/fleet/fleet'
  */
-import { createMachineHistory, findMachineProblems } from '@rackyield/core';
+import { ALERT_KINDS, createMachineHistory, findMachineProblems } from '@rackyield/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import Decimal from 'decimal.js';
-import { HOURS_PER_DAY } from '@/domain/app/calendar';
 import { groupByKey, reuseUnchangedItems } from '@/domain/app/collections';
 import { getLiveMachines } from '@/domain/fleet/fleet';
-
-const SEVERITY_RANKS = { critical: 0, warning: 1 };
-
-/**
- * `dailyRiskDollars` is an estimate in whole dollars, and 0 without one. It is rounded here so that
- * the total equals the sum of the figures on screen.
- * @typedef {Problem & { dailyRiskDollars: number }} RankedProblem
- */
+import { findGpuMarket } from '@/domain/market/market';
 
 /**
  * @typedef {object} ProblemInputs
  * @property {FleetMachine[] | null} machines
- * @property {Problem[] | undefined} serverProblems From `GET /problems`.
  * @property {number} tempThresholdC
+ * @property {Problem[]} [serverProblems] From `GET /problems`.
+ * @property {GpuMarket[]} [markets]
+ * @property {Record<string, string>} [readReportTimes] By machine id, the `since` of the last
+ *   `reported` problem that the user has read.
  */
 
 /**
- * Lists the live machines' problems by severity, then by revenue at risk, then in fleet order.
+ * Lists the live machines' problems in fleet order, each machine's most severe first.
  * @param {ProblemInputs & { currentTime: Date }} inputs
- * @returns {RankedProblem[]}
+ * @returns {Problem[]}
  */
-export function listProblems({ machines, serverProblems = [], tempThresholdC, currentTime }) {
-  const serverProblemsByMachineId = groupByMachineId(serverProblems);
+export function listProblems(inputs) {
+  const { serverProblems = [], markets = [], readReportTimes = {} } = inputs;
+  const { machines, tempThresholdC, currentTime } = inputs;
+  const serverProblemsByMachineId = groupByKey(serverProblems, (problem) => problem.machineId);
+  const marketsByGpuName = new Map();
+
+  function getMarket(gpuName) {
+    if (!marketsByGpuName.has(gpuName)) {
+      marketsByGpuName.set(gpuName, findGpuMarket(markets, gpuName));
+    }
+    return marketsByGpuName.get(gpuName);
+  }
+
+  function findProblems(machine) {
+    if (machine.absentSince && machine.status !== 'offline') return [createMissingProblem(machine)];
+    const trackedProblems = serverProblemsByMachineId.get(machine.id) ?? [];
+    const history = createMachineHistory(trackedProblems);
+    const market = getMarket(machine.gpuName);
+    return [
+      ...findMachineProblems({ machine, currentTime, tempThresholdC, history, market }),
+      // The server is deployed ahead of the installed apps, so it can find a kind that is new.
+      ...trackedProblems.filter(({ kind }) => !(kind in ALERT_KINDS)),
+    ];
+  }
+
+  const isReadReport = ({ kind, machineId, since }) =>
+    kind === 'reported' && readReportTimes[machineId] === since;
   return getLiveMachines(machines)
-    .flatMap((machine) => {
-      const history = createMachineHistory(serverProblemsByMachineId.get(machine.id) ?? []);
-      return findMachineProblems({ machine, currentTime, tempThresholdC, history }).map(
-        (problem) => ({ ...problem, dailyRiskDollars: estimateDailyRisk(problem, machine) }),
-      );
-    })
-    .sort(
-      (first, second) =>
-        SEVERITY_RANKS[first.severity] - SEVERITY_RANKS[second.severity] ||
-        second.dailyRiskDollars - first.dailyRiskDollars,
-    );
+    .flatMap(findProblems)
+    .filter((problem) => !isReadReport(problem));
 }
 
 /**
  * Creates a memoised `listProblems`. It evaluates the rules once per fetch or change of input, and
  * reuses each unchanged problem and an unchanged list.
  * @param {{ now: () => Date }} clock
- * @returns {(inputs: ProblemInputs & { fetchedAt: string | null }) => RankedProblem[]}
+ * @returns {(inputs: ProblemInputs & { fetchedAt: string | null }) => Problem[]}
  */
 export function createProblemSelector(clock) {
   let lastInputs = {};
@@ -68,21 +78,6 @@ export function createProblemSelector(clock) {
 }
 
 /**
- * Totals the problems. A machine counts once, with its largest estimate.
- * @param {RankedProblem[]} problems
- * @returns {{ machineCount: number, dailyRiskDollars: number }}
- */
-export function summarizeProblems(problems) {
-  const machineRisks = [...groupByMachineId(problems).values()].map((machineProblems) =>
-    Math.max(...machineProblems.map((problem) => problem.dailyRiskDollars)),
-  );
-  return {
-    machineCount: machineRisks.length,
-    dailyRiskDollars: machineRisks.reduce((total, risk) => total + risk, 0),
-  };
-}
-
-/**
  * Returns a key that identifies a problem within the fleet.
  * @param {Problem} problem
  * @returns {string}
@@ -91,16 +86,6 @@ export function getProblemKey({ machineId, kind }) {
   return `${machineId}:${kind}`;
 }
 
-function estimateDailyRisk({ kind, details }, /** @type {LiveMachine} */ machine) {
-  // A hot machine is still rentable and still paid in full.
-  if (kind === 'temperature') return 0;
-  const dailyAmount =
-    kind === 'idle'
-      ? new Decimal(machine.pricePerHour ?? 0).times(details.freeGpuCount * HOURS_PER_DAY)
-      : new Decimal(machine.avgEarnPerDay ?? 0);
-  return Math.max(dailyAmount.round().toNumber(), 0);
-}
-
-function groupByMachineId(problems) {
-  return groupByKey(problems, (problem) => problem.machineId);
+function createMissingProblem({ id, absentSince }) {
+  return { machineId: id, kind: 'missing', severity: 'critical', since: absentSince, details: {} };
 }

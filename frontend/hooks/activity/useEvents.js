@@ -16,7 +16,6 @@ const SAVED_EVENTS_QUERY_KEY = ['events', 'saved'];
  * @property {'notRegistered' | 'loading' | 'failed' | 'stale' | 'current'} status `stale`: the last
  *   refresh failed and `events` are from an earlier one.
  * @property {ActivityEvent[]} events Newest first.
- * @property {string | null} fetchedAt Of the server's last answer since the launch.
  * @property {{ run: () => void, isPending: boolean }} refresh
  * @property {{ load: () => void, isPending: boolean, hasFailed: boolean } | null} nextPage Null on
  *   the last page.
@@ -83,11 +82,8 @@ export function useEvents(machineId) {
     hasFailed: query.isFetchNextPageError,
   };
   const status = isRegistered ? getStatus(query, events) : 'notRegistered';
-  if (status === 'notRegistered') {
-    return { status, events: [], fetchedAt: null, refresh, nextPage: null };
-  }
-  const fetchedAt = query.data ? new Date(query.dataUpdatedAt).toISOString() : null;
-  return { status, events, fetchedAt, refresh, nextPage: query.hasNextPage ? nextPage : null };
+  if (status === 'notRegistered') return { status, events: [], refresh, nextPage: null };
+  return { status, events, refresh, nextPage: query.hasNextPage ? nextPage : null };
 }
 
 // Returning undefined leaves the query unchanged, its error included.

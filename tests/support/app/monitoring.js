@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { SECOND_MS } from '@rackyield/core';
+import { screen } from '@testing-library/react-native';
 import { launchOnAlertsTab, toggleSwitch } from './alerts';
-import { API_KEY, applyChange, press } from './driver';
+import { advanceTime, API_KEY, applyChange, openLink, press } from './driver';
 
 /** Signs in with Premium and saves the health alert, which ends on the Alerts tab's settings. */
 export async function launchRegistered(options) {
@@ -17,11 +18,22 @@ export function runServerPoll({ notificationServer, fakeMarketplace }) {
   );
 }
 
-/** Returns the titles of the mounted problem cards, in order. */
+/** Takes machines offline, and lets the server confirm that with two polls. */
+export async function startOutage(services, machineIds) {
+  machineIds.forEach((machineId) => services.fakeMarketplace.setOffline(API_KEY, machineId));
+  await runServerPoll(services);
+  await advanceTime(30 * SECOND_MS);
+  await runServerPoll(services);
+}
+
+/** Opens Needs attention from any screen. */
+export function openAttention() {
+  return openLink('rackyield://attention');
+}
+
+/** Returns the titles of the mounted problem cards and rows, in order. */
 export function getProblemTitles() {
-  return screen
-    .queryAllByTestId('problem-card')
-    .map((card) => within(card).getByRole('heading').props.children);
+  return screen.queryAllByTestId('problem-title').map((title) => title.props.children);
 }
 
 /** Returns the titles of the mounted event rows, in order. */

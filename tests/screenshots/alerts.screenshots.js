@@ -1,30 +1,20 @@
+import { openAlerts, saveAlerts } from '../support/browser/alerts.js';
 import { buildMachineRow, captureScreen, expect, test } from '../support/browser/fixtures.js';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const openAlerts = (page) => page.getByRole('tab', { name: 'Alerts' }).click();
-
-async function enableAlerts(page, ...names) {
-  for (const name of names) await page.getByRole('switch', { name }).click();
-}
-
-async function saveAlerts(page, ...names) {
-  await openAlerts(page);
-  await enableAlerts(page, ...names);
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Machines checked')).toBeVisible();
-}
 
 test('alerts on the free plan', async ({ app, page }) => {
   await app.signIn();
-  await openAlerts(page);
+  await page.getByRole('tab', { name: 'Alerts' }).click();
   await captureScreen(page, 'alerts-locked');
 });
 
 test('alerts before the first save', async ({ app, page, backend }) => {
   await app.signInAsPremium();
-  await openAlerts(page);
+  await openAlerts(page, 'Settings');
   await captureScreen(page, 'alerts-not-set-up');
-  await enableAlerts(page, 'Quiet hours', 'Temperature', 'Is rented');
+  for (const name of ['Quiet hours', 'Temperature', 'Goes offline'])
+    await page.getByRole('switch', { name }).click();
   await page.getByRole('heading', { name: 'Alerts' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'alerts-unsaved');
   backend.notificationServer.setUnreachable();
@@ -33,7 +23,8 @@ test('alerts before the first save', async ({ app, page, backend }) => {
   await captureScreen(page, 'alerts-save-failed');
 });
 
-test('alerts that are active, then all off', async ({ app, page }) => {
+test('alerts that are active, then all off', async ({ app, page, backend }) => {
+  backend.pushGateway.updateState({ urgentAlertAccess: 'unsupported' });
   const names = ['Temperature', 'Goes offline', 'Stops', 'Is rented'];
   await app.signInAsPremium();
   await saveAlerts(page, ...names);
@@ -80,12 +71,14 @@ test('a muted machine', async ({ app, page, backend }) => {
   await saveAlerts(page, 'Goes offline');
   await page.getByRole('tab', { name: 'Fleet' }).click();
   await page.getByTestId('machine-card').first().click();
+  await getButton(page, 'More').click();
   await getButton(page, 'Mute').last().click();
   await captureScreen(page, 'mute-dialog');
   await getButton(page, 'For 8 hours').click();
   await expect.poll(() => backend.notificationServer.getCalls('putRegistration')).toHaveLength(2);
+  await getButton(page, 'Done').click();
   await getButton(page, 'Back').click();
-  await openAlerts(page);
+  await openAlerts(page, 'Settings');
   await getButton(page, 'Unmute').evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'alerts-muted');
 });
@@ -93,6 +86,7 @@ test('a muted machine', async ({ app, page, backend }) => {
 test('muting before alerts are set up', async ({ app, page }) => {
   await app.signInAsPremium();
   await page.getByTestId('machine-card').first().click();
+  await getButton(page, 'More').click();
   await getButton(page, 'Mute').last().click();
   await captureScreen(page, 'mute-not-set-up');
 });
@@ -101,7 +95,7 @@ test('muting on the free plan', async ({ app, page, backend }) => {
   const machines = [buildMachineRow({ timeout: 900 })];
   backend.marketplace.addAccount({ apiKey: 'test-offline', machines });
   await app.signIn('test-offline');
-  await page.getByRole('button', { name: /needs attention/ }).click();
+  await page.getByTestId('attention-banner').click();
   await getButton(page, 'Mute').click();
   await expect(page.getByText('Alerts are part of Premium')).toBeVisible();
   await captureScreen(page, 'mute-free');
@@ -109,7 +103,6 @@ test('muting on the free plan', async ({ app, page, backend }) => {
 
 test('alerts in Demo Mode', async ({ app, page }) => {
   await app.enterDemoMode();
-  await openAlerts(page);
-  await page.getByRole('radio', { name: 'Settings' }).click();
+  await openAlerts(page, 'Settings');
   await captureScreen(page, 'alerts-demo');
 });

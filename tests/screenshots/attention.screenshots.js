@@ -1,115 +1,94 @@
+import { openAlerts, runServerPolls, saveAlerts } from '../support/browser/alerts.js';
 import { captureWithText } from '../support/browser/captureWithText.js';
-import { captureScreen, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
-import { getMachineItem, removeCachedResponses } from '../support/browser/fleet.js';
+import {
+  buildMachineRow,
+  captureScreen,
+  expect,
+  test,
+  TEST_KEYS,
+} from '../support/browser/fixtures.js';
+import { getMachineItem } from '../support/browser/fleet.js';
+import { addSuggestedSites } from '../support/browser/sites.js';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
-const openAlerts = (page) => page.getByRole('tab', { name: 'Alerts' }).click();
-const openActivity = (page) => page.getByRole('radio', { name: 'Activity' }).click();
-
-async function register({ app, page, backend }) {
-  backend.pushGateway.setPermission('granted');
-  await app.signInAsPremium();
-  await openAlerts(page);
-  await page.getByRole('switch', { name: 'Goes offline' }).click();
-  await clickButton(page, 'Save');
-  await expect(page.getByText('Machines checked')).toBeVisible();
-}
+const clickBanner = (page) => page.getByTestId('attention-banner').click();
 
 test('problems in Demo Mode', async ({ app, page }) => {
   await app.enterDemoMode();
-  await captureWithText(page, 'machines need attention', 'attention-banner');
-  await clickButton(page, 'machines need attention');
+  await clickBanner(page);
   await captureWithText(page, '(estimate)', 'attention');
+  await clickButton(page, 'lab-01 reports an error');
+  await page.getByText('It also is deverified').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'attention-machine');
 });
 
-test('problems and activity on Machine Detail', async ({ app, page }) => {
+test('scheduled maintenance on Machine Detail', async ({ app, page }) => {
   await app.enterDemoMode();
   await clickButton(page, 'Search');
-  await getMachineItem(page, 'garage-02').click();
-  await captureWithText(page, 'garage-02 stopped', 'attention-machine');
-  await clickButton(page, 'Back');
   await getMachineItem(page, 'colo-h100').click();
   await page.getByText('Maintenance scheduled').scrollIntoViewIfNeeded();
   await captureScreen(page, 'attention-maintenance');
 });
 
+test('25 machines, healthy and with a site offline', async ({ app, page, backend }) => {
+  const { marketplace, scenarios, notificationServer } = backend;
+  await app.signInAsPremium(TEST_KEYS.sites);
+  await addSuggestedSites(page);
+  await saveAlerts(page, 'Goes offline');
+  await app.open('/attention');
+  await captureWithText(page, 'Idle GPUs can still be missing', 'attention-25-healthy');
+
+  ['unlisted', 'underpriced', 'listing_ending'].forEach((kind, index) =>
+    marketplace.startProblem(TEST_KEYS.sites, 62001 + index, kind),
+  );
+  scenarios.setLocationPower(TEST_KEYS.sites, 'Berlin, DE', false);
+  runServerPolls(backend, TEST_KEYS.sites, 2);
+  await page.getByLabel('Dismiss notification').click();
+  await expect(page.getByRole('button', { name: 'Mute Berlin' })).toBeVisible();
+  await captureScreen(page, 'attention-site-offline');
+  await clickButton(page, 'Back');
+  await openAlerts(page, 'Activity');
+  await captureWithText(page, 'I’m on it', 'activity-site-offline');
+  notificationServer.setUnreachable('acknowledgeIncidents');
+  await clickButton(page, 'I’m on it');
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'attention-banner');
+  notificationServer.clearFailures();
+  await clickButton(page, 'Retry');
+  await clickBanner(page);
+  await captureWithText(page, 'On it since', 'attention-acknowledged');
+});
+
+test('one machine, healthy and offline', async ({ app, page, backend }) => {
+  const apiKey = 'test-one';
+  backend.marketplace.addAccount({ apiKey, machines: [buildMachineRow({ id: 1, slots: 'DD' })] });
+  await app.signInAsPremium(apiKey);
+  await saveAlerts(page, 'Goes offline');
+  await app.open('/attention');
+  await captureWithText(page, 'Nothing needs attention', 'attention-empty');
+  backend.marketplace.setOffline(apiKey, 1, 840);
+  runServerPolls(backend, apiKey, 2);
+  await page.getByLabel('Dismiss notification').click();
+  await captureWithText(page, '(estimate)', 'attention-one-offline');
+});
+
+test('600 machines without a registration', async ({ app, page }) => {
+  await app.signInAsPremium(TEST_KEYS.large);
+  await clickBanner(page);
+  await captureWithText(page, 'Turn on alerts to find more', 'attention-600');
+});
+
 test('problems on the free plan', async ({ app, page }) => {
   await app.signIn();
   await app.open('/attention');
-  await captureWithText(page, 'Nothing needs attention', 'attention-empty');
-});
-
-test('problems without a registration', async ({ app, page }) => {
-  await app.signInAsPremium(TEST_KEYS.fleet);
-  await clickButton(page, 'machines need attention');
-  await captureWithText(page, 'Turn on alerts to find more', 'attention-not-registered');
+  await captureWithText(page, 'No problem found so far', 'attention-free');
 });
 
 test('problems while the server fails', async ({ app, page, backend }) => {
   backend.notificationServer.setUnreachable('getProblems');
-  await register({ app, page, backend });
+  await app.signInAsPremium();
+  await saveAlerts(page, 'Goes offline');
   await app.open('/attention');
   await captureWithText(page, 'Some checks are out of date', 'attention-server-failed');
-});
-
-test('activity in Demo Mode', async ({ app, page }) => {
-  await app.enterDemoMode();
-  await openAlerts(page);
-  await captureWithText(page, 'garage-01 went offline', 'activity');
-  await clickButton(page, 'Filter by machine');
-  await captureWithText(page, 'Choose a machine', 'activity-picker');
-  await page.getByLabel('Find a machine').fill('lab 01');
-  await clickButton(page, /^lab-01.*#/);
-  await captureWithText(page, 'lab-01 was deverified', 'activity-filtered');
-});
-
-test('activity without a registration', async ({ app, page }) => {
-  await app.signInAsPremium();
-  await openAlerts(page);
-  await openActivity(page);
-  await captureWithText(page, 'Activity starts with alerts', 'activity-not-registered');
-});
-
-test('activity without events', async ({ app, page, backend }) => {
-  await register({ app, page, backend });
-  const releaseEvents = backend.notificationServer.holdCalls('getEvents');
-  await openActivity(page);
-  await expect(page.getByLabel('Loading activity')).toBeVisible();
-  await captureScreen(page, 'activity-loading');
-  releaseEvents();
-  await captureWithText(page, 'No activity yet', 'activity-empty');
-});
-
-test('activity whose older page fails', async ({ app, page, backend }) => {
-  await register({ app, page, backend });
-  const occurredAt = new Date().toISOString();
-  const event = { kind: 'stopped', machineId: '21873', machineName: 'atlas-01', occurredAt };
-  backend.notificationServer.addEvents(Array(101).fill({ ...event, details: {} }));
-  await openActivity(page);
-  await expect(page.getByText('atlas-01 stopped').first()).toBeVisible();
-  backend.notificationServer.setUnreachable('getEvents');
-  // Each variant changes the layout, so the list is scrolled to its end continuously.
-  await page.evaluate(() =>
-    setInterval(() => {
-      const lastRow = [...document.querySelectorAll('[data-testid="event-row"]')].at(-1);
-      lastRow.scrollIntoView({ block: 'start' });
-    }, 50),
-  );
-  await captureWithText(page, 'Older activity did not load', 'activity-older-failed');
-});
-
-test('activity while the server fails', async ({ app, page, backend }) => {
-  await register({ app, page, backend });
-  const occurredAt = new Date().toISOString();
-  backend.notificationServer.addEvents([
-    { kind: 'stopped', machineId: '21873', machineName: 'atlas-01', occurredAt, details: {} },
-  ]);
-  await openActivity(page);
-  await expect(page.getByText('atlas-01 stopped')).toBeVisible();
-  backend.notificationServer.setUnreachable('getEvents');
-  await app.open('/alerts');
-  await captureWithText(page, 'Showing saved activity', 'activity-saved');
-  await removeCachedResponses(page);
-  await app.open('/alerts');
-  await captureWithText(page, 'Activity did not load', 'activity-failed');
 });

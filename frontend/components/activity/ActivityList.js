@@ -106,7 +106,9 @@ export default function ActivityList({ header, onOpenSettings }) {
     <ScreenFrame>
       <SectionList
         sections={groupEntriesByDay(entries, expandedIds)}
-        renderSectionHeader={({ section }) => <DayHeader label={formatDayLabel(section.key, currentTime)} />}
+        renderSectionHeader={({ section }) => (
+          <DayHeader label={formatDayLabel(section.key, currentTime)} />
+        )}
         renderItem={({ item, index, section }) => (
           <EntryCell
             row={item}

@@ -11,7 +11,9 @@ import EventRow from './EventRow';
 // An `offline` event has the start time of its outage, which tells it from earlier ones.
 function SiteAcknowledgement({ events }) {
   const outages = useServerProblems().problemList?.outages ?? [];
-  const startTimes = new Map(events.map((event) => [event.machineId, Date.parse(event.occurredAt)]));
+  const startTimes = new Map(
+    events.map((event) => [event.machineId, Date.parse(event.occurredAt)]),
+  );
   const machineIds = outages
     .filter(({ machineId, since }) => startTimes.get(machineId) === Date.parse(since))
     .map(({ machineId }) => machineId);

@@ -1,3 +1,4 @@
+import { OUTAGE_KINDS } from '@rackyield/core';
 import { StyleSheet, View } from 'react-native';
 import AcknowledgeButton from '@/components/alerts/AcknowledgeButton';
 import MuteButton from '@/components/alerts/MuteButton';
@@ -8,7 +9,6 @@ import { CONSOLE_URLS } from '@/domain/app/links';
 import { useUnreadReports } from '@/hooks/attention/useUnreadReports';
 import { space } from '@/styles/tokens';
 
-const OUTAGE_KINDS = ['offline', 'missing'];
 // These are fixed at the machine, and the console has nothing to change.
 const ON_SITE_KINDS = [...OUTAGE_KINDS, 'temperature'];
 

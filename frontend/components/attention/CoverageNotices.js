@@ -14,7 +14,8 @@ const NOTICES = {
     tone: 'info',
     icon: 'diamond',
     title: 'The free plan checks your live machine',
-    message: 'Premium checks them all, and finds idle and missing GPUs, reports and mistyped prices.',
+    message:
+      'Premium checks them all, and finds idle and missing GPUs, reports and mistyped prices.',
     route: ['Paywall'],
   },
   notRegistered: {

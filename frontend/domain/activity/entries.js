@@ -1,5 +1,11 @@
 /** @import { ActivityEvent } from './activity' */
-import { describeEvent, describeEventGroup, HOUR_MS, MINUTE_MS } from '@rackyield/core';
+import {
+  describeEvent,
+  describeEventGroup,
+  getIncidentKind,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@rackyield/core';
 import { formatCount } from '@/domain/app/formatNumber';
 import { formatLocalDateTime } from '@/domain/app/formatTime';
 import { findSiteOfMachine } from '@/domain/sites/sites';
@@ -17,12 +23,9 @@ import { findSiteOfMachine } from '@/domain/sites/sites';
 // The starts that lead to a `flapping` event are in the hour before it.
 const FLAPPING_LEAD_MS = HOUR_MS;
 const SITE_SPREAD_MS = 10 * MINUTE_MS;
-const OUTAGE_KINDS = ['offline', 'missing', 'online'];
 
 const getTime = (event) => Date.parse(event.occurredAt);
 const isFlappingEvent = ({ kind, details }) => kind === 'flapping' || details.isFlapping === true;
-const getConditionKind = ({ kind, details }) =>
-  details.conditionKind ?? (OUTAGE_KINDS.includes(kind) ? 'offline' : kind);
 
 /**
  * Returns the entry of one event.
@@ -44,7 +47,7 @@ export function collapseEvents(events, sites) {
   const entries = [];
   const groupsByKey = new Map();
   for (const event of events) {
-    const runKey = `run:${event.machineId}:${getConditionKind(event)}`;
+    const runKey = `run:${event.machineId}:${getIncidentKind(event)}`;
     // A machine that went offline before the rest of its site has no site in its event.
     const siteId = event.details.siteId ?? findSiteOfMachine(sites, event.machineId)?.id;
     const siteKey = `site:${siteId}:${event.kind}`;
@@ -93,7 +96,7 @@ function isPartOfSiteGroup({ events }, event) {
 }
 
 function describeRun(events, currentTime) {
-  const details = { conditionKind: getConditionKind(events[0]) };
+  const details = { conditionKind: getIncidentKind(events[0]) };
   const flappingText = describeEvent({ ...events[0], kind: 'flapping', details });
   const changes = events.filter(({ kind }) => kind !== 'flapping');
   if (changes.length === 0) return flappingText;

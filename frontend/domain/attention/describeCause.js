@@ -47,7 +47,11 @@ export function describeAttention(causes, currentTime) {
   const { machineCount } = summarizeCauses(causes);
   if (outages.length === 0) {
     const message = describeLoss(causes) ?? 'See what to do';
-    return { isOutage: false, title: appendNeedsAttention(formatCount(machineCount, 'machine'), machineCount), message };
+    return {
+      isOutage: false,
+      title: appendNeedsAttention(formatCount(machineCount, 'machine'), machineCount),
+      message,
+    };
   }
 
   const offlineCount = summarizeCauses(outages).machineCount;

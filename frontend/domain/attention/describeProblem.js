@@ -82,7 +82,9 @@ const TEXT_BUILDERS = {
   }),
   underpriced: ({ details: { pricePerHour, marketPriceP10 } }) => ({
     predicate: 'is priced far too low',
-    facts: [`${formatMoney(pricePerHour)}, while 9 in 10 ask ${formatMoney(marketPriceP10)} or more`],
+    facts: [
+      `${formatMoney(pricePerHour)}, while 9 in 10 ask ${formatMoney(marketPriceP10)} or more`,
+    ],
     advice: 'Check the price for a typo now. A rental keeps its price until its contract ends.',
   }),
   low_disk: ({ details: { diskFreeGb, diskRentableGb, diskTotalGb } }) => ({

@@ -21,5 +21,8 @@ export function useUnreadReports(machineId) {
       byMachineId: { ...byMachineId, [machineId]: since },
     }));
   }, [readReports, machineId, since]);
-  return { unreadCount: since === readSince ? 0 : (problem?.details.addedReportCount ?? 0), markAsRead };
+  return {
+    unreadCount: since === readSince ? 0 : (problem?.details.addedReportCount ?? 0),
+    markAsRead,
+  };
 }

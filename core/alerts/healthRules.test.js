@@ -5,8 +5,8 @@ import { listTrackedProblems } from './alertState.js';
 import { ABSENT, evaluateReports, getTimestamp, listAlertKinds, OFFLINE } from './testSupport.js';
 
 const HEALTHY = { listingEndsAt: getTimestamp(90 * DAY_MS) };
-const VACANT = { occupancy: 'xxxx' };
-const vacantAt = (atMs) => ({ ...VACANT, atMs });
+const UNRENTED = { occupancy: 'xxxx' };
+const createUnrentedReport = (atMs) => ({ ...UNRENTED, atMs });
 const listProblems = (reports) => listTrackedProblems(evaluateReports(reports).state);
 
 // Each kind with a report that has the problem, and one that lacks the deciding field.
@@ -41,21 +41,29 @@ for (const [kind, problem, unknown] of HEALTH_PROBLEMS) {
 }
 
 const IDLE_CASES = [
-  ['just under 6 vacant hours sends nothing', [VACANT, vacantAt(6 * HOUR_MS - 1)], []],
-  ['6 vacant hours sends idle once', [VACANT, vacantAt(6 * HOUR_MS), VACANT], ['idle']],
+  [
+    'just under 6 unrented hours sends nothing',
+    [UNRENTED, createUnrentedReport(6 * HOUR_MS - 1)],
+    [],
+  ],
+  [
+    '6 unrented hours sends idle once',
+    [UNRENTED, createUnrentedReport(6 * HOUR_MS), UNRENTED],
+    ['idle'],
+  ],
   [
     'a rental restarts the idle period',
-    [VACANT, { occupancy: 'DDDx' }, VACANT, vacantAt(6 * HOUR_MS)],
+    [UNRENTED, { occupancy: 'DDDx' }, UNRENTED, createUnrentedReport(6 * HOUR_MS)],
     ['rented', 'stopped'],
   ],
   [
     'unlisting restarts the idle period',
-    [VACANT, { ...VACANT, listed: false }, vacantAt(DAY_MS)],
+    [UNRENTED, { ...UNRENTED, listed: false }, createUnrentedReport(DAY_MS)],
     [],
   ],
   [
     'an outage restarts the idle period',
-    [VACANT, OFFLINE, OFFLINE, vacantAt(6 * HOUR_MS)],
+    [UNRENTED, OFFLINE, OFFLINE, createUnrentedReport(6 * HOUR_MS)],
     ['offline', 'online'],
   ],
   [
@@ -70,18 +78,22 @@ const IDLE_CASES = [
   ],
   [
     'a rental that leaves half free keeps the idle period',
-    [VACANT, { occupancy: 'Dxxx', atMs: 6 * HOUR_MS }],
+    [UNRENTED, { occupancy: 'Dxxx', atMs: 6 * HOUR_MS }],
     ['rented', 'idle'],
   ],
-  ['one offline report keeps the idle period', [VACANT, OFFLINE, vacantAt(6 * HOUR_MS)], ['idle']],
+  [
+    'one offline report keeps the idle period',
+    [UNRENTED, OFFLINE, createUnrentedReport(6 * HOUR_MS)],
+    ['idle'],
+  ],
   [
     'a missing machine restarts the idle period',
-    [VACANT, ABSENT, { ...ABSENT, atMs: HOUR_MS }, vacantAt(6 * HOUR_MS)],
+    [UNRENTED, ABSENT, { ...ABSENT, atMs: HOUR_MS }, createUnrentedReport(6 * HOUR_MS)],
     ['missing', 'online'],
   ],
   [
     'a machine that is not known to be listed is never idle',
-    [0, DAY_MS].map((atMs) => ({ ...vacantAt(atMs), listed: null })),
+    [0, DAY_MS].map((atMs) => ({ ...createUnrentedReport(atMs), listed: null })),
     [],
   ],
 ];
@@ -91,7 +103,10 @@ for (const [name, reports, expectedKinds] of IDLE_CASES) {
 }
 
 test('idle is not sent when the idle toggle is off', () => {
-  assert.deepEqual(listAlertKinds([VACANT, vacantAt(6 * HOUR_MS)], { idle: false }), []);
+  assert.deepEqual(
+    listAlertKinds([UNRENTED, createUnrentedReport(6 * HOUR_MS)], { idle: false }),
+    [],
+  );
 });
 
 test('a problem of a machine that was offline at its baseline is not pushed', () => {
@@ -108,8 +123,11 @@ test('a problem from the first report has no start time', () => {
   assert.equal(listProblems([{ verified: 'deverified' }])[0].since, null);
 });
 
-test('an idle problem starts when the machine became vacant', () => {
-  assert.equal(listProblems([VACANT, vacantAt(7 * HOUR_MS)])[0].since, getTimestamp(0));
+test('an idle problem starts when the machine became unrented', () => {
+  assert.equal(
+    listProblems([UNRENTED, createUnrentedReport(7 * HOUR_MS)])[0].since,
+    getTimestamp(0),
+  );
 });
 
 test('an absent machine has no tracked problems', () => {

@@ -9,7 +9,7 @@ const findProblems = (machine, history) =>
   findMachineProblems({ machine, currentTime: START_TIME, tempThresholdC: 80, history });
 const listKinds = (problems) => problems.map(({ kind }) => kind);
 const createIdleHistory = (idleMs) => ({ idleSince: getTimestamp(-idleMs) });
-const VACANT = { occupancy: 'xxxx' };
+const UNRENTED = { occupancy: 'xxxx' };
 
 const CASES = [
   ['a healthy machine', {}, []],
@@ -54,9 +54,9 @@ const CASES = [
   ['an unknown free disk space', { diskFreeGb: null }, []],
   ['fewer GPUs than before', {}, ['gpu_missing'], { expectedGpuCount: 5 }],
   ['as many GPUs as before', {}, [], { expectedGpuCount: 4 }],
-  ['6 vacant hours', VACANT, ['idle'], createIdleHistory(6 * HOUR_MS)],
-  ['just under 6 vacant hours', VACANT, [], createIdleHistory(6 * HOUR_MS - 1)],
-  ['a vacant machine without history', VACANT, []],
+  ['6 unrented hours', UNRENTED, ['idle'], createIdleHistory(6 * HOUR_MS)],
+  ['just under 6 unrented hours', UNRENTED, [], createIdleHistory(6 * HOUR_MS - 1)],
+  ['an unrented machine without history', UNRENTED, []],
   [
     "an offline machine's last readings",
     { ...OFFLINE, maxTempC: 95, diskFreeGb: 1, listed: false },

@@ -12,15 +12,15 @@ const RECONNECT_DELAY_MS = 2000;
 export function connectToBackend(backendUrl) {
   const eventListeners = createListenerSet();
 
-  function openSocket(onSettled) {
+  function openSocket(onReady) {
     const socket = new WebSocket(`${backendUrl.replace(/^http/, 'ws')}/events`);
     socket.onmessage = ({ data }) => {
       eventListeners.emit(JSON.parse(data));
-      onSettled();
+      onReady();
     };
     socket.onclose = () => {
-      onSettled();
-      setTimeout(() => openSocket(onSettled), RECONNECT_DELAY_MS);
+      onReady();
+      setTimeout(() => openSocket(onReady), RECONNECT_DELAY_MS);
     };
   }
 

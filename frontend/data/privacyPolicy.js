@@ -11,14 +11,14 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         'Your Vast.ai API key is kept in the phone’s secure storage. The app sends it to Vast.ai to read your machines, earnings and market prices, and to our server only if you turn on alerts.',
         'The app also keeps your latest machine and earnings data, uptime, recent activity, machine order, nicknames, costs and settings. Widgets show part of this data on your home screen.',
-        'Your balance, earnings history, costs and nicknames are never sent to our server. A statement leaves your phone only when you share it.',
+        'Your balance, earnings, payouts and costs are never sent to our server. A statement leaves your phone only when you share it.',
       ],
     },
     {
       heading: 'On our server, if you turn on alerts',
       paragraphs: [
         'To check your machines while your phone sleeps, the server stores your API key, your phone’s notification token and the store’s reference for your subscription, all encrypted.',
-        'It also stores a random identifier for this installation, whether the phone uses iOS or Android, your alert settings and time zone, and your machines’ IDs, names, latest state, activity and uptime.',
+        'It also stores a random identifier for this installation, whether the phone uses iOS or Android, your alert settings and time zone, your nicknames and sites, and your machines’ IDs, names, latest state, activity and uptime.',
         'The server uses your key only to read your machine list. It sees your IP address when the app connects, uses it to limit abuse, and does not store it.',
       ],
     },

@@ -19,7 +19,7 @@ export const TERMS_OF_USE = {
     {
       heading: 'The subscription',
       paragraphs: [
-        'The free plan shows one live machine. Rackyield Premium adds unlimited machines, monitoring with alerts, the earnings dashboard, statements and the earnings widget.',
+        'The free plan shows one live machine. Rackyield Premium adds unlimited machines, monitoring with alerts, history, the earnings dashboard, profit, payouts, statements and the earnings widget.',
         'Premium lasts one month and renews automatically until you cancel. The App Store or Google Play charges your store account the price shown before you subscribe.',
       ],
     },

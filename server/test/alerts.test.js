@@ -172,9 +172,9 @@ describe('GET /problems', () => {
   });
 
   test('lists the problems that need history: a missing GPU and an idle machine', async () => {
-    const vacant = { gpu_occupancy: 'x x x x ' };
-    const host = await server.registerHost({ machines: [buildMachineRow(vacant)] });
-    host.setMachine({ ...vacant, num_gpus: 3 });
+    const unrented = { gpu_occupancy: 'x x x x ' };
+    const host = await server.registerHost({ machines: [buildMachineRow(unrented)] });
+    host.setMachine({ ...unrented, num_gpus: 3 });
 
     await server.runPollCycles(6 * HOUR_MS, 9 * MINUTE_MS);
 

@@ -91,7 +91,7 @@ test('a gap repeats no missing alert', async () => {
   assert.deepEqual(server.listPushKinds(), ['missing']);
 });
 
-test('two vacant reports 6 hours apart send nothing', async () => {
+test('two unrented reports 6 hours apart send nothing', async () => {
   await registerVacantHost();
 
   await server.runPollCycle(6 * HOUR_MS);

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@rackyield/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, DeviceEventEmitter, Platform } from 'react-native';
-import { API_KEY, buildMachineRow, settle } from '../support/app/driver';
+import { API_KEY, buildMachineRow, flushUpdates } from '../support/app/driver';
 import { installNativeModules } from '../support/app/nativeModules';
 import { createSignedInRuntime, settleRuntime } from '../support/app/widgetRuntime';
 
@@ -88,7 +88,7 @@ test('the root component shows the fleet', async () => {
   const RootComponent = getRootComponent();
 
   render(<RootComponent />);
-  await settle();
+  await flushUpdates();
 
   expect(screen.getByText('rig-in-foreground')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
   launchApp,
   press,
   readStorage,
-  settle,
+  flushUpdates,
   submitKey,
   TEST_KEYS,
   typeText,
@@ -76,7 +76,7 @@ test('a double tap on Connect sends one request', async () => {
 
   fireEvent.press(button);
   fireEvent.press(button);
-  await settle();
+  await flushUpdates();
 
   expect(services.fakeMarketplace.getRequests()).toHaveLength(1);
 });

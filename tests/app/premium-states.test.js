@@ -4,6 +4,7 @@ import {
   advanceTime,
   API_KEY,
   applyChange,
+  buildMachineRows,
   createTestServices,
   launchApp,
   launchSignedIn,
@@ -61,10 +62,13 @@ describe('a pending purchase', () => {
 });
 
 describe('while the store is down', () => {
-  test.each(['Settings', 'Earnings', 'Alerts'])(
+  test.each(['Fleet', 'Settings', 'Earnings', 'Alerts'])(
     '%s does not call a subscriber free',
     async (tab) => {
-      const services = createTestServices({ isPremium: true });
+      const services = createTestServices({
+        isPremium: true,
+        machines: buildMachineRows('a', 'b'),
+      });
       services.billing.setStoreAvailable(false);
       await launchApp(services);
       await submitKey(API_KEY);

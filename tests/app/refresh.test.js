@@ -12,7 +12,7 @@ import {
   pullToRefresh,
   setAirplaneMode,
   setAppState,
-  settle,
+  flushUpdates,
 } from '../support/app/driver';
 
 let services;
@@ -50,7 +50,7 @@ test('the refresh spinner stays on from the render that follows the pull', async
   act(() => getControl().props.onRefresh());
 
   expect(getControl().props.refreshing).toBe(true);
-  await settle();
+  await flushUpdates();
 });
 
 test('an idle Fleet screen requests no animation frames', async () => {

@@ -3,7 +3,7 @@ import AlertHealthBanner from '@/components/alerts/AlertHealthBanner';
 import AttentionBanner from '@/components/attention/AttentionBanner';
 import IconButton from '@/components/ui/IconButton';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import { useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import FleetFilters from './FleetFilters';
 import FleetSubtitle from './FleetSubtitle';
@@ -17,7 +17,6 @@ import RefreshFailureBanner from './RefreshFailureBanner';
  */
 export default function FleetHeader({ machines, view, onOpenMenu }) {
   const isPremium = useIsPremium();
-  const isFreePlan = useStoreValue('plan', (plan) => plan.entitlement?.premium === false);
   const { hasControls, isSearching } = view;
   return (
     <View style={layout.stack}>
@@ -43,7 +42,7 @@ export default function FleetHeader({ machines, view, onOpenMenu }) {
           <AlertHealthBanner />
           <AttentionBanner />
           {isPremium && machines.length > 0 && <FleetSummaryCard machines={machines} />}
-          {isFreePlan && !view.hasAllReadings && <FreePlanBanner machineCount={machines.length} />}
+          {!isPremium && !view.hasAllReadings && <FreePlanBanner machineCount={machines.length} />}
         </>
       )}
     </View>

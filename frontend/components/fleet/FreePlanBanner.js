@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import BillingNotice from '@/components/premium/BillingNotice';
 import Banner from '@/components/ui/Banner';
 import { formatQuantity } from '@/domain/app/formatNumber';
+import { usePlanState } from '@/hooks/premium/usePlanState';
 
 /**
  * Says that the free plan checks one machine only, and opens the paywall.
@@ -8,6 +10,8 @@ import { formatQuantity } from '@/domain/app/formatNumber';
  */
 export default function FreePlanBanner({ machineCount }) {
   const navigation = useNavigation();
+  const planState = usePlanState();
+  if (planState !== 'free') return <BillingNotice outcome={planState} />;
   return (
     <Banner
       tone="info"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
+import { usePlanRefresh } from '@/hooks/premium/useBilling';
 import { usePlanState } from '@/hooks/premium/usePlanState';
 import { NOTICES } from './BillingNotice';
 
@@ -12,8 +13,18 @@ import { NOTICES } from './BillingNotice';
 export default function LockedFeature({ icon = 'lock-closed', title, message }) {
   const navigation = useNavigation();
   const planState = usePlanState();
+  const refresh = usePlanRefresh();
   if (planState === 'unknown' || planState === 'pending') {
-    return <EmptyState {...NOTICES[planState]} />;
+    return (
+      <EmptyState {...NOTICES[planState]}>
+        <Button
+          variant="secondary"
+          label="Try again"
+          onPress={refresh.run}
+          isBusy={refresh.isPending}
+        />
+      </EmptyState>
+    );
   }
   return (
     <EmptyState icon={icon} title={title} message={message}>

@@ -31,6 +31,12 @@ export function useRestore() {
   return useAction(() => restorePurchases(session).catch(() => 'restoreFailed'));
 }
 
+/** Returns the action that asks the store for the entitlement again. */
+export function usePlanRefresh() {
+  const session = useSession();
+  return useAction(() => refreshEntitlement(session));
+}
+
 /** Returns the action that opens the store's subscription page. */
 export function useManageSubscription() {
   const session = useSession();

@@ -22,17 +22,19 @@ export function createDeregistrations({ services, stores }) {
       getTokens(listName).filter((other) => other !== token),
     );
 
-  async function sendErasure(token) {
-    // The server keeps pushing until it gets the deletion. A newer registration needs the pushes.
-    const isUnregistered = stores.alerts.getState().submittedInstallationToken === null;
-    const stopping = isUnregistered && pushGateway.stopPushes().catch(() => {});
-    await notificationServer.deleteRegistration(token).finally(() => stopping);
-    removeToken('pendingTokens', token);
+  async function sendErasures() {
+    for (const token of getTokens('pendingTokens')) {
+      // The server keeps pushing until it gets the deletion. A newer registration needs the pushes.
+      const isUnregistered = stores.alerts.getState().submittedInstallationToken === null;
+      const stopping = isUnregistered && pushGateway.stopPushes().catch(() => {});
+      await notificationServer.deleteRegistration(token).finally(() => stopping);
+      removeToken('pendingTokens', token);
+    }
   }
 
   function sendPending() {
     return mutex.runExclusive(async () => {
-      for (const token of getTokens('pendingTokens')) await sendErasure(token);
+      await sendErasures();
       for (const token of getTokens('suspendedTokens')) {
         await notificationServer.deleteRegistration(token, { keepHistory: true });
         removeToken('suspendedTokens', token);
@@ -46,10 +48,8 @@ export function createDeregistrations({ services, stores }) {
     mutex,
     /** Sends the queued deletions once, and rejects at the first failure. */
     sendPending,
-    /** Sends the queued erasure of `token`, which must precede a PUT. Call it with `mutex` held. */
-    async flushErasure(token) {
-      if (getTokens('pendingTokens').includes(token)) await sendErasure(token);
-    },
+    /** Call it with `mutex` held before a PUT, which would otherwise inherit the erased history. */
+    sendErasures,
     cancelSuspension: (token) => void removeToken('suspendedTokens', token),
     /** Queues the deletion of the key. The saved settings and the server's history stay. */
     suspend() {

@@ -50,8 +50,8 @@ export function createRegistration(session) {
     };
   }
 
-  async function submit(updateSettings) {
-    await deregistrations.flushErasure(installationToken);
+  async function submitSettings(updateSettings) {
+    await deregistrations.sendErasures();
     // An erasure unregisters the phone from the push service.
     if (stores.alerts.getState().submittedInstallationToken === null) cachedDevice = null;
     const inputs = await readInputs();
@@ -80,7 +80,8 @@ export function createRegistration(session) {
     if (applyRegistrationEvent(stores, 'accept', accepted)) recordStatus(registration);
   }
 
-  const save = (updateSettings) => deregistrations.mutex.runExclusive(() => submit(updateSettings));
+  const saveSettings = (updateSettings) =>
+    deregistrations.mutex.runExclusive(() => submitSettings(updateSettings));
 
   // A corrupt record would otherwise show alerts as off and leave the key on the server at sign-out.
   async function recoverCorruptRecord() {
@@ -106,21 +107,21 @@ export function createRegistration(session) {
       getState() === 'registered' &&
       isDeepEqual(inputs, alerts.registeredInputs) &&
       isDeepEqual(addLabels(alerts.savedSettings), alerts.savedSettings);
-    if (!isCurrent) return save();
+    if (!isCurrent) return saveSettings();
 
     const registration = await server.getRegistration();
     // A save or a deletion during the request makes its response obsolete.
     if (stores.alerts.getState() !== alerts) return;
     if (registration === null) applyRegistrationEvent(stores, 'invalidate');
     // The settings differ when the server accepted a PUT whose response was lost.
-    if (!isDeepEqual(registration?.alertSettings, alerts.savedSettings)) return save();
+    if (!isDeepEqual(registration?.alertSettings, alerts.savedSettings)) return saveSettings();
     if (registration.deliveryError !== 'invalid_token') return recordStatus(registration);
 
     // A PUT clears the delivery error, so repeating it for one token would hide the problem.
     cachedDevice = null;
     const { pushToken } = (await readInputs()).device;
     if (resubmittedPushTokens.has(pushToken)) return recordStatus(registration);
-    await save();
+    await saveSettings();
     resubmittedPushTokens.add(pushToken);
   }
 
@@ -146,7 +147,7 @@ export function createRegistration(session) {
      * It is called after earlier requests have finished, so concurrent changes all apply.
      * @type {(updateSettings?: (savedSettings: AlertSettings) => AlertSettings) => Promise<void>}
      */
-    save,
+    save: saveSettings,
     invalidatePushToken: () => void (cachedDevice = null),
     /** Makes the server's registration equal to the saved settings. Sends nothing without any. */
     async reconcile() {

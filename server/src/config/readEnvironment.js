@@ -38,20 +38,20 @@ function isStrongSecret(secret) {
 
 const splitList = (value) => value.split(',').map((item) => item.trim());
 
-const text = createValidator('a non-empty string', (value) => value !== '' && value);
-const postgresUrl = createValidator(
+const validateText = createValidator('a non-empty string', (value) => value !== '' && value);
+const validatePostgresUrl = createValidator(
   'a postgres:// URL',
   (value) => ['postgres:', 'postgresql:'].includes(new URL(value).protocol) && value,
 );
-const httpsUrl = createValidator(
+const validateHttpsUrl = createValidator(
   'an https:// URL',
   (value) => new URL(value).protocol === 'https:' && value,
 );
-const secretList = createValidator(
+const validateSecrets = createValidator(
   'comma-separated outputs of `openssl rand -base64 32`',
   (value) => splitList(value).every(isStrongSecret) && splitList(value),
 );
-const privateKeyFile = createValidator(
+const validatePrivateKeyFile = createValidator(
   'the path of a readable P-256 (prime256v1) .p8 key',
   (path) => {
     const key = createPrivateKey(readFileSync(path));
@@ -59,18 +59,21 @@ const privateKeyFile = createValidator(
     return isP256 && key.export({ type: 'pkcs8', format: 'pem' });
   },
 );
-const certificateFiles = createValidator('comma-separated paths of certificates', (paths) =>
+const validateCertificateFiles = createValidator('comma-separated paths of certificates', (paths) =>
   splitList(paths).map((path) => new X509Certificate(readFileSync(path)).toString()),
 );
-const serviceAccountFile = createValidator("the path of a service account's JSON key", (path) => {
-  const account = JSON.parse(readFileSync(path, 'utf8'));
-  createPrivateKey(account.private_key);
-  return Boolean(account.client_email && account.project_id) && account;
-});
+const validateServiceAccountFile = createValidator(
+  "the path of a service account's JSON key",
+  (path) => {
+    const account = JSON.parse(readFileSync(path, 'utf8'));
+    createPrivateKey(account.private_key);
+    return Boolean(account.client_email && account.project_id) && account;
+  },
+);
 
-export const DATABASE_VARIABLES = { DATABASE_URL: postgresUrl() };
+export const DATABASE_VARIABLES = { DATABASE_URL: validatePostgresUrl() };
 
-export const STORAGE_VARIABLES = { ...DATABASE_VARIABLES, ENCRYPTION_SECRETS: secretList() };
+export const STORAGE_VARIABLES = { ...DATABASE_VARIABLES, ENCRYPTION_SECRETS: validateSecrets() };
 
 export const SERVER_VARIABLES = {
   ...STORAGE_VARIABLES,
@@ -78,9 +81,9 @@ export const SERVER_VARIABLES = {
     default: DEFAULT_CONFIG.allowUndecryptableKeys,
     desc: 'true or false',
   }),
-  HOST: text({ default: DEFAULT_CONFIG.host }),
+  HOST: validateText({ default: DEFAULT_CONFIG.host }),
   PORT: createIntegerValidator(0, 65535, 8080),
-  METRICS_HOST: text({ default: DEFAULT_CONFIG.metricsHost }),
+  METRICS_HOST: validateText({ default: DEFAULT_CONFIG.metricsHost }),
   METRICS_PORT: createIntegerValidator(0, 65535, 9464),
   LOG_LEVEL: str({
     choices: ['debug', 'info', 'warn', 'error'],
@@ -94,25 +97,25 @@ export const SERVER_VARIABLES = {
   TRUSTED_PROXY_COUNT: createIntegerValidator(0, 10, DEFAULT_CONFIG.trustedProxyCount),
   REQUESTS_PER_MINUTE: createIntegerValidator(1, 1e6, DEFAULT_CONFIG.requestsPerMinute),
   REGISTRATIONS_PER_MINUTE: createIntegerValidator(1, 1e6, DEFAULT_CONFIG.registrationsPerMinute),
-  MARKETPLACE_URL: httpsUrl({ default: MARKETPLACE_ORIGIN }),
-  APP_ID: text({ default: 'com.rackyield.app' }),
-  PRODUCT_ID: text({ default: 'rackyield_premium_monthly' }),
-  APNS_TEAM_ID: text(),
-  APNS_KEY_ID: text(),
-  APNS_KEY_FILE: privateKeyFile(),
-  APNS_SANDBOX_KEY_ID: text({
+  MARKETPLACE_URL: validateHttpsUrl({ default: MARKETPLACE_ORIGIN }),
+  APP_ID: validateText({ default: 'com.rackyield.app' }),
+  PRODUCT_ID: validateText({ default: 'rackyield_premium_monthly' }),
+  APNS_TEAM_ID: validateText(),
+  APNS_KEY_ID: validateText(),
+  APNS_KEY_FILE: validatePrivateKeyFile(),
+  APNS_SANDBOX_KEY_ID: validateText({
     default: undefined,
     requiredWhen: (variables) => variables.APNS_SANDBOX_KEY_FILE !== undefined,
   }),
-  APNS_SANDBOX_KEY_FILE: privateKeyFile({
+  APNS_SANDBOX_KEY_FILE: validatePrivateKeyFile({
     default: undefined,
     requiredWhen: (variables) => variables.APNS_SANDBOX_KEY_ID !== undefined,
   }),
-  APP_STORE_ISSUER_ID: text(),
-  APP_STORE_KEY_ID: text(),
-  APP_STORE_KEY_FILE: privateKeyFile(),
-  APPLE_ROOT_CERTIFICATE_FILES: certificateFiles(),
-  GOOGLE_SERVICE_ACCOUNT_FILE: serviceAccountFile(),
+  APP_STORE_ISSUER_ID: validateText(),
+  APP_STORE_KEY_ID: validateText(),
+  APP_STORE_KEY_FILE: validatePrivateKeyFile(),
+  APPLE_ROOT_CERTIFICATE_FILES: validateCertificateFiles(),
+  GOOGLE_SERVICE_ACCOUNT_FILE: validateServiceAccountFile(),
 };
 
 /**

@@ -10,7 +10,7 @@ export { TEST_KEYS } from '../../../dev/fakes/testKeys';
 export { API_KEY, buildMachineRow, createTestServices };
 
 // React applies an update when `act` ends, and the effects of that update can start more work.
-const SETTLE_ROUND_COUNT = 4;
+const FLUSH_ROUND_COUNT = 4;
 const listenersByEmitter = new Map();
 let launchedServices;
 
@@ -24,8 +24,8 @@ function captureListeners(emitter) {
 }
 
 /** Runs the work that is due now: resolved promises, zero-delay timers and the renders they cause. */
-export async function settle() {
-  for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+export async function flushUpdates() {
+  for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
 }
@@ -33,13 +33,13 @@ export async function settle() {
 /** Makes a change outside the app, such as a fake's control, and lets the app react. */
 export async function applyChange(change) {
   await act(async () => void change());
-  await settle();
+  await flushUpdates();
 }
 
 /** Advances the clock and runs the timers on the way. */
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  await settle();
+  await flushUpdates();
 }
 
 /**
@@ -58,7 +58,7 @@ export async function launchApp(services) {
   await waitForListRateLimit();
   [AppState, Linking].forEach(captureListeners);
   render(<App services={{ ...services }} />);
-  await settle();
+  await flushUpdates();
 }
 
 /** Launches the app on new services and signs in. Takes the options of `createTestServices`. */
@@ -72,13 +72,13 @@ export async function launchSignedIn({ apiKey = API_KEY, ...options } = {}) {
 /** Presses the element with this role and accessible name. */
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await flushUpdates();
 }
 
 /** Replaces the text of the field with this label. */
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
+  await flushUpdates();
 }
 
 /** Enters a key in the form on screen and submits it. */
@@ -101,7 +101,7 @@ export function getMachineItem(name) {
 /** Taps a machine on the Fleet screen, then selects `sectionName` if it is given. */
 export async function openMachine(name, sectionName) {
   fireEvent.press(getMachineItem(name));
-  await settle();
+  await flushUpdates();
   if (sectionName) await press(sectionName, 'radio');
 }
 

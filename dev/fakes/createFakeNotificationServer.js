@@ -2,11 +2,12 @@ import { parseMachineList } from '@rackyield/core';
 import { createMemoryNotificationServer } from '../../frontend/demo/createMemoryNotificationServer.js';
 import { NotificationServerError } from '../../frontend/services/NotificationServerError.js';
 import { createCallGate } from './createCallGate.js';
+import { createRequestValidator } from './createRequestValidator.js';
 import { createSampleLog } from './createSampleLog.js';
 
 /**
  * Creates a `NotificationServer` for the app's tests: the in-memory server of Demo Mode, with
- * controls. The controls that read or seed a registration apply to the latest one.
+ * request validation and controls. The controls that read or seed a registration apply to the latest one.
  * @param {object} dependencies
  * @param {{ now: () => Date }} dependencies.clock
  * @param {{ emitMessage: (message: object) => void }} dependencies.pushGateway
@@ -19,17 +20,25 @@ export function createFakeNotificationServer({ clock, pushGateway, marketplace, 
   const failures = new Map();
   const uptimeDaysByMachineId = new Map();
   const sampleLog = createSampleLog();
+  const validateRequest = createRequestValidator();
   let seededProblems = null;
 
   const server = createMemoryNotificationServer({
     clock,
     deliverMessage: pushGateway.emitMessage,
-    fetchMachines: async (apiKey) =>
-      parseMachineList({ machines: marketplace.getMachineRows(apiKey) }, clock.now()),
+    async fetchMachines(apiKey) {
+      const code = findKeyErrorCode(marketplace.findAccount(apiKey));
+      if (code) throw new NotificationServerError({ code, status: 422 });
+      return parseMachineList({ machines: marketplace.getMachineRows(apiKey) }, clock.now());
+    },
     async isEntitled() {
       const { isStoreAvailable, entitlement } = billing.getState();
       if (isStoreAvailable) return entitlement.premium;
       throw new NotificationServerError({ code: 'store_unavailable', status: 503 });
+    },
+    eraseMachines(machineIds) {
+      for (const machineId of machineIds) uptimeDaysByMachineId.delete(machineId);
+      sampleLog.eraseMachines(machineIds);
     },
     listHistoryRows: sampleLog.listHistoryRows,
     getMonthlyUptime: (month) =>
@@ -60,6 +69,7 @@ export function createFakeNotificationServer({ clock, pushGateway, marketplace, 
       await gate.waitForRelease(methodName);
       const failure = failures.get(methodName) ?? failures.get('all');
       if (failure) throw new NotificationServerError(failure);
+      validateRequest(methodName, token, argument);
       return method(token, argument);
     },
   ];
@@ -99,4 +109,11 @@ export function createFakeNotificationServer({ clock, pushGateway, marketplace, 
       uptimeDaysByMachineId.set(String(machineId), completeDays);
     },
   };
+}
+
+// Reads the account directly: a request would count towards the app's rate limit and request log.
+function findKeyErrorCode(account) {
+  if (!account || account.isRevoked) return 'key_rejected';
+  if (account.requiresTwoFactor) return 'key_two_factor_required';
+  return account.permissions.includes('machine_read') ? null : 'key_missing_permission';
 }

@@ -39,6 +39,7 @@ const PROBLEM_KINDS = Object.keys(PROBLEM_FIELD_BUILDERS);
  */
 export function createAccountStore({ clock }) {
   const accounts = new Map();
+  const findAccount = (apiKey) => accounts.get(apiKey);
 
   function getAccount(apiKey) {
     if (!accounts.has(apiKey)) throw new RangeError(`No account has apiKey=${apiKey}`);
@@ -100,6 +101,7 @@ export function createAccountStore({ clock }) {
     addKey(apiKey, newApiKey) {
       accounts.set(newApiKey, { ...getAccount(apiKey), isRevoked: false });
     },
+    findAccount,
     revokeKey: (apiKey) => void Object.assign(getAccount(apiKey), { isRevoked: true }),
     restoreKey: (apiKey) => void Object.assign(getAccount(apiKey), { isRevoked: false }),
     isKeyRevoked: (apiKey) => getAccount(apiKey).isRevoked,
@@ -145,5 +147,5 @@ export function createAccountStore({ clock }) {
     },
   };
 
-  return { findAccount: (apiKey) => accounts.get(apiKey), controls };
+  return { findAccount, controls };
 }

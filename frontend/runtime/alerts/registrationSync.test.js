@@ -104,8 +104,8 @@ describe('registering again', () => {
   test('follows a new time zone', async () => {
     const runtime = await launchRegisteredRuntime();
     jest
-      .spyOn(Intl, 'DateTimeFormat')
-      .mockImplementation(() => ({ resolvedOptions: () => ({ timeZone: 'Pacific/Chatham' }) }));
+      .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+      .mockReturnValue({ timeZone: 'Pacific/Chatham' });
 
     await resumeRuntime();
 

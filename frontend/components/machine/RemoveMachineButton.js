@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Button from '@/components/ui/Button';
 import ConfirmationDialog from '@/components/ui/ConfirmationDialog';
-import { useRuntime } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
 import { removeAbsentMachine } from '@/runtime/fleet/removeAbsentMachine';
 
 /**
@@ -18,13 +18,13 @@ export default function RemoveMachineButton({
   ButtonComponent = Button,
   ...buttonProps
 }) {
-  const runtime = useRuntime();
+  const session = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function removeMachine() {
     setIsConfirming(false);
     onRemove?.();
-    removeAbsentMachine(runtime, machine.id);
+    removeAbsentMachine(session, machine.id);
   }
 
   return (

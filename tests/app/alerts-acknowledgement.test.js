@@ -10,6 +10,7 @@ import {
   openTab,
   press,
 } from '../support/app/driver';
+import { dropMachine } from '../support/app/fleet';
 import {
   getEventTitles,
   getProblemTitles,
@@ -63,6 +64,17 @@ describe('reminders', () => {
     const services = await launchInOutage([1, 3]);
 
     await tapLastPush(services);
+
+    expect(await countReminders(services)).toBe(0);
+  });
+
+  test('end when the machine is removed from Needs attention', async () => {
+    const services = await launchInOutage();
+    await dropMachine(services, 1);
+    await openAttention();
+
+    await press('Remove rig-1');
+    await press('Yes, remove');
 
     expect(await countReminders(services)).toBe(0);
   });

@@ -7,7 +7,8 @@ import { readCount, readId, readMoney } from './fields.js';
  * @property {string} storage
  * @property {string} upload
  * @property {string} download
- * @property {string} adjustment Service-level adjustment; can be negative.
+ * @property {string} serviceLevel The whole income of service-level rentals, none of which is in
+ *   `gpu`. Negative after a correction.
  */
 
 /**
@@ -62,6 +63,6 @@ function parseAmounts(row) {
     storage: readAmount('sto_earn'),
     upload: readAmount('bwu_earn'),
     download: readAmount('bwd_earn'),
-    adjustment: readAmount('sla_earn'),
+    serviceLevel: readAmount('sla_earn'),
   };
 }

@@ -4,7 +4,13 @@ import fc from 'fast-check';
 import { parseEarnings } from './parseEarnings.js';
 
 const AMOUNTS = { gpu_earn: 12.5, sto_earn: 0.1 + 0.2, bwu_earn: 0.04, bwd_earn: 0.06 };
-const EXPECTED = { gpu: '12.5', storage: '0.3', upload: '0.04', download: '0.06', adjustment: '0' };
+const EXPECTED = {
+  gpu: '12.5',
+  storage: '0.3',
+  upload: '0.04',
+  download: '0.06',
+  serviceLevel: '0',
+};
 const BODY = {
   current: { balance: 88.2, credit: 5 },
   per_machine: [{ machine_id: 512, ...AMOUNTS }],
@@ -50,8 +56,8 @@ test('an omitted balance is null', () => {
   assert.equal(parseEarnings({ ...BODY, current: undefined }).balance, null);
 });
 
-test('an adjustment can be negative', () => {
-  assert.equal(parseMachineRow({ sla_earn: -1.75 }).adjustment, '-1.75');
+test('service-level income can be negative', () => {
+  assert.equal(parseMachineRow({ sla_earn: -1.75 }).serviceLevel, '-1.75');
 });
 
 test('a null amount is zero', () => {

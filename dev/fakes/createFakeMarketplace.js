@@ -7,6 +7,7 @@ import { createCallGate } from './createCallGate.js';
 import { BUILT_IN_ACCOUNTS } from './marketplace/accounts.js';
 import { createAccountStore } from './marketplace/createAccountStore.js';
 import { createMachineLister } from './marketplace/createMachineLister.js';
+import { buildInvoicesResponse } from './marketplace/invoices.js';
 import {
   buildErrorResponse,
   buildPermissionResponse,
@@ -31,6 +32,12 @@ const ENDPOINTS = [
     path: '/api/v0/users/me/machine-earnings/',
     permission: 'billing_read',
     minIntervalMs: 2 * SECOND_MS,
+  },
+  {
+    name: 'invoices',
+    path: '/api/v1/invoices/',
+    permission: 'billing_read',
+    minIntervalMs: 3 * SECOND_MS,
   },
   {
     name: 'marketHistory',
@@ -61,7 +68,7 @@ const PERSONAL_FIELDS = {
 
 /**
  * Creates a marketplace with the accounts of `TEST_KEYS`. It has the account controls of
- * `createAccountStore` too. An endpoint name is `machines`, `earnings`, `metrics` or `all`.
+ * `createAccountStore` too. An endpoint name is one of `ENDPOINT_NAMES`, or `all`.
  * @param {{ clock: { now: () => Date } }} dependencies
  */
 export function createFakeMarketplace({ clock }) {
@@ -128,6 +135,7 @@ export function createFakeMarketplace({ clock }) {
       return buildPermissionResponse(`${endpoint.permission} permission group`);
     }
     if (endpoint.name === 'earnings') return buildEarningsResponse(account, query);
+    if (endpoint.name === 'invoices') return buildInvoicesResponse(account, query, clock.now());
     if (endpoint.name === 'marketHistory') return buildMarketHistoryResponse(query);
     if (endpoint.name === 'metrics') return buildResponse(200, SAMPLE_MARKET_METRICS_BODY);
     const rows = controls.getMachineRows(apiKey);

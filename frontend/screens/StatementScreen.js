@@ -5,12 +5,12 @@ import ScreenHeader from '@/components/ui/ScreenHeader';
 import { useIsPremium } from '@/hooks/app/useRuntime';
 
 /** Exports the earnings of a period as PDF or CSV. */
-export default function StatementScreen() {
+export default function StatementScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader hasBackButton title="Export statement" subtitle="Days end at midnight UTC" />
       {useIsPremium() ? (
-        <StatementForm />
+        <StatementForm initialRange={route.params?.range} />
       ) : (
         <LockedFeature
           icon="document-text"

@@ -17,7 +17,7 @@ body {
   font: 11px/15px -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
   font-variant-numeric: tabular-nums;
 }
-h1, p { margin: 0; }
+h1, h2, p { margin: 0; }
 .page { max-width: 794px; margin: 0 auto; padding: 52px 52px 0; }
 .page + .page { page-break-before: always; break-before: page; }
 .muted, footer { color: ${secondaryText}; }
@@ -37,28 +37,32 @@ header p { text-align: right; }
 .brand rect:first-child { fill: ${freeSlot}; }
 
 h1 { font-size: 24px; line-height: 30px; letter-spacing: -0.5px; }
+.business { margin-top: 10px; overflow-wrap: anywhere; }
+.business b { font-size: 13px; }
 .facts { display: flex; justify-content: space-between; margin: 14px 0 18px; }
 .facts b { display: block; font-size: 12px; line-height: 18px; }
-.tiles { display: flex; margin-bottom: 20px; }
+.tiles { display: flex; margin-bottom: 8px; }
 .tile { flex: 1 1 auto; padding: 11px 12px; border: 1px solid ${border}; border-radius: 8px; }
 .tile + .tile { margin-left: 8px; }
 .tile b { display: block; font-size: 15px; line-height: 22px; white-space: nowrap; }
 .tile:last-child { border-color: ${tints.accent.border}; background: ${tints.accent.fill}; color: ${accent}; }
 
+h2 { padding: 9px 0 3px; font-size: 12px; }
 table { width: 100%; border-collapse: collapse; }
 tr { height: 27px; page-break-inside: avoid; break-inside: avoid; }
 th, td { padding: 0 8px; border-bottom: 1px solid ${border}; text-align: right; white-space: nowrap; }
 th { width: 13%; background: ${page}; }
 th:nth-child(-n + 2), td:nth-child(-n + 2) { text-align: left; }
 th:first-child { width: auto; }
-th:nth-child(2) { width: 8%; }
+.machines th:nth-child(2) { width: 8%; }
+.payouts th { width: 20%; }
 td:last-child { font-weight: 700; }
 .name {
   display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden;
   line-height: 12px; white-space: normal; word-break: break-all;
 }
 .totals td { border-top: 2px solid ${text}; background: ${page}; font-weight: 700; }
-td.empty { height: 54px; font-weight: 400; text-align: center; }
+td.empty { font-weight: 400; text-align: center; }
 
 footer { margin-top: 16px; font-size: 9px; line-height: 13px; }
 `;

@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { press } from '../support/app/driver';
 import {
+  advanceRequests,
   getHtmlTotals,
   getSection,
   launchWithEarnings,
   openDashboard,
+  selectPeriod,
 } from '../support/app/earnings';
 
 async function exportCurrentMonth() {
   await press('Export PDF');
+  await advanceRequests(1);
   await press('Share PDF');
 }
 
@@ -30,6 +33,7 @@ test('exporting the current month shares a PDF with both machines', async () => 
 test('the totals of the PDF equal those of the dashboard', async () => {
   const { documents } = await launchWithEarnings();
   await openDashboard();
+  await selectPeriod('Month');
   expect(getSection('total-row')).toHaveTextContent(
     'Total$143.75GPU $128.00Storage $12.00Bandwidth $3.75',
   );

@@ -24,7 +24,8 @@ describe('period', () => {
   });
 
   test('export is disabled until the totals of the new period arrive', async () => {
-    await launchAtStatement();
+    const { fakeMarketplace } = await launchAtStatement();
+    fakeMarketplace.holdResponses('earnings');
 
     await press('Last month', 'radio');
 
@@ -32,7 +33,7 @@ describe('period', () => {
     expect(getButton('Share PDF')).toBeDisabled();
   });
 
-  test('only the last of several quick choices is requested', async () => {
+  test('of several quick choices, only the first and the last are requested', async () => {
     const { fakeMarketplace } = await launchAtStatement();
 
     await press('Last month', 'radio');
@@ -41,7 +42,7 @@ describe('period', () => {
     await advanceRequests(3);
 
     expect(getTotals()).toHaveTextContent(/^Earned\$1,000\.00/);
-    expect(fakeMarketplace.getRequests('earnings')).toHaveLength(1);
+    expect(fakeMarketplace.getRequests('earnings')).toHaveLength(2);
   });
 
   test('changing a date makes a custom range', async () => {

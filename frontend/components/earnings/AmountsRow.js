@@ -1,29 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
-import { listComponents } from '@/domain/earnings/earnings';
 import { formatMoney } from '@/domain/app/formatNumber';
+import { COMPONENTS } from '@/domain/earnings/earnings';
+import { formatChange } from '@/domain/earnings/periods';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 /**
- * A name and a total over the total's components.
- * @param {{ name: string, amounts: import('@/domain/earnings/earnings').Amounts, onPress?: () => void, testID?: string }} props
+ * A name, a change and a total over the total's components, which align from row to row.
+ * @param {object} props
+ * @param {string} props.name
+ * @param {import('@/domain/earnings/earnings').Amounts} props.amounts
+ * @param {number | null} [props.changePercent]
+ * @param {() => void} [props.onPress]
+ * @param {string} props.testID
  */
-export default function AmountsRow({ name, amounts, onPress, testID }) {
+export default function AmountsRow({ name, amounts, changePercent = null, onPress, testID }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible testID={testID} onPress={onPress} style={styles.row}>
-      <View style={layout.row}>
+      <View style={[layout.row, styles.headline]}>
         <AppText variant="label" numberOfLines={2} style={layout.fill}>
           {name}
         </AppText>
-        <AppText variant="value">{formatMoney(amounts.total)}</AppText>
+        {changePercent !== null && (
+          <AppText variant="footnote">{formatChange(changePercent)}</AppText>
+        )}
+        <AppText variant="value" style={styles.total}>
+          {formatMoney(amounts.total)}
+        </AppText>
       </View>
-      <View style={[layout.spread, styles.components]}>
-        {listComponents(amounts).map(({ label, amount }) => (
-          <AppText key={label} variant="footnote">
-            {label} {formatMoney(amount)}
+      <View style={styles.components}>
+        {COMPONENTS.map((component) => (
+          <AppText key={component.name} variant="footnote" style={styles[component.name]}>
+            {component.label} {formatMoney(amounts[component.name])}
           </AppText>
         ))}
       </View>
@@ -33,5 +44,10 @@ export default function AmountsRow({ name, amounts, onPress, testID }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md, gap: space.xs },
-  components: { columnGap: space.sm },
+  headline: { gap: space.sm },
+  total: { minWidth: 84, textAlign: 'right' },
+  components: { flexDirection: 'row', gap: space.xs },
+  gpu: { flex: 30 },
+  storage: { flex: 33 },
+  bandwidth: { flex: 37, textAlign: 'right' },
 });

@@ -1,63 +1,51 @@
+/** @import { ReportResult } from '@/hooks/earnings/useEarnings' */
 import { View } from 'react-native';
-import Age from '@/components/ui/Age';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Divider from '@/components/ui/Divider';
+import { getTodayEarnings } from '@/domain/earnings/summary';
+import { useCurrentDay } from '@/hooks/app/useCurrentDay';
 import { layout } from '@/styles/layout';
+import DatedStat from './DatedStat';
+import FigureAge from './FigureAge';
 import SectionFigure from './SectionFigure';
 
-function SummaryStat({ label, amount, error, color, testID }) {
-  return (
-    <View accessible testID={testID} style={{ gap: 2 }}>
-      <AppText variant="footnote">{label}</AppText>
-      <SectionFigure amount={amount} isLoading={!amount && !error} color={color} />
-    </View>
-  );
-}
+const getTotalProps = ({ report, error }) => ({
+  amount: report?.totals.total,
+  fetchedAt: report?.fetchedAt,
+  error,
+});
 
 /**
  * The balance over today's, this month's and the all-time total.
- * @param {ReturnType<typeof import('@/hooks/earnings/useEarningsDashboard').useEarningsDashboard>} props
+ * @param {Record<'recent' | 'month' | 'allTime', ReportResult>} props
  */
 export default function BalanceCard({ recent, month, allTime }) {
+  const today = getTodayEarnings({ recent: recent.report, month: month.report }, useCurrentDay());
   return (
     <Card>
       <View accessible testID="earnings-balance">
         <View style={layout.spread}>
           <AppText variant="overline">Balance</AppText>
-          {recent.value && (
-            <AppText variant="footnote">
-              Updated <Age time={recent.value.fetchedAt} />
-            </AppText>
-          )}
+          <FigureAge fetchedAt={recent.report?.fetchedAt} />
         </View>
         <SectionFigure
           variant="hero"
-          amount={recent.value?.balance}
-          isLoading={!recent.value && !recent.error}
+          amount={recent.report?.balance}
+          isLoading={!recent.report && !recent.error}
         />
       </View>
       <Divider />
       <View style={layout.spread}>
-        <SummaryStat
+        <DatedStat
           testID="earnings-today"
           label="Today"
           color="accent"
-          amount={recent.value?.today}
           error={recent.error}
+          {...today}
         />
-        <SummaryStat
-          testID="earnings-month"
-          label="Month to date"
-          amount={month.value?.totals.total}
-          error={month.error}
-        />
-        <SummaryStat
-          testID="earnings-all-time"
-          label="All time"
-          amount={allTime.value}
-          error={allTime.error}
-        />
+        <DatedStat testID="earnings-month" label="Month to date" {...getTotalProps(month)} />
+        <DatedStat testID="earnings-all-time" label="All time" {...getTotalProps(allTime)} />
       </View>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
-import { listComponents } from '@/domain/earnings/earnings';
+import { COMPONENTS } from '@/domain/earnings/earnings';
 import { formatMoney } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
@@ -9,8 +9,7 @@ import { radii } from '@/styles/tokens';
 const COMPONENT_COLORS = {
   gpu: 'rentedSlot',
   storage: 'info',
-  bandwidth: 'warning',
-  adjustment: 'slotOutline',
+  bandwidth: 'secondaryText',
 };
 
 /**
@@ -19,7 +18,10 @@ const COMPONENT_COLORS = {
  */
 export default function ComponentBreakdown({ amounts }) {
   const theme = useTheme();
-  const components = listComponents(amounts);
+  const components = COMPONENTS.map((component) => ({
+    ...component,
+    amount: amounts[component.name],
+  }));
   const segments = components.filter(({ amount }) => Number(amount) > 0);
   const getFill = (name) => ({ backgroundColor: theme[COMPONENT_COLORS[name]] });
   return (

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Age from '@/components/ui/Age';
-import AppText from '@/components/ui/AppText';
 import ListRow from '@/components/ui/ListRow';
 import RowGroup from '@/components/ui/RowGroup';
 import { ZERO_AMOUNTS } from '@/domain/earnings/earnings';
-import { describeMarketplaceError } from '@/domain/app/marketplaceFailure';
-import { useIsBillingScopeMissing, useMonthEarnings } from '@/hooks/earnings/useEarnings';
+import { describeBillingError } from '@/domain/earnings/earningsFailure';
+import { useIsBillingScopeMissing, usePeriodReport } from '@/hooks/earnings/useEarnings';
 import { useIsPremium } from '@/hooks/app/useRuntime';
+import FigureAge from './FigureAge';
 import TotalCard from './TotalCard';
 
 const TITLE = 'Earned this month';
@@ -27,7 +26,7 @@ function LinkCard({ routeName, ...rowProps }) {
 export default function MachineEarningsCard({ machine }) {
   const isPremium = useIsPremium();
   const isBillingScopeMissing = useIsBillingScopeMissing();
-  const { table, error } = useMonthEarnings();
+  const { report, error, isStale } = usePeriodReport({ name: 'month' });
   if (!isPremium) {
     const caption = 'See GPU, storage and bandwidth earnings with Premium';
     return <LinkCard routeName="Paywall" icon="lock-closed" tone="accent" caption={caption} />;
@@ -36,19 +35,24 @@ export default function MachineEarningsCard({ machine }) {
     const caption = 'Needs a key with billing read permission';
     return <LinkCard routeName="ReplaceKey" icon="key" tone="warning" caption={caption} />;
   }
-  const failureTitle = error && describeMarketplaceError(error).title;
+  // The marketplace can omit a machine that earned nothing, but an old report can also be from
+  // before the machine was added.
+  const row = report?.byMachine.find(({ machineId }) => machineId === machine.id);
+  const amounts = row ?? (report && !isStale && !error ? ZERO_AMOUNTS : null);
+  const failureTitle = error && describeBillingError(error).title;
   return (
     <TotalCard
       testID="machine-earnings"
       title={TITLE}
-      amounts={table && (table.rows.find((row) => row.machineId === machine.id) ?? ZERO_AMOUNTS)}
+      amounts={amounts}
       error={error}
       failureText={`${failureTitle}. Earnings will load at the next try.`}
     >
-      {table && error && (
-        <AppText variant="footnote">
-          {failureTitle} · updated <Age time={table.fetchedAt} />
-        </AppText>
+      {amounts && (
+        <FigureAge
+          fetchedAt={report.fetchedAt}
+          prefix={failureTitle ? `${failureTitle} · updated ` : undefined}
+        />
       )}
     </TotalCard>
   );

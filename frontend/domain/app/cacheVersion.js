@@ -1,4 +1,5 @@
 import { parseMachineList } from '@rackyield/core';
+import { upgradeReport } from '@/domain/earnings/upgradeReport';
 
 /** Increment it when the data of a persisted query changes shape after a release. */
 export const CACHE_VERSION = '2';
@@ -13,9 +14,9 @@ const keepData = (data) => data;
 // By query key. A response without an entry is discarded and requested again.
 const VERSION_1_MIGRATIONS = {
   machines: addMissingMachineFields,
-  'earnings,recent': keepData,
-  'earnings,month': keepData,
-  'earnings,history': keepData,
+  'earnings,recent': upgradeReport,
+  'earnings,month': upgradeReport,
+  'earnings,history': upgradeReport,
   'events,saved': keepData,
   problems: (problems) => ({ problems, outages: [] }),
   uptimeImport: keepData,

@@ -1,7 +1,6 @@
 import { DAY_MS, getDayNumber, getUtcDate } from '@rackyield/core';
 import { addMonths } from './calendar';
 
-const RECENT_DAY_COUNT = 30;
 /** The marketplace has no earnings before this date. */
 export const FIRST_EARNINGS_DATE = '2018-01-01';
 
@@ -20,7 +19,7 @@ export function getDateOfDay(dayNumber) {
 }
 
 /**
- * Converts `YYYY-MM-DD` to a day number.
+ * Converts `YYYY-MM-DD` or an ISO 8601 timestamp to a day number.
  * @param {string} date
  * @returns {number}
  */
@@ -47,12 +46,49 @@ export function getMonthStartDay(month) {
 }
 
 /**
- * Returns the 30 days that end on `currentDay`.
- * @param {number} currentDay
+ * Returns the number of days in `range`.
+ * @param {DayRange} range
+ * @returns {number}
+ */
+export function countDays({ startDay, endDay }) {
+  return endDay - startDay + 1;
+}
+
+/**
+ * Returns the `dayCount` days that end on `endDay`.
+ * @param {number} endDay
+ * @param {number} dayCount
  * @returns {DayRange}
  */
-export function getRecentRange(currentDay) {
-  return { startDay: currentDay - RECENT_DAY_COUNT + 1, endDay: currentDay };
+export function getTrailingRange(endDay, dayCount) {
+  return { startDay: endDay - dayCount + 1, endDay };
+}
+
+/**
+ * Returns the last `dayCount` days that have ended, which excludes `currentDay`.
+ * @param {number} currentDay
+ * @param {number} dayCount
+ * @returns {DayRange}
+ */
+export function getCompleteDaysRange(currentDay, dayCount) {
+  return getTrailingRange(currentDay - 1, dayCount);
+}
+
+/**
+ * Returns a calendar month, quarter or year, cut off after `currentDay`.
+ * @param {number} currentDay
+ * @param {{ monthCount: 1 | 3 | 12, offset: number }} period `offset` is 0 for the current period
+ *   and -1 for the one before.
+ * @returns {DayRange}
+ */
+export function getCalendarRange(currentDay, { monthCount, offset }) {
+  const currentMonth = getMonthOfDay(currentDay);
+  const elapsedMonthCount = (Number(currentMonth.slice(5)) - 1) % monthCount;
+  const startMonth = addMonths(currentMonth, offset * monthCount - elapsedMonthCount);
+  return {
+    startDay: getMonthStartDay(startMonth),
+    endDay: Math.min(getMonthStartDay(addMonths(startMonth, monthCount)) - 1, currentDay),
+  };
 }
 
 /**
@@ -99,6 +135,27 @@ export function splitByYear(range) {
  */
 export function splitByMonth(range) {
   return splitAtMonths(range, (month) => addMonths(month, 1));
+}
+
+/**
+ * Splits `range` into single days.
+ * @param {DayRange} range
+ * @returns {DayRange[]}
+ */
+export function splitByDay(range) {
+  return Array.from({ length: countDays(range) }, (_, index) =>
+    getTrailingRange(range.startDay + index, 1),
+  );
+}
+
+/**
+ * Reports whether `range` contains `dayNumber`.
+ * @param {DayRange} range
+ * @param {number} dayNumber
+ * @returns {boolean}
+ */
+export function containsDay({ startDay, endDay }, dayNumber) {
+  return dayNumber >= startDay && dayNumber <= endDay;
 }
 
 /**

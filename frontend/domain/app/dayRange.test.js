@@ -1,9 +1,9 @@
 import {
+  getCompleteDaysRange,
   getDateOfDay,
   getDayOfDate,
   getHistoryRange,
   getMonthToDateRange,
-  getRecentRange,
   splitByYear,
 } from './dayRange';
 
@@ -14,7 +14,7 @@ test('2025-11-07 is day 20399', () => {
 });
 
 test.each([
-  ['getRecentRange', getRecentRange, ['2028-02-01', '2028-03-01']],
+  ['getCompleteDaysRange', (day) => getCompleteDaysRange(day, 7), ['2028-02-23', '2028-02-29']],
   ['getMonthToDateRange', getMonthToDateRange, ['2028-03-01', '2028-03-01']],
   ['getHistoryRange', getHistoryRange, ['2018-01-01', '2028-02-29']],
 ])('%s accounts for the leap day on March 1, 2028', (_name, getRange, expected) => {

@@ -1,59 +1,55 @@
-import Papa from 'papaparse';
+/** @import { TableRow } from '@/domain/earnings/earningsTable' */
 import { getDateOfDay } from '@/domain/app/dayRange';
-import { COMPONENTS } from '@/domain/earnings/earnings';
 
 /**
- * @typedef {object} StatementDetails
- * @property {import('@/domain/app/dayRange').DayRange} range
- * @property {string} fetchedAt When the marketplace reported the amounts.
+ * Whom a statement is for. Each field is empty until the user enters it.
+ * @typedef {{ name: string, address: string, taxNumber: string }} BusinessDetails
+ */
+
+/**
+ * @typedef {object} Statement
+ * @property {import('@/domain/earnings/report').Report} report
+ * @property {TableRow[]} machineRows
+ * @property {TableRow[]} siteRows
+ * @property {import('@/domain/payouts/payouts').PayoutList | null} payoutList Null if it could not
+ *   be loaded.
+ * @property {BusinessDetails} business
  * @property {boolean} isSample Whether the amounts come from Demo Mode.
  */
 
-/** @typedef {import('@/domain/earnings/earnings').EarningsTable & StatementDetails} Statement */
+/** The limits keep the details within their space on the first page. */
+export const BUSINESS_FIELD_LENGTHS = { name: 80, address: 200, taxNumber: 40 };
 
-// A spreadsheet evaluates a cell that starts with one of these. Papa's `escapeFormulae` applies to
-// every column, so it would turn negative amounts into text too.
-const FORMULA_PATTERN = /^\s*[=+\-@]/;
+/** The files that a statement can be exported as. */
+export const STATEMENT_FILES = {
+  pdf: { format: 'pdf', nameSuffix: '' },
+  machineCsv: { format: 'csv', nameSuffix: '' },
+  dailyCsv: { format: 'csv', nameSuffix: '-by-day' },
+  siteCsv: { format: 'csv', nameSuffix: '-by-site' },
+};
 
 /**
  * Returns a name such as `Rackyield-statement-2026-11-01-to-2026-11-18.pdf`.
  * @param {Statement} statement
- * @param {'pdf' | 'csv'} format
+ * @param {keyof typeof STATEMENT_FILES} fileKind
  * @returns {string}
  */
-export function getStatementFileName({ range, isSample }, format) {
-  const period = [range.startDay, range.endDay].map(getDateOfDay).join('-to-');
-  return `Rackyield-${isSample ? 'sample-' : ''}statement-${period}.${format}`;
+export function getStatementFileName({ report, isSample }, fileKind) {
+  const { format, nameSuffix } = STATEMENT_FILES[fileKind];
+  const period = [report.startDay, report.endDay].map(getDateOfDay).join('-to-');
+  return `Rackyield-${isSample ? 'sample-' : ''}statement-${period}${nameSuffix}.${format}`;
 }
 
 /**
- * Returns the statement as CSV: a header, a row per machine and a total row. The byte order mark
- * makes Excel read it as UTF-8.
- * @param {Statement} statement
- * @returns {string}
+ * Returns the details that the user entered, each on one line and without surrounding spaces.
+ * @param {BusinessDetails} business
+ * @returns {BusinessDetails}
  */
-export function buildStatementCsv({ rows, totals, range }) {
-  const amountColumns = [...COMPONENTS, { name: 'total', label: 'Total' }];
-  const dates = [range.startDay, range.endDay].map(getDateOfDay);
-  const listCells = (row) => [
-    FORMULA_PATTERN.test(row.name) ? `'${row.name}` : row.name,
-    row.machineId,
-    ...dates,
-    ...amountColumns.map(({ name }) => row[name]),
-  ];
-  const csv = Papa.unparse(
-    {
-      fields: [
-        'Machine',
-        'Machine ID',
-        'From (UTC)',
-        'To (UTC)',
-        ...amountColumns.map(({ label }) => `${label} (USD)`),
-      ],
-      data: [...rows, { ...totals, name: 'Total', machineId: '' }].map(listCells),
-    },
-    // A quoted name stays one cell where a spreadsheet also splits on semicolons or tabs.
-    { quotes: [true] },
-  );
-  return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
+export function normalizeBusinessDetails({ name, address, taxNumber }) {
+  const addressLines = address.split(/[\n,]/).map((line) => line.trim());
+  return {
+    name: name.trim(),
+    address: addressLines.filter(Boolean).join(', '),
+    taxNumber: taxNumber.trim(),
+  };
 }

@@ -1,25 +1,44 @@
 /** @import { Statement } from './statement' */
-import { getDayNumber } from '@rackyield/core';
 import escapeHtml from 'escape-html';
 import { STATEMENT_CSS } from '@/styles/statementStyles';
-import { getVisibleComponents } from '@/domain/earnings/earnings';
+import { countDays } from '@/domain/app/dayRange';
 import { formatMoney, formatQuantity } from '@/domain/app/formatNumber';
 import { formatDateWithYear } from '@/domain/app/formatTime';
-import { countDays, formatPeriod } from './statementPeriod';
+import { AMOUNT_COLUMNS } from '@/domain/earnings/earnings';
+import { isComplete } from '@/domain/earnings/freshness';
+import { normalizeBusinessDetails } from './statement';
+import { formatPeriod } from './statementPeriod';
+import { listStatementTables } from './statementTables';
 
-// The iOS print engine does not repeat a table's header, so each page gets its own table. These
-// counts leave room for the total and the notes on iOS, whose A4 page holds the fewest CSS pixels.
-const FIRST_PAGE_ROW_COUNT = 20;
-const PAGE_ROW_COUNT = 28;
+// The iOS print engine does not repeat a table's header, so each page gets its own tables. Heights
+// are in table rows, and leave room for the notes on iOS, whose A4 page holds the fewest CSS pixels.
+const PAGE_HEIGHT = 30;
+const SUMMARY_HEIGHT = 8;
+const BUSINESS_HEIGHT = 3;
+// A table's title, its header and its total.
+const TABLE_FRAME_HEIGHT = 3;
 
 const LOGO = `<svg width="24" height="24" viewBox="0 0 100 100" aria-hidden="true">
 <rect width="44" height="44" rx="12"/><rect x="56" width="44" height="44" rx="12"/>
 <rect y="56" width="44" height="44" rx="12"/><rect x="56" y="56" width="44" height="44" rx="12"/></svg>`;
 
-function splitIntoPages(rows) {
-  const pages = [rows.slice(0, FIRST_PAGE_ROW_COUNT)];
-  for (let index = FIRST_PAGE_ROW_COUNT; index < rows.length; index += PAGE_ROW_COUNT) {
-    pages.push(rows.slice(index, index + PAGE_ROW_COUNT));
+// Returns the HTML of the tables on each page.
+function paginateTables(tables, firstPageHeight) {
+  const pages = [[]];
+  let remainingHeight = firstPageHeight;
+  for (const table of tables) {
+    let startIndex = 0;
+    while (startIndex < table.rows.length) {
+      if (remainingHeight <= TABLE_FRAME_HEIGHT) {
+        pages.push([]);
+        remainingHeight = PAGE_HEIGHT;
+      }
+      const rows = table.rows.slice(startIndex, startIndex + remainingHeight - TABLE_FRAME_HEIGHT);
+      startIndex += rows.length;
+      remainingHeight -= rows.length + TABLE_FRAME_HEIGHT;
+      const isLastPart = startIndex === table.rows.length;
+      pages.at(-1).push(renderTable(table, isLastPart ? [...rows, table.totalRow] : rows));
+    }
   }
   return pages;
 }
@@ -29,45 +48,57 @@ function formatUtcTime(time) {
   return `${formatDateWithYear(timestamp.slice(0, 10))}, ${timestamp.slice(11, 16)} UTC`;
 }
 
-function renderHeader({ range, isSample }, pageNumber, pageCount) {
+function renderHeader({ report, isSample }, pageNumber, pageCount) {
   const sampleNote = isSample ? '<span class="sample">Sample data</span> · ' : '';
   return `<header><div class="brand">${LOGO}Rackyield</div>
-<p><b>${formatPeriod(range)}</b><br><span class="muted">${sampleNote}Page ${pageNumber} of ${pageCount}</span></p></header>`;
+<p><b>${formatPeriod(report)}</b><br><span class="muted">${sampleNote}Page ${pageNumber} of ${pageCount}</span></p></header>`;
 }
 
-function renderSummary({ range, rows, totals }, columns, generatedAt) {
+function renderBusiness(business) {
+  const { name, address, taxNumber } = normalizeBusinessDetails(business);
+  const lines = [
+    name && `<b>${escapeHtml(name)}</b>`,
+    escapeHtml(address),
+    taxNumber && `Tax number ${escapeHtml(taxNumber)}`,
+  ].filter(Boolean);
+  return lines.length > 0 ? `<p class="business">${lines.join('<br>')}</p>` : '';
+}
+
+function renderSummary({ report, machineRows, business }, generatedAt) {
   const renderValue = (label, value) => `<span class="label">${label}</span><b>${value}</b>`;
   const facts = [
-    renderValue('Period (UTC)', formatPeriod(range)),
-    renderValue('Days', countDays(range)),
-    renderValue('Machines', formatQuantity(rows.length)),
+    renderValue('Period (UTC)', formatPeriod(report)),
+    renderValue('Days', countDays(report)),
+    renderValue('Machines', formatQuantity(machineRows.length)),
     renderValue('Currency', 'USD'),
     renderValue('Generated', formatUtcTime(generatedAt)),
   ];
-  const tiles = columns.map(({ name, label }) => renderValue(label, formatMoney(totals[name])));
-  return `<h1>Earnings statement</h1><p class="muted">GPU hosting on Vast.ai</p>
+  const tiles = AMOUNT_COLUMNS.map(({ name, label }) =>
+    renderValue(label, formatMoney(report.totals[name])),
+  );
+  return `<h1>Earnings statement</h1><p class="muted">GPU hosting on Vast.ai</p>${renderBusiness(business)}
 <div class="facts">${facts.map((fact) => `<p>${fact}</p>`).join('')}</div>
 <div class="tiles">${tiles.map((tile) => `<p class="tile">${tile}</p>`).join('')}</div>`;
 }
 
-function renderTable(rows, totals, columns) {
-  const renderAmounts = (amounts) =>
-    columns.map(({ name }) => `<td>${formatMoney(amounts[name])}</td>`).join('');
-  const renderRow = (row) =>
-    `<tr><td><div class="name">${escapeHtml(row.name)}</div></td><td class="muted">${escapeHtml(row.machineId)}</td>${renderAmounts(row)}</tr>`;
-  const headings = ['Machine', 'ID', ...columns.map(({ label }) => label)];
-  const emptyRow = `<tr><td class="empty muted" colspan="${headings.length}">No earnings in this period</td></tr>`;
-  return `<table><thead><tr>${headings.map((heading) => `<th>${heading}</th>`).join('')}</tr></thead>
-<tbody>${rows.map(renderRow).join('\n') || emptyRow}
-${totals ? `<tr class="totals"><td>Total</td><td></td>${renderAmounts(totals)}</tr>` : ''}</tbody></table>`;
+function renderTable({ title, className, headings }, rows) {
+  return `<h2>${title}</h2><table class="${className}"><thead><tr>${headings.map((heading) => `<th>${heading}</th>`).join('')}</tr></thead>
+<tbody>${rows.join('\n')}</tbody></table>`;
 }
 
-function renderNotes({ range, fetchedAt }) {
-  const isIncomplete = range.endDay >= getDayNumber(new Date(fetchedAt));
-  return `<footer><p>Amounts as reported by Vast.ai on ${formatUtcTime(fetchedAt)}.
-${isIncomplete ? 'The last day of the period had not ended.' : ''}
-Days end at midnight UTC. Each amount is rounded to the cent before it is added.</p>
-<p>This statement shows earnings, not payouts, and is not an invoice. Rackyield is not affiliated with Vast.ai.</p></footer>`;
+function describeSource(subject, datedRange) {
+  const source = `${subject} as reported by Vast.ai on ${formatUtcTime(datedRange.fetchedAt)}`;
+  return isComplete(datedRange) ? `${source}.` : `${source}, when the period had not ended.`;
+}
+
+function renderNotes({ report, payoutList }) {
+  const payoutNote = payoutList
+    ? describeSource('Payouts', { ...report, fetchedAt: payoutList.fetchedAt })
+    : 'Payouts could not be loaded and are not included.';
+  return `<footer><p>${describeSource('Earnings', report)} ${payoutNote}
+Days end at midnight UTC. The total is rounded once, and its cents are allocated so that the rows add up.
+A payout follows the earnings that it covers, so the two totals differ.</p>
+<p>This statement is not an invoice. Rackyield is not affiliated with Vast.ai.</p></footer>`;
 }
 
 /**
@@ -77,15 +108,17 @@ Days end at midnight UTC. Each amount is rounded to the cent before it is added.
  * @returns {string}
  */
 export function buildStatementHtml(statement, generatedAt) {
-  const columns = [...getVisibleComponents(statement.rows), { name: 'total', label: 'Total' }];
-  const pages = splitIntoPages(statement.rows).map((rows, index, { length: pageCount }) => {
+  const businessHeight = renderBusiness(statement.business) ? BUSINESS_HEIGHT : 0;
+  const firstPageHeight = PAGE_HEIGHT - SUMMARY_HEIGHT - businessHeight;
+  const tablesByPage = paginateTables(listStatementTables(statement), firstPageHeight);
+  const pages = tablesByPage.map((tables, index, { length: pageCount }) => {
     const isLast = index === pageCount - 1;
     return `<section class="page">${renderHeader(statement, index + 1, pageCount)}
-${index === 0 ? renderSummary(statement, columns, generatedAt) : ''}
-${renderTable(rows, isLast ? statement.totals : null, columns)}
+${index === 0 ? renderSummary(statement, generatedAt) : ''}
+${tables.join('\n')}
 ${isLast ? renderNotes(statement) : '<footer>Continued on the next page</footer>'}</section>`;
   });
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
-<title>Earnings statement, ${formatPeriod(statement.range)}</title><style>${STATEMENT_CSS}</style></head>
+<title>Earnings statement, ${formatPeriod(statement.report)}</title><style>${STATEMENT_CSS}</style></head>
 <body>${pages.join('\n')}</body></html>`;
 }

@@ -1,6 +1,5 @@
 /** @import { DayRange } from '@/domain/app/dayRange' */
-import { addMonths } from '@/domain/app/calendar';
-import { getDateOfDay, getMonthOfDay, getMonthStartDay } from '@/domain/app/dayRange';
+import { countDays, getCalendarRange, getDateOfDay } from '@/domain/app/dayRange';
 import { formatCount } from '@/domain/app/formatNumber';
 import { formatDateWithYear, formatDate } from '@/domain/app/formatTime';
 
@@ -23,23 +22,10 @@ export const PERIOD_PRESETS = [
  * @returns {DayRange}
  */
 export function getPresetRange(presetValue, currentDay) {
-  const { monthCount, offset } = PERIOD_PRESETS.find(({ value }) => value === presetValue);
-  const currentMonth = getMonthOfDay(currentDay);
-  const elapsedMonthCount = (Number(currentMonth.slice(5)) - 1) % monthCount;
-  const startMonth = addMonths(currentMonth, offset * monthCount - elapsedMonthCount);
-  return {
-    startDay: getMonthStartDay(startMonth),
-    endDay: Math.min(getMonthStartDay(addMonths(startMonth, monthCount)) - 1, currentDay),
-  };
-}
-
-/**
- * Returns the number of days in `range`.
- * @param {DayRange} range
- * @returns {number}
- */
-export function countDays({ startDay, endDay }) {
-  return endDay - startDay + 1;
+  return getCalendarRange(
+    currentDay,
+    PERIOD_PRESETS.find(({ value }) => value === presetValue),
+  );
 }
 
 /**

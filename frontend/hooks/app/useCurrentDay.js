@@ -3,11 +3,20 @@ import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useRuntime } from './useRuntime';
 
+// Checks at the start of each minute, so the day changes at midnight and follows a clock change.
 function subscribeToTime(listener) {
-  const timer = setInterval(listener, MINUTE_MS);
+  let timer;
+  function scheduleCheck() {
+    const delayMs = MINUTE_MS - (Date.now() % MINUTE_MS);
+    timer = setTimeout(() => {
+      scheduleCheck();
+      listener();
+    }, delayMs);
+  }
+  scheduleCheck();
   const unsubscribe = focusManager.subscribe(listener);
   return () => {
-    clearInterval(timer);
+    clearTimeout(timer);
     unsubscribe();
   };
 }

@@ -1,67 +1,95 @@
-/** @import { EarningsQuery } from '@/runtime/earnings/earningsQueries' */
-import { getBackoffDelayMs, SECOND_MS } from '@rackyield/core';
+/**
+ * @import { DayRange } from '@/domain/app/dayRange'
+ * @import { ExactReport, Report } from '@/domain/earnings/report'
+ */
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { buildMonthTable } from '@/domain/earnings/earnings';
-import { isMissingBillingScope } from '@/domain/earnings/earningsFailure';
-import {
-  getEarningsIntervalMs,
-  getEarningsQueryOptions,
-  MONTH_QUERY,
-  refreshVisibleEarnings,
-} from '@/runtime/earnings/earningsQueries';
+import { useMemo } from 'react';
+import { getMonthOfDay, getTrailingRange } from '@/domain/app/dayRange';
+import { coversRange } from '@/domain/earnings/freshness';
+import { fitsPeriod } from '@/domain/earnings/periods';
+import { roundReport } from '@/domain/earnings/report';
 import { useAction } from '@/hooks/app/useAction';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
-import { useMachineNames } from '@/hooks/fleet/useFleet';
 import { useIsPremium, useSession, useStoreValue } from '@/hooks/app/useRuntime';
+import {
+  getEarningsQueryOptions,
+  getPeriodQuery,
+  getRangeQuery,
+} from '@/runtime/earnings/earningsQueries';
+import { refreshVisibleEarnings } from '@/runtime/earnings/earningsRefresh';
 
 /**
- * Returns an earnings query's cached data, which can be of an earlier range. It refreshes only
- * while the caller's screen is focused, and has no data on the free plan.
- * @param {EarningsQuery} earningsQuery
+ * The outcome of a request. Without a `report` or an `error` it is loading; with both, the report is
+ * the last one that succeeded.
+ * @typedef {{ report: Report | null, error: import('@rackyield/core').MarketplaceError | null }} ReportResult
+ */
+
+/**
+ * Returns an earnings query's cached report, which can be of an earlier range. It refreshes only
+ * while the caller's screen is focused, and has no report on the free plan.
+ * @param {import('@/runtime/earnings/earningsQueries').EarningsQuery} earningsQuery
  * @param {{ isEnabled?: boolean }} [options]
- * @returns {{ data: object | undefined, error: import('@rackyield/core').MarketplaceError | null, currentDay: number }}
+ * @returns {{ exactReport: ExactReport | undefined, error: ReportResult['error'], isStale: boolean }}
  */
 export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
-  const session = useSession();
   const isPremium = useIsPremium();
   const isFocused = useIsFocused();
   // The render at UTC midnight makes react-query recompute the refetch interval.
-  const currentDay = useCurrentDay();
-  const options = getEarningsQueryOptions(session, earningsQuery);
-
-  function getRefetchInterval(query) {
-    const { data, error } = query.state;
-    if (!error) {
-      // An outdated range has a stale time of 0, so it is requested after the minimum interval.
-      const ageMs = Math.abs(session.services.clock.now() - new Date(data?.fetchedAt ?? 0));
-      return Math.max(options.staleTime(query) - ageMs, SECOND_MS);
-    }
-    if (isMissingBillingScope(error)) return false;
-    if (error.kind !== 'transient') return getEarningsIntervalMs(session);
-    return session.backoffs.earnings.getRetryDelayMs() ?? getBackoffDelayMs(1);
-  }
-
-  const { data, error } = useQuery({
-    ...options,
+  useCurrentDay();
+  const { data, error, isStale } = useQuery({
+    ...getEarningsQueryOptions(useSession(), earningsQuery),
     enabled: isPremium && isFocused && isEnabled,
-    refetchInterval: getRefetchInterval,
-    // react-query defaults this to false under networkMode "always".
-    refetchOnReconnect: true,
   });
-  return isPremium ? { data, error, currentDay } : { data: undefined, error: null, currentDay };
+  return { exactReport: isPremium ? data : undefined, error: isPremium ? error : null, isStale };
 }
 
 /**
- * Returns this UTC month's earnings by machine. `table` is null while loading, after a failure
- * without a cache, on the free plan, and when the cache is of an earlier month.
- * @returns {{ table: import('@/domain/earnings/earnings').MonthTable | null, error: import('@rackyield/core').MarketplaceError | null }}
+ * Rounds a report once for each response.
+ * @param {ExactReport | null} exactReport
+ * @returns {Report | null}
  */
+export function useRoundedReport(exactReport) {
+  return useMemo(() => exactReport && roundReport(exactReport), [exactReport]);
+}
+
+/**
+ * Returns the earnings of exactly `range`, by machine and by day. Each distinct range is one request.
+ * There is no report on the free plan or without billing permission.
+ * @param {DayRange | null} range Null requests nothing.
+ * @param {{ isEnabled?: boolean }} [options] A disabled hook returns only what is cached.
+ * @returns {ReportResult}
+ */
+export function useEarningsReport(range, { isEnabled = true } = {}) {
+  const currentDay = useCurrentDay();
+  const isAllowed = !useIsBillingScopeMissing() && range !== null;
+  const rangeQuery = getRangeQuery(range ?? getTrailingRange(currentDay, 1), currentDay);
+  const { exactReport, error } = useEarningsQuery(rangeQuery, {
+    isEnabled: isAllowed && isEnabled,
+  });
+  const isUsable =
+    isAllowed && exactReport?.byMachine && coversRange(exactReport, range, currentDay);
+  return { report: useRoundedReport(isUsable ? exactReport : null), error: range && error };
+}
+
+/**
+ * Returns the earnings of a period other than all time. Unlike `useEarningsReport`, it keeps the
+ * report of an earlier day while that still fits the period.
+ * @param {import('@/domain/earnings/periods').Period} period
+ * @returns {ReportResult & { isStale: boolean }} A stale report is due to be requested again.
+ */
+export function usePeriodReport(period) {
+  const currentDay = useCurrentDay();
+  const { exactReport, error, isStale } = useEarningsQuery(getPeriodQuery(period, currentDay));
+  const isUsable = fitsPeriod(exactReport, period, currentDay);
+  return { report: useRoundedReport(isUsable ? exactReport : null), error, isStale };
+}
+
+/** Returns this UTC month's earnings by machine. */
 export function useMonthEarnings() {
-  const { data, error, currentDay } = useEarningsQuery(MONTH_QUERY);
-  const machineNames = useMachineNames();
-  const table = buildMonthTable(data, currentDay, machineNames);
-  return { table, error };
+  const { report, error } = usePeriodReport({ name: 'month' });
+  const month = report && getMonthOfDay(report.endDay);
+  return { table: report && { ...report, rows: report.byMachine, month }, error };
 }
 
 /**

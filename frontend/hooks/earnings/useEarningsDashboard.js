@@ -1,44 +1,52 @@
+/**
+ * @import { Report } from '@/domain/earnings/report'
+ * @import { ReportResult } from './useEarnings'
+ */
+import { useMemo } from 'react';
+import { DEFAULT_PERIOD, getComparisonRanges } from '@/domain/earnings/periods';
+import { joinReports } from '@/domain/earnings/report';
+import { useCurrentDay } from '@/hooks/app/useCurrentDay';
+import { HISTORY_QUERY, MONTH_QUERY } from '@/runtime/earnings/earningsQueries';
 import {
-  buildMonthTable,
-  getAllTimeTotal,
-  summarizeRecentEarnings,
-} from '@/domain/earnings/earnings';
-import { HISTORY_QUERY, MONTH_QUERY, RECENT_QUERY } from '@/runtime/earnings/earningsQueries';
-import { useEarningsQuery } from './useEarnings';
-import { useMachineNames } from '@/hooks/fleet/useFleet';
+  useEarningsQuery,
+  useEarningsReport,
+  usePeriodReport,
+  useRoundedReport,
+} from './useEarnings';
 
-/**
- * The outcome of one request. `value` is null while loading and after a failure without a cache.
- * @template Value
- * @typedef {{ value: Value | null, error: import('@rackyield/core').MarketplaceError | null }} Section
- */
-
-/**
- * Returns the dashboard's three sections, which load and fail independently.
- * @returns {{
- *   recent: Section<ReturnType<typeof summarizeRecentEarnings> & { days: { date: string, total: string }[] }>,
- *   month: Section<import('@/domain/earnings/earnings').MonthTable>,
- *   allTime: Section<string>,
- * }}
- */
-export function useEarningsDashboard() {
-  const machineNames = useMachineNames();
-  // The order of these hooks is the order of the requests.
-  const recent = useEarningsQuery(RECENT_QUERY);
+function useAllTimeReport() {
   const month = useEarningsQuery(MONTH_QUERY);
-  const table = buildMonthTable(month.data, month.currentDay, machineNames);
-  const history = useEarningsQuery(HISTORY_QUERY, { isEnabled: table !== null && !month.error });
-  return {
-    recent: {
-      value: recent.data
-        ? { ...summarizeRecentEarnings(recent.data, recent.currentDay), days: recent.data.days }
-        : null,
-      error: recent.error,
-    },
-    month: { value: table, error: month.error },
-    allTime: {
-      value: getAllTimeTotal(history.data, month.data),
-      error: month.error ?? history.error,
-    },
-  };
+  const history = useEarningsQuery(HISTORY_QUERY);
+  const exactReport = useMemo(
+    () => joinReports(history.exactReport, month.exactReport),
+    [history.exactReport, month.exactReport],
+  );
+  return { report: useRoundedReport(exactReport), error: month.error ?? history.error };
+}
+
+// The comparison is of the period as of today, so it does not apply to the report of an earlier day.
+function useComparison(period, report) {
+  const currentDay = useCurrentDay();
+  const isCurrent = report && (period.offset < 0 || report.endDay === currentDay);
+  const ranges = isCurrent ? getComparisonRanges(period, currentDay) : null;
+  const { report: current } = useEarningsReport(ranges?.current ?? null);
+  const { report: previous } = useEarningsReport(ranges?.previous ?? null);
+  return useMemo(() => current && previous && { current, previous }, [current, previous]);
+}
+
+/**
+ * Returns the dashboard's reports, which load and fail independently. `selected` is that of
+ * `period`, and `comparison` has the two reports of its change once both are known.
+ * @param {import('@/domain/earnings/periods').Period} period
+ * @returns {Record<'recent' | 'month' | 'allTime' | 'selected', ReportResult> & { comparison: { current: Report, previous: Report } | null }}
+ */
+export function useEarningsDashboard(period) {
+  // The order of these hooks is the order of the requests.
+  const recent = usePeriodReport({ name: 'recent' });
+  const month = usePeriodReport({ name: 'month' });
+  const allTime = useAllTimeReport();
+  const isAllTime = period.name === 'all';
+  const periodResult = usePeriodReport(isAllTime ? DEFAULT_PERIOD : period);
+  const selected = isAllTime ? allTime : periodResult;
+  return { recent, month, allTime, selected, comparison: useComparison(period, selected.report) };
 }

@@ -1,45 +1,56 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
-import { isSameRange } from '@/domain/app/dayRange';
-import { buildEarningsTable } from '@/domain/earnings/earnings';
+import { listMachineRows, listSiteRows } from '@/domain/earnings/earningsTable';
 import { getPresetRange, validatePeriod } from '@/domain/statement/statementPeriod';
-import { getRangeQuery } from '@/runtime/earnings/earningsQueries';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
-import { useEarningsQuery } from '@/hooks/earnings/useEarnings';
+import { useDemoMode, useStoreValue } from '@/hooks/app/useRuntime';
+import { useEarningsReport } from '@/hooks/earnings/useEarnings';
 import { useMachineNames } from '@/hooks/fleet/useFleet';
-import { useDemoMode } from '@/hooks/app/useRuntime';
+import { usePayouts } from '@/hooks/payouts/usePayouts';
+import { useSites } from '@/hooks/sites/useSites';
+import { getRangeQuery } from '@/runtime/earnings/earningsQueries';
 
 /**
- * Holds the statement's period and loads its earnings. `presetValue` is null for a custom range;
- * `statement` is null unless the data covers exactly `range`.
+ * Holds the statement's period. `presetValue` is null for a custom range.
+ * @param {import('@/domain/app/dayRange').DayRange} [initialRange] Defaults to this month.
  */
-export function useStatement() {
+export function useStatementPeriod(initialRange) {
   const currentDay = useCurrentDay();
-  const machineNames = useMachineNames();
-  const { isDemo } = useDemoMode();
-  const [selection, setSelection] = useState({ presetValue: 'thisMonth', customRange: null });
+  const [selection, setSelection] = useState(
+    initialRange ? { presetValue: null, customRange: initialRange } : { presetValue: 'thisMonth' },
+  );
   const range = selection.customRange ?? getPresetRange(selection.presetValue, currentDay);
-  const periodError = validatePeriod(range);
-  const rangeQuery = getRangeQuery(range, currentDay);
-  const { data, error } = useEarningsQuery(rangeQuery, { isEnabled: !periodError });
-  const isUpdating = useIsFetching({ queryKey: rangeQuery.queryKey }) > 0;
-  /** @type {import('@/domain/statement/statement').Statement | null} */
-  const statement = isSameRange(data, range)
-    ? {
-        ...buildEarningsTable(data, machineNames),
-        range,
-        fetchedAt: data.fetchedAt,
-        isSample: isDemo,
-      }
-    : null;
   return {
     presetValue: selection.presetValue,
     range,
-    periodError,
-    statement,
-    isUpdating,
-    error,
-    selectPreset: (presetValue) => setSelection({ presetValue, customRange: null }),
+    periodError: validatePeriod(range),
+    selectPreset: (presetValue) => setSelection({ presetValue }),
     selectRange: (customRange) => setSelection({ presetValue: null, customRange }),
   };
+}
+
+/**
+ * Loads the statement of `range`. It is null until the earnings of exactly that range are known.
+ * @param {import('@/domain/app/dayRange').DayRange} range
+ * @param {{ isValid: boolean }} options An invalid range is not requested.
+ */
+export function useStatement(range, { isValid }) {
+  const machineNames = useMachineNames();
+  const sites = useSites();
+  const business = useStoreValue('business', (state) => state);
+  const { isDemo } = useDemoMode();
+  const { report, error } = useEarningsReport(isValid ? range : null);
+  const payouts = usePayouts();
+  const { queryKey } = getRangeQuery(range, useCurrentDay());
+  const isUpdating = useIsFetching({ queryKey }) > 0;
+  /** @type {import('@/domain/statement/statement').Statement | null} */
+  const statement = report && {
+    report,
+    machineRows: listMachineRows(report, machineNames),
+    siteRows: listSiteRows(report, sites),
+    payoutList: payouts.payoutList,
+    business,
+    isSample: isDemo,
+  };
+  return { statement, isUpdating, error, payouts };
 }

@@ -1,5 +1,4 @@
-import { summarizeRecentEarnings } from '@/domain/earnings/earnings';
-import { useCurrentDay } from '@/hooks/app/useCurrentDay';
+import { summarizeRecentEarnings } from '@/domain/earnings/summary';
 import { useEarningsQuery } from '@/hooks/earnings/useEarnings';
 import { useStoreValue } from '@/hooks/app/useRuntime';
 import { RECENT_QUERY } from '@/runtime/earnings/earningsQueries';
@@ -12,13 +11,12 @@ const selectState = (state) => state;
  * @returns {import('@/widgets/snapshot').WidgetSnapshot}
  */
 export function useWidgetSnapshot() {
-  const { data: recent } = useEarningsQuery(RECENT_QUERY);
-  const currentDay = useCurrentDay();
+  const { exactReport: recent } = useEarningsQuery(RECENT_QUERY);
   return buildWidgetSnapshot({
     credential: useStoreValue('credential', selectState),
     plan: useStoreValue('plan', selectState),
     alerts: useStoreValue('alerts', selectState),
     fleet: useStoreValue('fleet', selectState),
-    earnings: recent?.days ? summarizeRecentEarnings(recent, currentDay) : null,
+    earnings: recent ? summarizeRecentEarnings(recent) : null,
   });
 }

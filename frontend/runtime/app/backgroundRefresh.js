@@ -1,8 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
-import {
-  RECENT_EARNINGS_QUERY_KEY,
-  refreshRecentEarnings,
-} from '@/runtime/earnings/earningsQueries';
+import { EARNINGS_QUERY_KEY } from '@/runtime/earnings/earningsQueries';
+import { refreshRecentEarnings } from '@/runtime/earnings/earningsRefresh';
 import { FLEET_QUERY_KEY, refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { refreshEntitlement } from '@/runtime/premium/planSync';
 import { restoreSession } from '@/runtime/auth/authentication';
@@ -34,7 +32,7 @@ export async function refreshInBackground(runtime) {
   // A response delivered after the process resumes would get the time of the resume. A query that
   // the running app observes is active and continues.
   await Promise.all(
-    [FLEET_QUERY_KEY, RECENT_EARNINGS_QUERY_KEY].map((queryKey) =>
+    [FLEET_QUERY_KEY, EARNINGS_QUERY_KEY].map((queryKey) =>
       session?.queryClient.cancelQueries({ queryKey, type: 'inactive' }),
     ),
   );

@@ -4,16 +4,23 @@ import { createRegistration } from '@/runtime/alerts/createRegistration';
 import { createBackoff } from '@/runtime/app/createBackoff';
 import { createRequestQueue } from '@/runtime/app/createRequestQueue';
 import { onQuerySuccess } from '@/runtime/app/queryCache';
+import { startReportEviction } from '@/runtime/earnings/startReportEviction';
 import { defineFleetQuery } from '@/runtime/fleet/fleetQuery';
 import { startFleetStore } from '@/runtime/fleet/startFleetStore';
 import { startUptimeSampling } from '@/runtime/uptime/uptimeHistory';
 import { NotificationServerError } from '@/services/NotificationServerError';
 
-// The marketplace allows one earnings request every 2 s.
+// The marketplace allows one earnings request every 2 s, and one for invoices every 3 s.
 const EARNINGS_SPACING_MS = 2.5 * SECOND_MS;
+const PAYOUTS_SPACING_MS = 3.5 * SECOND_MS;
 // Each returns its stop function or a list of them. They hold no timer, so they also serve a
 // background task.
-const SUBSCRIBERS = [startQueryPersistence, startFleetStore, startUptimeSampling];
+const SUBSCRIBERS = [
+  startQueryPersistence,
+  startReportEviction,
+  startFleetStore,
+  startUptimeSampling,
+];
 
 /**
  * The runtime's members, and everything that ends with an API key.
@@ -39,12 +46,14 @@ export function createSession(runtime, apiKey, queryClient) {
     backoffs: {
       machines: createBackoff(clock),
       earnings: createBackoff(clock),
+      payouts: createBackoff(clock),
       market: createBackoff(clock),
       registration: createBackoff(clock),
       lapseCheck: createBackoff(clock),
     },
     requestQueues: {
       earnings: createRequestQueue(clock, runtime.requestSpacingMs ?? EARNINGS_SPACING_MS),
+      payouts: createRequestQueue(clock, runtime.requestSpacingMs ?? PAYOUTS_SPACING_MS),
     },
     assertActive() {
       if (controller.signal.aborted) throw new NotificationServerError({ code: 'session_ended' });

@@ -2,95 +2,70 @@
  * @import { DayRange } from '@/domain/app/dayRange'
  * @import { Session } from '@/runtime/auth/createSession'
  */
-import { getDayNumber, HOUR_MS, MINUTE_MS } from '@rackyield/core';
-import {
-  getHistoryRange,
-  getMonthToDateRange,
-  getRecentRange,
-  isSameRange,
-  splitByMonth,
-  splitByYear,
-} from '@/domain/app/dayRange';
-import { summarizeRecentEarnings, totalByDay, totalByMachine } from '@/domain/earnings/earnings';
-import { isRangeRefusal } from '@/domain/earnings/earningsFailure';
-import { selectIsPremium } from '@/stores/storeDefinitions';
-import { requestEarnings } from './earningsRequests';
+import { getBackoffDelayMs, getDayNumber, MINUTE_MS, SECOND_MS } from '@rackyield/core';
+import { getHistoryRange, isSameRange } from '@/domain/app/dayRange';
+import { isMissingBillingScope } from '@/domain/earnings/earningsFailure';
+import { getRemainingLifetimeMs } from '@/domain/earnings/freshness';
+import { getPeriodRange } from '@/domain/earnings/periods';
+import { fetchReport } from './earningsRequests';
 
-const EARNINGS_QUERY_KEY = ['earnings'];
-export const RECENT_EARNINGS_QUERY_KEY = [...EARNINGS_QUERY_KEY, 'recent'];
-const HISTORY_MAX_AGE_MS = 6 * HOUR_MS;
+export const EARNINGS_QUERY_KEY = ['earnings'];
+export const RANGE_QUERY_KEY = [...EARNINGS_QUERY_KEY, 'range'];
 
 /**
- * A cached earnings request. Its data is the result of `fetchData` plus `startDay`, `endDay` and
- * `fetchedAt`, so that a cached figure is never attributed to another range.
- * @typedef {object} EarningsQuery
- * @property {unknown[]} queryKey
- * @property {(currentDay: number) => DayRange} getRange
- * @property {(session: Session, request: { range: DayRange, signal: AbortSignal }) => Promise<object>} fetchData
- * @property {object} cacheOptions Further react-query options.
- * @property {number} [maxAgeMs] Defaults to the user's refresh interval.
+ * A cached request whose data is an `ExactReport`. That can be of the range of an earlier day.
+ * @typedef {{ queryKey: unknown[], getRange: (currentDay: number) => DayRange }} EarningsQuery
  */
 
-const PERSISTENT = { meta: { persist: true } };
+const definePeriodQuery = (name) => ({
+  queryKey: [...EARNINGS_QUERY_KEY, name],
+  getRange: (currentDay) => getPeriodRange({ name }, currentDay),
+});
 
-/** Totals `range` by machine. If the marketplace refuses it, requests each part of `splitRange`. */
-async function fetchMachineTotals(session, { range, signal }, splitRange = splitByMonth) {
-  const parts = splitRange(range);
-  const isExpectedError = (error) => parts.length > 1 && isRangeRefusal(error);
-  const report = await requestEarnings(session, { range, signal, isExpectedError });
-  if (report) return totalByMachine(report.byMachine);
-  const partReports = [];
-  for (const part of parts)
-    partReports.push(await requestEarnings(session, { range: part, signal }));
-  return totalByMachine(partReports.flatMap(({ byMachine }) => byMachine));
-}
-
-/** @type {EarningsQuery} The balance and the last 30 days by day. */
-export const RECENT_QUERY = {
-  queryKey: RECENT_EARNINGS_QUERY_KEY,
-  getRange: getRecentRange,
-  cacheOptions: PERSISTENT,
-  async fetchData(session, request) {
-    const { balance, byDay } = await requestEarnings(session, request);
-    return { balance, days: totalByDay(byDay, request.range) };
-  },
-};
-
-/** @type {EarningsQuery} The month to date by machine. */
-export const MONTH_QUERY = {
-  queryKey: [...EARNINGS_QUERY_KEY, 'month'],
-  getRange: getMonthToDateRange,
-  cacheOptions: PERSISTENT,
-  fetchData: fetchMachineTotals,
-};
-
-/** @type {EarningsQuery} The total of all earlier months. */
+/** @type {EarningsQuery} The last 30 days. It also supplies the balance. */
+export const RECENT_QUERY = definePeriodQuery('recent');
+/** @type {EarningsQuery} The month to date. */
+export const MONTH_QUERY = definePeriodQuery('month');
+/** @type {EarningsQuery} Every earlier month. With the month to date, it is all time. */
 export const HISTORY_QUERY = {
   queryKey: [...EARNINGS_QUERY_KEY, 'history'],
   getRange: getHistoryRange,
-  cacheOptions: PERSISTENT,
-  maxAgeMs: HISTORY_MAX_AGE_MS,
-  async fetchData(session, request) {
-    const { totals } = await fetchMachineTotals(session, request, splitByYear);
-    return { total: totals.total };
-  },
+};
+
+// Their ranges move with the date while their keys stay, so the last response outlasts midnight.
+const MOVING_QUERIES = {
+  week: definePeriodQuery('week'),
+  recent: RECENT_QUERY,
+  month: MONTH_QUERY,
+  year: definePeriodQuery('year'),
+  history: HISTORY_QUERY,
 };
 
 /**
- * Returns the query of `range` by machine. The month to date is the dashboard's own query, so a
+ * Returns the query of `range`. A range of the dashboard gets the dashboard's own query, so a
  * statement for it has the dashboard's totals.
  * @param {DayRange} range
  * @param {number} currentDay
  * @returns {EarningsQuery}
  */
-export function getRangeQuery(range, currentDay) {
-  if (isSameRange(range, getMonthToDateRange(currentDay))) return MONTH_QUERY;
-  return {
-    queryKey: [...EARNINGS_QUERY_KEY, 'range', range.startDay, range.endDay],
-    getRange: () => range,
-    cacheOptions: { gcTime: 5 * MINUTE_MS },
-    fetchData: fetchMachineTotals,
-  };
+export function getRangeQuery({ startDay, endDay }, currentDay) {
+  const range = { startDay, endDay };
+  // On the 7th and the 30th, and in January, another query has the range of the month.
+  const movingQuery = [MONTH_QUERY, ...Object.values(MOVING_QUERIES)].find(({ getRange }) =>
+    isSameRange(getRange(currentDay), range),
+  );
+  return movingQuery ?? { queryKey: [...RANGE_QUERY_KEY, startDay, endDay], getRange: () => range };
+}
+
+/**
+ * Returns the query of a period other than all time.
+ * @param {import('@/domain/earnings/periods').Period} period
+ * @param {number} currentDay
+ * @returns {EarningsQuery}
+ */
+export function getPeriodQuery(period, currentDay) {
+  if (!period.offset) return MOVING_QUERIES[period.name];
+  return getRangeQuery(getPeriodRange(period, currentDay), currentDay);
 }
 
 /**
@@ -103,67 +78,45 @@ export function getEarningsIntervalMs({ stores }) {
 }
 
 /**
- * Returns the react-query options of `earningsQuery`. Data of an outdated range is always stale.
+ * Returns the delay before a failed earnings or payouts request is repeated.
+ * @param {Session} session
+ * @param {import('@rackyield/core').MarketplaceError} error
+ * @param {import('@/runtime/app/createBackoff').Backoff} backoff Of the request's endpoint.
+ * @returns {number | false} False if only the user can resolve the failure.
+ */
+export function getRetryIntervalMs(session, error, backoff) {
+  if (isMissingBillingScope(error)) return false;
+  if (error.kind !== 'transient') return getEarningsIntervalMs(session);
+  return backoff.getRetryDelayMs() ?? getBackoffDelayMs(1);
+}
+
+/**
+ * Returns the react-query options of `earningsQuery`.
  * @param {Session} session
  * @param {EarningsQuery} earningsQuery
  * @returns {object}
  */
-export function getEarningsQueryOptions(session, earningsQuery) {
-  const { queryKey, getRange, fetchData, cacheOptions, maxAgeMs } = earningsQuery;
+export function getEarningsQueryOptions(session, { queryKey, getRange }) {
   const { clock } = session.services;
   const getCurrentRange = () => getRange(getDayNumber(clock.now()));
+
+  function getLifetimeMs(report) {
+    if (!isSameRange(report, getCurrentRange()) || !report.byMachine || !report.byDay) return 0;
+    const intervalMs = getEarningsIntervalMs(session);
+    return getRemainingLifetimeMs(report, { currentTime: clock.now(), intervalMs });
+  }
+
   return {
-    ...cacheOptions,
     queryKey,
-    async queryFn({ signal }) {
-      const range = getCurrentRange();
-      const data = await fetchData(session, { range, signal });
-      return { ...data, ...range, fetchedAt: clock.now().toISOString() };
+    meta: { persist: true },
+    queryFn: ({ signal }) => fetchReport(session, { range: getCurrentRange(), signal }),
+    staleTime: ({ state }) => (getLifetimeMs(state.data) > 0 ? Infinity : 0),
+    refetchInterval({ state: { data, error } }) {
+      if (error) return getRetryIntervalMs(session, error, session.backoffs.earnings);
+      const lifetimeMs = getLifetimeMs(data);
+      return Number.isFinite(lifetimeMs) && Math.max(lifetimeMs, SECOND_MS);
     },
-    staleTime({ state }) {
-      if (!isSameRange(state.data, getCurrentRange())) return 0;
-      return maxAgeMs ?? getEarningsIntervalMs(session);
-    },
+    // react-query defaults this to false under networkMode "always".
+    refetchOnReconnect: true,
   };
-}
-
-/**
- * Requests the last 30 days, unless the cache is fresh, a backoff applies or the plan is free. It
- * needs no user interface and never rejects.
- * @param {Session} session
- * @returns {Promise<void>}
- */
-export async function refreshRecentEarnings(session) {
-  const { stores, backoffs, queryClient } = session;
-  if (!selectIsPremium(stores.plan.getState()) || !backoffs.earnings.allowsRequest()) return;
-  await queryClient.prefetchQuery(getEarningsQueryOptions(session, RECENT_QUERY));
-}
-
-/**
- * Returns the cached 30-day figures, or null without a cache or Premium.
- * @param {Session} session
- * @returns {ReturnType<typeof summarizeRecentEarnings> | null}
- */
-export function getRecentEarnings(session) {
-  const recent = session.queryClient.getQueryData(RECENT_EARNINGS_QUERY_KEY);
-  if (!recent?.days || !selectIsPremium(session.stores.plan.getState())) return null;
-  return summarizeRecentEarnings(recent, getDayNumber(session.services.clock.now()));
-}
-
-/**
- * Refreshes the earnings on screen at the user's request, which ends a backoff. Earlier months are
- * requested again only if they are stale.
- * @param {Session} session
- * @returns {Promise<void>} Resolves when the other requests have an outcome.
- */
-export async function refreshVisibleEarnings({ queryClient, backoffs }) {
-  const refetch = (filters) =>
-    queryClient.refetchQueries({ type: 'active', ...filters }, { cancelRefetch: false });
-  backoffs.earnings.reset();
-  const refresh = refetch({
-    queryKey: EARNINGS_QUERY_KEY,
-    predicate: ({ queryKey }) => queryKey[1] !== HISTORY_QUERY.queryKey[1],
-  });
-  refetch({ queryKey: HISTORY_QUERY.queryKey, stale: true });
-  await refresh;
 }

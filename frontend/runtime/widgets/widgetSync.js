@@ -1,7 +1,8 @@
 /** @import { Runtime } from '@/runtime/app/loadRuntime' */
 import { hashKey } from '@tanstack/react-query';
 import { buildWidgetSnapshot, SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
-import { getRecentEarnings, RECENT_EARNINGS_QUERY_KEY } from '@/runtime/earnings/earningsQueries';
+import { RECENT_QUERY } from '@/runtime/earnings/earningsQueries';
+import { getRecentEarnings } from '@/runtime/earnings/earningsRefresh';
 import { onQuerySuccess } from '@/runtime/app/queryCache';
 
 const INPUT_STORE_NAMES = ['auth', 'credential', 'plan', 'alerts', 'fleet'];
@@ -48,7 +49,7 @@ export function startWidgetSync(runtime) {
   function observeEarnings({ session }) {
     if (!session) return;
     onQuerySuccess(session.queryClient, ({ queryHash }) => {
-      if (queryHash === hashKey(RECENT_EARNINGS_QUERY_KEY)) schedulePublish();
+      if (queryHash === hashKey(RECENT_QUERY.queryKey)) schedulePublish();
     });
   }
 

@@ -1,7 +1,7 @@
 import { SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
 import { API_KEY, createTestServices } from '../../../tests/support/app/createTestServices';
 import { createSignedInRuntime, settleRuntime } from '../../../tests/support/app/widgetRuntime';
-import { refreshRecentEarnings } from '@/runtime/earnings/earningsQueries';
+import { refreshRecentEarnings } from '@/runtime/earnings/earningsRefresh';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { refreshEntitlement } from '@/runtime/premium/planSync';

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
-import { getDayOfDate } from '@/domain/app/dayRange';
-import { advanceTime, buildMachineRows, launchSignedIn, openTab, press } from './driver';
+import { getDateOfDay, getDayOfDate, splitByDay } from '@/domain/app/dayRange';
+import { advanceTime, buildMachineRows, launchApp, launchSignedIn, openTab, press } from './driver';
 
 const REQUEST_SPACING_MS = 2.5 * SECOND_MS;
 /** Jest delays a zero-delay timer by 1 ms if another timer set it, as react-query's updates do. */
@@ -39,10 +39,10 @@ export async function advanceRequests(requestCount) {
   }
 }
 
-/** Opens the Earnings tab and lets its three requests finish. */
+/** Opens the Earnings tab and lets its requests finish, those of the profit card included. */
 export async function openDashboard() {
   await openTab('Earnings');
-  await advanceRequests(2);
+  await advanceRequests(7);
 }
 
 /** Signs in, loads the dashboard and clears the marketplace's request log. */
@@ -53,10 +53,54 @@ export async function openLoadedDashboard(options) {
   return services;
 }
 
-/** Opens Statement Export from the dashboard. */
+/** Opens Statement Export from the dashboard, and lets its payouts load. */
 export async function openStatement() {
   await openDashboard();
   await press('Export PDF');
+  await advanceRequests(1);
+}
+
+/** Selects a period of the dashboard and lets its requests finish. */
+export async function selectPeriod(label) {
+  await press(label, 'radio');
+  await advanceRequests(3);
+}
+
+/** Returns the first and last date of each earnings request, as "2026-11-01..2026-11-18". */
+export function listRequestedRanges({ fakeMarketplace }) {
+  return fakeMarketplace
+    .getRequests('earnings')
+    .map(({ query }) => [query.sday, query.eday].map(getDateOfDay).join('..'));
+}
+
+/** Builds a row for each date from `startDate` through `endDate`. */
+export function buildDailyRows(machineId, [startDate, endDate], amounts) {
+  const range = { startDay: getDayOfDate(startDate), endDay: getDayOfDate(endDate) };
+  return splitByDay(range).map(({ startDay }) => ({
+    machine_id: machineId,
+    day: startDay,
+    ...amounts,
+  }));
+}
+
+/** Builds the invoice row of a payout. Without `paidDate` it is pending. */
+export function buildPayoutRow(amount, invoiceDate, paidDate) {
+  const getUnixSeconds = (date) => Date.parse(date) / SECOND_MS;
+  return {
+    type: 'payout',
+    amount,
+    start: getUnixSeconds(invoiceDate),
+    end: paidDate ? getUnixSeconds(paidDate) : null,
+    metadata: { invoice_id: getDayOfDate(invoiceDate), service: 'wise_manual' },
+  };
+}
+
+/** Starts a new process at `currentTime` and opens the Earnings tab. */
+export async function reopenEarnings(services, currentTime) {
+  screen.unmount();
+  jest.setSystemTime(new Date(currentTime));
+  await launchApp(services);
+  await openTab('Earnings');
 }
 
 /** Returns the element whose `testID` is `earnings-<name>`. */

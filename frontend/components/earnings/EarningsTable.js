@@ -10,12 +10,14 @@ const INITIAL_ROW_COUNT = 15;
 const ROW_COUNT_INCREMENT = 50;
 
 /**
- * Earnings by machine, disclosed in steps. The total always covers every machine.
+ * Earnings by machine or site, disclosed in steps. The total always covers every row.
  * @param {object} props
- * @param {import('@/domain/earnings/earnings').EarningsTable} props.table
- * @param {(machineId: string) => (() => void) | undefined} props.getPressHandler
+ * @param {import('@/domain/earnings/earningsTable').TableRow[]} props.rows
+ * @param {import('@/domain/earnings/earnings').Amounts} props.totals
+ * @param {Map<string, number | null> | null} props.changesByKey
+ * @param {(rowKey: string) => (() => void) | undefined} props.getPressHandler
  */
-export default function MachineTable({ table: { rows, totals }, getPressHandler }) {
+export default function EarningsTable({ rows, totals, changesByKey, getPressHandler }) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   const hiddenCount = rows.length - visibleCount;
   const nextCount = Math.min(hiddenCount, ROW_COUNT_INCREMENT);
@@ -23,12 +25,13 @@ export default function MachineTable({ table: { rows, totals }, getPressHandler 
   return (
     <View style={styles.table}>
       {rows.slice(0, visibleCount).map((row) => (
-        <Fragment key={row.machineId}>
+        <Fragment key={row.key}>
           <AmountsRow
             testID="earnings-row"
             name={row.name}
             amounts={row}
-            onPress={getPressHandler(row.machineId)}
+            changePercent={changesByKey?.get(row.key)}
+            onPress={getPressHandler(row.key)}
           />
           <Divider />
         </Fragment>

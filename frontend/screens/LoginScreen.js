@@ -39,7 +39,7 @@ export default function LoginScreen() {
                 tone="danger"
                 icon="close-circle"
                 title="Key rejected"
-                message="Vast.ai no longer accepts your key, so alerts have stopped. Connect a new one; your history and settings are kept."
+                message="Vast.ai no longer accepts your key, so your machines are not being checked. Connect a new one; your history and settings are kept."
               />
             )}
             <PendingDeletionBanner />

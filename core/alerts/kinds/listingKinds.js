@@ -17,17 +17,17 @@ export const idle = {
     isTracked: true,
     timerField: 'idleSince',
     isEndedByOutage: true,
-    isDecidable: (machine) => isHalfVacant(machine) !== null,
+    isDecidable: (machine) => isHalfUnrented(machine) !== null,
     updateHistory({ machine, history, currentTime }) {
-      if (isHalfVacant(machine)) history.idleSince ??= currentTime.toISOString();
+      if (isHalfUnrented(machine)) history.idleSince ??= currentTime.toISOString();
       else delete history.idleSince;
     },
     restoreHistory: ({ since }) => ({ idleSince: since }),
     detect({ machine, currentTime, history }) {
-      if (!history?.idleSince || !isHalfVacant(machine)) return null;
+      if (!history?.idleSince || !isHalfUnrented(machine)) return null;
       if (getElapsedMs(history.idleSince, currentTime) < IDLE_DURATION_MS) return null;
       const { gpus, minRentalGpuCount, diskRentableGb } = machine;
-      const freeGpuCount = countVacantGpus(machine);
+      const freeGpuCount = countUnrentedGpus(machine);
       const isDiskFull = Number.isFinite(diskRentableGb) && diskRentableGb < MIN_RENTAL_DISK_GB;
       return {
         freeGpuCount,
@@ -100,16 +100,16 @@ export const listingEnding = {
 };
 
 // A stopped machine has no rental, also where the report omits the occupancy.
-function countVacantGpus(machine) {
+function countUnrentedGpus(machine) {
   return machine.status === 'stopped' ? machine.gpus.length : countFreeGpus(machine);
 }
 
 // Whether the machine is listed with at least half of its GPUs free; null if the report does not say.
-function isHalfVacant(machine) {
+function isHalfUnrented(machine) {
   const gpuCount = machine.gpus.length;
   if (machine.listed === false || isOffline(machine)) return false;
   if (2 * countRentedGpus(machine) > gpuCount) return false;
-  return machine.listed && gpuCount > 0 && 2 * countVacantGpus(machine) >= gpuCount ? true : null;
+  return machine.listed && gpuCount > 0 && 2 * countUnrentedGpus(machine) >= gpuCount ? true : null;
 }
 
 function hasNoUpcomingEnd({ listed, isListingIndefinite }) {

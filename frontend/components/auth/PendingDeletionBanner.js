@@ -13,7 +13,7 @@ export default function PendingDeletionBanner() {
         tone="warning"
         icon="time"
         title="Deletion is pending"
-        message="The alert server still has your key and history. Rackyield keeps asking until they are deleted. To end the key’s access now, revoke it at Vast.ai."
+        message="The alert server may still have your key and history. Rackyield keeps trying. Revoking the key ends its access now."
       />
       <ConsoleButton
         variant="secondary"

@@ -24,12 +24,12 @@ const STATUSES_WITHOUT_PREMIUM = {
   },
   pending: {
     title: 'Purchase pending',
-    caption: 'The store has not confirmed it yet',
+    caption: 'Not yet confirmed',
     chip: { label: 'Waiting', tone: 'info' },
   },
   unknown: {
     title: 'Plan not confirmed',
-    caption: 'The store has not answered yet',
+    caption: 'No answer from the store',
     chip: { label: 'Checking', tone: 'warning' },
   },
 };

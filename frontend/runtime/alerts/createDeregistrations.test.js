@@ -14,6 +14,7 @@ import {
 } from '../../../tests/support/app/registrationRuntime';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { connectKey, signOut } from '@/runtime/auth/authentication';
+import { stopChecking } from './stopChecking';
 
 const countRegistrations = ({ services }) =>
   services.notificationServer.getRegisteredTokens().length;
@@ -93,6 +94,20 @@ test('a failed deletion is retried after the backoff while signed out', async ()
   runtime.services.notificationServer.clearFailures();
 
   await runTimers(30 * SECOND_MS);
+
+  expect(countRegistrations(runtime)).toBe(0);
+});
+
+test('a save that was queued before Stop checking does not register again', async () => {
+  const runtime = await launchRegisteredRuntime();
+  const releasePut = runtime.services.notificationServer.holdCalls('putRegistration');
+  saveOfflineAlert(runtime);
+  saveOfflineAlert(runtime);
+  await runTimers();
+
+  stopChecking(getSession(runtime));
+  releasePut();
+  await runTimers(MINUTE_MS);
 
   expect(countRegistrations(runtime)).toBe(0);
 });

@@ -50,7 +50,7 @@ export function createRegistration(session) {
     };
   }
 
-  async function submitSettings(updateSettings) {
+  async function submitSettings(updateSettings, wasSetUp) {
     await deregistrations.sendErasures();
     // An erasure unregisters the phone from the push service.
     if (stores.alerts.getState().submittedInstallationToken === null) cachedDevice = null;
@@ -59,8 +59,9 @@ export function createRegistration(session) {
       throw new NotificationServerError({ code: 'subscription_inactive' });
     }
     const { savedSettings } = stores.alerts.getState();
+    // Stop checking cancels the saves that were queued before it.
+    if (savedSettings === null && (wasSetUp || !updateSettings)) return;
     const settings = updateSettings?.(savedSettings ?? DEFAULT_ALERT_SETTINGS) ?? savedSettings;
-    if (settings === null) return;
 
     deregistrations.cancelSuspension(installationToken);
     const submission = { submittedInstallationToken: installationToken };
@@ -80,8 +81,10 @@ export function createRegistration(session) {
     if (applyRegistrationEvent(stores, 'accept', accepted)) recordStatus(registration);
   }
 
-  const saveSettings = (updateSettings) =>
-    deregistrations.mutex.runExclusive(() => submitSettings(updateSettings));
+  function saveSettings(updateSettings) {
+    const wasSetUp = stores.alerts.getState().savedSettings !== null;
+    return deregistrations.mutex.runExclusive(() => submitSettings(updateSettings, wasSetUp));
+  }
 
   // A corrupt record would otherwise show alerts as off and leave the key on the server at sign-out.
   async function recoverCorruptRecord() {

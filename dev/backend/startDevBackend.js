@@ -51,7 +51,12 @@ export async function startDevBackend({
     clock,
   });
   app.use('/server', server.handleRequest);
-  const scenarios = createScenarios({ marketplace: fakes.marketplace, server, clock });
+  const scenarios = createScenarios({
+    marketplace: fakes.marketplace,
+    server,
+    serverUrl: `${url}/server`,
+    clock,
+  });
   const backendStatus = { marketplaceUrl, serverErrorMessage: server.errorMessage };
   app.use(createControlRouter({ fakes: { ...fakes, scenarios }, clock, backendStatus }));
 

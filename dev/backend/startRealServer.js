@@ -5,6 +5,10 @@ import { createLogger } from '../../server/src/createLogger.js';
 import { createDatabaseIfMissing, runWithClient } from '../../server/src/database/databases.js';
 import { startServer } from '../../server/src/startServer.js';
 import { createProxy } from './createProxy.js';
+import {
+  confirmBackgroundSubscription,
+  isBackgroundToken,
+} from './scenarios/backgroundAccounts.js';
 import { createServerControls } from './scenarios/createServerControls.js';
 
 // Twice the marketplace's limit for the machine list, which the app shares.
@@ -25,13 +29,15 @@ export async function startRealServer({ databaseUrl, marketplaceUrl, fakes, cloc
   await createDatabaseIfMissing(databaseUrl);
   const logger = createLogger({ level: 'warn' });
   const pushSender = createFakePushSender(fakes.pushGateway);
-  const verifier = createFakeVerifier(fakes.billing);
+  const verifier = createFakeVerifier(fakes.billing, clock);
   const httpClient = axios.create({ baseURL: marketplaceUrl });
   const server = await startServer({
     config: createConfig({
       databaseUrl,
       encryptionSecrets: [ENCRYPTION_SECRET],
       pollIntervalMs: POLL_INTERVAL_MS,
+      // The background accounts all register from this address.
+      registrationsPerMinute: 600,
       trustedProxyCount: 0,
       validateResponses: true,
     }),
@@ -64,6 +70,7 @@ export async function startRealServer({ databaseUrl, marketplaceUrl, fakes, cloc
 function createFakePushSender(pushGateway) {
   return {
     async send({ pushToken, message }) {
+      if (isBackgroundToken(pushToken)) return { outcome: 'sent' };
       if (pushGateway.getState().isServiceDown) {
         return { outcome: 'retry', reason: 'isServiceDown=true' };
       }
@@ -77,8 +84,11 @@ function createFakePushSender(pushGateway) {
   };
 }
 
-function createFakeVerifier(billing) {
-  async function checkSubscription() {
+function createFakeVerifier(billing, clock) {
+  async function checkSubscription({ purchaseToken }) {
+    if (isBackgroundToken(purchaseToken)) {
+      return confirmBackgroundSubscription(purchaseToken, clock.now());
+    }
     const { isStoreAvailable, entitlement } = billing.getState();
     if (!isStoreAvailable) return { status: 'unavailable', reason: 'isStoreAvailable=false' };
     if (!entitlement.premium) return { status: 'not_entitled' };

@@ -25,6 +25,10 @@
         <div id="failures"></div>
       </section>
       <section>
+        <h2>Faults of the whole marketplace</h2>
+        <div id="faults"></div>
+      </section>
+      <section>
         <h2>Store</h2>
         <div id="billing"></div>
       </section>

@@ -1,4 +1,5 @@
 import { createAccountPanel } from './accountPanel.js';
+import { createMarketplaceFaultPanel } from './marketplaceFaultPanel.js';
 import { createBillingPanel, createFailurePanel, createPushPanel } from './servicePanels.js';
 
 /**
@@ -15,6 +16,7 @@ const PROGRESS_DELAY_MS = 500;
 const PANELS = {
   account: createAccountPanel,
   failures: createFailurePanel,
+  faults: createMarketplaceFaultPanel,
   billing: createBillingPanel,
   push: createPushPanel,
 };

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@rackyield/core';
+import { createMarketplaceFaults } from './createMarketplaceFaults.js';
 import { MACHINE_CASES } from './machineCases.js';
 
 /**
@@ -6,9 +7,10 @@ import { MACHINE_CASES } from './machineCases.js';
  * @param {object} dependencies
  * @param {ReturnType<import('../../fakes/createFakeMarketplace.js').createFakeMarketplace>} dependencies.marketplace
  * @param {import('../startNotificationServer.js').RunningServer} dependencies.server
+ * @param {string} dependencies.serverUrl
  * @param {{ now: () => Date }} dependencies.clock
  */
-export function createScenarios({ marketplace, server, clock }) {
+export function createScenarios({ marketplace, server, serverUrl, clock }) {
   function getServerControls() {
     if (server.controls) return server.controls;
     throw new Error('This control needs the real notification server, which is not running');
@@ -23,6 +25,7 @@ export function createScenarios({ marketplace, server, clock }) {
   }
 
   return {
+    ...createMarketplaceFaults({ marketplace, serverUrl, getServerControls }),
     skipTime,
     async runCase(apiKey, machineId, caseName) {
       if (!Object.hasOwn(MACHINE_CASES, caseName)) {

@@ -44,7 +44,21 @@ export function createServerControls({ databaseUrl, clock }) {
     await client.query('COMMIT');
   }
 
+  const runQuery = async (sql, values) =>
+    void (await runWithClient(databaseUrl, (client) => client.query(sql, values)));
+
   return {
+    pollAllKeys: () => runQuery('UPDATE marketplace_key SET next_poll_at = $1', [clock.now()]),
+    deleteMarketplaceFaults: () => runQuery('DELETE FROM marketplace_fault'),
+    /** Makes each key's symptom and run of failed polls longer by `durationMs`. */
+    backdatePollFailures: (durationMs) =>
+      runQuery(
+        `UPDATE marketplace_key SET
+           symptom_since = symptom_since - $1::interval,
+           invalid_key_since = invalid_key_since - $1::interval,
+           last_success_at = last_success_at - $1::interval * sign(failure_count)`,
+        [`${durationMs} milliseconds`],
+      ),
     waitForPoll: () => runWithClient(databaseUrl, waitForPoll),
     backdateRecords: (durationMs) =>
       runWithClient(databaseUrl, (client) => backdateRecords(client, durationMs)),

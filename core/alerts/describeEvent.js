@@ -30,7 +30,13 @@ export function describeEventGroup(events) {
   const isOneSite =
     details.siteId !== undefined &&
     events.every((event) => event.details.siteId === details.siteId);
-  if (isOneSite && describeSite) return joinLines(details.siteName, describeSite(details));
+  if (isOneSite && describeSite) {
+    // A site's outage lasts as long as that of its slowest machine.
+    const outageDurationMs = Math.max(
+      ...events.map((event) => event.details.outageDurationMs ?? 0),
+    );
+    return joinLines(details.siteName, describeSite({ ...details, outageDurationMs }));
+  }
   if (events.length === 1) return describeEvent(events[0]);
   return {
     title: `${events.length} machines ${details.isReminder ? reminderPlural : plural}`,

@@ -50,7 +50,7 @@ const CASES = [
     'is low on disk space',
     'Renters can get 3 GB of 2000 GB',
   ],
-  ['idle', { freeGpuCount: 2 }, 'is idle', 'At least half of its GPUs were free for 6 h'],
+  ['idle', { freeGpuCount: 2 }, 'is idle', 'At least half free for 6 h'],
   [
     'idle',
     { freeGpuCount: 7, gpuCount: 8, minRentalGpuCount: 8 },
@@ -90,7 +90,7 @@ const CASES = [
   [
     'rental_ended',
     { endedGpuCount: 7, rentedGpuCount: 1, gpuCount: 8 },
-    'had a rental end',
+    'finished a rental',
     '7 GPUs freed, now 1/8',
   ],
   [

@@ -89,6 +89,12 @@ for (const [name, reports, expectedTitles] of CASES) {
   test(name, () => assert.deepEqual(evaluate(reports).titles, expectedTitles));
 }
 
+test("the recovery has the duration of the site's longest outage", () => {
+  const { messages } = evaluate([...POWER_CUT, ...repeatStatuses('+--', 3), buildReport('+++')]);
+
+  assert.match(messages[1].body, /^3 machines were offline for 4 min/);
+});
+
 test('a partial recovery names the machine that is still offline', () => {
   const { messages } = evaluate([...POWER_CUT, ...repeatStatuses('++-', 6)]);
 

@@ -120,7 +120,7 @@ function describeIdleCause({ minRentalGpuCount, diskRentableGb }) {
   if (minRentalGpuCount !== undefined) return `Its smallest rental is ${minRentalGpuCount} GPUs`;
   if (diskRentableGb !== undefined)
     return `Renters can get ${Math.floor(diskRentableGb)} GB of disk`;
-  return `At least half of its GPUs were free for ${formatDuration(IDLE_DURATION_MS)}`;
+  return `At least half free for ${formatDuration(IDLE_DURATION_MS)}`;
 }
 
 // The event usually comes seconds after the 7-day mark, where "6 d 23 h" would read oddly.

@@ -53,9 +53,9 @@ export const rentalEnded = {
     return { endedGpuCount, rentedGpuCount, gpuCount: current.slots.length };
   },
   wording: {
-    plural: 'had a rental end',
+    plural: 'finished a rental',
     describeOne: ({ endedGpuCount, rentedGpuCount, gpuCount }) => [
-      'had a rental end',
+      'finished a rental',
       `${formatNounCount(endedGpuCount, 'GPU')} freed, now ${rentedGpuCount}/${gpuCount}`,
     ],
   },

@@ -3,13 +3,15 @@ import { useState } from 'react';
 import ActivityList from '@/components/activity/ActivityList';
 import AlertSettings from '@/components/alerts/AlertSettings';
 import AlertsHeader from '@/components/alerts/AlertsHeader';
+import StopCheckingButton from '@/components/alerts/StopCheckingButton';
+import PendingDeletionBanner from '@/components/auth/PendingDeletionBanner';
 import LockedFeature from '@/components/premium/LockedFeature';
 import Dialog from '@/components/ui/Dialog';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { describeAlertFailure } from '@/domain/alerts/alertFailure';
 import { useAlertForm } from '@/hooks/alerts/useAlertForm';
-import { useIsPremium } from '@/hooks/app/useRuntime';
+import { useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
 
 // Each navigation creates new `params`, so a repeated request for one segment also applies.
 function useSegment(defaultSegment) {
@@ -49,17 +51,24 @@ function AlertSegments() {
   );
 }
 
-/** The alert settings and the activity history. The route's `segment` selects one of them. */
-export default function AlertsScreen() {
-  if (useIsPremium()) return <AlertSegments />;
+// The history outlasts a lapse, so the way to erase it does too.
+function LockedAlerts() {
+  const isSetUp = useStoreValue('alerts', (alerts) => alerts.savedSettings !== null);
   return (
     <Screen>
       <ScreenHeader title="Alerts" />
+      <PendingDeletionBanner />
       <LockedFeature
         icon="notifications"
         title="Know the moment it happens"
         message="Premium checks your machines day and night, and tells you when one is rented, stops, goes offline or runs hot."
       />
+      {isSetUp && <StopCheckingButton />}
     </Screen>
   );
+}
+
+/** The alert settings and the activity history. The route's `segment` selects one of them. */
+export default function AlertsScreen() {
+  return useIsPremium() ? <AlertSegments /> : <LockedAlerts />;
 }

@@ -20,6 +20,14 @@ test('the free plan sees the way to Premium instead of the switches', async () =
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
+test('Stop checking stays available after a lapse', async () => {
+  const { billing } = await launchWithSavedAlerts();
+
+  await applyChange(billing.lapse);
+
+  expect(screen.getByRole('button', { name: 'Stop checking my machines' })).toBeOnTheScreen();
+});
+
 test('the screen opens on Activity once alerts are set up', async () => {
   const services = await launchWithSavedAlerts();
   expect(getSegment('Settings')).toBeChecked();

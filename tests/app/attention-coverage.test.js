@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   API_KEY,
   buildMachineRow,
   launchApp,
@@ -98,6 +100,18 @@ describe('a renter report', () => {
 
     expect(getProblemTitles()).toEqual(['rig-1 has a new renter report']);
   });
+});
+
+test('market prices that fail to load are reported, and requested again within a minute', async () => {
+  const services = await launchOnAttention();
+  services.fakeMarketplace.setFailure('metrics', 'rateLimited', { requestCount: 1 });
+  await launchApp(services);
+  await openAttention();
+  expect(screen.getByText('Prices were not checked')).toBeOnTheScreen();
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText(ALL_CLEAR)).toBeOnTheScreen();
 });
 
 test('a mistyped price is found without alerts', async () => {

@@ -1,6 +1,6 @@
-import { openAlerts, saveAlerts } from '../support/browser/alerts.js';
+import { openAlerts, runServerPolls, saveAlerts } from '../support/browser/alerts.js';
 import { captureWithText } from '../support/browser/captureWithText.js';
-import { captureScreen, expect, test } from '../support/browser/fixtures.js';
+import { captureScreen, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
 import { removeCachedResponses } from '../support/browser/fleet.js';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
@@ -20,6 +20,20 @@ test('activity in Demo Mode', async ({ app, page }) => {
   await page.getByLabel('Find a machine').fill('lab 01');
   await clickButton(page, /^lab-01.*#/);
   await captureWithText(page, 'lab-01 was deverified', 'activity-filtered');
+});
+
+test('activity with a flapping run', async ({ app, page, backend }) => {
+  await register({ app, page });
+  for (let cycle = 0; cycle < 6; cycle += 1) {
+    backend.marketplace.setOffline(TEST_KEYS.fleet, 21873, 10);
+    runServerPolls(backend, TEST_KEYS.fleet, 2);
+    backend.marketplace.setOnline(TEST_KEYS.fleet, 21873);
+    runServerPolls(backend, TEST_KEYS.fleet, 1);
+  }
+  await page.getByLabel('Dismiss notification').click();
+  await openActivity(page);
+  await clickButton(page, 'atlas-01 is unstable');
+  await captureWithText(page, '12 changes', 'activity-flapping');
 });
 
 test('activity without a registration', async ({ app, page }) => {

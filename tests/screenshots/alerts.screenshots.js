@@ -28,6 +28,8 @@ test('alerts that are active, then all off', async ({ app, page, backend }) => {
   const names = ['Temperature', 'Goes offline', 'Stops', 'Is rented'];
   await app.signInAsPremium();
   await saveAlerts(page, ...names);
+  await page.getByLabel('Dismiss notification').click();
+  await page.getByRole('heading', { name: 'Alerts' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'alerts');
   await saveAlerts(page, ...names);
   await expect(page.getByText('Off', { exact: true })).toBeVisible();

@@ -18,7 +18,7 @@ test('problems in Demo Mode', async ({ app, page }) => {
   await clickBanner(page);
   await captureWithText(page, '(estimate)', 'attention');
   await clickButton(page, 'lab-01 reports an error');
-  await page.getByText('It also is deverified').last().scrollIntoViewIfNeeded();
+  await page.getByText('It is also deverified').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'attention-machine');
 });
 
@@ -32,11 +32,12 @@ test('scheduled maintenance on Machine Detail', async ({ app, page }) => {
 
 test('25 machines, healthy and with a site offline', async ({ app, page, backend }) => {
   const { marketplace, scenarios, notificationServer } = backend;
+  marketplace.setRateLimitEnabled(false);
   await app.signInAsPremium(TEST_KEYS.sites);
   await addSuggestedSites(page);
   await saveAlerts(page, 'Goes offline');
   await app.open('/attention');
-  await captureWithText(page, 'Idle GPUs can still be missing', 'attention-25-healthy');
+  await captureWithText(page, 'Idle GPUs are not checked yet', 'attention-25-healthy');
 
   ['unlisted', 'underpriced', 'listing_ending'].forEach((kind, index) =>
     marketplace.startProblem(TEST_KEYS.sites, 62001 + index, kind),
@@ -63,6 +64,7 @@ test('25 machines, healthy and with a site offline', async ({ app, page, backend
 test('one machine, healthy and offline', async ({ app, page, backend }) => {
   const apiKey = 'test-one';
   backend.marketplace.addAccount({ apiKey, machines: [buildMachineRow({ id: 1, slots: 'DD' })] });
+  backend.marketplace.setRateLimitEnabled(false);
   await app.signInAsPremium(apiKey);
   await saveAlerts(page, 'Goes offline');
   await app.open('/attention');
@@ -77,6 +79,26 @@ test('600 machines without a registration', async ({ app, page }) => {
   await app.signInAsPremium(TEST_KEYS.large);
   await clickBanner(page);
   await captureWithText(page, 'Turn on alerts to find more', 'attention-600');
+});
+
+test('a site of 600 machines offline', async ({ app, page, backend }) => {
+  const apiKey = 'test-large-site';
+  const machines = Array.from({ length: 600 }, (_, index) =>
+    buildMachineRow({ id: index + 1, geolocation: index < 598 ? 'Berlin, DE' : 'Helsinki, FI' }),
+  );
+  backend.marketplace.addAccount({ apiKey, machines });
+  backend.marketplace.setRateLimitEnabled(false);
+  await app.signInAsPremium(apiKey);
+  await addSuggestedSites(page);
+  await saveAlerts(page, 'Goes offline');
+  machines.forEach(({ id }) => backend.marketplace.setOffline(apiKey, id, 840));
+  runServerPolls(backend, apiKey, 2);
+  await page.getByLabel('Dismiss notification').click();
+  await openAlerts(page, 'Activity');
+  await captureWithText(page, 'Berlin is offline', 'activity-600-offline');
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await clickBanner(page);
+  await captureWithText(page, '(estimate)', 'attention-600-offline');
 });
 
 test('problems on the free plan', async ({ app, page }) => {

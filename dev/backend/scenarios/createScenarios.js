@@ -27,6 +27,7 @@ export function createScenarios({ marketplace, server, serverUrl, clock }) {
   return {
     ...createMarketplaceFaults({ marketplace, serverUrl, getServerControls }),
     skipTime,
+    waitForPoll: () => getServerControls().waitForPoll(),
     async runCase(apiKey, machineId, caseName) {
       if (!Object.hasOwn(MACHINE_CASES, caseName)) {
         const names = Object.keys(MACHINE_CASES).join(', ');

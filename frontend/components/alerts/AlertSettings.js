@@ -8,9 +8,9 @@ import Screen from '@/components/ui/Screen';
 import SectionLabel from '@/components/ui/SectionLabel';
 import { layout } from '@/styles/layout';
 import AlertToggles from './AlertToggles';
-import MonitoringNote from './MonitoringNote';
 import MutedMachines from './MutedMachines';
 import QuietHoursCard from './QuietHoursCard';
+import StopCheckingButton from './StopCheckingButton';
 import TestAlertButton from './TestAlertButton';
 import UnsavedEditsBar from './UnsavedEditsBar';
 import UrgentAlertsCard from './UrgentAlertsCard';
@@ -59,7 +59,13 @@ export default function AlertSettings({ header, form }) {
           </AppText>
         )}
         <TestAlertButton isDisabled={!form.isSetUp} />
-        {form.isSetUp && <MonitoringNote form={form} />}
+        {form.isSetUp && !form.hasEnabledAlert && (
+          <AppText variant="caption" isCentered>
+            With every alert off you get none, but Rackyield still checks your machines for Activity
+            and uptime.
+          </AppText>
+        )}
+        {form.isSetUp && <StopCheckingButton onStop={form.discardEdits} />}
         {hasUnsavedEdits && <View style={{ height: barHeight }} />}
       </Screen>
       {hasUnsavedEdits && <UnsavedEditsBar form={form} onHeightChange={setBarHeight} />}

@@ -14,7 +14,7 @@ const TOGGLES = {
     icon: 'medkit',
     tone: 'warning',
     title: 'Has a health problem',
-    caption: 'Errors, reports, reliability, disk, listing',
+    caption: 'Errors, reports, reliability, disk',
   },
   idle: { ...KIND_APPEARANCES.idle, title: 'Sits idle', caption: 'Half its GPUs free for 6 hours' },
 };

@@ -51,7 +51,7 @@ export default function QuietHoursCard({ form }) {
         icon="moon"
         tone="info"
         title="Quiet hours"
-        caption="Only the Wake me alerts make a sound"
+        caption="These alerts arrive silently"
         isOn={quietHours.enabled}
         onChange={(enabled) => form.updateSettings({ quietHours: { ...quietHours, enabled } })}
       />

@@ -3,6 +3,7 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import Inset from '@/components/ui/Inset';
+import { describeConsequences } from '@/domain/attention/describeCause';
 import { useCauseText } from '@/hooks/attention/useCauseText';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -17,7 +18,7 @@ function Consequence({ kind, predicate, summary, advice }) {
     <View style={layout.row}>
       <Icon name={icon} size={16} color={tone} />
       <View style={layout.fill}>
-        <AppText variant="smallLabel">{`It also ${predicate}`}</AppText>
+        <AppText variant="smallLabel">{describeConsequences([{ predicate }])}</AppText>
         <AppText variant="caption">{[summary, advice].filter(Boolean).join('. ')}</AppText>
       </View>
     </View>

@@ -6,6 +6,7 @@ import RowGroup from '@/components/ui/RowGroup';
 import SectionLabel from '@/components/ui/SectionLabel';
 import TextButton from '@/components/ui/TextButton';
 import Touchable from '@/components/ui/Touchable';
+import { describeConsequences } from '@/domain/attention/describeCause';
 import { useCauseText } from '@/hooks/attention/useCauseText';
 import { layout } from '@/styles/layout';
 import CauseCard from './CauseCard';
@@ -15,13 +16,12 @@ const PAGE_SIZE = 15;
 
 function CauseRow({ cause, onPress }) {
   const { title, summary, consequences } = useCauseText(cause);
-  const predicates = consequences.map(({ predicate }) => predicate).join(', ');
   return (
     <Touchable onPress={onPress} style={[layout.row, styles.row]}>
       <CauseHeading
         cause={cause}
         title={title}
-        summary={predicates ? `It also ${predicates}` : summary}
+        summary={consequences.length > 0 ? describeConsequences(consequences) : summary}
         isShortened
       />
       <Icon name={cause.site ? 'chevron-down' : 'chevron-forward'} size={18} />

@@ -35,8 +35,8 @@ const NOTICES = {
   shortHistory: {
     tone: 'info',
     icon: 'hourglass',
-    title: 'Idle GPUs can still be missing here',
-    message: 'Finding them takes 6 hours of unbroken checks.',
+    title: 'Idle GPUs are not checked yet',
+    message: 'That takes 6 hours of checks in a row.',
   },
   marketFailed: {
     tone: 'warning',

@@ -7,7 +7,7 @@ import {
   LOW_DISK,
 } from '../../../tests/support/app/problems';
 import { listCauses, summarizeCauses } from './causes';
-import { describeAttention, describeLoss } from './describeCause';
+import { describeAttention, describeCause, describeLoss } from './describeCause';
 import { getOutageLoss } from './loss';
 import { listProblems } from './problems';
 
@@ -89,6 +89,14 @@ describe('one cause', () => {
     const causes = listRowCauses([{ disk_space: 3 }], { serverProblems: [IDLE_PROBLEM] });
 
     expect(listKinds(causes)).toEqual([['idle', 'low_disk']]);
+  });
+
+  test('does not blame the price for GPUs that a deverification keeps idle', () => {
+    const [cause] = listRowCauses([DEVERIFIED], { serverProblems: [IDLE_PROBLEM] });
+
+    const { consequences } = describeCause(cause, { fleet: [], currentTime: CURRENT_TIME });
+
+    expect(consequences).toMatchObject([{ kind: 'idle', advice: '' }]);
   });
 
   test('holds the outages of a whole site', () => {

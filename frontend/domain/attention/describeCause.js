@@ -17,11 +17,21 @@ export function describeCause({ problems, machines, site }, { fleet, currentTime
   const [machine] = machines;
   const [{ predicate, summary, advice }, ...consequences] = site
     ? [describeSiteOutage({ since: site.since, machines }, currentTime)]
-    : problems.map((problem) => ({
+    : problems.map((problem, index) => ({
         kind: problem.kind,
-        ...describeProblem(problem, { machine, fleet, currentTime }),
+        ...describeProblem(problem, { machine, fleet, currentTime, isConsequence: index > 0 }),
       }));
   return { title: `${(site ?? machine).name} ${predicate}`, summary, advice, consequences };
+}
+
+/**
+ * Returns "It also lost 1 GPU and is deverified".
+ * @param {{ predicate: string }[]} consequences At least one.
+ * @returns {string}
+ */
+export function describeConsequences(consequences) {
+  const predicates = consequences.map(({ predicate }) => predicate).join(' and ');
+  return `It also ${predicates}`.replace(/^It also is/, 'It is also');
 }
 
 /**

@@ -18,6 +18,7 @@ import { formatAge, formatLocalDateTime } from '@/domain/app/formatTime';
  * @property {LiveMachine} machine
  * @property {LiveMachine[]} fleet Supplies the prices that an idle machine is compared with.
  * @property {Date} currentTime
+ * @property {boolean} [isConsequence] Another problem of the machine explains this one.
  */
 
 /**
@@ -169,7 +170,9 @@ function getIdleAdvice({ freeGpuCount, minRentalGpuCount, diskRentableGb }, cont
     diskRentableGb !== undefined &&
       `Only ${formatDiskSize(diskRentableGb)} of its disk can still be rented. Clean up expired rentals, or add a disk.`,
   ].filter(Boolean);
-  return obstacles.length > 0 ? obstacles.join(' ') : getPriceAdvice(context);
+  return obstacles.length > 0 || context.isConsequence
+    ? obstacles.join(' ')
+    : getPriceAdvice(context);
 }
 
 function getPriceAdvice({ machine, fleet }) {

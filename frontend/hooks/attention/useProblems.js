@@ -74,7 +74,9 @@ export function useProblemRefresh() {
     Promise.all([
       refreshFleet(session),
       session.queryClient.refetchQueries({ queryKey: PROBLEMS_QUERY_KEY, type: 'active' }),
-      marketQuery.isError && marketQuery.refetch(),
+      marketQuery.isError &&
+        !session.backoffs.market.isRetryAfterPending() &&
+        marketQuery.refetch(),
     ]),
   );
 }

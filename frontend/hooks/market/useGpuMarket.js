@@ -12,6 +12,7 @@ const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
  */
 export function useMarketQuery({ isEnabled }) {
   const { services, backoffs, apiKey, signal } = useSession();
+  const { allowsRequest } = backoffs.market;
   return useQuery({
     queryKey: ['marketMetrics'],
     queryFn: () => {
@@ -19,9 +20,13 @@ export function useMarketQuery({ isEnabled }) {
       const request = services.marketplace.fetchMarketMetrics({ apiKey, signal });
       return backoffs.market.recordOutcome(request, signal);
     },
-    enabled: () => isEnabled && backoffs.market.allowsRequest(),
+    enabled: isEnabled,
     staleTime: REFRESH_INTERVAL_MS,
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: () => backoffs.market.getRetryDelayMs() ?? REFRESH_INTERVAL_MS,
+    retryOnMount: allowsRequest(),
+    refetchOnMount: allowsRequest,
+    refetchOnWindowFocus: allowsRequest,
+    refetchOnReconnect: allowsRequest,
   });
 }
 

@@ -1,32 +1,25 @@
 import { useState } from 'react';
-import AppText from '@/components/ui/AppText';
 import Dialog from '@/components/ui/Dialog';
 import TextButton from '@/components/ui/TextButton';
 import { useSession } from '@/hooks/app/useRuntime';
 import { stopChecking } from '@/runtime/alerts/stopChecking';
 
 /**
- * Offers to delete the registration, and says that it stays when every alert is off.
- * @param {{ form: import('@/hooks/alerts/useAlertForm').AlertForm }} props
+ * Erases the registration and its history, after confirmation.
+ * @param {{ onStop?: () => void }} props
  */
-export default function MonitoringNote({ form }) {
+export default function StopCheckingButton({ onStop }) {
   const session = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function confirmStop() {
     setIsDialogOpen(false);
-    form.discardEdits();
+    onStop?.();
     stopChecking(session);
   }
 
   return (
     <>
-      {!form.hasEnabledAlert && (
-        <AppText variant="caption" isCentered>
-          With every alert off you get none, but Rackyield still checks your machines for Activity
-          and uptime.
-        </AppText>
-      )}
       <TextButton
         label="Stop checking my machines"
         color="danger"

@@ -1,59 +1,86 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { comparePushes } from './comparePushes.js';
-import { createFleet } from './fleets.js';
+import { changeMachine, createFleet } from './fleets.js';
 
-const BASELINE = { fleet: createFleet(1), isInDoubt: false };
-const RENTAL_PUSH = { collapseId: 'first', title: 'rig-1000-1 rented', body: 'Now 2/2' };
+const RENTAL = { rentedSlots: [true, true] };
+const RENTAL_END = { rentedSlots: [true, false] };
+const OFFLINE = { isOffline: true };
+const ONLINE = { isOffline: false };
+const MUTE = { machineId: '1000', until: new Date(15_000).toISOString() };
 
-function createReport(revision, rentedSlots, isInDoubt = false) {
-  const fleet = BASELINE.fleet.with(0, { ...BASELINE.fleet[0], revision, rentedSlots });
-  return { fleet, isInDoubt };
+const createPush = (title, collapseId = title) => ({ title, collapseId, body: '' });
+const RENTAL_PUSH = createPush('rig-1000-1 rented');
+const OFFLINE_PUSH = createPush('rig-1000-2 went offline');
+const ONLINE_PUSH = createPush('rig-1000-3 is back online');
+
+// Each change gives the next revision of the first machine, and a report 10 s after the last.
+function listMismatches(changes, deliveries, mutes) {
+  const reports = [{ fleet: createFleet(1), requestedAtMs: 0, isInDoubt: false }];
+  for (const { isInDoubt = false, ...change } of changes) {
+    const { fleet, requestedAtMs } = reports.at(-1);
+    const nextFleet = fleet.with(0, changeMachine(fleet[0], change));
+    reports.push({ fleet: nextFleet, requestedAtMs: requestedAtMs + 10_000, isInDoubt });
+  }
+  return Object.entries(comparePushes(reports, deliveries, mutes))
+    .filter(([name, items]) => name !== 'expected' && items.length > 0)
+    .map(([name]) => name);
 }
 
-const RENTAL = createReport(1, [true, true]);
 const IN_DOUBT_RENTAL = { ...RENTAL, isInDoubt: true };
-const RENTAL_END = createReport(2, [true, false]);
+const OUTAGE = [OFFLINE, OFFLINE, ONLINE];
 
-function countMismatches(reports, ...deliveriesByDevice) {
-  const comparison = comparePushes([BASELINE, ...reports], deliveriesByDevice);
-  const entries = Object.entries(comparison).filter(([, value]) => value.length > 0);
-  return Object.fromEntries(entries.map(([name, signatures]) => [name, signatures.length]));
+for (const [description, changes, deliveries, expectedNames, mutes] of [
+  ['an undelivered rental is lost', [RENTAL, RENTAL_END], [], ['lost']],
+  ['a push that no report explains is false', [{}], [RENTAL_PUSH], ['false']],
+  ['a push of an unknown kind is false', [], [createPush('Alerts have stopped')], ['false']],
+  ['a repeat with the same collapse id is allowed', [RENTAL], [RENTAL_PUSH, RENTAL_PUSH], []],
+  [
+    'a repeat with another collapse id is a duplicate',
+    [RENTAL],
+    [RENTAL_PUSH, { ...RENTAL_PUSH, collapseId: 'other' }],
+    ['duplicate'],
+  ],
+  [
+    'a change that only an in-doubt report shows is optional',
+    [IN_DOUBT_RENTAL, RENTAL_END],
+    [],
+    [],
+  ],
+  ['an in-doubt change that a later report shows is required', [IN_DOUBT_RENTAL, {}], [], ['lost']],
+  ['an outage pushed on its first report is false', [{}, OFFLINE], [OFFLINE_PUSH], ['false']],
+  ['an outage and its recovery pass', OUTAGE, [OFFLINE_PUSH, ONLINE_PUSH], []],
+  ['a recovery supersedes its outage', OUTAGE, [ONLINE_PUSH], []],
+  ['an outage that is never pushed is lost', OUTAGE, [], ['lost']],
+  [
+    'an outage without its recovery is a wrong last state',
+    OUTAGE,
+    [OFFLINE_PUSH],
+    ['wrongLastState'],
+  ],
+  [
+    'an outage after its recovery is out of order',
+    OUTAGE,
+    [ONLINE_PUSH, OFFLINE_PUSH],
+    ['outOfOrder', 'wrongLastState'],
+  ],
+  [
+    'an unknown status that never ends is a wrong last state',
+    [],
+    [createPush('Machine status is unknown')],
+    ['wrongLastState'],
+  ],
+  ['a push during a mute is false', [RENTAL, RENTAL_END], [RENTAL_PUSH], ['false'], [MUTE]],
+  ['a rental during a mute is not required later', [RENTAL, {}, {}], [], [], [MUTE]],
+  [
+    'a condition that outlasts its mute is required',
+    [{ hasError: true }, {}],
+    [],
+    ['lost'],
+    [MUTE],
+  ],
+]) {
+  test(description, () => {
+    assert.deepEqual(listMismatches(changes, deliveries, mutes), expectedNames);
+  });
 }
-
-test('an expected push that was not delivered is lost', () => {
-  assert.deepEqual(countMismatches([RENTAL, RENTAL_END], []), { lostPushes: 1 });
-});
-
-test('a push that no report explains is false', () => {
-  assert.deepEqual(countMismatches([BASELINE], [RENTAL_PUSH]), { falsePushes: 1 });
-});
-
-test('a repeat with the same collapse id is allowed', () => {
-  assert.deepEqual(countMismatches([RENTAL], [RENTAL_PUSH, RENTAL_PUSH]), {});
-});
-
-test('a repeat with a different collapse id is a duplicate', () => {
-  const deliveries = [RENTAL_PUSH, { ...RENTAL_PUSH, collapseId: 'second' }];
-  assert.deepEqual(countMismatches([RENTAL], deliveries), { duplicatePushes: 1 });
-});
-
-test('a push that a different push replaces is lost', () => {
-  const reports = [RENTAL, createReport(2, [false, false])];
-  const deliveries = [RENTAL_PUSH, { ...RENTAL_PUSH, title: 'rig-1000-2 stopped' }];
-  assert.deepEqual(countMismatches(reports, deliveries), { lostPushes: 1 });
-});
-
-test('a change that only an in-doubt report shows may or may not be pushed', () => {
-  assert.deepEqual(countMismatches([IN_DOUBT_RENTAL, RENTAL_END], []), {});
-  assert.deepEqual(countMismatches([IN_DOUBT_RENTAL, RENTAL_END], [RENTAL_PUSH]), {});
-});
-
-test('an in-doubt change that a later report also shows must be pushed', () => {
-  assert.deepEqual(countMismatches([IN_DOUBT_RENTAL, RENTAL], []), { lostPushes: 1 });
-});
-
-test('an in-doubt change must be pushed to every device of the key or to none', () => {
-  const mismatches = countMismatches([IN_DOUBT_RENTAL, RENTAL_END], [RENTAL_PUSH], []);
-  assert.deepEqual(mismatches, { lostPushes: 1 });
-});

@@ -36,10 +36,12 @@ export function createWorkerPool({ marketplaceUrl, ...options }) {
     return Boolean(worker.url);
   }
 
+  const listRunningWorkers = () =>
+    workers.filter(({ url, signal, exitedAtMs }) => url && !signal && !exitedAtMs);
+
   return {
     workers,
-    listRunningWorkers: () =>
-      workers.filter(({ url, signal, exitedAtMs }) => url && !signal && !exitedAtMs),
+    listRunningWorkers,
 
     /** Starts one worker. A start fails while PostgreSQL is down, and is then repeated. */
     async startWorker() {
@@ -47,6 +49,11 @@ export function createWorkerPool({ marketplaceUrl, ...options }) {
         if (await attemptStart()) return;
       }
       throw new Error(`No worker started in ${MAX_START_ATTEMPTS} attempts`);
+    },
+
+    /** Moves the clock of the running workers forward. A later worker starts without the offset. */
+    advanceClock(durationMs) {
+      for (const { child } of listRunningWorkers()) child.send({ durationMs });
     },
 
     signalWorker(worker, signal) {

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@rackyield/core';
 import { createRandom } from './createRandom.js';
 import { changeFleet } from './fleets.js';
 
-const FAULT_PHASE_MS = 110 * SECOND_MS;
+export const FAULT_PHASE_MS = 110 * SECOND_MS;
 const FLEET_CHANGE_INTERVAL_MS = 50;
 
 /** @typedef {{ mode: 'fast' | 'immediate', startedAtMs: number, endedAtMs: number }} DatabaseOutage */
@@ -70,8 +70,8 @@ export async function injectFaults(environment) {
     changeFleets(),
     runSchedule('workers', createWorkerFaults(workerPool), 4 * SECOND_MS),
     runSchedule('database', createDatabaseFaults(cluster, databaseOutages), 18 * SECOND_MS),
-    runSchedule('apns', pushEndpoints.apnsFaults, 10 * SECOND_MS),
-    runSchedule('fcm', pushEndpoints.fcmFaults, 10 * SECOND_MS),
+    runSchedule('apns', pushEndpoints.apnsFaults, 8 * SECOND_MS),
+    runSchedule('fcm', pushEndpoints.fcmFaults, 8 * SECOND_MS),
   ]);
   marketplace.setFaultsEnabled(false);
   return databaseOutages;

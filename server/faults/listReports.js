@@ -12,6 +12,7 @@ const CLAIM_DURABILITY_DELAY_MS = SECOND_MS;
 /**
  * @typedef {object} Report
  * @property {SimulatedMachine[]} fleet
+ * @property {number} requestedAtMs
  * @property {boolean} isInDoubt An injected fault can have prevented the server from saving it.
  */
 
@@ -46,6 +47,6 @@ export function listReports(polls, { workers, databaseOutages }) {
     const isInterrupted =
       isTerminatedAbruptly(worker, databaseOutages) && worker.signaledAtMs <= nextPollAtMs;
     const isInDoubt = isInterrupted || isClaimInDoubt(poll, databaseOutages);
-    return [{ fleet: poll.fleet, isInDoubt }];
+    return [{ fleet: poll.fleet, requestedAtMs: poll.requestedAtMs, isInDoubt }];
   });
 }

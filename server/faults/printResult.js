@@ -5,51 +5,54 @@
 
 const MAX_EXAMPLE_COUNT = 5;
 const MISMATCH_LABELS = {
-  lostPushes: 'lost',
-  falsePushes: 'false',
-  duplicatePushes: 'repeats with a different collapse id',
+  lost: 'lost',
+  false: 'false',
+  duplicate: 'repeated with a different collapse id',
+  outOfOrder: 'delivered after a later push',
+  wrongLastState: 'wrong last state on a phone',
 };
 
-const printRow = (label, value) => console.log(`  ${label.padEnd(40)}${`${value}`.padStart(6)}`);
+const printRow = (label, value) => console.log(`  ${label.padEnd(44)}${`${value}`.padStart(6)}`);
 
 /**
  * Prints the fault counts and the comparison, with examples of each mismatch.
  * @param {object} result
  * @param {Record<string, number>} result.faultCounts
  * @param {Report[]} result.reports
- * @param {Comparison[]} result.comparisons
+ * @param {Comparison[]} result.comparisons One for each phone.
+ * @param {number} result.deliveryCount
  * @param {number} result.abnormalExitCount
- * @param {boolean} result.isDrained
  * @returns {boolean} Whether the run passed.
  */
-export function printResult({ faultCounts, reports, comparisons, abnormalExitCount, isDrained }) {
-  const sumProperty = (name) => comparisons.reduce((sum, comparison) => sum + comparison[name], 0);
+export function printResult({
+  faultCounts,
+  reports,
+  comparisons,
+  deliveryCount,
+  abnormalExitCount,
+}) {
+  const listItems = (name) => comparisons.flatMap((comparison) => comparison[name]);
 
   console.log('\nFaults');
   for (const name of Object.keys(faultCounts).sort()) printRow(name, faultCounts[name]);
 
-  console.log('\nReports');
-  printRow('served', reports.length);
-  printRow('in doubt', reports.filter(({ isInDoubt }) => isInDoubt).length);
-  printRow('in doubt and assumed unsaved', sumProperty('unsavedReportCount'));
+  console.log('\nServer');
+  printRow('reports served', reports.length);
+  printRow('reports in doubt', reports.filter(({ isInDoubt }) => isInDoubt).length);
+  printRow('pushes delivered', deliveryCount);
+  printRow('abnormal worker exits', abnormalExitCount);
 
-  console.log('\nPushes');
-  printRow('expected', sumProperty('expectedCount'));
-  printRow('repeats with the same collapse id', sumProperty('repeatCount'));
-  let mismatchCount = 0;
+  console.log(`\nAlerts on ${comparisons.length} phones`);
+  printRow('required', listItems('expected').length);
   for (const [name, label] of Object.entries(MISMATCH_LABELS)) {
-    const signatures = comparisons.flatMap((comparison) => comparison[name]);
-    mismatchCount += signatures.length;
-    printRow(label, signatures.length);
-    for (const signature of signatures.slice(0, MAX_EXAMPLE_COUNT)) console.log(`    ${signature}`);
+    printRow(label, listItems(name).length);
+    for (const item of listItems(name).slice(0, MAX_EXAMPLE_COUNT))
+      console.log(`    ${JSON.stringify(item)}`);
   }
 
-  console.log('\nServer');
-  printRow('abnormal worker exits', abnormalExitCount);
-  printRow('polling resumed and queue drained', isDrained ? 'yes' : 'no');
-
+  const mismatchCount = Object.keys(MISMATCH_LABELS).flatMap(listItems).length;
   const isPassed =
-    mismatchCount === 0 && abnormalExitCount === 0 && isDrained && sumProperty('expectedCount') > 0;
+    mismatchCount === 0 && abnormalExitCount === 0 && listItems('expected').length > 0;
   console.log(`\n${isPassed ? 'PASSED' : 'FAILED'} in ${Math.round(process.uptime())} s`);
   return isPassed;
 }

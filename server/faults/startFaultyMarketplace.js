@@ -7,11 +7,12 @@ import { createServer } from 'node:http';
 import { MINUTE_MS } from '@rackyield/core';
 import { parseKeyIndex } from '../benchmark/fleets.js';
 import { BAD_GATEWAY_RESPONSE, INVALID_KEY_RESPONSE } from '../test/support/machineRows.js';
+import { createListResponse } from '../test/support/startMarketplaceServer.js';
 import { toMachineRow } from './fleets.js';
 
 const MAX_LATENCY_MS = 400;
 const FAULT_PROBABILITY = 0.02;
-// A third failure in a row would back off for 120 s and extend the run.
+// A third failure in a row would back off for longer than the fleets change.
 const MAX_CONSECUTIVE_FAULTS = 2;
 
 function sendResponse(response, { status, headers, body }) {
@@ -48,22 +49,24 @@ export async function startFaultyMarketplace({ fleets, random, recordFault }) {
   /** @type {Poll[][]} */
   const pollsByKey = fleets.map(() => []);
   let areFaultsEnabled = false;
+  let overrideResponse = null;
 
   function answerPoll(request, response) {
     const keyIndex = parseKeyIndex(request.headers.authorization);
     const polls = pollsByKey[keyIndex];
     const canFail =
       areFaultsEnabled && polls.slice(-MAX_CONSECUTIVE_FAULTS).some((poll) => poll.fleet);
-    const fleet = canFail && random.drawFraction() < FAULT_PROBABILITY ? null : fleets[keyIndex];
+    const isFailure = canFail && random.drawFraction() < FAULT_PROBABILITY;
+    const fleet = isFailure || overrideResponse ? null : fleets[keyIndex];
     polls.push({ workerId: Number(request.url.split('/')[1]), requestedAtMs: Date.now(), fleet });
 
-    if (fleet) {
-      const report = { status: 200, body: { machines: fleet.map(toMachineRow) } };
-      setTimeout(() => sendResponse(response, report), random.drawInteger(0, MAX_LATENCY_MS));
-    } else {
+    if (isFailure) {
       const [name, injectFault] = random.drawItem(FAULTS);
       recordFault(`marketplace ${name}`);
       injectFault(response);
+    } else {
+      const report = (overrideResponse ?? createListResponse)(fleets[keyIndex].map(toMachineRow));
+      setTimeout(() => sendResponse(response, report), random.drawInteger(0, MAX_LATENCY_MS));
     }
   }
 
@@ -73,5 +76,7 @@ export async function startFaultyMarketplace({ fleets, random, recordFault }) {
     url: `http://127.0.0.1:${server.address().port}`,
     pollsByKey,
     setFaultsEnabled: (isEnabled) => void (areFaultsEnabled = isEnabled),
+    /** @param {((rows: object[]) => object) | null} createResponse Answers for every key. */
+    setResponseOverride: (createResponse) => void (overrideResponse = createResponse),
   };
 }

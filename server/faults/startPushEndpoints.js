@@ -8,6 +8,8 @@ import { buildFcmError, startFcmServer } from '../test/providers/startFcmServer.
 
 const SENDER_TIMEOUT_MS = 3 * SECOND_MS;
 const OUTAGE_DURATION_MS = 4 * SECOND_MS;
+// Long enough for a machine to go offline and return while its pushes wait.
+const LONG_OUTAGE_DURATION_MS = 25 * SECOND_MS;
 // Keeps deliveries in progress for long enough that a killed worker has some.
 const RESPONSE_LATENCY_MS = 100;
 
@@ -49,16 +51,20 @@ async function startDelayingProxy(targetUrl) {
 
 function createFaults(serviceName, server, proxy, errorResponses) {
   const responses = { timeout: 'no_response', disconnect: 'disconnect', ...errorResponses };
-  const outages = Object.entries(responses).map(([name, response]) => ({
+  const createOutage = (name, response, durationMs) => ({
     name: `${serviceName} ${name}`,
     async injectFault() {
       server.setOutage(response);
-      await sleep(OUTAGE_DURATION_MS);
+      await sleep(durationMs);
       server.setOutage(null);
     },
-  }));
+  });
+  const outages = Object.entries(responses).map(([name, response]) =>
+    createOutage(name, response, OUTAGE_DURATION_MS),
+  );
+  const longOutage = createOutage('long outage', responses['HTTP 503'], LONG_OUTAGE_DURATION_MS);
   const name = `${serviceName} timeout after acceptance`;
-  return [...outages, { name, injectFault: proxy.holdResponses }];
+  return [...outages, longOutage, { name, injectFault: proxy.holdResponses }];
 }
 
 /** Starts the APNs and FCM servers, and returns their senders' options and their faults. */
@@ -96,10 +102,11 @@ export async function startPushEndpoints() {
         collapseId: headers['apns-collapse-id'],
         ...payload.aps.alert,
       })),
-      ...fcm.messages.map(({ token, android, notification }) => ({
+      ...fcm.messages.map(({ token, data }) => ({
         pushToken: token,
-        collapseId: android.notification.tag,
-        ...notification,
+        collapseId: data.tag,
+        title: data.title,
+        body: data.message,
       })),
     ],
   };

@@ -6,9 +6,12 @@ import { createMarketplaceHttpClient } from '../src/marketplace/createMarketplac
 import { createConfig, createLogger, isDatabaseUnavailable, startServer } from '../src/index.js';
 import { createApnsSender } from '../src/push/senders/createApnsSender.js';
 import { createFcmSender } from '../src/push/senders/createFcmSender.js';
-import { SYSTEM_CLOCK as clock } from '../test/providers/startLoopbackServer.js';
 
 const { config, marketplaceUrl, apnsOptions, fcmOptions } = readProcessOptions();
+let clockOffsetMs = 0;
+const clock = { now: () => new Date(Date.now() + clockOffsetMs) };
+process.on('message', ({ durationMs }) => (clockOffsetMs += durationMs));
+
 const pushSenders = {
   ios: createApnsSender(apnsOptions),
   android: createFcmSender({

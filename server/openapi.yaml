@@ -425,6 +425,11 @@ components:
             - transient
             - provider_error
             - null
+        isMarketplaceRejectingKeys:
+          type: boolean
+          description: >-
+            True while the marketplace rejects most keys, so that a rejection says nothing about
+            this one. Otherwise omitted.
         deliveryError:
           description: >-
             `invalid_token`: APNs or FCM refused the push token, and nothing is sent until the next

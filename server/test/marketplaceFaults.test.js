@@ -48,6 +48,16 @@ describe('invalid keys', () => {
     assert.equal((await hosts[0].readJson('/registration')).pollingError, 'provider_error');
   });
 
+  test('the registration tells the app not to trust a rejection', async () => {
+    const hosts = await registerHosts();
+    hosts.forEach(rejectKey);
+    await server.runPollCycle();
+
+    const registration = await hosts[0].readJson('/registration');
+
+    assert.equal(registration.isMarketplaceRejectingKeys, true);
+  });
+
   test('settings can be saved meanwhile', async () => {
     const hosts = await registerHosts();
     hosts.forEach(rejectKey);

@@ -55,6 +55,8 @@ test('alerts resume by themselves after every key was invalid', async ({ app, pa
   await pressControl('Every key is invalid');
   await pressControl('Let it last 10 more minutes');
   await expect.poll(() => listPushKinds(backend)).toEqual(['status_unknown']);
+  await app.open();
+  await expect(page.getByText('Vast.ai is not responding').first()).toBeVisible();
 
   await pressControl('End the fault');
 

@@ -1,6 +1,7 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import {
   MACHINE_LIST_INTERVAL_MS,
+  MarketplaceError,
   MINUTE_MS,
   retryAfterRateLimit,
   SECOND_MS,
@@ -25,6 +26,7 @@ export function defineFleetQuery({
   services,
   stores,
   backoffs,
+  server,
   apiKey,
   assertActive,
 }) {
@@ -34,6 +36,15 @@ export function defineFleetQuery({
     const isConfirmed = stores.fleet.getState().error instanceof EmptyListError;
     if (response.machines.length === 0 && hadMachines && !isConfirmed) throw new EmptyListError();
     return response;
+  }
+
+  // A rejected key ends the session and its alerts. The server sees every host's key, so it can
+  // tell that the marketplace is rejecting them all, which is an outage like any other.
+  async function reclassifyRejection(error) {
+    if (!isKeyRejection(error) || !stores.alerts.getState().isRegistered) throw error;
+    const registration = await server.getRegistration().catch(() => null);
+    if (!registration?.isMarketplaceRejectingKeys) throw error;
+    throw new MarketplaceError({ kind: 'transient', status: error.status });
   }
 
   // Only the open app observes the query, so a background task never confirms a rejection.
@@ -53,7 +64,10 @@ export function defineFleetQuery({
       const fetchMachines = () => services.marketplace.fetchMachines({ apiKey, signal });
       // The refresh after a push collides with the server's poll of the same account.
       const request = retryAfterRateLimit(fetchMachines, { signal, requiresRetryAfter: true });
-      return backoffs.machines.recordOutcome(request.then(rejectFirstEmptyList), signal);
+      return backoffs.machines.recordOutcome(
+        request.then(rejectFirstEmptyList, reclassifyRejection),
+        signal,
+      );
     },
   });
 }

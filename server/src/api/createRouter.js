@@ -118,5 +118,12 @@ export function createRouter(services) {
 
 function toRegistrationBody(registration, serverTime) {
   const { alertSettings, lastSuccessfulPollAt, pollingError, deliveryError } = registration;
-  return { alertSettings, serverTime, lastSuccessfulPollAt, pollingError, deliveryError };
+  return {
+    alertSettings,
+    serverTime,
+    lastSuccessfulPollAt,
+    pollingError,
+    deliveryError,
+    ...(registration.isMarketplaceRejectingKeys && { isMarketplaceRejectingKeys: true }),
+  };
 }

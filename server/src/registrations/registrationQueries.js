@@ -11,6 +11,7 @@
  * @property {AlertSettings} alertSettings
  * @property {Date} lastSuccessfulPollAt
  * @property {string | null} pollingError
+ * @property {boolean} isMarketplaceRejectingKeys
  * @property {'invalid_token' | 'rejected' | null} deliveryError
  */
 
@@ -24,7 +25,9 @@ export async function findRegistration(database, installationHash) {
   const { rows } = await database.query(
     `SELECT registration.id, key_id AS "keyId", key_hash AS "keyHash",
        alert_settings AS "alertSettings", last_success_at AS "lastSuccessfulPollAt",
-       polling_error AS "pollingError", delivery_error AS "deliveryError"
+       polling_error AS "pollingError", delivery_error AS "deliveryError",
+       EXISTS (SELECT FROM marketplace_fault WHERE symptom = 'invalid_key')
+         AS "isMarketplaceRejectingKeys"
      FROM registration JOIN marketplace_key ON marketplace_key.id = key_id
      WHERE installation_hash = $1`,
     [installationHash],

@@ -6,9 +6,9 @@ import BillingNotice from './BillingNotice';
 /**
  * Offers Premium on the free plan, and says so instead when the plan is unknown or a purchase is
  * pending. Renders nothing with Premium.
- * @param {{ message: string }} props
+ * @param {Partial<Parameters<typeof Banner>[0]>} bannerProps The offer's text and appearance.
  */
-export default function UpgradeBanner({ message }) {
+export default function UpgradeBanner(bannerProps) {
   const navigation = useNavigation();
   const planState = usePlanState();
   if (planState !== 'free') return <BillingNotice outcome={planState} />;
@@ -17,7 +17,7 @@ export default function UpgradeBanner({ message }) {
       tone="accent"
       icon="diamond"
       title="More with Premium"
-      message={message}
+      {...bannerProps}
       onPress={() => navigation.navigate('Paywall')}
     />
   );

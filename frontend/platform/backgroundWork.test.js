@@ -7,7 +7,8 @@ import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import { createRuntimeLoader } from '@/runtime/app/loadRuntime';
 import { signOut } from '@/runtime/auth/authentication';
 import { createTestServices } from '../../tests/support/app/createTestServices';
-import { createSignedInRuntime, settleRuntime } from '../../tests/support/app/widgetRuntime';
+import { runTimers } from '../../tests/support/app/registrationRuntime';
+import { createSignedInRuntime } from '../../tests/support/app/widgetRuntime';
 import { buildTestSnapshot, listNativeNodes, listTexts } from '../../tests/support/app/widgets';
 import { registerBackgroundWork } from './backgroundWork';
 import { publishToAndroid } from './widgetsAndroid';
@@ -50,7 +51,7 @@ test('the defined task is scheduled for a signed-in user', async () => {
 
 test('the task is not scheduled before a sign-in', async () => {
   registerBackgroundWork(createRuntimeLoader(createTestServices()));
-  await settleRuntime();
+  await runTimers();
 
   expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
 });
@@ -59,7 +60,7 @@ test('sign-out removes the schedule', async () => {
   const { runtime } = await registerSignedIn();
 
   await signOut(runtime);
-  await settleRuntime();
+  await runTimers();
 
   expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledTimes(1);
 });
@@ -69,7 +70,7 @@ test('a locked keychain keeps the schedule', async () => {
   jest.spyOn(services.keychain, 'readKey').mockRejectedValue(new Error('The keychain is locked'));
 
   registerBackgroundWork(createRuntimeLoader(services));
-  await settleRuntime();
+  await runTimers();
 
   expect(BackgroundTask.unregisterTaskAsync).not.toHaveBeenCalled();
 });
@@ -110,7 +111,7 @@ describe("Android's widget task", () => {
     services.fakeMarketplace.holdResponses();
 
     const { drawnTexts } = startWidgetTask('WIDGET_UPDATE');
-    await settleRuntime();
+    await runTimers();
 
     expect(drawnTexts).toContain('stored');
   });

@@ -5,7 +5,8 @@ import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, DeviceEventEmitter, Platform } from 'react-native';
 import { API_KEY, buildMachineRow, flushUpdates } from '../support/app/driver';
 import { installNativeModules } from '../support/app/nativeModules';
-import { createSignedInRuntime, settleRuntime } from '../support/app/widgetRuntime';
+import { runTimers } from '../support/app/registrationRuntime';
+import { createSignedInRuntime } from '../support/app/widgetRuntime';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -28,7 +29,7 @@ beforeAll(async () => {
   jest.spyOn(AppRegistry, 'registerHeadlessTask');
 
   require('../../index');
-  await settleRuntime();
+  await runTimers();
 });
 
 async function runBackgroundTask() {
@@ -37,7 +38,7 @@ async function runBackgroundTask() {
   DeviceEventEmitter.emit(nativeModules.ExpoTaskManager.EVENT_NAME, {
     executionInfo: { eventId: 'event-1', taskName },
   });
-  await settleRuntime();
+  await runTimers();
 }
 
 async function readWidgetSnapshot() {

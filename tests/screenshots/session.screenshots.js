@@ -19,6 +19,7 @@ test('pending deletion', async ({ app, page }) => {
   await disconnectServer(page);
   await clickButton(page, 'Stop checking my machines');
   await page.getByRole('button', { name: 'Stop checking', exact: true }).click();
+  await expect(page.getByText('Deletion is pending')).toBeInViewport();
   await captureWithText(page, 'Deletion is pending', 'alerts-deletion-pending');
   await openTab(page, 'Settings');
   await clickButton(page, 'Sign out');

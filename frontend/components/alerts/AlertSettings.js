@@ -21,10 +21,18 @@ import UrgentAlertsCard from './UrgentAlertsCard';
  */
 export default function AlertSettings({ header, form }) {
   const [barHeight, setBarHeight] = useState(0);
+  const [stopCount, setStopCount] = useState(0);
   const { hasUnsavedEdits, saveAction } = form;
+
+  // A new key scrolls the screen to its top, where the outcome is shown.
+  function handleStop() {
+    form.discardEdits();
+    setStopCount(stopCount + 1);
+  }
+
   return (
     <View style={layout.fill}>
-      <Screen>
+      <Screen key={stopCount}>
         {header}
         <PendingDeletionBanner />
         {!form.isSetUp && (
@@ -65,7 +73,7 @@ export default function AlertSettings({ header, form }) {
             and uptime.
           </AppText>
         )}
-        {form.isSetUp && <StopCheckingButton onStop={form.discardEdits} />}
+        {form.isSetUp && <StopCheckingButton onStop={handleStop} />}
         {hasUnsavedEdits && <View style={{ height: barHeight }} />}
       </Screen>
       {hasUnsavedEdits && <UnsavedEditsBar form={form} onHeightChange={setBarHeight} />}

@@ -1,7 +1,8 @@
 import { MACHINE_LIST_INTERVAL_MS, MINUTE_MS } from '@rackyield/core';
 import { SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
 import { API_KEY, createTestServices } from '../../../tests/support/app/createTestServices';
-import { createSignedInRuntime, settleRuntime } from '../../../tests/support/app/widgetRuntime';
+import { runTimers } from '../../../tests/support/app/registrationRuntime';
+import { createSignedInRuntime } from '../../../tests/support/app/widgetRuntime';
 import { MIN_FLEET_AGE_MS, refreshInBackground, REQUEST_DEADLINE_MS } from './backgroundRefresh';
 import { startFleetRefresh } from '@/runtime/fleet/fleetQuery';
 import { createRuntimeLoader, loadRuntime } from './loadRuntime';
@@ -55,7 +56,7 @@ test("a reorder made during the task's request is kept", async () => {
   const services = await createClosedApp();
   const releaseResponses = services.fakeMarketplace.holdResponses('machines');
   const refresh = runTask(services);
-  await settleRuntime();
+  await runTimers();
 
   (await services.loadRuntime()).stores.order.setState({ machineIds: ['2', '1'] });
   releaseResponses();
@@ -69,7 +70,7 @@ test("a sign-out during the task's request leaves no data", async () => {
   const services = await createClosedApp();
   const releaseResponses = services.fakeMarketplace.holdResponses();
   const refresh = runTask(services);
-  await settleRuntime();
+  await runTimers();
 
   await signOut(await services.loadRuntime());
   releaseResponses();
@@ -174,7 +175,7 @@ test('a locked keychain publishes nothing', async () => {
   jest.spyOn(services.keychain, 'readKey').mockRejectedValue(new Error('The keychain is locked'));
 
   await runTask(services);
-  await settleRuntime();
+  await runTimers();
 
   expect(services.widgets.getSnapshots()).toEqual(previousSnapshots);
 });
@@ -213,7 +214,7 @@ describe('when nothing answers', () => {
     const { releaseResponses } = await refreshUntilDeadline(services);
 
     releaseResponses();
-    await settleRuntime();
+    await runTimers();
 
     expect(getAccount(services).fleet.fetchedAt).toBe(fetchedAt);
   });
@@ -226,7 +227,7 @@ describe('when nothing answers', () => {
     await refreshUntilDeadline(services);
 
     services.fakeMarketplace.releaseResponses();
-    await settleRuntime();
+    await runTimers();
     stopRefresh();
 
     expect(getAccount(services).fleet.fetchedAt).toBe(services.clock.now().toISOString());

@@ -1,6 +1,7 @@
 import { SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
 import { API_KEY, createTestServices } from '../../../tests/support/app/createTestServices';
-import { createSignedInRuntime, settleRuntime } from '../../../tests/support/app/widgetRuntime';
+import { runTimers } from '../../../tests/support/app/registrationRuntime';
+import { createSignedInRuntime } from '../../../tests/support/app/widgetRuntime';
 import { refreshRecentEarnings } from '@/runtime/earnings/earningsRefresh';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
@@ -8,7 +9,7 @@ import { refreshEntitlement } from '@/runtime/premium/planSync';
 import { signOut } from '@/runtime/auth/authentication';
 
 async function getPublishedAccount({ widgets }) {
-  await settleRuntime();
+  await runTimers();
   return widgets.getLastSnapshot().account;
 }
 
@@ -16,7 +17,7 @@ test('a fresh installation publishes nothing', async () => {
   const services = createTestServices();
 
   await loadRuntime(services);
-  await settleRuntime();
+  await runTimers();
 
   expect(services.widgets.getSnapshots()).toEqual([]);
 });
@@ -34,7 +35,7 @@ test('a fleet refresh sends no earnings request', async () => {
   const { services, session } = await createSignedInRuntime();
 
   await refreshFleet(session);
-  await settleRuntime();
+  await runTimers();
 
   expect(services.fakeMarketplace.getRequests('earnings')).toEqual([]);
 });
@@ -45,7 +46,7 @@ test('a failed refresh publishes nothing', async () => {
   services.fakeMarketplace.setFailure('machines', 'serverError');
 
   await refreshFleet(session);
-  await settleRuntime();
+  await runTimers();
 
   expect(services.widgets.getSnapshots()).toEqual(previousSnapshots);
 });
@@ -85,7 +86,7 @@ test('sign-out publishes one snapshot, without data', async () => {
   const previousCount = services.widgets.getSnapshots().length;
 
   await signOut(session);
-  await settleRuntime();
+  await runTimers();
 
   expect(services.widgets.getSnapshots().slice(previousCount)).toEqual([SIGNED_OUT_SNAPSHOT]);
 });
@@ -102,7 +103,7 @@ test('a launch after an interrupted sign-out publishes the signed-out snapshot',
 test('no snapshot contains the key or the installation token', async () => {
   const { services, session } = await createSignedInRuntime();
   await refreshRecentEarnings(session);
-  await settleRuntime();
+  await runTimers();
 
   const text = JSON.stringify(services.widgets.getSnapshots());
 
@@ -115,7 +116,7 @@ test('a snapshot that could not be published is retried at the next state change
   const { services, session } = await createSignedInRuntime();
   jest.spyOn(services.widgets, 'publish').mockRejectedValueOnce(new Error('Storage is full'));
   session.stores.nicknames.setState({ byMachineId: { 1: 'Attic' } });
-  await settleRuntime();
+  await runTimers();
 
   await refreshFleet(session);
 

@@ -5,11 +5,6 @@ import { connectKey } from '@/runtime/auth/authentication';
 import { buildMachineRow } from '../../../dev/fakes/createFakeMarketplace';
 import { API_KEY, createTestServices } from './createTestServices';
 
-/** Runs the promises and zero-delay timers that are due. */
-export function settleRuntime() {
-  return jest.advanceTimersByTimeAsync(0);
-}
-
 /** Signs a Premium user with two machines in, without a user interface. */
 export async function createSignedInRuntime(options) {
   const machines = ['rig-a', 'rig-b'].map((hostname, index) =>

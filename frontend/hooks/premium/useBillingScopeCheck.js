@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
 import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
-import { requestEarnings } from '@/runtime/earnings/earningsRequests';
+import { fetchReport } from '@/runtime/earnings/earningsRequests';
 
 /**
  * Returns whether the key can read earnings, or null while that is unknown. The free plan requests
@@ -15,7 +15,7 @@ export function useBillingScopeCheck() {
   const range = { startDay: currentDay, endDay: currentDay };
   useQuery({
     queryKey: ['billingScopeCheck'],
-    queryFn: ({ signal }) => requestEarnings(session, { range, signal }).then(() => null),
+    queryFn: ({ signal }) => fetchReport(session, { range, signal }).then(() => null),
     enabled: hasBillingScope === null,
     refetchOnReconnect: true,
   });

@@ -27,15 +27,12 @@ function LoadedFleet({ machines }) {
   const fitsGrid = machines.length > 0 && machines.length <= MAX_GRID_MACHINE_COUNT;
 
   function renderMachine(machine, onLongPress) {
-    const reliabilityProblem = view.reliabilityProblems.find(
-      (problem) => problem.machineId === machine.id,
-    );
     return (
       <FleetItem
         machine={machine}
         isRow={view.showsRows}
         note={view.getNote(machine)}
-        reliabilitySeverity={reliabilityProblem?.severity}
+        hasReliabilityDrop={view.reliabilityDropIds.has(machine.id)}
         isMovable={view.showsSavedOrder}
         onMove={moveMachine}
         onLongPress={onLongPress}

@@ -23,12 +23,12 @@ export const LONG_PRESS_DELAY_MS = 300;
  * @param {import('@/domain/fleet/fleet').FleetMachine} props.machine
  * @param {boolean} props.isRow
  * @param {string} [props.note] An additional line of text.
- * @param {'warning' | 'critical'} [props.reliabilitySeverity] Set while reliability is a problem.
+ * @param {boolean} props.hasReliabilityDrop
  * @param {boolean} props.isMovable Whether the list is in the user's order, so that a move is visible.
  * @param {(machineId: string, offset: number) => void} props.onMove
  * @param {(machineId: string) => void} props.onLongPress
  */
-function FleetItem({ machine, isRow, note, reliabilitySeverity, isMovable, onMove, onLongPress }) {
+function FleetItem({ machine, isRow, note, hasReliabilityDrop, isMovable, onMove, onLongPress }) {
   const navigation = useNavigation();
   const detailRoute = { name: 'MachineDetail', params: { machineId: machine.id } };
   const touchableProps = {
@@ -75,7 +75,7 @@ function FleetItem({ machine, isRow, note, reliabilitySeverity, isMovable, onMov
       onPress={() => navigation.navigate(detailRoute.name, detailRoute.params)}
       style={styles.live}
     >
-      <Content machine={machine} note={note} reliabilitySeverity={reliabilitySeverity} />
+      <Content machine={machine} note={note} hasReliabilityDrop={hasReliabilityDrop} />
     </Touchable>
   );
 }

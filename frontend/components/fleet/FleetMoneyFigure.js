@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Figure from '@/components/ui/Figure';
+import { getCompleteDaysRange } from '@/domain/app/dayRange';
 import { formatMoney } from '@/domain/app/formatNumber';
 import { getOutageLoss } from '@/domain/attention/loss';
+import { useCurrentDay } from '@/hooks/app/useCurrentDay';
+import { useEarningsReport, useIsBillingScopeMissing } from '@/hooks/earnings/useEarnings';
 import { space } from '@/styles/tokens';
 
 function LabelledFigure({ label, ...figureProps }) {
@@ -20,17 +23,22 @@ function LabelledFigure({ label, ...figureProps }) {
  * @param {{ machines: import('@/domain/fleet/fleet').LiveMachine[], summary: import('@/domain/fleet/fleet').FleetSummary }} props
  */
 export default function FleetMoneyFigure({ machines, summary }) {
-  if (summary.offlineCount > 0) {
+  const hasOutage = summary.offlineCount > 0;
+  const lacksBillingScope = useIsBillingScopeMissing();
+  const yesterday = getCompleteDaysRange(useCurrentDay(), 1);
+  const { report, error } = useEarningsReport(yesterday, { isEnabled: !hasOutage });
+  if (hasOutage) {
     const loss = formatMoney(getOutageLoss(machines), 0);
     return <LabelledFigure label="Losing about" color="danger" value={loss} unit="/day" />;
   }
-  return (
-    <LabelledFigure
-      label="Average per day"
-      color="accent"
-      value={formatMoney(summary.avgEarnPerDay)}
-    />
-  );
+  if (!report && (error || lacksBillingScope)) {
+    const average = formatMoney(summary.avgEarnPerDay);
+    return <LabelledFigure label="Average per day" color="accent" value={average} />;
+  }
+  const total = formatMoney(report?.totals.total);
+  return <LabelledFigure label="Yesterday (UTC)" color="accent" value={total} />;
 }
 
-const styles = StyleSheet.create({ figure: { alignItems: 'flex-end', gap: space.sm } });
+const styles = StyleSheet.create({
+  figure: { alignItems: 'flex-end', marginLeft: 'auto', gap: space.sm },
+});

@@ -1,3 +1,4 @@
+import { isReliabilityCritical } from '@rackyield/core';
 import { StyleSheet, View } from 'react-native';
 import OccupancySquares from '@/components/machine/OccupancySquares';
 import OccupancyText from '@/components/machine/OccupancyText';
@@ -25,13 +26,17 @@ import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
-const COLORS_BY_SEVERITY = { warning: 'warning', critical: 'danger' };
+// A drop needs the server's history, while the critical level is known on any plan.
+function getReliabilityColor(machine, hasReliabilityDrop) {
+  if (isReliabilityCritical(machine)) return 'danger';
+  return hasReliabilityDrop ? 'warning' : undefined;
+}
 
 /**
  * A live machine's card.
- * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, note?: string, reliabilitySeverity?: 'warning' | 'critical' }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, note?: string, hasReliabilityDrop: boolean }} props
  */
-export default function MachineCard({ machine, note, reliabilitySeverity }) {
+export default function MachineCard({ machine, note, hasReliabilityDrop }) {
   const tempThresholdC = useTemperatureThreshold();
   const isOffline = machine.status === 'offline';
   const color = isOffline ? 'secondaryText' : undefined;
@@ -81,7 +86,7 @@ export default function MachineCard({ machine, note, reliabilitySeverity }) {
         <Stat
           label="Reliability"
           value={formatPercent(machine.reliability)}
-          color={color ?? COLORS_BY_SEVERITY[reliabilitySeverity]}
+          color={color ?? getReliabilityColor(machine, hasReliabilityDrop)}
           style={styles.stat}
         />
         <Stat

@@ -14,6 +14,8 @@ import { useSites } from '@/hooks/sites/useSites';
 
 /** @typedef {ReturnType<typeof useFleetView>} FleetView */
 
+const getMachineIds = (problems) => new Set(problems.map((problem) => problem.machineId));
+
 /**
  * Applies the Fleet screen's search, filter, sorting and grouping. None affects the saved order.
  * @param {import('@/domain/fleet/fleet').FleetMachine[]} machines
@@ -40,7 +42,7 @@ export function useFleetView(machines) {
   const sortedMachines = sortMachines(machines, sorting, currentTime);
   const machinesByFilter = groupByFilter(
     searchMachines(sortedMachines, isSearching ? query : ''),
-    new Set(problems.map((problem) => problem.machineId)),
+    getMachineIds(problems),
   );
   // Groups would separate the best search result from the top of the list.
   const groups =
@@ -80,7 +82,7 @@ export function useFleetView(machines) {
     groups,
     showsRows: isSearching || isCompact,
     showsSavedOrder: !isSearching && !isGrouped && sorting === 'order',
-    reliabilityProblems: problems.filter((problem) => problem.kind === 'reliability_drop'),
+    reliabilityDropIds: getMachineIds(problems.filter(({ kind }) => kind === 'reliability_drop')),
     getNote,
     setQuery,
     setFilter,

@@ -11,6 +11,7 @@ import {
   press,
   readStorage,
 } from '../support/app/driver';
+import { advanceRequests } from '../support/app/earnings';
 
 const MACHINES = buildMachineRows('rig-a', 'rig-b', 'rig-c');
 
@@ -25,6 +26,7 @@ const getLargeDisplay = ({ widgets, clock }) =>
 
 test('the previews show the snapshot that the widgets received', async () => {
   const services = await launchSignedIn({ isPremium: true, machines: MACHINES, balance: 12.5 });
+  await advanceRequests(1);
 
   await openWidgetsScreen();
 

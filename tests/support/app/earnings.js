@@ -20,15 +20,21 @@ export const EARNINGS_ROWS = [
   buildEarningsRow(2, '2026-11-18', { gpu_earn: 28, sto_earn: 2, bwd_earn: 0.5 }),
 ];
 
-/** Signs in on Premium with the machines rig-a and rig-b. Takes the options of `launchSignedIn`. */
-export function launchWithEarnings(options) {
-  return launchSignedIn({
+/**
+ * Signs in on Premium with the machines rig-a and rig-b, and waits until Fleet's request for
+ * yesterday has left the queue and the request log. Takes the options of `launchSignedIn`.
+ */
+export async function launchWithEarnings(options) {
+  const services = await launchSignedIn({
     isPremium: true,
     machines: buildMachineRows('rig-a', 'rig-b'),
     earnings: EARNINGS_ROWS,
     balance: 55.5,
     ...options,
   });
+  await advanceRequests(1);
+  services.fakeMarketplace.clearRequests();
+  return services;
 }
 
 /** Advances the clock until `requestCount` more queued requests have been sent. */

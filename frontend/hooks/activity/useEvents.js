@@ -29,7 +29,7 @@ const SAVED_EVENTS_QUERY_KEY = ['events', 'saved'];
  */
 export function useEvents(machineId) {
   const queryClient = useQueryClient();
-  const { isRegistered, refreshIntervalMs, notificationServer, getToken } = useServerQuery();
+  const { isRegistered, refreshIntervalMs, server } = useServerQuery();
   const queryKey = ['events', 'list', machineId];
   const { data: savedEvents = [] } = useQuery({
     queryKey: SAVED_EVENTS_QUERY_KEY,
@@ -39,7 +39,7 @@ export function useEvents(machineId) {
 
   async function fetchPage({ pageParam: cursor, signal }) {
     const pageQuery = { machineId, cursor, limit: PAGE_SIZE };
-    const page = await notificationServer.getEvents(getToken(), pageQuery);
+    const page = await server.getEvents(pageQuery);
     if (!machineId && !cursor && !signal.aborted) {
       queryClient.setQueryData(SAVED_EVENTS_QUERY_KEY, page.events);
     }

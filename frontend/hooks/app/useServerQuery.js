@@ -3,16 +3,15 @@ import { useSession, useStoreValue } from './useRuntime';
 
 /**
  * Returns what a query of the notification server needs. Enable it only while `isRegistered`.
- * @returns {{ isRegistered: boolean, refreshIntervalMs: number, notificationServer: import('@/services/interfaces').NotificationServer, getToken: () => string }}
+ * @returns {{ isRegistered: boolean, refreshIntervalMs: number, server: import('@/runtime/auth/createSession').Session['server'] }}
  */
 export function useServerQuery() {
-  const { services, installationToken, refreshIntervalMs } = useSession();
+  const { server, refreshIntervalMs } = useSession();
   const isRegistered = useStoreValue('alerts', (alerts) => alerts.isRegistered);
   const refreshMinutes = useStoreValue('preferences', (preferences) => preferences.refreshMinutes);
   return {
     isRegistered,
     refreshIntervalMs: refreshIntervalMs ?? refreshMinutes * MINUTE_MS,
-    notificationServer: services.notificationServer,
-    getToken: () => installationToken,
+    server,
   };
 }

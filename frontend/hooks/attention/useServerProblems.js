@@ -11,10 +11,10 @@ const FRESH_DURATION_MS = 30 * SECOND_MS;
  * @returns {{ problemList: import('@/services/api').components['schemas']['ProblemList'] | undefined, isRegistered: boolean, query: import('@tanstack/react-query').UseQueryResult }}
  */
 export function useServerProblems() {
-  const { isRegistered, refreshIntervalMs, notificationServer, getToken } = useServerQuery();
+  const { isRegistered, refreshIntervalMs, server } = useServerQuery();
   const query = useQuery({
     queryKey: PROBLEMS_QUERY_KEY,
-    queryFn: () => notificationServer.getProblems(getToken()),
+    queryFn: () => server.getProblems(),
     enabled: isRegistered,
     staleTime: FRESH_DURATION_MS,
     refetchInterval: refreshIntervalMs,

@@ -9,9 +9,9 @@ export const PRIVACY_POLICY = {
     {
       heading: 'On your phone',
       paragraphs: [
-        'Your Vast.ai API key is kept in the phone’s secure storage. The app sends it to Vast.ai to read your machines, earnings and market prices, and to our server only if you turn on alerts.',
-        'The app also keeps your latest machine and earnings data, uptime, recent activity, machine order, nicknames, sites, costs and settings. Widgets show part of this data on your home screen.',
-        'Your balance, earnings, payouts and costs are never sent to our server. A statement leaves your phone only when you share it.',
+        'Your Vast.ai API key is kept in the phone’s secure storage. The app sends it to Vast.ai to read your machines, earnings, payouts and market prices, and to our server only if you turn on alerts.',
+        'The app also keeps your latest machine, earnings and payout data, uptime, recent activity, machine order, nicknames, sites, costs and settings. Widgets show part of this data on your home screen.',
+        'Your balance, earnings, payouts, costs and business details are never sent to our server. A statement leaves your phone only when you share it.',
       ],
     },
     {

@@ -10,6 +10,7 @@ import {
   press,
   setAirplaneMode,
 } from '../support/app/driver';
+import { expectSectionText } from '../support/app/earnings';
 import version1Records from '../support/app/storedRecordsVersion1.json';
 
 // A fixture is what a release wrote, so it never changes. The phone is offline, so everything on
@@ -54,7 +55,19 @@ describe.each([[1, version1Records]])('storage format %i', (_version, recordsByK
   test('opens the cached earnings', async () => {
     await openTab('Earnings');
 
-    expect(screen.getByText('$1,550.42')).toBeOnTheScreen();
+    expectSectionText('balance', '$1,550.42');
+    expectSectionText('today', '$27.78');
+    expectSectionText('month', '$869.43');
+    expectSectionText('all-time', '$19,373.61');
+    expectSectionText('readout', 'Best day Nov 11 $57.12');
+  });
+
+  test('opens the cached month by machine', async () => {
+    await openTab('Earnings');
+
+    await press('Month', 'radio');
+
+    expectSectionText('table', 'Garage$432.61');
   });
 
   test('opens the alert settings', async () => {

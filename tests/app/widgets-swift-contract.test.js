@@ -2,13 +2,8 @@
 // when one side changes alone.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import {
-  createMarketplaceClient,
-  getDayNumber,
-  MARKETPLACE_ORIGIN,
-  parseMachineList,
-} from '@rackyield/core';
-import { getRecentRange } from '@/domain/app/dayRange';
+import { createMarketplaceClient, MARKETPLACE_ORIGIN, parseMachineList } from '@rackyield/core';
+import { PERIODS } from '@/domain/earnings/periods';
 import { EARNINGS_LINK, FLEET_LINK, LINK_PREFIX } from '@/domain/app/links';
 import { APP_GROUP, KEY_ITEM_NAME } from '@/platform/keychain';
 import { EXTENSION_CACHE_KEYS, IOS_WIDGETS, SNAPSHOT_KEY } from '@/platform/widgetsIos';
@@ -140,9 +135,7 @@ test('the extension sends the requests of the JavaScript client', async () => {
 });
 
 test('the extension requests as many days as the dashboard', () => {
-  const { startDay, endDay } = getRecentRange(getDayNumber(FETCHED_AT));
-
-  expect(readConstant('Marketplace', 'recentDayCount')).toBe(endDay - startDay + 1);
+  expect(readConstant('Marketplace', 'recentDayCount')).toBe(PERIODS.recent.dayCount);
 });
 
 test('the extension has the offline threshold of the JavaScript parser', () => {

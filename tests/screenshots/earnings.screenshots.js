@@ -1,24 +1,78 @@
+import { DAY_MS } from '@rackyield/core';
 import { captureScreen, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
 import { getMachineItem } from '../support/browser/fleet.js';
-import { openEarnings, pressButton, waitForAllTimeTotal } from '../support/browser/earnings.js';
+import {
+  openEarnings,
+  pressButton,
+  selectOption,
+  waitForAllTimeTotal,
+} from '../support/browser/earnings.js';
 
 test('earnings and statement in Demo Mode', async ({ app, page }) => {
   await app.enterDemoMode();
   await openEarnings(page);
   await waitForAllTimeTotal(page);
+  await expect(page.getByTestId('earnings-change')).toBeVisible();
   await captureScreen(page, 'earnings-demo');
   await page.getByRole('slider').click();
   await captureScreen(page, 'earnings-selected-day');
   await pressButton(page, 'Export statement');
   await expect(page.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
   await captureScreen(page, 'statement');
+  await page.getByRole('button', { name: /Business details/ }).click();
+  await page.getByLabel('Business name').fill('Nordlicht Compute GmbH');
+  await captureScreen(page, 'statement-business');
   await page.getByLabel('Start date').fill('2020-01-01');
   await expect(page.getByText('A statement covers 366 days at most')).toBeVisible();
   await captureScreen(page, 'statement-invalid-period');
 });
 
+test('periods and payouts in Demo Mode', async ({ app, page }) => {
+  await app.enterDemoMode();
+  await openEarnings(page);
+  await selectOption(page, 'Month');
+  await pressButton(page, 'Previous month');
+  await expect(page.getByTestId('earnings-change')).toBeVisible();
+  await captureScreen(page, 'earnings-last-month');
+  await selectOption(page, 'All');
+  await pressButton(page, 'By site');
+  await captureScreen(page, 'earnings-all-time-by-site');
+  await selectOption(page, 'Payouts');
+  await expect(page.getByTestId('payout-row').first()).toBeVisible();
+  await captureScreen(page, 'payouts');
+});
+
+test('payouts of a new account', async ({ app, page }) => {
+  await app.signInAsPremium(TEST_KEYS.new);
+  await openEarnings(page);
+  await selectOption(page, 'Payouts');
+  await expect(page.getByText('No payouts yet')).toBeVisible();
+  await captureScreen(page, 'payouts-none');
+});
+
+test('payouts that fail', async ({ app, page, backend }) => {
+  backend.marketplace.setFailure('invoices', 'unsuccessfulBody');
+  await app.signInAsPremium();
+  await openEarnings(page);
+  await selectOption(page, 'Payouts');
+  await expect(page.getByText('Payouts could not be loaded.')).toBeVisible();
+  await captureScreen(page, 'payouts-failed');
+});
+
+test('earnings from an old cache', async ({ app, page, backend }) => {
+  await app.signInAsPremium();
+  await openEarnings(page);
+  await waitForAllTimeTotal(page);
+  backend.marketplace.setFailure('earnings', 'rateLimited');
+  await page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
+  await page.reload();
+  await openEarnings(page);
+  await expect(page.getByText('Too many requests').last()).toBeVisible();
+  await captureScreen(page, 'earnings-old-cache');
+});
+
 const ACCOUNTS = [
-  { name: 'earnings-adjustments', apiKey: TEST_KEYS.quirks },
+  { name: 'earnings-irregular', apiKey: TEST_KEYS.quirks },
   { name: 'earnings-600-machines', apiKey: TEST_KEYS.large },
   { name: 'earnings-none', apiKey: TEST_KEYS.new },
 ];
@@ -87,6 +141,7 @@ test('statement after a lapse', async ({ app, page, backend }) => {
 test('earnings of one machine', async ({ app, page }) => {
   await app.enterDemoMode();
   await getMachineItem(page, 'atlas-02').click();
+  await selectOption(page, 'Money');
   await page
     .getByTestId('machine-earnings')
     .getByText('Storage')

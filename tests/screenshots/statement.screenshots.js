@@ -4,7 +4,7 @@ import { generateMachineRows, test, TEST_KEYS } from '../support/browser/fixture
 const STATEMENTS = [
   { name: 'statement-2-machines', apiKey: 'test-two-machines' },
   { name: 'statement-600-machines', apiKey: TEST_KEYS.large },
-  { name: 'statement-adjustments', apiKey: TEST_KEYS.quirks },
+  { name: 'statement-irregular', apiKey: TEST_KEYS.quirks },
 ];
 
 for (const { name, apiKey } of STATEMENTS) {
@@ -15,6 +15,10 @@ for (const { name, apiKey } of STATEMENTS) {
     await page.getByRole('tab', { name: 'Earnings' }).click();
     await page.getByRole('button', { name: 'Export statement' }).click();
     await page.getByRole('radio', { name: 'Last year' }).click();
+    await page.getByRole('button', { name: /Business details/ }).click();
+    await page.getByLabel('Business name').fill('Nordlicht Compute GmbH');
+    await page.getByLabel('Address').fill('Musterstraße 12, 10115 Berlin, Germany');
+    await page.getByLabel('Tax number').fill('DE000000000');
     const documentPage = await openStatementDocument(page);
     await documentPage.pdf({ path: `screenshots/${name}.pdf`, preferCSSPageSize: true });
   });

@@ -13,10 +13,18 @@ import { space } from '@/styles/tokens';
  * @param {string} props.name
  * @param {import('@/domain/earnings/earnings').Amounts} props.amounts
  * @param {number | null} [props.changePercent]
+ * @param {boolean} props.isStacked Puts each component's amount under its label.
  * @param {() => void} [props.onPress]
  * @param {string} props.testID
  */
-export default function AmountsRow({ name, amounts, changePercent = null, onPress, testID }) {
+export default function AmountsRow({
+  name,
+  amounts,
+  changePercent = null,
+  isStacked,
+  onPress,
+  testID,
+}) {
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible testID={testID} onPress={onPress} style={styles.row}>
@@ -34,7 +42,9 @@ export default function AmountsRow({ name, amounts, changePercent = null, onPres
       <View style={styles.components}>
         {COMPONENTS.map((component) => (
           <AppText key={component.name} variant="footnote" style={styles[component.name]}>
-            {component.label} {formatMoney(amounts[component.name])}
+            {component.label}
+            {isStacked ? '\n' : ' '}
+            {formatMoney(amounts[component.name])}
           </AppText>
         ))}
       </View>

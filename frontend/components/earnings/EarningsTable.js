@@ -1,5 +1,5 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Divider from '@/components/ui/Divider';
 import TextButton from '@/components/ui/TextButton';
 import { formatQuantity } from '@/domain/app/formatNumber';
@@ -8,6 +8,9 @@ import AmountsRow from './AmountsRow';
 
 const INITIAL_ROW_COUNT = 15;
 const ROW_COUNT_INCREMENT = 50;
+// A component's label and amount share a line only if that fits in every row.
+const MIN_INLINE_WIDTH = 380;
+const MAX_INLINE_AMOUNTS = { gpu: 100_000, storage: 1000, bandwidth: 1000 };
 
 /**
  * Earnings by machine or site, disclosed in steps. The total always covers every row.
@@ -19,6 +22,10 @@ const ROW_COUNT_INCREMENT = 50;
  */
 export default function EarningsTable({ rows, totals, changesByKey, getPressHandler }) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked =
+    width / fontScale < MIN_INLINE_WIDTH ||
+    Object.entries(MAX_INLINE_AMOUNTS).some(([name, limit]) => Number(totals[name]) >= limit);
   const hiddenCount = rows.length - visibleCount;
   const nextCount = Math.min(hiddenCount, ROW_COUNT_INCREMENT);
   const remainder = hiddenCount > nextCount ? ` of ${formatQuantity(hiddenCount)}` : '';
@@ -30,6 +37,7 @@ export default function EarningsTable({ rows, totals, changesByKey, getPressHand
             testID="earnings-row"
             name={row.name}
             amounts={row}
+            isStacked={isStacked}
             changePercent={changesByKey?.get(row.key)}
             onPress={getPressHandler(row.key)}
           />
@@ -45,7 +53,7 @@ export default function EarningsTable({ rows, totals, changesByKey, getPressHand
           <Divider />
         </>
       )}
-      <AmountsRow testID="earnings-total-row" name="Total" amounts={totals} />
+      <AmountsRow testID="earnings-total-row" name="Total" amounts={totals} isStacked={isStacked} />
     </View>
   );
 }

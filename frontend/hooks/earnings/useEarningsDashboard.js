@@ -3,7 +3,7 @@
  * @import { ReportResult } from './useEarnings'
  */
 import { useMemo } from 'react';
-import { DEFAULT_PERIOD, getComparisonRanges } from '@/domain/earnings/periods';
+import { DEFAULT_PERIOD, fitsPeriod, getComparisonRanges } from '@/domain/earnings/periods';
 import { joinReports } from '@/domain/earnings/report';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
 import { HISTORY_QUERY, MONTH_QUERY } from '@/runtime/earnings/earningsQueries';
@@ -17,9 +17,10 @@ import {
 function useAllTimeReport() {
   const month = useEarningsQuery(MONTH_QUERY);
   const history = useEarningsQuery(HISTORY_QUERY);
+  const isCurrentMonth = fitsPeriod(month.exactReport, { name: 'month' }, useCurrentDay());
   const exactReport = useMemo(
-    () => joinReports(history.exactReport, month.exactReport),
-    [history.exactReport, month.exactReport],
+    () => (isCurrentMonth ? joinReports(history.exactReport, month.exactReport) : null),
+    [isCurrentMonth, history.exactReport, month.exactReport],
   );
   return { report: useRoundedReport(exactReport), error: month.error ?? history.error };
 }

@@ -13,6 +13,7 @@ export function usePayouts() {
   const { data, error, isFetching } = useQuery({
     ...getPayoutsQueryOptions(useSession()),
     enabled: isPremium && isFocused,
+    subscribed: isFocused,
   });
   return { payoutList: (isPremium && data) || null, error, isFetching };
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-// The all-time total is the third of three requests that are 2.5 s apart.
+// The all-time total waits for several requests that are 2.5 s apart.
 const ALL_TIME_TIMEOUT_MS = 30_000;
 
 /** Selects the Earnings tab. */
@@ -13,7 +13,12 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-/** Waits until the dashboard's last section has loaded. */
+/** Selects the segment or chip with exactly this name. */
+export function selectOption(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Waits until the last of the dashboard's totals has loaded. */
 export function waitForAllTimeTotal(page) {
   return expect(page.getByTestId('earnings-all-time')).toContainText('$', {
     timeout: ALL_TIME_TIMEOUT_MS,

@@ -11,6 +11,7 @@ import LoginScreen from '@/screens/LoginScreen';
 import MachineDetailScreen from '@/screens/MachineDetailScreen';
 import PaywallScreen from '@/screens/PaywallScreen';
 import PrivacyScreen from '@/screens/PrivacyScreen';
+import ProfitRankingScreen from '@/screens/ProfitRankingScreen';
 import ReorderScreen from '@/screens/ReorderScreen';
 import ReplaceKeyScreen from '@/screens/ReplaceKeyScreen';
 import SiteEditorScreen from '@/screens/SiteEditorScreen';
@@ -53,6 +54,7 @@ export default function RootNavigator({ linking }) {
             <Stack.Screen name="GpuModel" component={GpuModelScreen} />
             <Stack.Screen name="Statement" component={StatementScreen} />
             <Stack.Screen name="Costs" component={CostsScreen} />
+            <Stack.Screen name="ProfitRanking" component={ProfitRankingScreen} />
             <Stack.Screen name="Sites" component={SitesScreen} />
             <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />

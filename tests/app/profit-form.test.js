@@ -1,12 +1,18 @@
 import { MINUTE_MS } from '@rackyield/core';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addCosts, buildProfitRow, fillCostForm, launchOnMachine } from '../support/app/costs';
+import {
+  addCosts,
+  buildProfitRow,
+  earnDailyAverage,
+  fillCostForm,
+  launchOnMachine,
+  openMoney,
+} from '../support/app/costs';
 import {
   advanceTime,
   API_KEY,
   applyChange,
   launchApp,
-  openMachine,
   openTab,
   press,
   readStorage,
@@ -23,7 +29,7 @@ const MACHINES = [
 
 async function switchToMachine(name) {
   await press('Back');
-  await openMachine(name, 'Money');
+  await openMoney(name);
 }
 
 async function shareCostsOverSavedOnes() {
@@ -51,6 +57,14 @@ describe('validation', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/For 15 cents, enter 0\.15/);
     expect(screen.getByLabelText('Full-load power')).toHaveDisplayValue('1 800');
   });
+});
+
+test('a field states its value as understood while it is typed', async () => {
+  await launchOnMachine();
+  await press('Add costs');
+  await typeText('Fixed cost (optional)', '$1,200');
+
+  expect(screen.getByText('That is $1,200.00 a month.')).toBeOnTheScreen();
 });
 
 test('a double tap on Save closes only the form', async () => {
@@ -110,7 +124,7 @@ describe('identical machines', () => {
     await press('Save costs');
 
     await switchToMachine('rig-b');
-    expect(screen.getByText('$12.64')).toBeOnTheScreen();
+    expect(screen.getByText('$12.64 a day')).toBeOnTheScreen();
     await switchToMachine('rig-c');
     expect(screen.getByRole('button', { name: 'Add costs' })).toBeOnTheScreen();
   });
@@ -128,7 +142,7 @@ describe('identical machines', () => {
     await press('Replace');
     await switchToMachine('rig-a');
 
-    expect(screen.getByText('$11.64')).toBeOnTheScreen();
+    expect(screen.getByText('$11.64 a day')).toBeOnTheScreen();
   });
 });
 
@@ -147,23 +161,27 @@ describe('saved costs', () => {
     const services = await launchOnMachine();
     await addCosts();
     await launchApp(services);
-    await openMachine('rig-a', 'Money');
+    await openMoney('rig-a');
 
-    expect(screen.getByText('$12.64')).toBeOnTheScreen();
+    expect(screen.getByText('$12.64 a day')).toBeOnTheScreen();
   });
 
   test('survive Replace key', async () => {
     const { fakeMarketplace } = await launchOnMachine();
-    fakeMarketplace.addAccount({ apiKey: 'second-key', machines: MACHINES });
+    fakeMarketplace.addAccount({
+      apiKey: 'second-key',
+      machines: MACHINES,
+      earnings: earnDailyAverage(),
+    });
     await addCosts();
     await press('Back');
     await openTab('Settings');
     await press(/Replace key/);
     await submitKey('second-key', 'Use this key');
     await openTab('Fleet');
-    await openMachine('rig-a', 'Money');
+    await openMoney('rig-a');
 
-    expect(screen.getByText('$12.64')).toBeOnTheScreen();
+    expect(screen.getByText('$12.64 a day')).toBeOnTheScreen();
   });
 
   test('are deleted by sign-out', async () => {

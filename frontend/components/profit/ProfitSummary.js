@@ -1,11 +1,9 @@
 import Decimal from 'decimal.js';
 import { StyleSheet, View } from 'react-native';
-import AppText from '@/components/ui/AppText';
 import Figure from '@/components/ui/Figure';
-import { isZeroAmount } from '@/domain/earnings/earnings';
-import { formatMoney, MISSING_VALUE } from '@/domain/app/formatNumber';
+import Stat from '@/components/ui/Stat';
+import { formatMoney } from '@/domain/app/formatNumber';
 import { layout } from '@/styles/layout';
-import StatRow from './StatRow';
 
 /**
  * Returns the theme colour of a net amount; only a loss has one.
@@ -18,26 +16,26 @@ export function getNetColor(net) {
 
 /**
  * A net amount above the terms that it is computed from.
- * @param {{ breakdown: import('@/domain/profit/profit').ProfitBreakdown, caption: string, earningsLabel: string }} props
+ * @param {{ breakdown: import('@/domain/profit/profit').ProfitBreakdown, unit: string, earningsLabel?: string }} props
  */
-export default function ProfitSummary({ breakdown, caption, earningsLabel }) {
+export default function ProfitSummary({ breakdown, unit, earningsLabel = 'Earned' }) {
   const { earnings, electricity, fixed, net } = breakdown;
   const formatCost = (amount) => formatMoney(new Decimal(amount).negated());
   return (
     <>
-      <View accessible style={[layout.spread, styles.headline]}>
-        <Figure variant="figure" value={formatMoney(net)} color={getNetColor(net)} />
-        <AppText variant="caption">{caption}</AppText>
-      </View>
-      <StatRow
-        stats={[
-          { label: earningsLabel, value: formatMoney(earnings) },
-          { label: 'Electricity', value: formatCost(electricity) },
-          { label: 'Fixed costs', value: isZeroAmount(fixed) ? MISSING_VALUE : formatCost(fixed) },
-        ]}
+      <Figure
+        variant="figure"
+        value={formatMoney(net)}
+        unit={` ${unit}`}
+        color={getNetColor(net)}
       />
+      <View style={layout.spread}>
+        <Stat label={earningsLabel} value={formatMoney(earnings)} style={styles.stat} />
+        <Stat label="Electricity" value={formatCost(electricity)} style={styles.stat} />
+        <Stat label="Fixed" value={formatCost(fixed)} style={styles.stat} />
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ headline: { alignItems: 'baseline' } });
+const styles = StyleSheet.create({ stat: { minWidth: '27%' } });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import MuteRow from '@/components/alerts/MuteRow';
 import MachineQueryField from '@/components/machine/MachineQueryField';
 import AppText from '@/components/ui/AppText';
@@ -7,20 +6,19 @@ import Button from '@/components/ui/Button';
 import CheckRow from '@/components/ui/CheckRow';
 import ConfirmationDialog from '@/components/ui/ConfirmationDialog';
 import IconButton from '@/components/ui/IconButton';
+import ListHeading from '@/components/ui/ListHeading';
 import ListScreen from '@/components/ui/ListScreen';
 import RowGroup from '@/components/ui/RowGroup';
 import ScreenHeader from '@/components/ui/ScreenHeader';
-import TextButton from '@/components/ui/TextButton';
 import { formatGpuModel } from '@/domain/fleet/fleet';
 import { searchMachines } from '@/domain/fleet/searchMachines';
 import { findSiteOfMachine, formatSiteSize } from '@/domain/sites/sites';
 import { useFleet } from '@/hooks/fleet/useFleet';
 import { useSiteForm } from '@/hooks/sites/useSiteForm';
-import { layout } from '@/styles/layout';
-import { space } from '@/styles/tokens';
+import { useIsShortWindow } from '@/hooks/ui/useIsShortWindow';
 import SiteFields from './SiteFields';
 
-const MIN_SEARCHABLE_MACHINE_COUNT = 10;
+const MIN_SEARCHABLE_MACHINE_COUNT = 20;
 
 function describeMachine(machine, otherSite, isSelected) {
   if (otherSite) return `${isSelected ? 'Moves from' : 'In'} ${otherSite.name}`;
@@ -37,19 +35,11 @@ function useOrderedMachines(initialIds) {
 function MachineListHeading({ machines, selectedIds, onSelect }) {
   const ids = machines.map(({ id }) => id);
   const isAllSelected = ids.every((id) => selectedIds.has(id));
-  return (
-    <View style={[layout.spread, styles.heading]}>
-      <AppText variant="overline" role="heading">
-        Machines
-      </AppText>
-      {ids.length > 1 && (
-        <TextButton
-          label={isAllSelected ? 'Select none' : 'Select all'}
-          onPress={() => onSelect(ids, !isAllSelected)}
-        />
-      )}
-    </View>
-  );
+  const action = {
+    label: isAllSelected ? 'Select none' : 'Select all',
+    onPress: () => onSelect(ids, !isAllSelected),
+  };
+  return <ListHeading title="Machines" action={ids.length > 1 && action} />;
 }
 
 /**
@@ -63,6 +53,9 @@ export default function SiteEditor({ siteId, suggestion }) {
   const [query, setQuery] = useState('');
   const machines = searchMachines(fleet, query);
   const selectedIds = new Set(draft.machineIds);
+  // In landscape the keyboard and a button below the list would leave no room for the field.
+  const isShortWindow = useIsShortWindow();
+  const saveButton = <Button label="Save" isCompact={isShortWindow} onPress={form.submitForm} />;
 
   const header = (
     <>
@@ -74,6 +67,7 @@ export default function SiteEditor({ siteId, suggestion }) {
         {savedSite && (
           <IconButton icon="trash-outline" label="Delete site" onPress={form.requestDeletion} />
         )}
+        {isShortWindow && saveButton}
       </ScreenHeader>
       <SiteFields form={form} />
       {savedSite?.machineIds.length > 0 && (
@@ -119,13 +113,9 @@ export default function SiteEditor({ siteId, suggestion }) {
         rows={machines}
         getKey={({ id }) => id}
         renderRow={renderMachine}
-        action={<Button label="Save" onPress={form.submitForm} />}
+        action={!isShortWindow && saveButton}
       />
       {form.confirmation && <ConfirmationDialog {...form.confirmation} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { minHeight: 32, marginLeft: space.xs, marginVertical: -space.xs },
-});

@@ -88,7 +88,7 @@ export default function SiteList() {
         {sites.length > 0 &&
           unassignedCount > 0 &&
           `Your default price applies to ${formatCount(unassignedCount, 'machine')} without a site. `}
-        Locations and prices stay on this phone. Alerts use a site’s name.
+        Prices stay on this phone. Alerts use site names.
       </AppText>
     </>
   );

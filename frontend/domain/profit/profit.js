@@ -1,86 +1,32 @@
 /**
  * @import { Machine } from '@rackyield/core'
- * @import { Costs, CostsState } from './costs'
- * @import { MonthRecords, UptimeDay } from '@/domain/uptime/uptime'
+ * @import { DayRange } from '@/domain/app/dayRange'
+ * @import { Costs } from './costs'
+ * @import { Occupancy, Samples } from './occupancy'
  */
-import { DAY_MS, getUtcDate, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
+import { DAY_MS } from '@rackyield/core';
 import Decimal from 'decimal.js';
 import { HOURS_PER_DAY, listMonthDates } from '@/domain/app/calendar';
-import { getCosts } from './costs';
-import { isZeroAmount, sumMoney, sumRoundedMoney } from '@/domain/earnings/earnings';
-import { getMachineDays, summarizeUptime } from '@/domain/uptime/uptime';
+import { countDays, getMonthOfDay, splitByMonth } from '@/domain/app/dayRange';
+import { sumMoney, sumRoundedMoney } from '@/domain/earnings/earnings';
+import { summarizeSamples } from './occupancy';
 
 // docs/profit.md explains these formulas. Money is returned as decimal strings in USD.
 
-export const OCCUPANCY_WINDOW_DAY_COUNT = 7;
+export const PROFIT_WINDOW_DAY_COUNT = 7;
 const WATTS_PER_KILOWATT = 1000;
+// Storage income and rentals locked at a higher price can exceed the listed price.
+const MAX_EARNINGS_TO_LISTED_PRICE_RATIO = 2;
 
 /**
- * @typedef {object} Occupancy
- * @property {Decimal} ratio Rented share of all GPU time, from 0 to 1.
- * @property {number} sampleCount
+ * The days that earnings cover. With `fetchedAt` inside the range, it ends at that time.
+ * @typedef {DayRange & { fetchedAt?: string }} Period
  */
 
 /**
- * Computes occupancy from daily samples. Offline time counts as not rented.
- * @param {UptimeDay[]} days
- * @returns {Occupancy | null} Null if no sample reports occupancy.
+ * The length of a period, fractions included.
+ * @typedef {{ dayCount: Decimal, monthCount: Decimal }} Duration
  */
-export function computeOccupancy(days) {
-  const { onlineSamples, totalSamples, occupancySamples, rentedSlotSum, knownSlotSum } =
-    summarizeUptime(days);
-  const sampleCount = occupancySamples + totalSamples - onlineSamples;
-  if (totalSamples === 0) return null;
-  if (onlineSamples === 0) return { ratio: new Decimal(0), sampleCount };
-  if (knownSlotSum === 0) return null;
-  const ratio = new Decimal(rentedSlotSum)
-    .times(onlineSamples)
-    .dividedBy(new Decimal(knownSlotSum).times(totalSamples));
-  return { ratio, sampleCount };
-}
-
-/**
- * Returns the first UTC date of the occupancy window that ends on the date of `currentTime`.
- * @param {Date} currentTime
- * @returns {string}
- */
-export function getWindowStartDate(currentTime) {
-  return getUtcDate(new Date(currentTime.getTime() - (OCCUPANCY_WINDOW_DAY_COUNT - 1) * DAY_MS));
-}
-
-/**
- * Reports whether an estimate rests on less than one day of samples per machine.
- * @param {number} sampleCount
- * @param {number} [machineCount]
- * @returns {boolean}
- */
-export function isRoughEstimate(sampleCount, machineCount = 1) {
-  return sampleCount < machineCount * UPTIME_SLOTS_PER_DAY;
-}
-
-function computeAverageWatts({ idleWatts, fullLoadWatts }, occupancyRatio) {
-  return new Decimal(fullLoadWatts).minus(idleWatts).times(occupancyRatio).plus(idleWatts);
-}
-
-function computeDailyCosts(costs, occupancyRatio, monthDayCount) {
-  return {
-    electricity: computeAverageWatts(costs, occupancyRatio)
-      .times(HOURS_PER_DAY)
-      .dividedBy(WATTS_PER_KILOWATT)
-      .times(costs.electricityPrice),
-    fixed: new Decimal(costs.fixedMonthlyCost ?? 0).dividedBy(monthDayCount),
-  };
-}
-
-// Each term is rounded to cents before the subtraction, so that the displayed figures add up.
-function computeBreakdown(earnings, dailyCosts, dayCount) {
-  const electricity = dailyCosts.electricity.times(dayCount).toFixed(2);
-  const fixed = dailyCosts.fixed.times(dayCount).toFixed(2);
-  if (earnings === null) return { earnings, electricity, fixed, net: null };
-  const roundedEarnings = sumMoney([earnings]);
-  const net = sumRoundedMoney([roundedEarnings, -electricity, -fixed]);
-  return { earnings: roundedEarnings, electricity, fixed, net };
-}
 
 /**
  * @typedef {object} ProfitBreakdown
@@ -91,18 +37,97 @@ function computeBreakdown(earnings, dailyCosts, dayCount) {
  */
 
 /**
+ * Measures a period. Each day counts as its share of its own month.
+ * @param {Period} period
+ * @returns {Duration}
+ */
+export function measurePeriod({ startDay, endDay, fetchedAt }) {
+  const fetchedDay = fetchedAt
+    ? Decimal.div(Date.parse(fetchedAt), DAY_MS)
+    : new Decimal(endDay + 1);
+  const duration = { dayCount: new Decimal(0), monthCount: new Decimal(0) };
+  for (const range of startDay <= endDay ? splitByMonth({ startDay, endDay }) : []) {
+    const dayCount = fetchedDay.minus(range.startDay).clampedTo(0, countDays(range));
+    const monthLength = listMonthDates(getMonthOfDay(range.startDay)).length;
+    duration.dayCount = duration.dayCount.plus(dayCount);
+    duration.monthCount = duration.monthCount.plus(dayCount.dividedBy(monthLength));
+  }
+  return duration;
+}
+
+/**
+ * Returns what a machine earns in `dayCount` days with every GPU rented at its listed price.
+ * @param {Pick<Machine, 'gpuCount' | 'pricePerHour'>} machine
+ * @param {Decimal} dayCount
+ * @returns {Decimal | null} Null without a price or a GPU count.
+ */
+export function computeFullEarnings({ gpuCount, pricePerHour }, dayCount) {
+  if (!gpuCount || !Number(pricePerHour)) return null;
+  return dayCount.times(HOURS_PER_DAY).times(gpuCount).times(pricePerHour);
+}
+
+function computeAverageWatts({ idleWatts, fullLoadWatts }, occupancyRatio) {
+  return new Decimal(fullLoadWatts).minus(idleWatts).times(occupancyRatio).plus(idleWatts);
+}
+
+function computeCosts(costs, occupancyRatio, { dayCount, monthCount }) {
+  return {
+    electricity: computeAverageWatts(costs, occupancyRatio)
+      .times(dayCount.times(HOURS_PER_DAY))
+      .dividedBy(WATTS_PER_KILOWATT)
+      .times(costs.electricityPrice),
+    fixed: monthCount.times(costs.fixedMonthlyCost ?? 0),
+  };
+}
+
+/**
+ * Subtracts the costs of `duration` from its earnings. Each term is rounded to cents first, so that
+ * the displayed figures add up.
+ * @param {{ earnings: Decimal.Value | null, costs: Costs, occupancyRatio: Decimal, duration: Duration }} inputs
+ * @returns {ProfitBreakdown}
+ */
+export function computeBreakdown({ earnings, costs, occupancyRatio, duration }) {
+  const exactCosts = computeCosts(costs, occupancyRatio, duration);
+  const electricity = exactCosts.electricity.toFixed(2);
+  const fixed = exactCosts.fixed.toFixed(2);
+  if (earnings === null) return { earnings, electricity, fixed, net: null };
+  const roundedEarnings = sumMoney([earnings]);
+  const net = sumRoundedMoney([roundedEarnings, -electricity, -fixed]);
+  return { earnings: roundedEarnings, electricity, fixed, net };
+}
+
+/**
+ * Returns the first day of `period` whose costs are charged to a machine. That is the day on which
+ * it joined the fleet, unless it earned more than is possible since then.
+ * @param {{ machine: Machine, period: Period, joinDay: number, earnings: string | null }} inputs
+ * @returns {number}
+ */
+export function findFirstChargedDay({ machine, period, joinDay, earnings }) {
+  if (joinDay === period.startDay) return joinDay;
+  const { dayCount } = measurePeriod({ ...period, startDay: joinDay });
+  const fullEarnings = computeFullEarnings(machine, dayCount);
+  // Without a listed price, any amount is possible in a period that is not empty.
+  const unpricedLimit = dayCount.isZero() ? 0 : Infinity;
+  const earningsLimit = fullEarnings?.times(MAX_EARNINGS_TO_LISTED_PRICE_RATIO) ?? unpricedLimit;
+  const isPossible = new Decimal(earnings ?? 0).lte(earningsLimit);
+  return isPossible ? joinDay : period.startDay;
+}
+
+/**
  * @typedef {object} BreakEven
  * @property {string} price Per GPU-hour, rounded up to a cent.
  * @property {boolean} assumesFullOccupancy True at zero occupancy, where no price covers the costs.
  * @property {boolean} isAboveListedPrice
  */
 
-function computeBreakEven({ machine, costs, occupancy, monthDayCount }) {
+function computeBreakEven({ machine, costs, occupancy, duration }) {
   if (!machine.gpuCount) return null;
   const assumesFullOccupancy = occupancy.ratio.isZero();
   const ratio = assumesFullOccupancy ? new Decimal(1) : occupancy.ratio;
-  const { electricity, fixed } = computeDailyCosts(costs, ratio, monthDayCount);
-  const rentedGpuHours = ratio.times(machine.gpuCount).times(HOURS_PER_DAY);
+  const { electricity, fixed } = computeCosts(costs, ratio, duration);
+  const rentedGpuHours = ratio
+    .times(machine.gpuCount)
+    .times(duration.dayCount.times(HOURS_PER_DAY));
   // Nine decimals discard the residue of repeating fractions, which would round up a whole cent.
   const price = electricity.plus(fixed).dividedBy(rentedGpuHours).toDecimalPlaces(9);
   return {
@@ -113,104 +138,55 @@ function computeBreakEven({ machine, costs, occupancy, monthDayCount }) {
 }
 
 /**
- * Estimates one machine's profit per day.
+ * @typedef {object} DailyProfit
+ * @property {ProfitBreakdown} breakdown Per day.
+ * @property {DayRange} range The days that the earnings and the costs cover.
+ * @property {Occupancy & { isAfterRange: boolean }} occupancy
+ * @property {number} averageWatts
+ * @property {BreakEven | null} breakEven Null without a GPU count.
+ */
+
+/**
+ * Estimates one machine's profit per day over complete days.
  * @param {object} inputs
- * @param {Pick<Machine, 'gpuCount' | 'pricePerHour' | 'avgEarnPerDay'>} inputs.machine
+ * @param {Machine} inputs.machine
  * @param {Costs} inputs.costs
- * @param {Occupancy} inputs.occupancy
- * @param {string} inputs.month The fixed cost is divided by the length of this month.
- * @returns {ProfitBreakdown & { averageWatts: number, breakEven: BreakEven | null }} `breakEven` is
- *   null without a GPU count.
+ * @param {Samples} inputs.samples
+ * @param {DayRange} inputs.range
+ * @param {string | null} inputs.earnings Of `range`; null if unknown.
+ * @param {string | null} [inputs.averageEarnings] Per day. Used when `earnings` is null.
+ * @returns {DailyProfit | null} Null without occupancy, or if the machine joined after `range`.
  */
-export function estimateDailyProfit({ machine, costs, occupancy, month }) {
-  const monthDayCount = listMonthDates(month).length;
-  const dailyCosts = computeDailyCosts(costs, occupancy.ratio, monthDayCount);
-  return {
-    ...computeBreakdown(machine.avgEarnPerDay, dailyCosts, 1),
-    averageWatts: computeAverageWatts(costs, occupancy.ratio).round().toNumber(),
-    breakEven: computeBreakEven({ machine, costs, occupancy, monthDayCount }),
-  };
-}
-
-function findFirstSampleIndex(days) {
-  return days.findIndex((day) => day.totalSamples > 0);
-}
-
-function computeElapsedDays(month, fetchedAt) {
-  const elapsedMs = Date.parse(fetchedAt) - Date.parse(`${month}-01`);
-  return new Decimal(elapsedMs).dividedBy(DAY_MS).clampedTo(0, listMonthDates(month).length);
-}
-
-function sumBreakdowns(rows) {
-  const sumField = (field) => sumRoundedMoney(rows.map((row) => row[field]));
-  return Object.fromEntries(
-    ['earnings', 'electricity', 'fixed', 'net'].map((field) => [field, sumField(field)]),
-  );
-}
-
-/**
- * @typedef {object} FleetProfit
- * @property {(ProfitBreakdown & { machineId: string, name: string })[]} rows Lowest net first.
- * @property {ProfitBreakdown | null} totals Null without rows.
- * @property {number} sampleCount
- * @property {number} unsampledCount Machines that have costs and no occupancy.
- * @property {number} removedCount Machines that have earnings and are no longer in the fleet.
- */
-
-/**
- * Estimates profit from the start of the month until the earnings were fetched. A machine without
- * costs or occupancy is excluded together with its earnings.
- * @param {object} inputs
- * @param {Pick<Machine, 'id' | 'name'>[]} inputs.machines
- * @param {CostsState} inputs.costsState
- * @param {{ month: string, fetchedAt: string, rows: { machineId: string, total: string }[] }} inputs.earningsTable
- * @param {MonthRecords} inputs.monthRecords Of the table's month.
- * @returns {FleetProfit}
- */
-export function estimateFleetProfit({
-  machines,
-  costsState,
-  sites = [],
-  earningsTable,
-  monthRecords,
+export function estimateDailyProfit({
+  machine,
+  costs,
+  samples,
+  range,
+  earnings,
+  averageEarnings = null,
 }) {
-  const { month, fetchedAt } = earningsTable;
-  const monthDayCount = listMonthDates(month).length;
-  const elapsedDays = computeElapsedDays(month, fetchedAt);
-  const earningsById = new Map(earningsTable.rows.map((row) => [row.machineId, row.total]));
-  const daysById = new Map(machines.map(({ id }) => [id, getMachineDays(monthRecords, id)]));
-  const firstSampleIndexes = [...daysById.values()].map(findFirstSampleIndex);
-  const fleetStartIndex = Math.min(...firstSampleIndexes.filter((index) => index >= 0));
-  const rows = [];
-  let sampleCount = 0;
-  let unsampledCount = 0;
-  for (const { id, name } of machines) {
-    const costs = getCosts(costsState, sites, id);
-    const occupancy = costs && computeOccupancy(daysById.get(id));
-    if (occupancy) {
-      const dailyCosts = computeDailyCosts(costs, occupancy.ratio, monthDayCount);
-      // A machine that the fleet's earlier samples lack was added on the day of its own first one.
-      const startIndex = findFirstSampleIndex(daysById.get(id));
-      const dayCount =
-        startIndex > fleetStartIndex ? Decimal.max(elapsedDays.minus(startIndex), 0) : elapsedDays;
-      // The marketplace can omit a machine that earned nothing.
-      const breakdown = computeBreakdown(earningsById.get(id) ?? 0, dailyCosts, dayCount);
-      rows.push({ machineId: id, name, ...breakdown });
-      sampleCount += occupancy.sampleCount;
-    } else if (costs) {
-      unsampledCount += 1;
-    }
-  }
-  rows.sort((first, second) => Number(first.net) - Number(second.net));
-  const fleetIds = new Set(machines.map(({ id }) => id));
-  const removedRows = earningsTable.rows.filter(
-    ({ machineId, total }) => !fleetIds.has(machineId) && !isZeroAmount(total),
-  );
+  const occupancy = summarizeSamples(samples, machine.id, range);
+  if (occupancy === null) return null;
+  const startDay = findFirstChargedDay({
+    machine,
+    period: range,
+    joinDay: occupancy.joinDay,
+    earnings,
+  });
+  const { dayCount, monthCount } = measurePeriod({ ...range, startDay });
+  if (dayCount.isZero()) return null;
+  const duration = { dayCount: new Decimal(1), monthCount: monthCount.dividedBy(dayCount) };
+  const dailyEarnings = earnings === null ? averageEarnings : Decimal.div(earnings, dayCount);
   return {
-    rows,
-    totals: rows.length === 0 ? null : sumBreakdowns(rows),
-    sampleCount,
-    unsampledCount,
-    removedCount: removedRows.length,
+    breakdown: computeBreakdown({
+      earnings: dailyEarnings,
+      costs,
+      occupancyRatio: occupancy.ratio,
+      duration,
+    }),
+    range: { startDay, endDay: range.endDay },
+    occupancy,
+    averageWatts: computeAverageWatts(costs, occupancy.ratio).round().toNumber(),
+    breakEven: computeBreakEven({ machine, costs, occupancy, duration }),
   };
 }

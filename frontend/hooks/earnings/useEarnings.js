@@ -5,7 +5,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getMonthOfDay, getTrailingRange } from '@/domain/app/dayRange';
+import { getTrailingRange } from '@/domain/app/dayRange';
 import { coversRange } from '@/domain/earnings/freshness';
 import { fitsPeriod } from '@/domain/earnings/periods';
 import { roundReport } from '@/domain/earnings/report';
@@ -83,13 +83,6 @@ export function usePeriodReport(period) {
   const { exactReport, error, isStale } = useEarningsQuery(getPeriodQuery(period, currentDay));
   const isUsable = fitsPeriod(exactReport, period, currentDay);
   return { report: useRoundedReport(isUsable ? exactReport : null), error, isStale };
-}
-
-/** Returns this UTC month's earnings by machine. */
-export function useMonthEarnings() {
-  const { report, error } = usePeriodReport({ name: 'month' });
-  const month = report && getMonthOfDay(report.endDay);
-  return { table: report && { ...report, rows: report.byMachine, month }, error };
 }
 
 /**

@@ -1,23 +1,28 @@
 /**
  * @import { Machine } from '../machine.js'
+ * @import { ContractList } from './parseContracts.js'
  * @import { EarningsReport } from './parseEarnings.js'
  * @import { PayoutPage } from './parseInvoices.js'
  * @import { GpuMarketHistory } from './parseMarketHistory.js'
  * @import { GpuMarket } from './parseMarketMetrics.js'
+ * @import { RenterReport } from './parseRenterReports.js'
  */
 import { DAY_MS, SECOND_MS } from '../time.js';
 import { classifyMarketplaceError, MarketplaceError } from './errors.js';
+import { parseContracts } from './parseContracts.js';
 import { parseEarnings } from './parseEarnings.js';
 import { parseInvoices } from './parseInvoices.js';
 import { parseMachineList } from './parseMachineList.js';
 import { parseMarketHistory } from './parseMarketHistory.js';
 import { parseMarketMetrics } from './parseMarketMetrics.js';
+import { parseRenterReports } from './parseRenterReports.js';
 import { parseRetryAfter } from './rateLimit.js';
 
 export const MARKETPLACE_ORIGIN = 'https://console.vast.ai';
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 const MIN_FAILURE_STATUS = 300;
 const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
+const REDIRECT_STATUSES = [301, 302, 307, 308];
 const INVOICE_PAGE_SIZE = 200;
 // axios's code depends on its adapter.
 const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
@@ -38,6 +43,8 @@ const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
  *   One page of the payouts that were invoiced in the range.
  * @property {(request: KeyedRequest) => Promise<GpuMarket[]>} fetchMarketMetrics
  * @property {(request: KeyedRequest & { gpuNames: string[], startMs: number, endMs: number, stepMs: number }) => Promise<GpuMarketHistory[]>} fetchMarketHistory
+ * @property {(request: KeyedRequest & { machineId: string }) => Promise<ContractList>} fetchContracts
+ * @property {(request: KeyedRequest & { machineId: string }) => Promise<RenterReport[]>} fetchRenterReports
  */
 
 /**
@@ -48,7 +55,7 @@ const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
  * @returns {MarketplaceClient}
  */
 export function createMarketplaceClient({ httpClient, clock = { now: () => new Date() } }) {
-  // Every path ends in a slash; without it the marketplace answers with a redirect.
+  // A path ends in a slash, because without it the marketplace answers with a redirect.
   async function fetchResource(path, { apiKey, signal }, parseBody) {
     let response;
     try {
@@ -91,6 +98,16 @@ export function createMarketplaceClient({ httpClient, clock = { now: () => new D
       ),
     fetchMarketHistory: (request) =>
       fetchResource(buildMarketHistoryPath(request), request, parseMarketHistory),
+    fetchContracts(request) {
+      // The provider's CLI omits the slash here and follows redirects, so either form may be right.
+      const path = `/api/v0/machines/${request.machineId}/contracts`;
+      return fetchResource(path, request, parseContracts).catch((error) => {
+        if (!REDIRECT_STATUSES.includes(error.status)) throw error;
+        return fetchResource(`${path}/`, request, parseContracts);
+      });
+    },
+    fetchRenterReports: (request) =>
+      fetchResource(`/api/v0/machines/${request.machineId}/reports/`, request, parseRenterReports),
   };
 }
 

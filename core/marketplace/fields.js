@@ -46,11 +46,12 @@ export function readId(value) {
  * Reads non-empty text of bounded length. Control characters and unpaired surrogates become
  * spaces, because PostgreSQL's JSON types reject them.
  * @param {unknown} value
+ * @param {number} [maxLength]
  * @returns {string | null}
  */
-export function readText(value) {
+export function readText(value, maxLength = MAX_TEXT_LENGTH) {
   if (typeof value !== 'string') return null;
-  const text = value.slice(0, MAX_TEXT_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, ' ');
+  const text = value.slice(0, maxLength).replace(/[\p{Cc}\p{Cs}]/gu, ' ');
   return text.trim() || null;
 }
 

@@ -1,13 +1,10 @@
 /** @import { FakeResponse } from './marketplace/responses.js' */
-import { getDayNumber, MACHINE_LIST_INTERVAL_MS, SECOND_MS } from '@rackyield/core';
-import { buildEarningsBody } from '../../frontend/demo/sampleData/earnings.js';
-import { buildMarketHistoryBody } from '../../frontend/demo/sampleData/marketHistory.js';
-import { SAMPLE_MARKET_METRICS_BODY } from '../../frontend/demo/sampleData/marketMetrics.js';
+import { MACHINE_LIST_INTERVAL_MS } from '@rackyield/core';
 import { createCallGate } from './createCallGate.js';
 import { BUILT_IN_ACCOUNTS } from './marketplace/accounts.js';
 import { createAccountStore } from './marketplace/createAccountStore.js';
 import { createMachineLister } from './marketplace/createMachineLister.js';
-import { buildInvoicesResponse } from './marketplace/invoices.js';
+import { ENDPOINTS } from './marketplace/endpoints.js';
 import {
   buildErrorResponse,
   buildPermissionResponse,
@@ -20,51 +17,8 @@ export { buildMachineRow, generateMachineRows } from './marketplace/machineRows.
 
 /** @typedef {{ method: string, url: string, headers: Record<string, string> }} FakeRequest */
 
-const ENDPOINTS = [
-  {
-    name: 'machines',
-    path: '/api/v0/machines/',
-    permission: 'machine_read',
-    minIntervalMs: MACHINE_LIST_INTERVAL_MS,
-  },
-  {
-    name: 'earnings',
-    path: '/api/v0/users/me/machine-earnings/',
-    permission: 'billing_read',
-    minIntervalMs: 2 * SECOND_MS,
-  },
-  {
-    name: 'invoices',
-    path: '/api/v1/invoices/',
-    permission: 'billing_read',
-    minIntervalMs: 3 * SECOND_MS,
-  },
-  {
-    name: 'marketHistory',
-    path: '/api/v0/metrics/gpu/history/',
-    permission: 'machine_read',
-    minIntervalMs: 3 * SECOND_MS,
-  },
-  {
-    name: 'metrics',
-    path: '/api/v0/metrics/gpu/current/',
-    permission: 'machine_read',
-    minIntervalMs: 3 * SECOND_MS,
-  },
-];
 export const ENDPOINT_NAMES = ENDPOINTS.map((endpoint) => endpoint.name);
 const MAX_LOG_LENGTH = 5000;
-const PERSONAL_FIELDS = {
-  username: 'test-host',
-  email: 'test-host@example.invalid',
-  fullname: 'Test Host',
-  address1: '1 Example Street',
-  address2: null,
-  city: 'Example City',
-  zip: '00000',
-  country: 'US',
-  taxinfo: 'TAX-0000',
-};
 
 /**
  * Creates a marketplace with the accounts of `TEST_KEYS`. It has the account controls of
@@ -94,30 +48,10 @@ export function createFakeMarketplace({ clock }) {
     return 0;
   }
 
-  function buildEarningsResponse(account, query) {
-    const currentTime = clock.now();
-    const startDay = Number(query.sday ?? getDayNumber(currentTime));
-    const endDay = Number(query.eday ?? getDayNumber(currentTime));
-    const dayCount = endDay - startDay + 1;
-    if (!Number.isInteger(dayCount) || dayCount < 1 || dayCount > maxEarningsDayCount) {
-      return buildErrorResponse(400, `Invalid range ${query.sday}..${query.eday}`, 'invalid_args');
-    }
-    const getRows = account.getEarningsRows;
-    const body = buildEarningsBody({ getRows, startDay, endDay, currentTime });
-    if (account.balance !== undefined) {
-      Object.assign(body.current, { balance: account.balance, total: account.balance });
-    }
-    // As on the real marketplace, `machid` does not filter `per_day`.
-    if (query.machid) {
-      body.per_machine = body.per_machine.filter((row) => `${row.machine_id}` === query.machid);
-    }
-    return buildResponse(200, { ...body, ...PERSONAL_FIELDS });
-  }
-
   function selectResponse(request) {
-    const { endpoint, apiKey, path, search, query } = request;
+    const { endpoint, apiKey, path, route, search, query } = request;
     if (!endpoint) return buildErrorResponse(404, 'Not found', 'not_found');
-    if (path !== endpoint.path) return buildResponse(301, '', { location: endpoint.path + search });
+    if (route !== endpoint.path) return buildResponse(301, '', { location: `${path}/${search}` });
     const failure = failures.get(endpoint.name);
     if (failure) {
       failure.remainingCount -= 1;
@@ -134,12 +68,15 @@ export function createFakeMarketplace({ clock }) {
     if (!account.permissions.includes(endpoint.permission)) {
       return buildPermissionResponse(`${endpoint.permission} permission group`);
     }
-    if (endpoint.name === 'earnings') return buildEarningsResponse(account, query);
-    if (endpoint.name === 'invoices') return buildInvoicesResponse(account, query, clock.now());
-    if (endpoint.name === 'marketHistory') return buildMarketHistoryResponse(query);
-    if (endpoint.name === 'metrics') return buildResponse(200, SAMPLE_MARKET_METRICS_BODY);
     const rows = controls.getMachineRows(apiKey);
-    return buildResponse(200, { machines: listMachineRows(rows, request) });
+    return endpoint.respond({
+      account,
+      query,
+      currentTime: clock.now(),
+      maxEarningsDayCount,
+      listRows: () => listMachineRows(rows, request),
+      findRow: () => rows.find(({ id }) => String(id) === request.machineId),
+    });
   }
 
   /**
@@ -206,12 +143,6 @@ export function createFakeMarketplace({ clock }) {
   };
 }
 
-function buildMarketHistoryResponse(query) {
-  const [start, end, step] = [query.start, query.end, query.step].map(Number);
-  const gpuNames = query.gpu_name.split(',');
-  return buildResponse(200, buildMarketHistoryBody({ gpuNames, start, end, step }));
-}
-
 function expandEndpointName(endpointName) {
   if (endpointName === 'all') return ENDPOINT_NAMES;
   if (ENDPOINT_NAMES.includes(endpointName)) return [endpointName];
@@ -221,11 +152,15 @@ function expandEndpointName(endpointName) {
 
 function parseRequest({ method, url, headers = {} }) {
   const { pathname: path, search, searchParams } = new URL(url, 'http://marketplace.invalid');
-  const isPathMatch = (endpoint) => [path, `${path}/`].includes(endpoint.path);
+  const [machineId] = path.match(/(?<=\/machines\/)\d+/) ?? [];
+  const route = machineId ? path.replace(machineId, ':id') : path;
+  const isPathMatch = (endpoint) => [route, `${route}/`].includes(endpoint.path);
   return {
     endpoint: method.toUpperCase() === 'GET' ? ENDPOINTS.find(isPathMatch) : undefined,
     apiKey: (headers.authorization ?? headers.Authorization)?.match(/^Bearer (.+)$/)?.[1] ?? null,
     path,
+    route,
+    machineId,
     search,
     query: Object.fromEntries(searchParams),
   };

@@ -14,6 +14,7 @@ import PrivacyScreen from '@/screens/PrivacyScreen';
 import ProfitRankingScreen from '@/screens/ProfitRankingScreen';
 import ReorderScreen from '@/screens/ReorderScreen';
 import ReplaceKeyScreen from '@/screens/ReplaceKeyScreen';
+import ReportsScreen from '@/screens/ReportsScreen';
 import SiteEditorScreen from '@/screens/SiteEditorScreen';
 import SitesScreen from '@/screens/SitesScreen';
 import StatementScreen from '@/screens/StatementScreen';
@@ -49,6 +50,11 @@ export default function RootNavigator({ linking }) {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} layout={renderChildren} />
             <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
+            <Stack.Screen
+              name="Reports"
+              component={ReportsScreen}
+              getId={({ params }) => params.machineId}
+            />
             <Stack.Screen name="Reorder" component={ReorderScreen} />
             <Stack.Screen name="Attention" component={AttentionScreen} />
             <Stack.Screen name="GpuModel" component={GpuModelScreen} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import IncomeSection, { IncomeSubtitle } from '@/components/earnings/IncomeSection';
+import PricingSection, { PricingSubtitle } from '@/components/market/PricingSection';
 import PayoutsSection, { PayoutsSubtitle } from '@/components/payouts/PayoutsSection';
 import LockedFeature from '@/components/premium/LockedFeature';
 import IconButton from '@/components/ui/IconButton';
@@ -15,6 +16,7 @@ import { useEarningsRefresh, useIsBillingScopeMissing } from '@/hooks/earnings/u
 const SEGMENTS = [
   { value: 'income', label: 'Income', Section: IncomeSection, Subtitle: IncomeSubtitle },
   { value: 'payouts', label: 'Payouts', Section: PayoutsSection, Subtitle: PayoutsSubtitle },
+  { value: 'pricing', label: 'Pricing', Section: PricingSection, Subtitle: PricingSubtitle },
 ];
 
 function PremiumEarnings({ navigation }) {

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import RefreshFailureBanner from '@/components/fleet/RefreshFailureBanner';
 import AbsenceCard from '@/components/machine/AbsenceCard';
+import HistorySection from '@/components/machine/HistorySection';
 import MachineMenu from '@/components/machine/MachineMenu';
+import MachineSubtitle from '@/components/machine/MachineSubtitle';
 import MoneySection from '@/components/machine/MoneySection';
 import OverviewSection from '@/components/machine/OverviewSection';
 import { getStatusAppearance } from '@/components/machine/statusAppearance';
@@ -11,11 +13,11 @@ import Chip from '@/components/ui/Chip';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { formatModelAndId } from '@/domain/fleet/fleet';
 import { useFleetRefresh, useMachine } from '@/hooks/fleet/useFleet';
 
 const SECTIONS = [
   { value: 'overview', label: 'Overview', Section: OverviewSection },
+  { value: 'history', label: 'History', Section: HistorySection },
   { value: 'money', label: 'Money', Section: MoneySection },
 ];
 
@@ -45,7 +47,7 @@ export default function MachineDetailScreen({ route }) {
       <ScreenHeader
         hasBackButton
         title={machine?.name ?? 'Machine'}
-        subtitle={machine && formatModelAndId(machine)}
+        subtitle={machine && <MachineSubtitle machine={machine} />}
       >
         {isLive && <Chip {...getStatusAppearance(machine)} />}
         {isLive && <MachineMenu key={machine.id} machine={machine} />}

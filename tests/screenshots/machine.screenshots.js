@@ -6,6 +6,8 @@ test('machine in Demo Mode', async ({ app, page }) => {
   await getMachineItem(page, 'atlas-02').click();
   await expect(page.getByText(/· [\d,]{3,} checks/)).toBeVisible();
   await captureScreen(page, 'machine-demo');
+  await page.getByRole('button', { name: 'More' }).click();
+  await captureScreen(page, 'machine-menu');
   await page.getByRole('button', { name: /Nickname/ }).click();
   await page.getByLabel('Nickname', { exact: true }).fill('Basement rack');
   await captureScreen(page, 'machine-nickname');
@@ -41,4 +43,25 @@ test('machine on the free plan', async ({ app, page, backend }) => {
     await expect(page.getByText(text)).toBeVisible();
     await captureScreen(page, name);
   }
+});
+
+test('renter reports', async ({ app, page }) => {
+  await app.enterDemoMode();
+  await getMachineItem(page, 'lab-01').click();
+  await page.getByRole('button', { name: /Renter reports/ }).click();
+  await expect(page.getByText('GPU error')).toBeVisible();
+  await captureScreen(page, 'reports');
+});
+
+test('contracts and reports that do not load', async ({ app, page, backend }) => {
+  backend.marketplace.startProblem(TEST_KEYS.fleet, 21873, 'reported');
+  backend.marketplace.setFailure('contracts', 'badGateway');
+  backend.marketplace.setFailure('renterReports', 'badGateway');
+  await app.signIn();
+  await getMachineItem(page, 'atlas-01').click();
+  await expect(page.getByText(/end dates did not load/)).toBeVisible();
+  await captureScreen(page, 'machine-contracts-failed');
+  await page.getByRole('button', { name: /Renter reports/ }).click();
+  await expect(page.getByText('The reports did not load')).toBeVisible();
+  await captureScreen(page, 'reports-failed');
 });

@@ -1,4 +1,5 @@
 import { OUTAGE_KINDS } from '@rackyield/core';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AcknowledgeButton from '@/components/alerts/AcknowledgeButton';
 import MuteButton from '@/components/alerts/MuteButton';
@@ -11,6 +12,12 @@ import { space } from '@/styles/tokens';
 
 // These are fixed at the machine, and the console has nothing to change.
 const ON_SITE_KINDS = [...OUTAGE_KINDS, 'temperature'];
+
+function ReadReportsButton({ machineId }) {
+  const navigation = useNavigation();
+  const openReports = () => navigation.navigate('Reports', { machineId });
+  return <Button label="Read reports" isCompact onPress={openReports} style={styles.button} />;
+}
 
 function MarkAsReadButton({ machineId }) {
   const { markAsRead } = useUnreadReports(machineId);
@@ -37,7 +44,8 @@ export default function CauseActions({ cause: { problems, machines, site }, isOn
       {OUTAGE_KINDS.includes(kind) && (
         <AcknowledgeButton machineIds={machines.map(({ id }) => id)} style={styles.button} />
       )}
-      {!ON_SITE_KINDS.includes(kind) && (
+      {kind === 'reported' && <ReadReportsButton machineId={machine.id} />}
+      {kind !== 'reported' && !ON_SITE_KINDS.includes(kind) && (
         <ConsoleButton
           variant={isOnMachineScreen ? 'inset' : 'primary'}
           label="Open Vast.ai"

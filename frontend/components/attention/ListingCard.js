@@ -5,10 +5,10 @@ import { describeListing, describeMaintenance } from '@/domain/attention/listing
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 
 /**
- * The end of a machine's listing, and its scheduled maintenance.
- * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
+ * The end of a machine's listing, and its scheduled maintenance. `children` are further rows.
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, children?: import('react').ReactNode }} props
  */
-export default function ListingCard({ machine }) {
+export default function ListingCard({ machine, children }) {
   const currentTime = useCurrentTime(MINUTE_MS);
   return (
     <RowGroup>
@@ -20,6 +20,7 @@ export default function ListingCard({ machine }) {
       {describeMaintenance(machine, currentTime).map((text, index) => (
         <ListRow key={index} icon="construct" tone="info" {...text} />
       ))}
+      {children}
     </RowGroup>
   );
 }

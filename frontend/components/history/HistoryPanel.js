@@ -28,9 +28,9 @@ function CursorTime({ plot: { history, cursor } }) {
 
 /**
  * The four charts of one response, with one cursor, and its outages and price changes.
- * @param {{ history: import('@/domain/history/historySeries').MachineHistory, fetchedAt: string, range: import('@rackyield/core').HistoryRange, gpuName: string | null }} props
+ * @param {{ history: import('@/domain/history/historySeries').MachineHistory, fetchedAt: string, market?: import('@rackyield/core').GpuMarketHistory }} props
  */
-export default function HistoryPanel({ history, fetchedAt, range, gpuName }) {
+export default function HistoryPanel({ history, fetchedAt, market }) {
   const cursor = useChartCursor();
   const axisLabels = getAxisLabels(history, useCurrentTime(MINUTE_MS));
   const outages = listOutages(history);
@@ -54,8 +54,8 @@ export default function HistoryPanel({ history, fetchedAt, range, gpuName }) {
           <TemperatureChart plot={plot} />
           <AskingPriceChart
             plot={plot}
-            range={range}
-            gpuName={gpuName}
+            market={market}
+
             priceChanges={priceChanges}
           />
         </>

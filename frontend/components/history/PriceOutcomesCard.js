@@ -5,8 +5,12 @@ import Card from '@/components/ui/Card';
 import ProgressBar from '@/components/ui/ProgressBar';
 import SkeletonBar from '@/components/ui/SkeletonBar';
 import TextButton from '@/components/ui/TextButton';
-import { formatCount, formatMoney, formatWholePercent } from '@/domain/app/formatNumber';
-import { formatAskingPrice } from '@/domain/history/historyChanges';
+import {
+  formatCount,
+  formatMoney,
+  formatPrice,
+  formatWholePercent,
+} from '@/domain/app/formatNumber';
 import { getRentedShareByPrice } from '@/domain/history/rentedShareByPrice';
 import { useServerHistory } from '@/hooks/history/useServerHistory';
 import { layout } from '@/styles/layout';
@@ -16,7 +20,7 @@ function PriceOutcomeRow({ outcome: { price, dayCount, rentedShare, earningsPerG
     <View accessible style={layout.tightStack}>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText variant="value">{`${formatAskingPrice(price)} asked`}</AppText>
+          <AppText variant="value">{`${formatPrice(price)} asked`}</AppText>
           <AppText variant="caption">
             {`${formatWholePercent(rentedShare)} rented over ${formatCount(dayCount, 'day')}`}
           </AppText>

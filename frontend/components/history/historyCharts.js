@@ -1,13 +1,15 @@
 /** @import { HistoryPlot } from './HistoryChartCard' */
 import LineSeries from '@/components/charts/LineSeries';
 import MarkedIntervals from '@/components/charts/MarkedIntervals';
-import { formatMoney, formatPercent, formatTemperature } from '@/domain/app/formatNumber';
-import { formatAskingPrice } from '@/domain/history/historyChanges';
+import {
+  formatMoney,
+  formatPrice,
+  formatPercent,
+  formatTemperature,
+} from '@/domain/app/formatNumber';
 import { summarizeSeries } from '@/domain/history/historySeries';
-import { findGpuMarket } from '@/domain/market/market';
 import { getMedianSeries } from '@/domain/market/marketHistory';
 import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
-import { useMarketHistory } from '@/hooks/market/useMarketHistory';
 import HistoryChartCard from './HistoryChartCard';
 
 const formatMeanCount = (count) => String(Number(count.toFixed(1)));
@@ -85,20 +87,19 @@ export function TemperatureChart({ plot }) {
 
 /**
  * The asking price and its changes, against the market's median where that is known.
- * @param {{ plot: HistoryPlot, range: import('@rackyield/core').HistoryRange, gpuName: string | null, priceChanges: import('@/domain/history/historyChanges').HistoryChange[] }} props
+ * @param {{ plot: HistoryPlot, market?: import('@rackyield/core').GpuMarketHistory, priceChanges: import('@/domain/history/historyChanges').HistoryChange[] }} props
  */
-export function AskingPriceChart({ plot, range, gpuName, priceChanges }) {
-  const { markets = [] } = useMarketHistory(range);
+export function AskingPriceChart({ plot, market, priceChanges }) {
   const { pricePerHour } = plot.history.series;
-  const medians = getMedianSeries(findGpuMarket(markets, gpuName), plot.history);
+  const medians = getMedianSeries(market, plot.history);
   return (
     <HistoryChartCard
       plot={plot}
       title="Asking price"
       values={pricePerHour}
-      summary={`${summarizeSeries(pricePerHour, formatAskingPrice)}. Market median, ${summarizeSeries(medians, formatMoney)}`}
+      summary={`${summarizeSeries(pricePerHour, formatPrice)}. Market median, ${summarizeSeries(medians, formatMoney)}`}
       formatReading={(index) => ({
-        value: formatAskingPrice(pricePerHour[index]),
+        value: formatPrice(pricePerHour[index]),
         unit: ` · median ${formatMoney(medians[index])}`,
       })}
       axisValues={[...pricePerHour, ...medians]}

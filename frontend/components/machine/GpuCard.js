@@ -4,7 +4,12 @@ import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import Divider from '@/components/ui/Divider';
 import Stat from '@/components/ui/Stat';
-import { formatMoney, formatPercent, formatTemperature } from '@/domain/app/formatNumber';
+import {
+  formatMoney,
+  formatPercent,
+  formatPrice,
+  formatTemperature,
+} from '@/domain/app/formatNumber';
 import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { useDemoMode } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
@@ -15,9 +20,9 @@ import { isTemperatureHigh } from './statusAppearance';
 
 /**
  * Machine Detail's first card: each GPU, then the averages, price and reliability.
- * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
+ * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, contracts?: import('@rackyield/core').Contract[] }} props
  */
-export default function GpuCard({ machine }) {
+export default function GpuCard({ machine, contracts = [] }) {
   const { isDemo } = useDemoMode();
   const isOffline = machine.status === 'offline';
   const temperatureContext = { isOffline, tempThresholdC: useTemperatureThreshold() };
@@ -34,7 +39,7 @@ export default function GpuCard({ machine }) {
           label={`${isOffline ? 'Last reading' : 'Hottest GPU'} ${formatTemperature(machine.maxTempC)}`}
         />
       </View>
-      <GpuGrid machine={machine} temperatureContext={temperatureContext} />
+      <GpuGrid machine={machine} contracts={contracts} temperatureContext={temperatureContext} />
       {machine.gpus.length > 1 && (
         <AppText variant="footnote">
           {isDemo
@@ -58,8 +63,8 @@ export default function GpuCard({ machine }) {
         </View>
         <View style={styles.statPair}>
           <Stat
-            label="Per GPU"
-            value={formatMoney(machine.pricePerHour)}
+            label="Asking"
+            value={formatPrice(machine.pricePerHour)}
             unit="/h"
             style={styles.stat}
           />

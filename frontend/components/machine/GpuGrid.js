@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import { getSlotStates } from '@/domain/fleet/fleet';
+import { findLockedPrice } from '@/domain/rentals/describeRentals';
 import { space } from '@/styles/tokens';
 import GpuTile, { RENTAL_LABELS } from './GpuTile';
 import { getTemperatureColor } from './statusAppearance';
@@ -11,9 +12,9 @@ const CELL_OVERHEAD = 14;
 
 /**
  * A tile per GPU: four to a row, or two when the longest label would not fit.
- * @param {{ machine: import('@rackyield/core').Machine, temperatureContext: { isOffline: boolean, tempThresholdC: number } }} props
+ * @param {{ machine: import('@rackyield/core').Machine, contracts: import('@rackyield/core').Contract[], temperatureContext: { isOffline: boolean, tempThresholdC: number } }} props
  */
-export default function GpuGrid({ machine, temperatureContext }) {
+export default function GpuGrid({ machine, contracts, temperatureContext }) {
   const [gridWidth, setGridWidth] = useState(Infinity);
   const [labelWidth, setLabelWidth] = useState(0);
   const width = gridWidth >= 4 * (labelWidth + CELL_OVERHEAD) ? '25%' : '50%';
@@ -31,6 +32,7 @@ export default function GpuGrid({ machine, temperatureContext }) {
           <GpuTile
             gpu={machine.gpus[index]}
             state={state}
+            lockedPrice={findLockedPrice(machine.gpus[index], contracts)}
             temperatureColor={getTemperatureColor(machine.gpus[index].tempC, temperatureContext)}
           />
         </View>

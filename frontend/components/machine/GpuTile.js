@@ -1,19 +1,19 @@
 import { StyleSheet } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Tinted from '@/components/ui/Tinted';
-import { formatTemperature } from '@/domain/app/formatNumber';
-import { layout } from '@/styles/layout';
+import { formatPrice, formatTemperature } from '@/domain/app/formatNumber';
 import { useTheme } from '@/styles/ThemeContext';
 import { radii } from '@/styles/tokens';
 
 export const RENTAL_LABELS = { on_demand: 'On demand', interruptible: 'Bid', reserved: 'Reserved' };
-const STATE_LABELS = { free: 'Free', offline: 'Offline', unknown: 'Unknown' };
+const STATE_LABELS = { rented: 'Rented', free: 'Free', offline: 'Offline', unknown: 'Unknown' };
 
 /**
- * One GPU in Machine Detail's grid.
- * @param {{ gpu: import('@rackyield/core').GpuSlot, state: import('@/domain/fleet/fleet').SlotState, temperatureColor?: string }} props
+ * One GPU in Machine Detail's grid: its rental's locked price and type, and its temperature where
+ * that is known.
+ * @param {{ gpu: import('@rackyield/core').GpuSlot, state: import('@/domain/fleet/fleet').SlotState, lockedPrice: string | null, temperatureColor?: string }} props
  */
-export default function GpuTile({ gpu, state, temperatureColor }) {
+export default function GpuTile({ gpu, state, lockedPrice, temperatureColor }) {
   const theme = useTheme();
   const isRented = state === 'rented';
   const color = isRented ? 'accent' : 'secondaryText';
@@ -22,25 +22,38 @@ export default function GpuTile({ gpu, state, temperatureColor }) {
       accessible
       tone="accent"
       style={[
-        layout.centered,
         styles.tile,
         !isRented && { backgroundColor: theme.inset, borderColor: theme.border },
       ]}
     >
       <AppText variant="smallChip" color={color}>{`GPU ${gpu.index}`}</AppText>
       <AppText
-        variant="heading"
-        color={gpu.tempC === null ? 'secondaryText' : (temperatureColor ?? 'text')}
+        variant={state === 'unknown' ? 'smallLabel' : 'value'}
+        color={isRented || state === 'free' ? 'text' : 'secondaryText'}
       >
-        {formatTemperature(gpu.tempC)}
+        {isRented && lockedPrice !== null ? formatPrice(lockedPrice) : STATE_LABELS[state]}
       </AppText>
-      <AppText variant="smallChip" color={color}>
-        {isRented ? RENTAL_LABELS[gpu.rentalType] : STATE_LABELS[state]}
-      </AppText>
+      {isRented && (
+        <AppText variant="smallChip" color={color}>
+          {RENTAL_LABELS[gpu.rentalType]}
+        </AppText>
+      )}
+      {gpu.tempC !== null && (
+        <AppText variant="footnote" color={temperatureColor}>
+          {formatTemperature(gpu.tempC)}
+        </AppText>
+      )}
     </Tinted>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 3, paddingVertical: 10, paddingHorizontal: 2, borderRadius: radii.tile },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: 10,
+    paddingHorizontal: 2,
+    borderRadius: radii.tile,
+  },
 });

@@ -43,6 +43,7 @@ export default function HardwareCard({ machine }) {
           />
         ))}
       </View>
+      <Stat label="Hostname" value={machine.hostname} />
     </Card>
   );
 }

@@ -6,8 +6,10 @@ import LockedFeature from '@/components/premium/LockedFeature';
 import Banner from '@/components/ui/Banner';
 import ChoiceChips from '@/components/ui/ChoiceChips';
 import { findLastSampledIndex } from '@/domain/history/historySeries';
+import { findGpuMarket } from '@/domain/market/market';
 import { useIsPremium } from '@/hooks/app/useRuntime';
 import { useServerHistory } from '@/hooks/history/useServerHistory';
+import { useMarketHistory } from '@/hooks/market/useMarketHistory';
 
 const RANGE_OPTIONS = HISTORY_RANGES.map((value) => ({ value, label: value.replace(/\D/, ' $&') }));
 
@@ -15,6 +17,7 @@ function MachineHistory({ machine }) {
   const [range, setRange] = useState('7d');
   const query = useServerHistory({ range, machineId: machine.id });
   const { history, fetchedAt } = query;
+  const { response: markets = [] } = useMarketHistory(range, { isEnabled: query.isRegistered });
   return (
     <>
       {query.isRegistered && (
@@ -34,8 +37,7 @@ function MachineHistory({ machine }) {
           key={`${range} ${history.startsAt}`}
           history={history}
           fetchedAt={fetchedAt}
-          range={range}
-          gpuName={machine.gpuName}
+          market={findGpuMarket(markets, machine.gpuName)}
         />
       ) : (
         <HistoryPlaceholder query={query} />

@@ -1,9 +1,12 @@
 import RecentActivityCard from '@/components/activity/RecentActivityCard';
 import ListingCard from '@/components/attention/ListingCard';
 import MachineProblems from '@/components/attention/MachineProblems';
+import RentalsCard from '@/components/rentals/RentalsCard';
+import ReportsLink from '@/components/reports/ReportsLink';
 import Columns from '@/components/ui/Columns';
 import UptimeCard from '@/components/uptime/UptimeCard';
 import { useIsPremium } from '@/hooks/app/useRuntime';
+import { useContracts } from '@/hooks/rentals/useContracts';
 import GpuCard from './GpuCard';
 import HardwareCard from './HardwareCard';
 
@@ -13,12 +16,16 @@ import HardwareCard from './HardwareCard';
  */
 export default function OverviewSection({ machine }) {
   const isPremium = useIsPremium();
+  const contractsQuery = useContracts(machine);
   return (
     <Columns>
       <>
-        <GpuCard machine={machine} />
+        <GpuCard machine={machine} contracts={contractsQuery.response?.contracts} />
         <MachineProblems machine={machine} />
-        <ListingCard machine={machine} />
+        <RentalsCard machine={machine} query={contractsQuery} />
+        <ListingCard machine={machine}>
+          <ReportsLink machine={machine} />
+        </ListingCard>
       </>
       <>
         <UptimeCard machineId={machine.id} />

@@ -13,10 +13,21 @@ import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
 import GpuModelCard from './GpuModelCard';
 
+/** The text under the screen's title: the age of the market's figures. */
+export function PricingSubtitle() {
+  const { fetchedAt } = useMarketHistory('30d');
+  if (!fetchedAt) return 'Your prices beside the market’s';
+  return (
+    <>
+      Market updated <Age time={fetchedAt} />
+    </>
+  );
+}
+
 /** A card per GPU model of the fleet, beside the market's figures. */
 export default function PricingSection() {
   const machines = useFleet();
-  const { markets, fetchedAt, error, retry } = useMarketHistory('30d');
+  const { response: markets, fetchedAt, error, retry } = useMarketHistory('30d');
   const fleetQuery = useServerHistory({ range: '30d' });
   const width = `${100 / useScreenLayout().columnCount}%`;
   if (machines === null) return <FleetPending />;
@@ -57,12 +68,6 @@ export default function PricingSection() {
       <AppText variant="footnote" isCentered>
         Prices are per GPU-hour. Vast.ai’s figures are for verified machines and may include its
         fee.
-        {fetchedAt && (
-          <>
-            {' '}
-            Market updated <Age time={fetchedAt} />.
-          </>
-        )}
         {fleetQuery.fetchedAt && (
           <>
             {' '}

@@ -20,6 +20,15 @@ export function formatMoney(amount, decimalCount = 2) {
 }
 
 /**
+ * Returns a price per GPU-hour as "$0.38", or as "$0.385" when it has a third decimal.
+ * @param {Decimal.Value | null | undefined} price
+ * @returns {string}
+ */
+export function formatPrice(price) {
+  return formatMoney(price, 3).replace(/0$/, '');
+}
+
+/**
  * Returns a non-negative quantity rounded to an integer, such as "2,914" or "2,914 GB".
  * @param {number | null} quantity
  * @param {string} [unit]

@@ -1,6 +1,6 @@
 /** @import { MachineHistory } from './historySeries' */
 import { formatDuration, HOUR_MS, UPTIME_SLOT_MS } from '@rackyield/core';
-import { formatCount, formatMoney } from '@/domain/app/formatNumber';
+import { formatCount, formatPrice } from '@/domain/app/formatNumber';
 
 /**
  * A run of intervals that the charts mark and the list describes. `endIndex` is exclusive.
@@ -45,22 +45,13 @@ export function listOutages(history) {
 }
 
 /**
- * Formats an asking price, with a third decimal only when it has one.
- * @param {number | string | null} price
- * @returns {string}
- */
-export function formatAskingPrice(price) {
-  return formatMoney(price, Math.round(price * 1000) % 10 === 0 ? 2 : 3);
-}
-
-/**
  * Lists the intervals whose asking price differs from the last known one, oldest first.
  * @param {MachineHistory} history
  * @returns {HistoryChange[]}
  */
 export function listPriceChanges({ series }) {
   const knownPrices = series.pricePerHour
-    .map((price, index) => ({ index, text: price === null ? null : formatAskingPrice(price) }))
+    .map((price, index) => ({ index, text: price === null ? null : formatPrice(price) }))
     .filter(({ text }) => text !== null);
   return knownPrices.flatMap(({ index, text }, position) => {
     const previousText = knownPrices[position - 1]?.text ?? text;

@@ -5,7 +5,7 @@
  */
 import { countFreeGpus, countRentedGpus, getIntervalIndex } from '@rackyield/core';
 import { extent, group, sum } from 'd3-array';
-import { formatAskingPrice } from '@/domain/history/historyChanges';
+import { formatPrice } from '@/domain/app/formatNumber';
 
 /** @typedef {{ gpuName: string, gpuCount: number, machines: LiveMachine[] }} GpuModel */
 
@@ -45,7 +45,7 @@ export function formatAskingRange(machines) {
     ({ listed, pricePerHour }) => listed !== false && pricePerHour !== null,
   );
   const [lowest, highest] = extent(listedMachines, ({ pricePerHour }) => Number(pricePerHour)).map(
-    (price) => formatAskingPrice(price ?? null),
+    formatPrice,
   );
   return lowest === highest ? lowest : `${lowest}–${highest.slice(1)}`;
 }

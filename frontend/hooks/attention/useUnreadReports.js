@@ -6,7 +6,7 @@ import { useServerProblems } from './useServerProblems';
  * Returns how many of the machine's newest renter reports the user has not read, and the function
  * that ends its `reported` problem until the next report.
  * @param {string} machineId
- * @returns {{ unreadCount: number, markAsRead: () => void }}
+ * @returns {{ unreadCount: number, reportedAt?: string, markAsRead: () => void }}
  */
 export function useUnreadReports(machineId) {
   const { readReports } = useRuntime().stores;
@@ -23,6 +23,7 @@ export function useUnreadReports(machineId) {
   }, [readReports, machineId, since]);
   return {
     unreadCount: since === readSince ? 0 : (problem?.details.addedReportCount ?? 0),
+    reportedAt: since,
     markAsRead,
   };
 }

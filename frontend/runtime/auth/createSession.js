@@ -3,16 +3,23 @@ import { SECOND_MS } from '@rackyield/core';
 import { createRegistration } from '@/runtime/alerts/createRegistration';
 import { createBackoff } from '@/runtime/app/createBackoff';
 import { createRequestQueue } from '@/runtime/app/createRequestQueue';
-import { onQuerySuccess } from '@/runtime/app/queryCache';
+import { deleteOldestQueries, onQuerySuccess } from '@/runtime/app/queryCache';
 import { startReportEviction } from '@/runtime/earnings/startReportEviction';
 import { defineFleetQuery } from '@/runtime/fleet/fleetQuery';
 import { startFleetStore } from '@/runtime/fleet/startFleetStore';
 import { startUptimeSampling } from '@/runtime/uptime/uptimeHistory';
 import { NotificationServerError } from '@/services/NotificationServerError';
 
-// The marketplace allows one earnings request every 2 s, and one for invoices every 3 s.
-const EARNINGS_SPACING_MS = 2.5 * SECOND_MS;
-const PAYOUTS_SPACING_MS = 3.5 * SECOND_MS;
+// Half a second more than the marketplace's minimum time between requests to each endpoint.
+const SPACING_SECONDS = {
+  earnings: 2.5,
+  payouts: 3.5,
+  marketHistory: 3.5,
+  contracts: 2.5,
+  renterReports: 1.7,
+};
+const QUEUE_NAMES = Object.keys(SPACING_SECONDS);
+const BACKOFF_NAMES = [...QUEUE_NAMES, 'machines', 'market', 'registration', 'lapseCheck'];
 // Each returns its stop function or a list of them. They hold no timer, so they also serve a
 // background task.
 const SUBSCRIBERS = [
@@ -36,6 +43,8 @@ const SUBSCRIBERS = [
 export function createSession(runtime, apiKey, queryClient) {
   const { clock } = runtime.services;
   const controller = new AbortController();
+  const createQueue = (name) =>
+    createRequestQueue(clock, runtime.requestSpacingMs ?? SPACING_SECONDS[name] * SECOND_MS);
   const session = {
     ...runtime,
     id: (runtime.stores.auth.getState().session?.id ?? 0) + 1,
@@ -43,18 +52,8 @@ export function createSession(runtime, apiKey, queryClient) {
     installationToken: runtime.stores.credential.getState().installationToken,
     signal: controller.signal,
     queryClient,
-    backoffs: {
-      machines: createBackoff(clock),
-      earnings: createBackoff(clock),
-      payouts: createBackoff(clock),
-      market: createBackoff(clock),
-      registration: createBackoff(clock),
-      lapseCheck: createBackoff(clock),
-    },
-    requestQueues: {
-      earnings: createRequestQueue(clock, runtime.requestSpacingMs ?? EARNINGS_SPACING_MS),
-      payouts: createRequestQueue(clock, runtime.requestSpacingMs ?? PAYOUTS_SPACING_MS),
-    },
+    backoffs: Object.fromEntries(BACKOFF_NAMES.map((name) => [name, createBackoff(clock)])),
+    requestQueues: Object.fromEntries(QUEUE_NAMES.map((name) => [name, createQueue(name)])),
     assertActive() {
       if (controller.signal.aborted) throw new NotificationServerError({ code: 'session_ended' });
     },
@@ -81,9 +80,10 @@ function bindServer({ services: { notificationServer }, installationToken, asser
   return Object.fromEntries(Object.keys(notificationServer).map((key) => [key, bindMethod(key)]));
 }
 
-// The key of a persisted query must not vary without bound: its record lasts as long as the session.
-function startQueryPersistence({ queryClient, queryPersister }) {
-  return onQuerySuccess(queryClient, (query) => {
-    if (query.meta?.persist) queryPersister.persistQuery(query);
+// A persisted query whose key varies without bound must set `meta.maxStoredCount`.
+function startQueryPersistence(session) {
+  return onQuerySuccess(session.queryClient, (query) => {
+    if (query.meta?.persist) session.queryPersister.persistQuery(query);
+    if (query.meta?.maxStoredCount) deleteOldestQueries(session, query);
   });
 }

@@ -28,7 +28,7 @@ export function getRecentEarnings({ queryClient, stores }) {
 }
 
 /**
- * Refreshes the earnings and payouts on screen at the user's request, which ends a backoff. A range
+ * Refreshes the earnings, payouts or pricing on screen at the user's request, which ends a backoff. A range
  * that has ended is requested only if it is missing or stale.
  * @param {Session} session
  * @returns {Promise<void>} Resolves when the requests have an outcome.
@@ -40,6 +40,8 @@ export async function refreshVisibleEarnings({ queryClient, backoffs }) {
   backoffs.payouts.reset();
   await Promise.all([
     refetch({ queryKey: PAYOUTS_QUERY_KEY }),
+    refetch({ queryKey: ['marketHistory'] }),
+    refetch({ queryKey: ['history'] }),
     refetch({
       queryKey: EARNINGS_QUERY_KEY,
       predicate: (query) => !query.state.data || !isComplete(query.state.data) || query.isStale(),

@@ -1,0 +1,21 @@
+import Age from '@/components/ui/Age';
+import { formatModelAndId } from '@/domain/fleet/fleet';
+import { findSiteOfMachine } from '@/domain/sites/sites';
+import { useStoreValue } from '@/hooks/app/useRuntime';
+import { useSites } from '@/hooks/sites/useSites';
+
+/**
+ * The text under a machine's name: its model, id and site, and the age of its data.
+ * @param {{ machine: import('@/domain/fleet/fleet').FleetMachine }} props
+ */
+export default function MachineSubtitle({ machine }) {
+  const fetchedAt = useStoreValue('fleet', (fleet) => fleet.fetchedAt);
+  const site = findSiteOfMachine(useSites(), machine.id);
+  return (
+    <>
+      {formatModelAndId(machine)}
+      {'\n'}
+      {site && `${site.name} · `}Updated <Age time={fetchedAt} />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+/**
+ * Sends a request through the queue and the backoff of its endpoint. During a backoff it sends
+ * nothing and rejects with the error that started it.
+ * @template Result
+ * @param {import('@/runtime/auth/createSession').Session} session
+ * @param {{ endpointName: string, signal: AbortSignal }} options `endpointName` is a key of the
+ *   session's `backoffs` and `requestQueues`.
+ * @param {(keyedRequest: { apiKey: string, signal: AbortSignal }) => Promise<Result>} sendRequest
+ * @returns {Promise<Result>}
+ */
+export function requestMarketplace(session, { endpointName, signal }, sendRequest) {
+  const backoff = session.backoffs[endpointName];
+  // A refusal of one machine or range says nothing about a request for another.
+  const isIgnored = (error) => error.kind === 'provider_error';
+  return session.requestQueues[endpointName]({
+    signal,
+    send: () =>
+      backoff.recordOutcome(sendRequest({ apiKey: session.apiKey, signal }), signal, isIgnored),
+    assertAllowed() {
+      if (!backoff.allowsRequest()) throw backoff.getLastError();
+    },
+  });
+}

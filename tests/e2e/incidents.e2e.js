@@ -82,11 +82,11 @@ test('a machine that the marketplace drops stays offline until it returns', asyn
   await removeCachedResponses(page);
   await app.open('/attention');
   await expect(page.getByText(/^Vast.ai has dropped it/)).toBeVisible();
-  await expect(page.getByText(/^For 3 d/)).toBeVisible();
+  await expect(page.getByText('For 3 d', { exact: true })).toBeVisible();
   await controls.pressButton('Bring online', 'ber-01');
 
   await expect(app.notification).toContainText('It was offline for 3 d');
-  await expect(page.getByTestId('problem-card')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'ber-01 is offline' })).toBeHidden();
 });
 
 test('a flapping machine ends with one push and one row of Activity', async ({

@@ -1,3 +1,5 @@
+import { saveAlerts } from '../support/browser/alerts.js';
+import { openControlPage } from '../support/browser/controlPage.js';
 import { buildMachineRow, expect, test } from '../support/browser/fixtures.js';
 
 const API_KEY = 'test-faults-account';
@@ -21,18 +23,8 @@ async function setUpAlerts({ app, page, backend }) {
     machines: [buildMachineRow({ id: 7, hostname: 'rig-a' })],
   });
   await app.signInAsPremium(API_KEY);
-  await page.getByRole('tab', { name: 'Alerts' }).click();
-  await page.getByRole('switch', { name: 'Goes offline' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByText('Active', { exact: true })).toBeVisible();
-
-  const controlPage = await page.context().newPage();
-  await controlPage.goto(backend.url);
-  return async function pressControl(name) {
-    const response = controlPage.waitForResponse(/\/fakes\//);
-    await controlPage.getByRole('button', { name }).click();
-    expect((await response).ok()).toBe(true);
-  };
+  await saveAlerts(page, 'Goes offline');
+  return (await openControlPage({ page, backend })).pressButton;
 }
 
 test('an outage of every machine is pushed only once it has lasted 10 minutes', async ({

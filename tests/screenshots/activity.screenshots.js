@@ -43,6 +43,7 @@ test('activity without a registration', async ({ app, page }) => {
 });
 
 test('activity without events', async ({ app, page, backend }) => {
+  backend.marketplace.setTemperature(TEST_KEYS.fleet, 21874, 60);
   await register({ app, page });
   const releaseEvents = backend.notificationServer.holdCalls('getEvents');
   await openActivity(page);

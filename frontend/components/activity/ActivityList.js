@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@rackyield/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import AcknowledgementBanner from '@/components/alerts/AcknowledgementBanner';
 import Banner from '@/components/ui/Banner';
@@ -29,7 +29,14 @@ function DayHeader({ label }) {
   );
 }
 
-function NextPageFooter({ nextPage }) {
+function NextPageFooter({ nextPage, entryCount }) {
+  const [entryCountAtPress, setEntryCountAtPress] = useState(null);
+  // A page can collapse into the last row whole, so a press loads pages until a row is added.
+  const isPageDue = entryCountAtPress === entryCount && !nextPage.isPending && !nextPage.hasFailed;
+  useEffect(() => {
+    if (isPageDue) nextPage.load();
+  }, [isPageDue, nextPage]);
+
   if (nextPage.hasFailed) {
     return (
       <Banner
@@ -46,7 +53,7 @@ function NextPageFooter({ nextPage }) {
       label="Show older activity"
       isCompact
       isBusy={nextPage.isPending}
-      onPress={nextPage.load}
+      onPress={() => setEntryCountAtPress(entryCount)}
     />
   );
 }
@@ -130,7 +137,9 @@ export default function ActivityList({ header, onOpenSettings }) {
             onOpenSettings={onOpenSettings}
           />
         }
-        ListFooterComponent={nextPage && <NextPageFooter nextPage={nextPage} />}
+        ListFooterComponent={
+          nextPage && <NextPageFooter nextPage={nextPage} entryCount={entries.length} />
+        }
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={[styles.content, contentPadding]}
         refreshControl={<PullToRefresh refresh={refresh} />}

@@ -9,7 +9,9 @@ import CauseCard from './CauseCard';
  * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine }} props
  */
 export default function MachineProblems({ machine }) {
-  const causes = listCauses({ problems: useProblems(), machines: [machine], sites: [] });
+  // Machine Detail explains an absence itself.
+  const problems = useProblems().filter(({ kind }) => kind !== 'missing');
+  const causes = listCauses({ problems, machines: [machine], sites: [] });
   useAcknowledgeOnOpen(machine.id);
   return (
     <>

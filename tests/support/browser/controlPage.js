@@ -3,11 +3,11 @@ import { expect } from '@playwright/test';
 // The longest case waits for twelve polls.
 const CONTROL_TIMEOUT_MS = 120_000;
 
-/** Opens the control page on an account, beside the app. Each control resolves when it is done. */
+/** Opens the control page beside the app, optionally on a built-in account. Each control resolves when it is done. */
 export async function openControlPage({ page, backend }, apiKey) {
   const controlPage = await page.context().newPage();
   await controlPage.goto(backend.url);
-  await controlPage.getByLabel('API key').selectOption(apiKey);
+  if (apiKey) await controlPage.getByLabel('API key').selectOption(apiKey);
   await page.bringToFront();
   const getRow = (machineName) => controlPage.getByRole('row').filter({ hasText: machineName });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { MINUTE_MS } from '@rackyield/core';
+import { DAY_MS, MINUTE_MS } from '@rackyield/core';
 import { createTemporaryDatabase, runWithClient } from '../src/database/databases.js';
 import { buildMachineRow } from './support/machineRows.js';
 import { setUpTestServer } from './support/setUpTestServer.js';
@@ -32,6 +32,7 @@ function setMachines(offlineHostNames) {
     const row = buildMachineRow({
       id: getMachineId(name),
       hostname: name,
+      gpu_name: 'RTX 4090',
       timeout: offlineHostNames.includes(name) ? 110 : 0,
       ...(name === 'queued' && { gpu_occupancy: 'D D D x ' }),
     });
@@ -111,4 +112,27 @@ test('the upgrade keeps the settings, the activity and the uptime', async () => 
     ['online', 'offline'],
   );
   assert.equal(machines[0].days[0].totalSamples, 1);
+});
+
+async function readUpgradedHistory(query) {
+  const upgraded = await startUpgradedProcess();
+  const token = String(getMachineId('recovered')).repeat(64);
+  server.advanceClock(DAY_MS);
+  await upgraded.runPollCycle();
+  return (await upgraded.sendRequest('get', `/history?${query}`, token).expect(200)).body;
+}
+
+test('the occupancy of the stored uptime appears in the machine’s daily history', async () => {
+  const { series } = await readUpgradedHistory(`range=1y&machineId=${getMachineId('recovered')}`);
+
+  assert.deepEqual([series.rentedGpuCount.at(-2), series.gpuCount.at(-2)], [2, 4]);
+});
+
+test('the occupancy of the stored uptime counts towards the machine’s GPU model', async () => {
+  const { models } = await readUpgradedHistory('range=30d');
+
+  assert.deepEqual(
+    models.map(({ gpuName, rentedSlotSum }) => [gpuName, rentedSlotSum.at(-2)]),
+    [['RTX 4090', 2]],
+  );
 });

@@ -31,9 +31,10 @@ function AxisLabel(textProps) {
  * `BarSeries`, `LineSeries` and `MarkedIntervals`.
  * @param {object} props
  * @param {number} props.pointCount The length of each series.
- * @param {import('@/domain/charts/chartScales').Series} props.axisValues Every value that the axis
+ * @param {import('@/domain/charts/chartScales').Series} [props.axisValues] Every value that the axis
  *   must contain. Include 0 to start the axis there.
  * @param {number} [props.minTickStep] The smallest difference that `formatTick` can show.
+ * @param {number[]} [props.ticks] Replaces the round ticks and `axisValues`.
  * @param {(value: number) => string} props.formatTick At most six characters.
  * @param {string} props.startLabel
  * @param {string} props.endLabel
@@ -47,6 +48,7 @@ export default function Chart({
   pointCount,
   axisValues,
   minTickStep = 1,
+  ticks,
   formatTick,
   startLabel,
   endLabel,
@@ -59,7 +61,14 @@ export default function Chart({
   const theme = useTheme();
   const [width, setWidth] = useState(0);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const scales = createChartScales({ values: axisValues, minTickStep, pointCount, width, height });
+  const scales = createChartScales({
+    values: axisValues,
+    minTickStep,
+    ticks,
+    pointCount,
+    width,
+    height,
+  });
   const labelOffset = PLOT_MARGIN - (textStyles.footnote.lineHeight * fontScale) / 2;
 
   return (

@@ -1,8 +1,8 @@
-import { isReliabilityCritical } from '@rackyield/core';
 import { StyleSheet, View } from 'react-native';
 import OccupancySquares from '@/components/machine/OccupancySquares';
 import OccupancyText from '@/components/machine/OccupancyText';
 import {
+  getReliabilityColor,
   getStatusAppearance,
   getTemperatureColor,
   VERIFICATION_APPEARANCES,
@@ -27,11 +27,6 @@ import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
 // A drop needs the server's history, while the critical level is known on any plan.
-function getReliabilityColor(machine, hasReliabilityDrop) {
-  if (isReliabilityCritical(machine)) return 'danger';
-  return hasReliabilityDrop ? 'warning' : undefined;
-}
-
 /**
  * A live machine's card.
  * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, note?: string, hasReliabilityDrop: boolean }} props

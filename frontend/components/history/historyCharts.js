@@ -20,6 +20,7 @@ const formatMeanCount = (count) => String(Number(count.toFixed(1)));
  */
 export function RentedGpusChart({ plot }) {
   const { rentedGpuCount, gpuCount } = plot.history.series;
+  const maxCount = Math.ceil(Math.max(1, ...gpuCount));
   return (
     <HistoryChartCard
       plot={plot}
@@ -29,7 +30,7 @@ export function RentedGpusChart({ plot }) {
       formatReading={(index) => ({
         value: `${formatMeanCount(rentedGpuCount[index])} of ${Math.round(gpuCount[index])}`,
       })}
-      axisValues={[0, ...gpuCount]}
+      ticks={maxCount % 2 === 0 ? [0, maxCount / 2, maxCount] : [0, maxCount]}
       formatTick={String}
     >
       <LineSeries values={rentedGpuCount} color="rentedSlot" variant="area" />
@@ -76,7 +77,7 @@ export function TemperatureChart({ plot }) {
         value: formatTemperature(maxTempC[index]),
         unit: ` · average ${formatTemperature(meanTempC[index])}`,
       })}
-      axisValues={[thresholdC + 1, ...maxTempC]}
+      axisValues={[thresholdC, ...maxTempC]}
       formatTick={(tempC) => `${tempC}°`}
     >
       <LineSeries values={maxTempC.map(() => thresholdC)} variant="reference" />

@@ -10,13 +10,14 @@ import {
   formatPrice,
   formatTemperature,
 } from '@/domain/app/formatNumber';
+import { useProblems } from '@/hooks/attention/useProblems';
 import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { useDemoMode } from '@/hooks/app/useRuntime';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 import GpuGrid from './GpuGrid';
 import OccupancyText from './OccupancyText';
-import { isTemperatureHigh } from './statusAppearance';
+import { getReliabilityColor, isTemperatureHigh } from './statusAppearance';
 
 /**
  * Machine Detail's first card: each GPU, then the averages, price and reliability.
@@ -27,6 +28,9 @@ export default function GpuCard({ machine, contracts = [] }) {
   const isOffline = machine.status === 'offline';
   const temperatureContext = { isOffline, tempThresholdC: useTemperatureThreshold() };
   const isHot = isTemperatureHigh(machine.maxTempC, temperatureContext);
+  const hasReliabilityDrop = useProblems().some(
+    ({ machineId, kind }) => machineId === machine.id && kind === 'reliability_drop',
+  );
   return (
     <Card>
       <View style={layout.spread}>
@@ -71,6 +75,7 @@ export default function GpuCard({ machine, contracts = [] }) {
           <Stat
             label="Reliability"
             value={formatPercent(machine.reliability)}
+            color={getReliabilityColor(machine, hasReliabilityDrop)}
             style={styles.stat}
           />
         </View>

@@ -39,7 +39,7 @@ export default function GpuTile({ gpu, state, lockedPrice, temperatureColor }) {
         </AppText>
       )}
       {gpu.tempC !== null && (
-        <AppText variant="footnote" color={temperatureColor}>
+        <AppText variant="footnote" color={temperatureColor} style={styles.temperature}>
           {formatTemperature(gpu.tempC)}
         </AppText>
       )}
@@ -48,6 +48,7 @@ export default function GpuTile({ gpu, state, lockedPrice, temperatureColor }) {
 }
 
 const styles = StyleSheet.create({
+  temperature: { marginTop: 'auto' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -24,6 +24,8 @@ export default function HardwareCard({ machine }) {
     ['Free disk', formatQuantity(machine.diskFreeGb, 'GB')],
     ['Download', formatQuantity(machine.netDownMbps, 'Mbps')],
     ['Upload', formatQuantity(machine.netUpMbps, 'Mbps')],
+    ['Hostname', machine.hostname],
+    ['Machine ID', machine.id],
   ];
   return (
     <Card>
@@ -43,7 +45,6 @@ export default function HardwareCard({ machine }) {
           />
         ))}
       </View>
-      <Stat label="Hostname" value={machine.hostname} />
     </Card>
   );
 }

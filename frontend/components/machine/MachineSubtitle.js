@@ -1,11 +1,11 @@
 import Age from '@/components/ui/Age';
-import { formatModelAndId } from '@/domain/fleet/fleet';
+import { formatGpuModel, formatModelAndId } from '@/domain/fleet/fleet';
 import { findSiteOfMachine } from '@/domain/sites/sites';
 import { useStoreValue } from '@/hooks/app/useRuntime';
 import { useSites } from '@/hooks/sites/useSites';
 
 /**
- * The text under a machine's name: its model, id and site, and the age of its data.
+ * The text under a machine's name: its model, its site or id, and the age of its data.
  * @param {{ machine: import('@/domain/fleet/fleet').FleetMachine }} props
  */
 export default function MachineSubtitle({ machine }) {
@@ -13,9 +13,8 @@ export default function MachineSubtitle({ machine }) {
   const site = findSiteOfMachine(useSites(), machine.id);
   return (
     <>
-      {formatModelAndId(machine)}
-      {'\n'}
-      {site && `${site.name} · `}Updated <Age time={fetchedAt} />
+      {site ? `${formatGpuModel(machine)} · ${site.name}` : formatModelAndId(machine)}
+      {'\n'}Updated <Age time={fetchedAt} />
     </>
   );
 }

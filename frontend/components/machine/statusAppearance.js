@@ -1,3 +1,5 @@
+import { isReliabilityCritical } from '@rackyield/core';
+
 const STATUS_APPEARANCES = {
   running: { label: 'Running', icon: 'play', tone: 'accent' },
   stopped: { label: 'Stopped', icon: 'pause', tone: 'neutral' },
@@ -41,4 +43,15 @@ export function isTemperatureHigh(tempC, { isOffline, tempThresholdC }) {
 export function getTemperatureColor(tempC, context) {
   if (context.isOffline) return 'secondaryText';
   return isTemperatureHigh(tempC, context) ? 'warning' : undefined;
+}
+
+/**
+ * Returns the text colour of a machine's reliability.
+ * @param {import('@rackyield/core').Machine} machine
+ * @param {boolean} hasReliabilityDrop
+ * @returns {string | undefined}
+ */
+export function getReliabilityColor(machine, hasReliabilityDrop) {
+  if (isReliabilityCritical(machine)) return 'danger';
+  return hasReliabilityDrop ? 'warning' : undefined;
 }

@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   chips: { gap: 6 },
   chip: {
     minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 11,
     borderWidth: 1,
     borderRadius: radii.tile,

@@ -22,24 +22,22 @@ const MIN_TICK_SPACING = 44;
  * @param {object} input
  * @param {Series} input.values Include 0 to start the axis there.
  * @param {number} input.minTickStep The smallest difference that the tick labels can show.
+ * @param {number[]} [input.ticks] Replaces the round ticks. They must span `values`.
  * @param {number} input.pointCount
  * @param {number} input.width
  * @param {number} input.height
  * @returns {ChartScales}
  */
-export function createChartScales({ values, minTickStep, pointCount, width, height }) {
+export function createChartScales({ values, minTickStep, ticks, pointCount, width, height }) {
+  const getX = scaleLinear([0, pointCount], [0, width]);
+  if (ticks) return { getX, getY: scaleLinear(extent(ticks), [height, 0]), ticks, height };
   const [minValue = 0, maxValue = 0] = extent(values);
   const lowerBound = Math.floor(minValue / minTickStep) * minTickStep;
   const upperBound = Math.max(maxValue, lowerBound + minTickStep);
   const stepCount = Math.round((upperBound - lowerBound) / minTickStep);
   const tickCount = Math.min(stepCount, Math.round(height / MIN_TICK_SPACING));
   const getY = scaleLinear([lowerBound, upperBound], [height, 0]).nice(tickCount);
-  return {
-    getX: scaleLinear([0, pointCount], [0, width]),
-    getY,
-    ticks: getY.ticks(tickCount),
-    height,
-  };
+  return { getX, getY, ticks: getY.ticks(tickCount), height };
 }
 
 /**

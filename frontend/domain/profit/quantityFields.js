@@ -104,7 +104,7 @@ function createAmountField(denomination, { usdLimit, periodText, example }) {
     minimum: 0,
     maximum: convertLimit(usdLimit, denomination).toDecimalPlaces(2),
     isOptional: true,
-    instruction: `Enter ${describeUnit(currency)}${periodText}, like ${example}.`,
+    instruction: `Enter ${describeUnit(currency)}, like ${example}.`,
     describeValue(amount) {
       const amountText = formatCurrency(amount, currency) + periodText;
       if (currency === USD.currency) return amountText;
@@ -161,6 +161,14 @@ export function createExchangeRateField(currency) {
   };
 }
 
+function describeUnknownUnit(marker, { currency, instruction }) {
+  if (!currency || listCurrencyCodes(marker).length === 0) {
+    return `“${marker}” is not a unit for this field. ${instruction}`;
+  }
+  const advice = currency === USD.currency ? ' A site can have its own currency.' : '';
+  return `That is another currency. ${instruction}${advice}`;
+}
+
 function describeError({ error, marker, candidates }, field) {
   const { instruction } = field;
   switch (error) {
@@ -173,9 +181,7 @@ function describeError({ error, marker, candidates }, field) {
     case 'fractional_subunit':
       return `That is less than one cent. ${instruction}`;
     case 'unknown_unit':
-      return field.currency && listCurrencyCodes(marker).length > 0
-        ? `That is another currency. ${instruction} A site can have its own currency.`
-        : `“${marker}” is not a unit for this field. ${instruction}`;
+      return describeUnknownUnit(marker, field);
     case 'ambiguous':
       return `That could mean ${candidates.join(' or ')}. Leave out the thousands separator, or add a fourth decimal.`;
     default:

@@ -80,7 +80,7 @@ export const HELP_TOPICS = [
       {
         question: 'How do I delete my data?',
         answer:
-          'Sign out in Settings before you uninstall. Privacy, also in Settings, lists what is kept and for how long.',
+          'Sign out in Settings before you uninstall. To leave our server and stay signed in, choose Stop checking my machines under Alerts. Privacy, also in Settings, lists what is kept and for how long.',
       },
     ],
   },

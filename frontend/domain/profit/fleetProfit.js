@@ -1,5 +1,5 @@
 /**
- * @import { LiveMachine } from '@/domain/fleet/fleet'
+ * @import { Machine } from '@rackyield/core'
  * @import { Site } from '@/domain/sites/sites'
  * @import { CostsState } from './costs'
  * @import { Samples } from './occupancy'
@@ -11,6 +11,7 @@ import { getCosts } from './costs';
 import { summarizeSamples } from './occupancy';
 import { computeBreakdown, findFirstChargedDay, measurePeriod } from './profit';
 
+/** @typedef {Pick<Machine, 'id' | 'name' | 'gpuCount' | 'pricePerHour'>} ProfitMachine */
 /** @typedef {ProfitBreakdown & { id: string, name: string, sampleCount: number }} ProfitRow */
 
 /**
@@ -20,7 +21,7 @@ import { computeBreakdown, findFirstChargedDay, measurePeriod } from './profit';
  * @property {(ProfitBreakdown & { name: string })[]} siteTotals Empty unless
  *   the rows form at least two groups.
  * @property {number} sampleCount
- * @property {LiveMachine[]} machinesWithoutCosts
+ * @property {ProfitMachine[]} machinesWithoutCosts
  * @property {number} unsampledCount Machines that have costs and no occupancy.
  * @property {number} removedCount Machines that have earnings and are no longer in the fleet.
  */
@@ -45,7 +46,7 @@ function sumBySite(sites, rows) {
  * Estimates each machine's profit over the period of `report`. A machine without costs or occupancy
  * is excluded together with its earnings.
  * @param {object} inputs
- * @param {LiveMachine[]} inputs.machines
+ * @param {ProfitMachine[]} inputs.machines
  * @param {CostsState} inputs.costsState
  * @param {Site[]} inputs.sites
  * @param {Period & { byMachine: { machineId: string, total: string }[] }} inputs.report

@@ -5,7 +5,6 @@ import { PROFIT_WINDOW_DAY_COUNT } from '@/domain/profit/profit';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
 import { useStoreValue } from '@/hooks/app/useRuntime';
 import { useEarningsReport, usePeriodReport } from '@/hooks/earnings/useEarnings';
-import { useFleet } from '@/hooks/fleet/useFleet';
 import { useSites } from '@/hooks/sites/useSites';
 import { useSamples } from './useSamples';
 
@@ -18,6 +17,11 @@ import { useSamples } from './useSamples';
  * @property {boolean} haveSamplesFailed
  * @property {() => void} retrySamples
  */
+
+// A string is compared by value, so a refresh that changes only readings repeats no estimate.
+function serializeMachines({ machines }) {
+  return JSON.stringify(getLiveMachines(machines), ['id', 'name', 'gpuCount', 'pricePerHour']);
+}
 
 // The month's report outlasts midnight, because its costs end when it was fetched.
 function usePeriodEarnings(periodName) {
@@ -35,7 +39,7 @@ function usePeriodEarnings(periodName) {
  * @returns {FleetProfitState}
  */
 export function useFleetProfit(periodName) {
-  const machines = getLiveMachines(useFleet());
+  const machines = JSON.parse(useStoreValue('fleet', serializeMachines));
   const costsState = useStoreValue('costs', (state) => state);
   const sites = useSites();
   const { report, error, startDay } = usePeriodEarnings(periodName);

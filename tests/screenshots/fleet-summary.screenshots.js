@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@rackyield/core';
+import { saveAlerts } from '../support/browser/alerts.js';
 import { captureWithText } from '../support/browser/captureWithText.js';
 import { pressButton } from '../support/browser/earnings.js';
 import { buildMachineRow, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
@@ -9,10 +10,7 @@ const OUTAGE_SECONDS = 840;
 
 async function turnOnAlerts({ page, backend }) {
   backend.pushGateway.setPermission('granted');
-  await page.getByRole('tab', { name: 'Alerts' }).click();
-  await page.getByRole('switch', { name: 'Has a health problem' }).click();
-  await pressButton(page, 'Save');
-  await expect(page.getByText('Machines checked')).toBeVisible();
+  await saveAlerts(page, 'Has a health problem');
   await page.getByRole('tab', { name: 'Fleet' }).click();
 }
 

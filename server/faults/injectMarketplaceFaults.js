@@ -9,7 +9,7 @@ import { changeMachine } from './fleets.js';
 const CLOCK_STEP_MS = 2 * MINUTE_MS;
 const STEP_TIMEOUT_MS = MINUTE_MS;
 // Covers a response's latency and the save of its outcome.
-const SAVE_DELAY_MS = 1.5 * SECOND_MS;
+const SAVE_DELAY_MS = 2 * SECOND_MS;
 // Longer than the senders' timeout. A step ends every lease, so no push may be in flight.
 const SENDER_IDLE_DELAY_MS = 5 * SECOND_MS;
 const REAL_OUTAGE_COUNT = 5;

@@ -22,6 +22,7 @@ export const LEASE_DURATION_MS = 35 * SECOND_MS;
  * @property {number} dueAtMs
  * @property {number} nextPollAtMs On the key's schedule.
  * @property {string} machineIdList Comma-separated.
+ * @property {number} machineCount
  * @property {number} lastSuccessAtMs
  * @property {number | null} lastSampledAtMs
  * @property {number} failureCount
@@ -54,6 +55,7 @@ const CLAIM_SQL = `
     RETURNING key.*, due.next_poll_at AS due_at, is_confirming_poll
   )
   SELECT claimed.id, key_ciphertext, array_to_string(machine_ids, ',') AS machine_id_list,
+    cardinality(machine_ids) AS machine_count,
     date_part('epoch', due_at) * 1000 AS due_at_ms,
     date_part('epoch', next_poll_at) * 1000 AS next_poll_at_ms,
     date_part('epoch', last_success_at) * 1000 AS last_success_at_ms,
@@ -117,6 +119,7 @@ function createClaimedKey(row, leaseToken) {
     dueAtMs: roundMs(row.due_at_ms),
     nextPollAtMs: roundMs(row.next_poll_at_ms),
     machineIdList: row.machine_id_list,
+    machineCount: row.machine_count,
     lastSuccessAtMs: roundMs(row.last_success_at_ms),
     lastSampledAtMs: roundMs(row.last_sampled_at_ms),
     failureCount: row.failure_count,

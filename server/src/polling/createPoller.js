@@ -1,19 +1,23 @@
 /** @import { Services } from '../createServices.js' */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MarketplaceError, SECOND_MS } from '@rackyield/core';
 import { createTaskSet } from '../jobs/createTaskSet.js';
 import { startLoop } from '../jobs/startLoop.js';
 import { claimDueKeys, countKeys, LEASE_DURATION_MS } from './claimDueKeys.js';
+import { createListSpacer } from './createListSpacer.js';
 import { createOutcomeBuffer } from './createOutcomeBuffer.js';
 import { createPollRate } from './createPollRate.js';
 import { createTokenBucket } from './createTokenBucket.js';
 import { evaluateFailedPoll } from './evaluateFailedPoll.js';
 import { evaluateSuccessfulPoll } from './evaluatePoll.js';
 
-// Frequent small claims spread the responses, so parsing them never blocks API requests for long.
-const CLAIM_INTERVAL_MS = 25;
-const MAX_CLAIM_SIZE = 16;
-const IDLE_CLAIM_INTERVAL_MS = 250;
-const FLUSH_INTERVAL_MS = 200;
+// Small claims spread the responses, so parsing them never blocks API requests for long. Each claim
+// and each save also has a fixed cost, so with few keys they are half a second apart.
+const TARGET_CLAIM_SIZE = 20;
+const MAX_CLAIM_SIZE = 64;
+const MIN_CLAIM_INTERVAL_MS = 25;
+const MAX_CLAIM_INTERVAL_MS = 500;
+const FLUSH_INTERVAL_MS = 500;
 const MAX_UNSAVED_POLLS = 2000;
 const POLL_TIMEOUT_MS = LEASE_DURATION_MS - 5 * SECOND_MS;
 
@@ -34,12 +38,17 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
     getMonotonicMs,
   });
   const tokenBucket = createTokenBucket(pollRate.getPollsPerSecond, getMonotonicMs);
+  const listSpacer = createListSpacer(getMonotonicMs);
+  let claimIntervalMs = MIN_CLAIM_INTERVAL_MS;
 
   // The client's own timeout restarts with every byte, so a trickling response would outlast the lease.
-  async function fetchMachines(apiKey) {
+  async function fetchMachines({ keyCiphertext, machineCount }) {
+    const apiKey = cipher.decrypt(keyCiphertext);
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), POLL_TIMEOUT_MS);
     try {
+      const delayMs = listSpacer.reserveDelayMs(machineCount);
+      if (delayMs > 0) await sleep(delayMs);
       return (await marketplace.fetchMachines({ apiKey, signal: controller.signal })).machines;
     } finally {
       clearTimeout(timer);
@@ -49,7 +58,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
   async function pollKey(key) {
     let outcome;
     try {
-      const machines = await fetchMachines(cipher.decrypt(key.keyCiphertext));
+      const machines = await fetchMachines(key);
       outcome = evaluateSuccessfulPoll(key, machines, clock.now());
       pollRate.recordPoll({ isRateLimited: false });
     } catch (error) {
@@ -80,11 +89,19 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
     metrics.pollRate.set(pollRate.getPollsPerSecond());
     const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - buffer.countOutcomes();
     const limit = Math.min(MAX_CLAIM_SIZE, capacity, tokenBucket.countTokens());
-    if (limit < 1) return CLAIM_INTERVAL_MS;
+    if (limit < 1) return MIN_CLAIM_INTERVAL_MS;
     const claimedCount = await startPolls(limit);
     tokenBucket.takeTokens(claimedCount);
-    if (claimedCount === 0) return IDLE_CLAIM_INTERVAL_MS;
-    return claimedCount === MAX_CLAIM_SIZE ? 0 : CLAIM_INTERVAL_MS;
+    if (claimedCount === MAX_CLAIM_SIZE) return 0;
+    if (claimedCount === limit) return MIN_CLAIM_INTERVAL_MS;
+    // The keys of this claim became due since the last one, which predicts the next.
+    const intervalMs = (claimIntervalMs * TARGET_CLAIM_SIZE) / claimedCount;
+    claimIntervalMs = Math.min(
+      Math.max(intervalMs, MIN_CLAIM_INTERVAL_MS),
+      2 * claimIntervalMs,
+      MAX_CLAIM_INTERVAL_MS,
+    );
+    return claimIntervalMs;
   }
 
   async function finishPolls() {

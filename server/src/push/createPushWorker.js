@@ -5,7 +5,7 @@ import { startLoop } from '../jobs/startLoop.js';
 import { deliverPush } from './deliverPush.js';
 import { claimDuePushes, PUSH_LEASE_DURATION_MS } from './pushQueries.js';
 
-const FETCH_INTERVAL_MS = 250;
+const FETCH_INTERVAL_MS = 500;
 const BATCH_SIZE = 50;
 const MAX_CONCURRENT_DELIVERIES = 500;
 // Leaves the sender's timeouts room to end an attempt before another process may take the push.

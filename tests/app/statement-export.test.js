@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
-import { advanceTime, applyChange, press, signOut, typeText } from '../support/app/driver';
+import { advanceTime, applyChange, openTab, press, signOut, typeText } from '../support/app/driver';
 import { advanceRequests, launchWithEarnings, openStatement } from '../support/app/earnings';
 
 const getTotals = () => screen.getByTestId('statement-totals');
@@ -84,6 +84,16 @@ describe('period', () => {
 });
 
 describe('export', () => {
+  test('does not wait behind the queued requests of the dashboard', async () => {
+    await launchWithEarnings();
+    await openTab('Earnings');
+
+    await press('Export statement');
+    await advanceRequests(2);
+
+    expect(getButton('Share PDF')).toBeEnabled();
+  });
+
   test('is disabled while outdated totals are being fetched again', async () => {
     const { fakeMarketplace } = await launchAtStatement();
     fakeMarketplace.holdResponses('earnings');

@@ -40,6 +40,8 @@ export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
   const { data, error, isStale } = useQuery({
     ...getEarningsQueryOptions(useSession(), earningsQuery),
     enabled: isPremium && isFocused && isEnabled,
+    // Leaving a screen cancels its requests, so the next screen does not wait behind them.
+    subscribed: isFocused,
   });
   return { exactReport: isPremium ? data : undefined, error: isPremium ? error : null, isStale };
 }

@@ -52,6 +52,15 @@ describe('the all-clear', () => {
   });
 });
 
+test('the loss of an outage does not shrink as the marketplace’s average decays', async () => {
+  const { fakeMarketplace } = await launchOnAttention();
+  fakeMarketplace.updateMachine(API_KEY, 1, { timeout: 86_400, earn_day: 16 });
+
+  await pullToRefresh();
+
+  expect(screen.getByText(/^About \$24 a day lost/)).toBeOnTheScreen();
+});
+
 describe('a machine that the marketplace drops', () => {
   test('stays offline, with its loss, if it was offline', async () => {
     const services = await launchOnAttention([{ ...MACHINES[0], timeout: 900 }, MACHINES[1]]);

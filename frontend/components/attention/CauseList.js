@@ -50,8 +50,8 @@ export default function CauseList({ causes }) {
       <CoverageNotices gaps={gaps} />
       {causes.some(({ dailyLossDollars }) => dailyLossDollars > 0) && (
         <AppText variant="footnote" isCentered>
-          Lost is an offline machine’s average per day. Unsold is a day of its free or missing GPUs
-          at its asking price.
+          Lost is a machine’s daily average before its outage. Unsold is a day of its free or
+          missing GPUs at its asking price.
         </AppText>
       )}
     </>

@@ -51,6 +51,11 @@ export default function MachineChips({ machines }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -6 },
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: 3,
+    justifyContent: 'center',
+  },
   chip: { borderRadius: radii.chip, paddingHorizontal: space.md, paddingVertical: 7 },
 });

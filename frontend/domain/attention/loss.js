@@ -6,7 +6,7 @@ import { HOURS_PER_DAY } from '@/domain/app/calendar';
 const roundDollars = (amount) => Math.max(new Decimal(amount).round().toNumber(), 0);
 
 /**
- * Estimates what the offline machines would earn in a day, from their averages.
+ * Estimates what the offline machines would earn in a day, from their averages before the outage.
  * @param {LiveMachine[]} machines
  * @returns {number | null} Whole dollars. Null if no offline machine reports an average.
  */
@@ -14,7 +14,8 @@ export function getOutageLoss(machines) {
   return sumEstimates(
     machines
       .filter(({ status }) => status === 'offline')
-      .map(({ avgEarnPerDay }) => (avgEarnPerDay === null ? null : roundDollars(avgEarnPerDay))),
+      .map((machine) => machine.avgEarnPerDayBeforeOutage ?? machine.avgEarnPerDay)
+      .map((average) => (average === null ? null : roundDollars(average))),
   );
 }
 

@@ -11,7 +11,7 @@ import { appendNewIds } from './order';
 /**
  * `name` is the nickname where there is one, and `hostname` is the marketplace's name.
  * `absentSince` is set while the marketplace's list lacks the machine.
- * @typedef {Machine & { hostname: string, absentSince: string | null, isLocked: false }} LiveMachine
+ * @typedef {Machine & { hostname: string, absentSince: string | null, avgEarnPerDayBeforeOutage?: string | null, isLocked: false }} LiveMachine
  * @typedef {Pick<LiveMachine, 'id' | 'name' | 'hostname' | 'absentSince' | 'gpuName' | 'gpuCount'> & { isLocked: true }} LockedMachine
  * @typedef {LiveMachine | LockedMachine} FleetMachine
  */

@@ -31,7 +31,9 @@ export function updateKnownMachines({ byMachineId }, { machines, fetchedAt }, ou
     const entry = entries.get(outage.machineId);
     if (entry || outage.absentSince) entries.set(outage.machineId, applyOutage(entry, outage));
   }
-  for (const machine of machines) entries.set(machine.id, createEntry(machine, fetchedAt));
+  for (const machine of machines) {
+    entries.set(machine.id, createEntry(machine, fetchedAt, byMachineId[machine.id]));
+  }
   return {
     byMachineId: Object.fromEntries(
       [...entries].filter(([, { absentSince }]) => !hasExpired(absentSince, fetchedAt)),
@@ -39,9 +41,16 @@ export function updateKnownMachines({ byMachineId }, { machines, fetchedAt }, ou
   };
 }
 
-function createEntry({ name, gpuName, gpuCount, avgEarnPerDay, status, lastSeenAt }, fetchedAt) {
+function createEntry(machine, fetchedAt, previousEntry) {
+  const { name, gpuName, gpuCount, avgEarnPerDay, status, lastSeenAt } = machine;
   const entry = { name, gpuName, gpuCount, avgEarnPerDay };
-  return status === 'offline' ? { ...entry, offlineSince: lastSeenAt ?? fetchedAt } : entry;
+  if (status !== 'offline') return entry;
+  return {
+    ...entry,
+    // The marketplace's average decays while a machine earns nothing, which would shrink its loss.
+    avgEarnPerDay: previousEntry?.avgEarnPerDay ?? avgEarnPerDay,
+    offlineSince: lastSeenAt ?? fetchedAt,
+  };
 }
 
 // The server polls while the phone sleeps, so its times are the more exact.
@@ -51,6 +60,20 @@ function applyOutage(entry, { machineName, kind, since, absentSince }) {
     ...(kind === 'offline' && { offlineSince: since }),
     ...(absentSince && { absentSince }),
   };
+}
+
+/**
+ * Returns `machines`, each offline one with `avgEarnPerDayBeforeOutage`.
+ * @param {Machine[]} machines
+ * @param {KnownMachines} knownMachines
+ * @returns {(Machine & { avgEarnPerDayBeforeOutage?: string | null })[]}
+ */
+export function addAveragesBeforeOutage(machines, { byMachineId }) {
+  return machines.map((machine) =>
+    machine.status === 'offline'
+      ? { ...machine, avgEarnPerDayBeforeOutage: byMachineId[machine.id]?.avgEarnPerDay }
+      : machine,
+  );
 }
 
 /**

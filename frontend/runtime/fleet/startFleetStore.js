@@ -1,6 +1,10 @@
 import { hashKey } from '@tanstack/react-query';
 import { buildFleet, reuseUnchangedMachines } from '@/domain/fleet/fleet';
-import { listAbsentMachines, updateKnownMachines } from '@/domain/fleet/knownMachines';
+import {
+  addAveragesBeforeOutage,
+  listAbsentMachines,
+  updateKnownMachines,
+} from '@/domain/fleet/knownMachines';
 import { appendNewIds } from '@/domain/fleet/order';
 import { onQuerySuccess } from '@/runtime/app/queryCache';
 import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
@@ -19,7 +23,11 @@ export function startFleetStore({ queryClient, stores }) {
   let lastResponse;
 
   function listMachines() {
-    return [...listAbsentMachines(stores.knownMachines.getState()), ...lastResponse.machines];
+    const knownMachines = stores.knownMachines.getState();
+    return [
+      ...listAbsentMachines(knownMachines),
+      ...addAveragesBeforeOutage(lastResponse.machines, knownMachines),
+    ];
   }
 
   function updateFleet() {

@@ -88,7 +88,9 @@ function listLostExpectations(expectations, claims) {
     // The queue drops an undelivered outage push once a later push reports the machine's state.
     const isSuperseded =
       kind === 'offline' &&
-      claims.some((later) => isAvailability(later) && later.revision > after.revision);
+      claims.some(
+        (later) => isAvailability(later) && (later.revision ?? Infinity) > after.revision,
+      );
     return !claim && !isSuperseded;
   });
 }

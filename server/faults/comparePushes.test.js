@@ -14,12 +14,14 @@ const RENTAL_PUSH = createPush('rig-1000-1 rented');
 const OFFLINE_PUSH = createPush('rig-1000-2 went offline');
 const ONLINE_PUSH = createPush('rig-1000-3 is back online');
 
-// Each change gives the next revision of the first machine, and a report 10 s after the last.
+// Each change gives the next revision of the first machines, and a report 10 s after the last.
 function listMismatches(changes, deliveries, mutes) {
   const reports = [{ fleet: createFleet(1), requestedAtMs: 0, isInDoubt: false }];
-  for (const { isInDoubt = false, ...change } of changes) {
+  for (const { isInDoubt = false, machineCount = 1, ...change } of changes) {
     const { fleet, requestedAtMs } = reports.at(-1);
-    const nextFleet = fleet.with(0, changeMachine(fleet[0], change));
+    const nextFleet = fleet.map((machine, index) =>
+      index < machineCount ? changeMachine(machine, change) : machine,
+    );
     reports.push({ fleet: nextFleet, requestedAtMs: requestedAtMs + 10_000, isInDoubt });
   }
   return Object.entries(comparePushes(reports, deliveries, mutes))
@@ -29,6 +31,7 @@ function listMismatches(changes, deliveries, mutes) {
 
 const IN_DOUBT_RENTAL = { ...RENTAL, isInDoubt: true };
 const OUTAGE = [OFFLINE, OFFLINE, ONLINE];
+const OUTAGE_OF_BOTH = OUTAGE.map((change) => ({ ...change, machineCount: 2 }));
 
 for (const [description, changes, deliveries, expectedNames, mutes] of [
   ['an undelivered rental is lost', [RENTAL, RENTAL_END], [], ['lost']],
@@ -51,6 +54,12 @@ for (const [description, changes, deliveries, expectedNames, mutes] of [
   ['an outage pushed on its first report is false', [{}, OFFLINE], [OFFLINE_PUSH], ['false']],
   ['an outage and its recovery pass', OUTAGE, [OFFLINE_PUSH, ONLINE_PUSH], []],
   ['a recovery supersedes its outage', OUTAGE, [ONLINE_PUSH], []],
+  [
+    'a recovery that a push only counts supersedes its outage',
+    OUTAGE_OF_BOTH,
+    [createPush('2 machines are back online')],
+    [],
+  ],
   ['an outage that is never pushed is lost', OUTAGE, [], ['lost']],
   [
     'an outage without its recovery is a wrong last state',

@@ -2,12 +2,13 @@ import { ExtensionStorage } from '@bacons/apple-targets';
 import { parseWidgetSnapshot } from '@/widgets/snapshot';
 import { APP_GROUP } from './keychain';
 
-// These names are repeated in targets/widgets.
+// These names are repeated in targets/widgets/Logic/Names.swift.
 export const SNAPSHOT_KEY = 'widgetSnapshot';
 export const EXTENSION_CACHE_KEYS = ['widgetReadings', 'widgetEarnings'];
 export const IOS_WIDGETS = [
-  { kind: 'machines', unusedField: 'earnings' },
-  { kind: 'earnings', unusedField: 'fleet' },
+  { kind: 'fleet', unusedFields: ['earnings'] },
+  { kind: 'machines', unusedFields: ['earnings', 'overview'] },
+  { kind: 'earnings', unusedFields: ['fleet', 'tempThresholdC'] },
 ];
 
 /**
@@ -21,8 +22,11 @@ export async function publishToWidgetKit(snapshot) {
   const previousSnapshot = parseWidgetSnapshot(storage.get(SNAPSHOT_KEY));
   storage.set(SNAPSHOT_KEY, JSON.stringify(snapshot));
   if (!snapshot.account) EXTENSION_CACHE_KEYS.forEach((key) => storage.remove(key));
-  for (const { kind, unusedField } of IOS_WIDGETS) {
-    const serializeInput = (account) => JSON.stringify({ ...account, [unusedField]: null });
+  for (const { kind, unusedFields } of IOS_WIDGETS) {
+    const serializeInput = (account) =>
+      JSON.stringify(account ?? null, (key, value) =>
+        unusedFields.includes(key) ? undefined : value,
+      );
     if (serializeInput(snapshot.account) !== serializeInput(previousSnapshot?.account)) {
       ExtensionStorage.reloadWidget(kind);
     }

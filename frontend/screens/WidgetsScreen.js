@@ -21,7 +21,7 @@ export default function WidgetsScreen() {
       <Columns>
         <WidgetGallery />
         <>
-          <UpgradeBanner message="Up to four machines and the earnings widget" />
+          <UpgradeBanner message="Your whole fleet and the earnings widget" />
           <WidgetInstructions />
         </>
       </Columns>

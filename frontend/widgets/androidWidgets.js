@@ -7,6 +7,7 @@ import { BASE_DIMENSIONS, buildWidgetLayout } from './layout';
 
 /** The kind of each widget that `app.json` declares. */
 export const KIND_BY_WIDGET_NAME = {
+  Fleet: 'fleet',
   MachineSmall: 'small',
   MachineMedium: 'medium',
   MachineLarge: 'large',

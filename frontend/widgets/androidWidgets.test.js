@@ -12,7 +12,7 @@ import { KIND_BY_WIDGET_NAME } from './androidWidgets';
 import { SIGNED_OUT_SNAPSHOT } from './snapshot';
 
 const MACHINE_WIDGETS = ['MachineSmall', 'MachineMedium', 'MachineLarge'];
-const ALL_WIDGETS = [...MACHINE_WIDGETS, 'Earnings'];
+const ALL_WIDGETS = ['Fleet', ...MACHINE_WIDGETS, 'Earnings'];
 const FREE_PLAN = { entitlement: { premium: false } };
 const [, PLUGIN_OPTIONS] = appJson.expo.plugins.find(
   ([pluginName]) => pluginName === 'react-native-android-widget',

@@ -6,14 +6,15 @@ import { formatDate, formatLocalDateTime } from '@/domain/app/formatTime';
 import { EARNINGS_LINK, FLEET_LINK, LINK_PREFIX } from '@/domain/app/links';
 import { MACHINE_COUNT_BY_SIZE } from './snapshot';
 
-// The rules that depend on the time of drawing. `targets/widgets/Display.swift` has the same ones.
+// The rules that depend on the time of drawing. `targets/widgets/Logic` has the same ones.
 
-const STALE_AGE_MS = HOUR_MS;
+export const STALE_AGE_MS = HOUR_MS;
 export const MESSAGES = {
   signedOut: { title: 'Not signed in', detail: 'Open Rackyield to connect your key.' },
   noFleet: { title: 'No data yet', detail: 'Tap to load your machines.' },
   noMachines: { title: 'No machines', detail: 'There are none on this key yet.' },
   locked: { title: 'Premium required', detail: 'Tap to unlock your earnings.' },
+  unknownPlan: { title: 'Plan not confirmed', detail: 'Tap to check it with the store.' },
   noBillingScope: { title: 'No billing access', detail: 'Use a key that can read billing.' },
   noEarnings: { title: 'No data yet', detail: 'Tap to load your earnings.' },
 };
@@ -39,13 +40,14 @@ export const STATUS_LABELS = {
  */
 
 /**
- * What one widget shows: exactly one of `message`, `machines` and `earnings`.
+ * What one widget shows: exactly one of `message`, `fleet`, `machines` and `earnings`.
  * @typedef {object} WidgetDisplay
  * @property {string} link
  * @property {string} accessibilityLabel
  * @property {string} footer The update time, or the app's name when there is no data.
  * @property {boolean} isStale
  * @property {{ title: string, detail: string }} [message]
+ * @property {import('./fleetDisplay').DisplayedFleet} [fleet]
  * @property {DisplayedMachine[]} [machines]
  * @property {string | null} [lockedNote] Accounts for the machines that the free plan omits.
  * @property {{ date: string, today: string, last30: string, balance: string }} [earnings]
@@ -91,6 +93,7 @@ export function getMachineDisplay({ account }, size, currentTime) {
  */
 export function getEarningsDisplay({ account }, currentTime) {
   if (!account) return buildMessageDisplay(MESSAGES.signedOut, LINK_PREFIX);
+  if (account.isPlanUnknown) return buildMessageDisplay(MESSAGES.unknownPlan, EARNINGS_LINK);
   if (!isPremiumAt(account, currentTime))
     return buildMessageDisplay(MESSAGES.locked, EARNINGS_LINK);
   if (account.lacksBillingScope) return buildMessageDisplay(MESSAGES.noBillingScope, EARNINGS_LINK);
@@ -113,22 +116,45 @@ export function getEarningsDisplay({ account }, currentTime) {
   };
 }
 
-function isPremiumAt({ isPremium, premiumEndsAt }, currentTime) {
+/**
+ * Reports whether the plan of the snapshot still applies at `currentTime`.
+ * @param {import('./snapshot').WidgetAccount} account
+ * @param {Date} currentTime
+ * @returns {boolean}
+ */
+export function isPremiumAt({ isPremium, premiumEndsAt }, currentTime) {
   return isPremium && (premiumEndsAt === null || currentTime < new Date(premiumEndsAt));
 }
 
-function describeAge(fetchedAt, currentTime) {
+/**
+ * Returns the footer of a widget that shows data.
+ * @param {string} fetchedAt
+ * @param {Date} currentTime
+ * @returns {Pick<WidgetDisplay, 'footer' | 'isStale'>}
+ */
+export function describeAge(fetchedAt, currentTime) {
   return {
     footer: `Updated ${formatLocalDateTime(fetchedAt, currentTime)}`,
     isStale: currentTime - new Date(fetchedAt) >= STALE_AGE_MS,
   };
 }
 
-function describeValue(text) {
+/**
+ * Returns a formatted value as a screen reader should speak it.
+ * @param {string} text
+ * @returns {string}
+ */
+export function describeValue(text) {
   return text === MISSING_VALUE ? 'unknown' : text;
 }
 
-function buildMessageDisplay(message, link) {
+/**
+ * Builds the display of a widget that has no figures.
+ * @param {{ title: string, detail: string }} message
+ * @param {string} link
+ * @returns {WidgetDisplay}
+ */
+export function buildMessageDisplay(message, link) {
   const accessibilityLabel = `${message.title}. ${message.detail}`;
   return { message, link, accessibilityLabel, footer: 'Rackyield', isStale: false };
 }

@@ -33,6 +33,12 @@ test('an omitted balance is shown as a dash', () => {
   expect(getEarningsDisplay(snapshot, FETCHED_AT).earnings.balance).toBe('—');
 });
 
+test('an unconfirmed plan is not called the free plan', () => {
+  const snapshot = buildTestSnapshot({ entitlement: null });
+
+  expect(getEarningsDisplay(snapshot, FETCHED_AT).message).toBe(MESSAGES.unknownPlan);
+});
+
 test('a cancelled subscription shows earnings until its expiry', () => {
   const display = getEarningsDisplay(buildExpiringSnapshot(false), new Date(EXPIRY_MS - 1));
 

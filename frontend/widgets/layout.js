@@ -1,5 +1,7 @@
 /** @import { LayoutNode } from './layoutNodes' */
 import { getEarningsDisplay, getMachineDisplay } from './display';
+import { getFleetDisplay } from './fleetDisplay';
+import { buildFleetContent } from './fleetLayout';
 import {
   createColumn,
   createRow,
@@ -10,10 +12,11 @@ import {
 } from './layoutNodes';
 import { buildMachineList, buildSingleMachine } from './machineLayout';
 
-/** @typedef {'small' | 'medium' | 'large' | 'earnings'} WidgetKind */
+/** @typedef {'fleet' | 'small' | 'medium' | 'large' | 'earnings'} WidgetKind */
 
 /** The dimensions in points at which each layout has a scale of 1. */
 export const BASE_DIMENSIONS = {
+  fleet: { width: 330, height: 158 },
   small: { width: 158, height: 158 },
   medium: { width: 330, height: 158 },
   large: { width: 330, height: 290 },
@@ -35,10 +38,7 @@ const STALE_SLOT_ALPHA = '99';
  * @returns {LayoutNode}
  */
 export function buildWidgetLayout({ snapshot, kind, dimensions, theme, currentTime }) {
-  const display =
-    kind === 'earnings'
-      ? getEarningsDisplay(snapshot, currentTime)
-      : getMachineDisplay(snapshot, kind, currentTime);
+  const display = getDisplay(snapshot, kind, currentTime);
   const base = BASE_DIMENSIONS[kind];
   const scale = Math.min(dimensions.width / base.width, dimensions.height / base.height, MAX_SCALE);
   const width = dimensions.width / scale;
@@ -63,6 +63,12 @@ export function buildWidgetLayout({ snapshot, kind, dimensions, theme, currentTi
   return scaleNode({ ...root, link, accessibilityLabel }, scale);
 }
 
+function getDisplay(snapshot, kind, currentTime) {
+  if (kind === 'fleet') return getFleetDisplay(snapshot, currentTime);
+  if (kind === 'earnings') return getEarningsDisplay(snapshot, currentTime);
+  return getMachineDisplay(snapshot, kind, currentTime);
+}
+
 // Dims by colour instead of opacity, which keeps the text's contrast above 4.5:1.
 function dimTheme(theme) {
   const { secondaryText, rentedSlot } = theme;
@@ -76,6 +82,7 @@ function dimTheme(theme) {
 
 function buildContent(display, context) {
   if (display.message) return buildMessage(display.message, context);
+  if (display.fleet) return buildFleetContent(display.fleet, context);
   if (display.earnings) return buildEarnings(display.earnings, context);
   if (context.size === 'small') return buildSingleMachine(display.machines[0], context);
   return buildMachineList(display, context);

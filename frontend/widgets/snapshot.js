@@ -4,6 +4,7 @@ import { getLiveMachines, getSlotStates } from '@/domain/fleet/fleet';
 import { formatMoney } from '@/domain/app/formatNumber';
 import { getMachineLink } from '@/domain/app/links';
 import { selectIsPremium } from '@/stores/storeDefinitions';
+import { buildOverview } from './overview';
 
 export const SNAPSHOT_VERSION = 1;
 export const MACHINE_COUNT_BY_SIZE = { small: 1, medium: 2, large: 4 };
@@ -23,6 +24,7 @@ export const MACHINE_COUNT_BY_SIZE = { small: 1, medium: 2, large: 4 };
  * @property {string} fetchedAt
  * @property {number} machineCount Includes the machines that `machines` omits.
  * @property {WidgetMachine[]} machines The first live machines, in the user's order.
+ * @property {import('./overview').WidgetOverview} [overview] Absent in a snapshot of release 1.0.
  */
 
 /**
@@ -34,6 +36,7 @@ export const MACHINE_COUNT_BY_SIZE = { small: 1, medium: 2, large: 4 };
  * @typedef {object} WidgetAccount
  * @property {string} keyValidatedAt Identifies the key without revealing it.
  * @property {boolean} isPremium
+ * @property {boolean} [isPlanUnknown] The store has never answered. Absent in release 1.0.
  * @property {string | null} premiumEndsAt Set only when the subscription is known not to renew.
  * @property {boolean} lacksBillingScope
  * @property {number} tempThresholdC
@@ -42,7 +45,7 @@ export const MACHINE_COUNT_BY_SIZE = { small: 1, medium: 2, large: 4 };
  */
 
 /**
- * Everything that the widgets draw. `targets/widgets/Snapshot.swift` declares the same fields.
+ * Everything that the widgets draw. `targets/widgets/Logic/Snapshot.swift` declares the same fields.
  * @typedef {{ version: number, account: WidgetAccount | null }} WidgetSnapshot
  */
 
@@ -50,24 +53,39 @@ export const MACHINE_COUNT_BY_SIZE = { small: 1, medium: 2, large: 4 };
 export const SIGNED_OUT_SNAPSHOT = { version: SNAPSHOT_VERSION, account: null };
 
 /**
- * Builds the snapshot of a signed-in user from the stores' states.
- * @param {Pick<import('@/stores/loadStores').States, 'credential' | 'plan' | 'alerts' | 'fleet'> & { earnings: object | null }} states
- *   `earnings` is the result of `getRecentEarnings`.
+ * Builds the snapshot of a signed-in user from the stores' states and the cached responses.
+ * @param {Pick<import('@/stores/loadStores').States, 'credential' | 'plan' | 'alerts' | 'fleet' | 'sites' | 'readReports'>} states
+ * @param {object} inputs
+ * @param {object | null} inputs.earnings The result of `getRecentEarnings`.
+ * @param {import('@/services/api').components['schemas']['ProblemList']} [inputs.problemList]
+ * @param {import('@rackyield/core').GpuMarket[]} [inputs.markets]
+ * @param {Date} inputs.currentTime
  * @returns {WidgetSnapshot}
  */
-export function buildWidgetSnapshot({ credential, plan, alerts, fleet, earnings }) {
+export function buildWidgetSnapshot(states, { earnings, problemList, markets, currentTime }) {
+  const { credential, plan, alerts, fleet, sites, readReports } = states;
   const isPremium = selectIsPremium(plan);
   const lacksBillingScope = credential.hasBillingScope === false;
+  const { tempThresholdC } = alerts.savedSettings ?? DEFAULT_ALERT_SETTINGS;
+  const problemInputs = {
+    tempThresholdC,
+    currentTime,
+    readReportTimes: readReports.byMachineId,
+    problemList: alerts.isRegistered ? problemList : undefined,
+    markets: isPremium ? markets : undefined,
+    sites: isPremium ? sites.items : [],
+  };
   return {
     version: SNAPSHOT_VERSION,
     account: {
       keyValidatedAt: credential.validatedAt ?? '',
       isPremium,
+      isPlanUnknown: plan.entitlement === null,
       // A renewal moves expiresAt while the app is closed, so that date alone must lock nothing.
       premiumEndsAt: plan.entitlement?.willRenew === false ? plan.entitlement.expiresAt : null,
       lacksBillingScope,
-      tempThresholdC: (alerts.savedSettings ?? DEFAULT_ALERT_SETTINGS).tempThresholdC,
-      fleet: fleet.machines && buildWidgetFleet(fleet),
+      tempThresholdC,
+      fleet: fleet.machines && buildWidgetFleet(fleet, problemInputs),
       earnings: isPremium && !lacksBillingScope && earnings ? buildEarnings(earnings) : null,
     },
   };
@@ -87,11 +105,13 @@ export function parseWidgetSnapshot(text) {
   }
 }
 
-function buildWidgetFleet({ machines, fetchedAt }) {
+function buildWidgetFleet({ machines, fetchedAt }, problemInputs) {
+  const liveMachines = getLiveMachines(machines);
   return {
     fetchedAt,
     machineCount: machines.length,
-    machines: getLiveMachines(machines).slice(0, MACHINE_COUNT_BY_SIZE.large).map(buildMachine),
+    machines: liveMachines.slice(0, MACHINE_COUNT_BY_SIZE.large).map(buildMachine),
+    overview: buildOverview({ ...problemInputs, machines: liveMachines, fetchedAt }),
   };
 }
 

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { HOUR_MS } from '@rackyield/core';
+import { HOUR_MS, MINUTE_MS } from '@rackyield/core';
 import {
   buildMachineRow,
   captureScreen,
@@ -7,9 +7,10 @@ import {
   test,
   TEST_KEYS,
 } from '../support/browser/fixtures.js';
+import { addSuggestedSites } from '../support/browser/sites.js';
 
 const API_KEY = 'test-widgets';
-const WIDGET_KINDS = ['small', 'medium', 'large', 'earnings'];
+const WIDGET_KINDS = ['fleet', 'small', 'medium', 'large', 'earnings'];
 
 async function openWidgets(page, expectedText) {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -21,6 +22,26 @@ test('widgets with Premium', async ({ app, page }) => {
   await app.signInAsPremium();
   await openWidgets(page, 'Balance');
   await captureScreen(page, 'widgets');
+});
+
+test('the fleet widget with two sites', async ({ app, page, backend }) => {
+  backend.marketplace.setRateLimitEnabled(false);
+  await app.signInAsPremium(TEST_KEYS.sites);
+  await addSuggestedSites(page);
+  await openWidgets(page, 'Balance');
+  await captureScreen(page, 'widgets-25-healthy');
+  backend.scenarios.setLocationPower(TEST_KEYS.sites, 'Berlin, DE', false);
+  await page.clock.setSystemTime(Date.now() + MINUTE_MS);
+  await app.open();
+  await openWidgets(page, 'Balance');
+  await expect(page.getByTestId('widget-fleet')).toContainText('Berlin is offline');
+  await captureScreen(page, 'widgets-site-offline');
+});
+
+test('the fleet widget with 600 machines', async ({ app, page }) => {
+  await app.signInAsPremium(TEST_KEYS.large);
+  await openWidgets(page, 'Balance');
+  await captureScreen(page, 'widgets-600');
 });
 
 test('widgets on the free plan', async ({ app, page }) => {

@@ -11,11 +11,12 @@ const GAP = space.lg;
 
 /** Every widget with the user's current data, in the proportions of a home screen. */
 export default function WidgetGallery() {
-  const snapshot = useWidgetSnapshot();
   const currentTime = useCurrentTime(MINUTE_MS);
+  const snapshot = useWidgetSnapshot(currentTime);
   const [width, setWidth] = useState(MAX_WIDTH);
   const side = Math.floor((width - GAP) / 2);
   const previews = [
+    { kind: 'fleet', caption: 'Fleet', dimensions: { width, height: side } },
     { kind: 'small', caption: 'Small', dimensions: { width: side, height: side } },
     { kind: 'earnings', caption: 'Earnings', dimensions: { width: side, height: side } },
     { kind: 'medium', caption: 'Medium', dimensions: { width, height: side } },

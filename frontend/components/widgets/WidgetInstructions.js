@@ -38,8 +38,9 @@ export default function WidgetInstructions() {
         ))}
       </RowGroup>
       <AppText variant="caption" isCentered>
-        Widgets show the first machines in your Fleet order. Your phone updates them about every 30
-        minutes, and they dim when their data is an hour old.
+        The Fleet widget covers all your machines. Small, Medium and Large show the first in your
+        Fleet order. Your phone updates widgets about every 30 minutes, and they dim when their data
+        is an hour old.
       </AppText>
     </>
   );

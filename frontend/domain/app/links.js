@@ -1,5 +1,6 @@
 export const LINK_PREFIX = 'rackyield://';
 export const FLEET_LINK = `${LINK_PREFIX}fleet`;
+export const ATTENTION_LINK = `${LINK_PREFIX}attention`;
 export const EARNINGS_LINK = `${LINK_PREFIX}earnings`;
 
 /**

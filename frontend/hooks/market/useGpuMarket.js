@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@rackyield/core';
 import { useQuery } from '@tanstack/react-query';
 import { findGpuMarket } from '@/domain/market/market';
 import { useSession } from '@/hooks/app/useRuntime';
+import { MARKET_QUERY_KEY } from '@/runtime/market/marketQuery';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -14,7 +15,7 @@ export function useMarketQuery({ isEnabled }) {
   const { services, backoffs, apiKey, signal } = useSession();
   const { allowsRequest } = backoffs.market;
   return useQuery({
-    queryKey: ['marketMetrics'],
+    queryKey: MARKET_QUERY_KEY,
     queryFn: () => {
       // The session's signal lets the request outlive the screen, so the next machine reuses it.
       const request = services.marketplace.fetchMarketMetrics({ apiKey, signal });

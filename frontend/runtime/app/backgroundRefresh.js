@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
+import { getProblemsQueryOptions } from '@/runtime/attention/problemsQuery';
 import { EARNINGS_QUERY_KEY } from '@/runtime/earnings/earningsQueries';
 import { refreshRecentEarnings } from '@/runtime/earnings/earningsRefresh';
 import { FLEET_QUERY_KEY, refreshFleet } from '@/runtime/fleet/fleetQuery';
@@ -12,8 +13,9 @@ export const REQUEST_DEADLINE_MS = 20 * SECOND_MS;
 export const MIN_FLEET_AGE_MS = MINUTE_MS;
 
 /**
- * Refreshes the entitlement, the fleet with its uptime sample, the earnings and the widgets without
- * a user interface, and retries the pending deletions. A failed request changes nothing.
+ * Refreshes the entitlement, the fleet with its uptime sample, the problems, the earnings and the
+ * widgets without a user interface, and retries the pending deletions. A failed request changes
+ * nothing.
  * @param {import('./loadRuntime').Runtime} runtime
  * @returns {Promise<void>} Resolves once every write is stored.
  */
@@ -25,6 +27,7 @@ export async function refreshInBackground(runtime) {
     Promise.allSettled([
       deregistrations.sendPending(),
       session && refreshOutdatedFleet(session),
+      session && refreshServerProblems(session),
       session && refreshPlanAndEarnings(session),
     ]),
   );
@@ -56,6 +59,11 @@ async function refreshOutdatedFleet(session) {
   if (ageMs >= MIN_FLEET_AGE_MS && session.backoffs.machines.allowsRequest()) {
     await refreshFleet(session);
   }
+}
+
+async function refreshServerProblems(session) {
+  if (!session.stores.alerts.getState().isRegistered) return;
+  await session.queryClient.prefetchQuery(getProblemsQueryOptions(session));
 }
 
 async function refreshPlanAndEarnings(session) {

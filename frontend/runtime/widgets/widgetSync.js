@@ -4,8 +4,13 @@ import { buildWidgetSnapshot, SIGNED_OUT_SNAPSHOT } from '@/widgets/snapshot';
 import { RECENT_QUERY } from '@/runtime/earnings/earningsQueries';
 import { getRecentEarnings } from '@/runtime/earnings/earningsRefresh';
 import { onQuerySuccess } from '@/runtime/app/queryCache';
+import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
+import { MARKET_QUERY_KEY } from '@/runtime/market/marketQuery';
 
-const INPUT_STORE_NAMES = ['auth', 'credential', 'plan', 'alerts', 'fleet'];
+const INPUT_STORE_NAMES = ['auth', 'credential', 'plan', 'alerts', 'fleet', 'sites', 'readReports'];
+const INPUT_QUERY_HASHES = [RECENT_QUERY.queryKey, PROBLEMS_QUERY_KEY, MARKET_QUERY_KEY].map(
+  hashKey,
+);
 
 /**
  * Returns the snapshot of the runtime's current state.
@@ -19,7 +24,13 @@ export function getWidgetSnapshot(runtime) {
   );
   if (auth.isKeychainLocked) return null;
   if (!auth.session) return SIGNED_OUT_SNAPSHOT;
-  return buildWidgetSnapshot({ ...states, earnings: getRecentEarnings(auth.session) });
+  const { queryClient } = auth.session;
+  return buildWidgetSnapshot(states, {
+    earnings: getRecentEarnings(auth.session),
+    problemList: queryClient.getQueryData(PROBLEMS_QUERY_KEY),
+    markets: queryClient.getQueryData(MARKET_QUERY_KEY),
+    currentTime: runtime.services.clock.now(),
+  });
 }
 
 /**
@@ -46,15 +57,15 @@ export function startWidgetSync(runtime) {
   const schedulePublish = () => Promise.resolve().then(publishIfChanged);
 
   // The subscription ends with the session's query client.
-  function observeEarnings({ session }) {
+  function observeQueries({ session }) {
     if (!session) return;
     onQuerySuccess(session.queryClient, ({ queryHash }) => {
-      if (queryHash === hashKey(RECENT_QUERY.queryKey)) schedulePublish();
+      if (INPUT_QUERY_HASHES.includes(queryHash)) schedulePublish();
     });
   }
 
   schedulePublish();
   INPUT_STORE_NAMES.forEach((name) => stores[name].subscribe(schedulePublish));
-  observeEarnings(stores.auth.getState());
-  stores.auth.subscribe(observeEarnings);
+  observeQueries(stores.auth.getState());
+  stores.auth.subscribe(observeQueries);
 }

@@ -8,6 +8,7 @@ import { buildMachineRow } from '../../../dev/fakes/createFakeMarketplace';
 
 export const FETCHED_AT = new Date(2026, 10, 18, 14, 2);
 const DIMENSIONS_BY_WIDGET_NAME = {
+  Fleet: { width: 338, height: 158 },
   MachineSmall: { width: 158, height: 158 },
   MachineMedium: { width: 338, height: 158 },
   MachineLarge: { width: 338, height: 354 },
@@ -32,11 +33,15 @@ export function buildTestSnapshot({
       nicknames: {},
       isPremium: entitlement?.premium === true,
     });
-  return buildWidgetSnapshot({
+  const states = {
+    ...PERSISTENT_STATES,
     credential: { ...PERSISTENT_STATES.credential, validatedAt: fetchedAt, hasBillingScope },
     plan: { entitlement },
     alerts: { savedSettings },
     fleet: { machines: fleet ?? null, fetchedAt },
+  };
+  return buildWidgetSnapshot(states, {
+    currentTime: FETCHED_AT,
     earnings: earnings && {
       today: '187',
       last30: '8786',

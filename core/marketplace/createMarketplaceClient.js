@@ -23,7 +23,8 @@ const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 const MIN_FAILURE_STATUS = 300;
 const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
 const REDIRECT_STATUSES = [301, 302, 307, 308];
-const INVOICE_PAGE_SIZE = 200;
+// The largest page that the provider's CLI requests.
+const INVOICE_PAGE_SIZE = 100;
 // axios's code depends on its adapter.
 const TIMEOUT_CODES = ['ETIMEDOUT', 'ECONNABORTED'];
 

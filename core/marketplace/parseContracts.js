@@ -41,14 +41,15 @@ export function parseContracts(body) {
   const contracts = rows
     .slice(0, MAX_CONTRACT_COUNT)
     .filter((row) => readId(row?.contract_id) !== null)
-    .map(parseContract);
+    .map((row) => parseContract(row, body.aggregation_degraded === true));
   const isIncomplete =
     body.truncated === true || readCount(body.omitted_count) > 0 || contracts.length < rows.length;
   return { contracts, isIncomplete };
 }
 
-function parseContract(row) {
-  const gpuCount = readCount(row.num_gpus);
+function parseContract(row, isAggregationDegraded) {
+  // A degraded response reports 0 for a contract whose GPUs the marketplace could not look up.
+  const gpuCount = isAggregationDegraded && row.num_gpus === 0 ? null : readCount(row.num_gpus);
   const sizesGb = [readQuantity(row.disk_size_gb), readQuantity(row.vol_size_gb)];
   // `state` is what the renter requested, so the charges decide where they are given.
   const isGpuCharged = Array.isArray(row.charge_types)

@@ -43,6 +43,14 @@ for (const [description, fields] of [
   });
 }
 
+test('a running contract with 0 GPUs in a degraded response has an unknown GPU count', () => {
+  const body = { contracts: [{ ...ROW, num_gpus: 0, gpu_slots: [] }], aggregation_degraded: true };
+
+  const [{ gpuCount, isStorageOnly }] = parseContracts(body).contracts;
+
+  assert.deepEqual({ gpuCount, isStorageOnly }, { gpuCount: null, isStorageOnly: false });
+});
+
 test('an omitted disk size is unknown', () => {
   assert.equal(parseRow({ disk_size_gb: undefined, vol_size_gb: null }).diskGb, null);
 });

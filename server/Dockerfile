@@ -1,5 +1,5 @@
 # Build from the repository root: docker build -f server/Dockerfile -t rackyield-server .
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 
 ENV NODE_ENV=production HOST=0.0.0.0 METRICS_HOST=0.0.0.0
 WORKDIR /app/server

@@ -1,11 +1,11 @@
 // Generates both native projects and checks what the config plugins put in them. It runs in a
 // temporary copy, because prebuild deletes ios/ and android/. It needs no platform SDK.
 const assert = require('node:assert/strict');
-const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { expo: appConfig } = require('../app.json');
+const { assertExpoFailure, runExpo } = require('./runExpo');
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 const PREBUILD_INPUTS = [
@@ -17,13 +17,14 @@ const PREBUILD_INPUTS = [
   'plugins',
   'targets',
 ];
+const PREBUILD_ARGUMENTS = ['prebuild', '--no-install'];
 const APP_GROUP_PATTERN =
   /application-groups<\/key>\s*<array>\s*<string>group\.com\.rackyield\.app</;
 const ANDROID_SOURCES = 'android/app/src/main';
 const WIDGET_LIBRARY_SOURCES =
   'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget';
 
-function runPrebuild(outputDirectory) {
+function copyProject(outputDirectory) {
   for (const input of PREBUILD_INPUTS) {
     fs.cpSync(path.join(PROJECT_ROOT, input), path.join(outputDirectory, input), {
       recursive: true,
@@ -33,18 +34,25 @@ function runPrebuild(outputDirectory) {
     path.join(PROJECT_ROOT, 'node_modules'),
     path.join(outputDirectory, 'node_modules'),
   );
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    cwd: outputDirectory,
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      APPLE_TEAM_ID: 'TEAM000000',
-      GOOGLE_SERVICES_FILE: undefined,
-    },
-  });
+}
+
+function checkGoogleServicesRequirement(projectDirectory) {
+  for (const filePath of [undefined, '']) {
+    assertExpoFailure([...PREBUILD_ARGUMENTS, '--platform', 'android'], {
+      projectDirectory,
+      settings: { GOOGLE_SERVICES_FILE: filePath },
+      expectedPattern: /GOOGLE_SERVICES_FILE must be/,
+    });
+  }
+}
+
+function runPrebuild(projectDirectory) {
+  const settings = { APPLE_TEAM_ID: 'TEAM000000' };
+  // Without GOOGLE_SERVICES_FILE, which an iOS build must not need.
+  runExpo([...PREBUILD_ARGUMENTS, '--platform', 'ios'], { projectDirectory, settings });
+  fs.writeFileSync(path.join(projectDirectory, 'firebase.json'), '{ "project_info": {} }');
+  fs.writeFileSync(path.join(projectDirectory, '.env'), 'GOOGLE_SERVICES_FILE=./firebase.json');
+  runExpo([...PREBUILD_ARGUMENTS, '--platform', 'android'], { projectDirectory, settings });
 }
 
 /** Returns, by file path, the patterns that the file must match. An empty list requires the file. */
@@ -105,6 +113,8 @@ function listAndroidExpectations() {
         patterns,
       ]),
     ),
+    'android/app/google-services.json': [/project_info/],
+    'android/app/build.gradle': [/com\.google\.gms\.google-services/],
     'android/gradle.properties': [/^AsyncStorage_db_size_in_MB=512$/m],
     [`${WIDGET_LIBRARY_SOURCES}/RNWidget.java`]: [
       /UUID\.randomUUID\(\) \+ "\.png"/,
@@ -116,6 +126,8 @@ function listAndroidExpectations() {
 
 const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'rackyield-prebuild-'));
 try {
+  copyProject(outputDirectory);
+  checkGoogleServicesRequirement(outputDirectory);
   runPrebuild(outputDirectory);
   const expectations = Object.entries({ ...listIosExpectations(), ...listAndroidExpectations() });
   for (const [filePath, patterns] of expectations) {

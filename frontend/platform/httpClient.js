@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { fetch } from 'expo/fetch';
+import { isHttpsUrl } from './isHttpsUrl';
 
 /**
  * Creates the HTTP client of a release, which uses only HTTPS, since requests carry the key.
@@ -8,7 +9,7 @@ import { fetch } from 'expo/fetch';
  * @throws {TypeError} If `baseUrl` is not an HTTPS URL.
  */
 export function createHttpClient(baseUrl) {
-  if (!/^https:\/\/[^\s/]+/.test(baseUrl ?? '')) {
+  if (!isHttpsUrl(baseUrl)) {
     throw new TypeError(`baseUrl must be an HTTPS URL, received ${baseUrl}`);
   }
   return createFetchClient(baseUrl);

@@ -100,6 +100,16 @@ describe('for any report', () => {
 });
 
 describe('CSV', () => {
+  test("by day has the statement's total when the marketplace's days and machines differ", () => {
+    const statement = buildStatement([{ gpu: '10.01', storage: '0.50' }]);
+    statement.report.byDay = buildReport(RANGE, [{ gpu: '10.03', storage: '0.49' }]).byDay;
+
+    expect(parseCsv(statement, buildDailyCsv).slice(-2)).toEqual([
+      ['Rounding difference', '-0.02', '0.01', '0.00', '-0.01'],
+      ['Total', '10.01', '0.50', '0.00', '10.51'],
+    ]);
+  });
+
   test.each(['=1+1', '+1', '-5.00', '@SUM(A1)', ' =1', '\t=1', '=1\n+2'])(
     'the name %j stays text',
     (name) => {

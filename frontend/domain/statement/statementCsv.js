@@ -1,7 +1,12 @@
 /** @import { Statement } from './statement' */
 import Papa from 'papaparse';
 import { getDateOfDay } from '@/domain/app/dayRange';
-import { AMOUNT_COLUMNS, sumColumns } from '@/domain/earnings/earnings';
+import {
+  AMOUNT_COLUMNS,
+  isZeroAmount,
+  sumColumns,
+  sumRoundedMoney,
+} from '@/domain/earnings/earnings';
 import { listDailyAmounts } from '@/domain/earnings/report';
 
 const PERIOD_HEADINGS = ['From (UTC)', 'To (UTC)'];
@@ -58,16 +63,28 @@ export function buildSiteCsv({ report, siteRows, machineRows }) {
   });
 }
 
+// The marketplace rounds its days and its machines separately, so their sums can differ by cents.
+function listDifferenceRows(totals, dailyRows) {
+  const dailyTotals = sumColumns(dailyRows);
+  const entries = AMOUNT_COLUMNS.map(({ name }) => [
+    name,
+    sumRoundedMoney([totals[name], -dailyTotals[name]]),
+  ]);
+  if (entries.every(([, amount]) => isZeroAmount(amount))) return [];
+  return [{ ...Object.fromEntries(entries), name: 'Rounding difference', cells: [] }];
+}
+
 /**
- * Returns CSV with a row for every day of the period.
+ * Returns CSV with a row for every day of the period, and the same total as the other files.
  * @param {Statement} statement
  * @returns {string}
  */
 export function buildDailyCsv({ report }) {
   const addDate = (row) => ({ ...row, name: getDateOfDay(row.dayNumber), cells: [] });
+  const dailyRows = listDailyAmounts(report).map(addDate);
   return buildCsv({
     headings: ['Date (UTC)'],
-    rows: listDailyAmounts(report).map(addDate),
+    rows: [...dailyRows, ...listDifferenceRows(report.totals, dailyRows)],
     totalCells: [],
   });
 }

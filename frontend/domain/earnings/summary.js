@@ -1,5 +1,5 @@
 /** @import { Report } from './report' */
-import { getTrailingRange } from '@/domain/app/dayRange';
+import { getTrailingRange, isSameRange } from '@/domain/app/dayRange';
 import { isZeroAmount, sumMoney } from './earnings';
 import { isSameRefresh } from './freshness';
 import { findFirstEarningDay, sumDays } from './report';
@@ -12,8 +12,11 @@ import { findFirstEarningDay, sumDays } from './report';
  * @returns {{ amount: string, fetchedAt: string } | null} Null if neither report has today.
  */
 export function getTodayEarnings({ recent, month }, currentDay) {
+  const today = getTrailingRange(currentDay, 1);
   const readToday = (report) => {
-    const amount = report && sumDays(report, getTrailingRange(currentDay, 1));
+    if (!report) return null;
+    // The sums by day and by machine can differ by cents, which would show on the 1st.
+    const amount = isSameRange(report, today) ? report.totals.total : sumDays(report, today);
     return amount && { amount, fetchedAt: report.fetchedAt };
   };
   const [fromMonth, fromRecent] = [month, recent].map(readToday);

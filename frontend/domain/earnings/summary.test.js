@@ -14,6 +14,13 @@ test.each([
   expect(getTodayEarnings({ month, recent }, RANGE.endDay).amount).toBe(expected);
 });
 
+test("on the 1st, today is the month's total although the marketplace's day differs", () => {
+  const { byDay } = buildReport(RANGE, [{ gpu: '10.02' }]);
+  const month = { ...buildReport(RANGE, [{ gpu: '10.01' }]), byDay };
+
+  expect(getTodayEarnings({ month, recent: null }, RANGE.endDay).amount).toBe('10.01');
+});
+
 test('reports of yesterday give no amount for today', () => {
   const report = buildReport(RANGE, [{ gpu: '10' }]);
 

@@ -22,7 +22,8 @@ import { computeBreakdown, findFirstChargedDay, measurePeriod } from './profit';
  *   the rows form at least two groups.
  * @property {number} sampleCount
  * @property {ProfitMachine[]} machinesWithoutCosts
- * @property {number} unsampledCount Machines that have costs and no occupancy.
+ * @property {number} unsampledCount Machines that have costs and no occupancy, or that joined the
+ *   fleet after the period.
  * @property {number} removedCount Machines that have earnings and are no longer in the fleet.
  */
 
@@ -68,6 +69,7 @@ export function estimateFleetProfit({ machines, costsState, sites, report, sampl
     const earnings = earningsById.get(id) ?? '0';
     const { joinDay, ratio: occupancyRatio, sampleCount } = occupancy;
     const startDay = findFirstChargedDay({ machine, period: report, joinDay, earnings });
+    if (startDay > report.endDay) continue;
     const duration =
       startDay === report.startDay ? fullDuration : measurePeriod({ ...report, startDay });
     rows.push({

@@ -10,6 +10,7 @@ function estimateMonth({
   earningsById = { 1: '190.00', 2: '40.00' },
   fetchedAt = '2026-11-11T12:00:00Z',
   sites = [],
+  samples = buildSamples(RANGE, ratiosByDate),
 } = {}) {
   const byMachineId = Object.fromEntries(costIds.map((id) => [id, MACHINE_COSTS]));
   const byMachine = Object.entries(earningsById).map(([machineId, total]) => ({
@@ -21,7 +22,7 @@ function estimateMonth({
     costsState: { electricityPrice: '0.15', byMachineId },
     sites,
     report: { ...RANGE, fetchedAt, byMachine },
-    samples: buildSamples(RANGE, ratiosByDate),
+    samples,
   });
 }
 
@@ -73,6 +74,18 @@ describe('a machine that is first sampled on the 11th', () => {
 
   test('is charged from the 1st if it earned more than is possible since it joined', () => {
     expect(estimateLateMachine('2026-11-10', '90.00').fixed).toBe('20.50');
+  });
+});
+
+test('a machine that joined after the report is excluded, not ranked at zero', () => {
+  const samples = buildSamples(buildRange('2026-11-01', '2026-11-12'), {
+    '2026-11-11': { 1: 0.5 },
+    '2026-11-12': BOTH_SAMPLED,
+  });
+
+  expect(estimateMonth({ samples, earningsById: { 1: '190.00' } })).toMatchObject({
+    rows: [{ id: '1' }],
+    unsampledCount: 1,
   });
 });
 

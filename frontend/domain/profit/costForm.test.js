@@ -151,6 +151,7 @@ describe('fixed monthly cost', () => {
     ['49,90', '49.9'],
     ['$1,200', '1200'],
     ['1,000', '1000'],
+    ['1,234', '1234'],
     ['1.200,-', '1200'],
     ['$1,200.50', '1200.5'],
     ['1.2k', '1200'],
@@ -165,6 +166,8 @@ describe('fixed monthly cost', () => {
     ['100000.01', /over \$100,000/],
     ['480/year', /not a unit/],
     ['40-', /negative/],
+    ['41.667', /could mean 41\.67 or 41667/],
+    ['$8.333 a month', /could mean 8\.33 or 8333/],
     ['40,-50', /not a single number/],
     ['€40', /another currency/],
   ])('%j is rejected with %s', (text, expected) => {

@@ -6,6 +6,8 @@ import Decimal from 'decimal.js';
  * @property {{ markers: string[], factor: Decimal.Value }[]} [scaledUnits] Accepted after the digits.
  * @property {RegExp} [periodPattern] Matches an ignored ending such as "/kwh", without spaces.
  * @property {number} decimalCount The value is rounded to this many decimals.
+ * @property {RegExp} [extraDecimalPattern] Matches digits that can mean three decimals, although
+ *   `decimalCount` is lower.
  * @property {Decimal.Value} minimum
  * @property {Decimal.Value} maximum
  */
@@ -76,7 +78,9 @@ export function parseQuantity(text, format) {
   const scaledUnit = scaledUnits.find((unit) => unit.markers.includes(suffix));
   const factor = new Decimal(scaledUnit?.factor ?? 1);
   const thirdDecimalValue = factor.dividedBy(10 ** GROUP_DIGIT_COUNT);
-  const values = listInterpretations(match[2], thirdDecimalValue.decimalPlaces() <= decimalCount);
+  const canHaveThreeDecimals =
+    thirdDecimalValue.decimalPlaces() <= decimalCount || format.extraDecimalPattern?.test(match[2]);
+  const values = listInterpretations(match[2], canHaveThreeDecimals);
   if (values.length === 0) return { error: 'not_a_number' };
   if (NEGATIVE_PATTERN.test(prefix + suffix)) return { error: 'negative' };
   const unknownMarker = (scaledUnit ? [prefix] : [prefix, suffix]).find(

@@ -50,6 +50,7 @@ test('an amount written in any locale, with any marker of its currency, keeps it
       const marker = markers[style.markerIndex % markers.length];
       const text = style.template.replace('#', digits).replace('¤', () => marker);
       const field = createMonthlyCostField({ currency: code, usdPerUnit: '1' });
+      fc.pre(!field.extraDecimalPattern?.test(digits));
 
       const result = parseQuantity(style.isUpperCase ? text.toUpperCase() : text, field);
 

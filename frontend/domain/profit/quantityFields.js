@@ -125,6 +125,8 @@ export function createMonthlyCostField(denomination) {
   return {
     ...createAmountField(denomination, options),
     periodPattern: /(\/|per|a)?(monthly|month|mo)\.?$|\/m$/,
+    // "41.667" is $500 a year divided by 12, whereas nobody pads "1.200" to three decimals.
+    ...(denomination.currency === USD.currency && { extraDecimalPattern: /\.\d\d[1-9]$/ }),
   };
 }
 
@@ -183,7 +185,7 @@ function describeError({ error, marker, candidates }, field) {
     case 'unknown_unit':
       return describeUnknownUnit(marker, field);
     case 'ambiguous':
-      return `That could mean ${candidates.join(' or ')}. Leave out the thousands separator, or add a fourth decimal.`;
+      return `That could mean ${candidates.join(' or ')}. Leave out the thousands separator, or use two or four decimals.`;
     default:
       return field.describeRangeError({ error, candidates });
   }

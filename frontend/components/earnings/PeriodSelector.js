@@ -18,6 +18,7 @@ export default function PeriodSelector({ period, title, hasEarlierPeriod, onChan
   return (
     <>
       <ChoiceChips
+        fillsWidth
         label="Period"
         options={OPTIONS}
         value={name}

@@ -1,16 +1,17 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
-import { MIN_TOUCH_SIZE, radii } from '@/styles/tokens';
+import { MIN_TOUCH_SIZE, radii, space } from '@/styles/tokens';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
 /**
  * A horizontally scrolling choice of one option.
  * @template Value
- * @param {{ label: string, options: { value: Value, label: string }[], value: Value, onChange: (value: Value) => void }} props
+ * @param {{ label: string, options: { value: Value, label: string }[], value: Value, onChange: (value: Value) => void, fillsWidth?: boolean }} props
+ *   With `fillsWidth` the chips share the row, and scroll only if their labels do not fit.
  */
-export default function ChoiceChips({ label, options, value, onChange }) {
+export default function ChoiceChips({ label, options, value, onChange, fillsWidth = false }) {
   const theme = useTheme();
   return (
     <ScrollView
@@ -20,7 +21,7 @@ export default function ChoiceChips({ label, options, value, onChange }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, fillsWidth && styles.filledChips]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -33,7 +34,7 @@ export default function ChoiceChips({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[layout.centered, styles.chip, colors]}
+            style={[layout.centered, styles.chip, fillsWidth && styles.filledChip, colors]}
           >
             <AppText variant="smallLabel" color={isSelected ? 'onAccent' : 'secondaryText'}>
               {option.label}
@@ -55,4 +56,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.tile,
   },
+  filledChips: { flexGrow: 1, gap: space.xs },
+  filledChip: { flexGrow: 1, paddingHorizontal: space.xs },
 });

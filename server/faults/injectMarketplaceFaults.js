@@ -97,6 +97,8 @@ export async function injectMarketplaceFaults(environment) {
       await runStep(environment);
     }
     marketplace.setResponseOverride(null);
+    // A false list that is still in flight would otherwise arrive after its hold has ended.
+    await sleep(SAVE_DELAY_MS);
     await runSteps(environment, 3);
   }
 }

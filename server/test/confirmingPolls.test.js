@@ -48,6 +48,20 @@ test('an outage costs one extra poll, and the schedule stays', async () => {
   assert.equal(server.marketplace.requests.length, 5);
 });
 
+test('under a rate cap, a confirming poll comes before a key that has waited longer', async () => {
+  await server.registerHost();
+  await server.runPollCycle(10 * SECOND_MS);
+  const host = await server.registerHost();
+  host.setMachine({ timeout: 29 });
+  await server.runPollCycles(30 * SECOND_MS, 10 * SECOND_MS);
+  const cappedProcess = await server.createProcess({ maxPollsPerSecond: 1 });
+  server.advanceClock(20 * SECOND_MS);
+
+  await cappedProcess.poller.pollAllowedKeys();
+
+  assert.equal(server.marketplace.countRequests(host.apiKey), 3);
+});
+
 test('a stale list after 11 minutes of 502 is no outage and no downtime', async () => {
   const host = await server.registerHost();
   host.setResponse(BAD_GATEWAY_RESPONSE);

@@ -43,7 +43,7 @@ const CLAIM_SQL = `
     SELECT id, next_poll_at, scheduled_poll_at IS NOT NULL AS is_confirming_poll
     FROM marketplace_key
     WHERE next_poll_at <= $1 AND (lease_expires_at IS NULL OR lease_expires_at <= $1)
-    ORDER BY last_success_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
+    ORDER BY is_confirming_poll DESC, last_success_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
   ), claimed AS (
     UPDATE marketplace_key AS key SET
       lease_token = $3,
@@ -69,8 +69,8 @@ const CLAIM_SQL = `
     set_config('synchronous_commit', 'off', true)`;
 
 /**
- * Leases up to `limit` due keys and schedules their next poll. The keys that have waited longest
- * for a successful poll come first, so a rate limit starves none.
+ * Leases up to `limit` due keys and schedules their next poll. Confirming polls come first, and
+ * then the keys that have waited longest for a successful poll, so a rate limit starves none.
  * @param {import('pg').Pool} pool
  * @param {{ currentTime: Date, limit: number, pollIntervalMs: number }} options
  * @returns {Promise<ClaimedKey[]>}

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@rackyield/core';
 
-const MIN_LARGE_LIST_SIZE = 1000;
+export const MIN_LARGE_LIST_SIZE = 1000;
 // About twice the time that parsing, evaluating and saving one machine takes.
 const SPACING_MS_PER_MACHINE = 0.1;
 // The wait counts towards the poll's timeout.

@@ -4,7 +4,7 @@ import { MarketplaceError, SECOND_MS } from '@rackyield/core';
 import { createTaskSet } from '../jobs/createTaskSet.js';
 import { startLoop } from '../jobs/startLoop.js';
 import { claimDueKeys, countKeys, LEASE_DURATION_MS } from './claimDueKeys.js';
-import { createListSpacer } from './createListSpacer.js';
+import { createListSpacer, MIN_LARGE_LIST_SIZE } from './createListSpacer.js';
 import { createOutcomeBuffer } from './createOutcomeBuffer.js';
 import { createPollRate } from './createPollRate.js';
 import { createTokenBucket } from './createTokenBucket.js';
@@ -30,7 +30,9 @@ const POLL_TIMEOUT_MS = LEASE_DURATION_MS - 5 * SECOND_MS;
 export function createPoller(services, getMonotonicMs = () => performance.now()) {
   const { pool, cipher, clock, config, logger, marketplace, metrics } = services;
   const { pollIntervalMs, maxPollsPerSecond } = config;
-  const buffer = createOutcomeBuffer(services);
+  // Large fleets are saved apart, because their samples would delay the others' pushes.
+  const buffers = [createOutcomeBuffer(services), createOutcomeBuffer(services)];
+  const [ordinaryBuffer, largeFleetBuffer] = buffers;
   const polls = createTaskSet((error) => logger.error({ err: error }, 'Poll abandoned'));
   const pollRate = createPollRate({
     maxPollsPerSecond,
@@ -70,6 +72,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
     }
     metrics.pollResults.inc({ result: outcome.keyUpdate.pollingError ?? 'success' });
     if (outcome.isMarketplaceFault) metrics.faultPolls.inc();
+    const buffer = key.machineCount < MIN_LARGE_LIST_SIZE ? ordinaryBuffer : largeFleetBuffer;
     buffer.addOutcome(outcome);
   }
 
@@ -87,7 +90,8 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
   async function startAllowedPolls() {
     await pollRate.updateRate();
     metrics.pollRate.set(pollRate.getPollsPerSecond());
-    const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - buffer.countOutcomes();
+    const bufferedCount = ordinaryBuffer.countOutcomes() + largeFleetBuffer.countOutcomes();
+    const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - bufferedCount;
     const limit = Math.min(MAX_CLAIM_SIZE, capacity, tokenBucket.countTokens());
     if (limit < 1) return MIN_CLAIM_INTERVAL_MS;
     const claimedCount = await startPolls(limit);
@@ -106,10 +110,10 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
 
   async function finishPolls() {
     await polls.waitForTasks();
-    await buffer.flushOutcomes();
+    for (const buffer of buffers) await buffer.flushOutcomes();
   }
 
-  function startFlushLoop() {
+  function startFlushLoop(buffer) {
     const runIteration = () => buffer.flushOutcomes().then(() => FLUSH_INTERVAL_MS);
     return startLoop({ name: 'flush', runIteration, logger });
   }
@@ -134,15 +138,15 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
      */
     start() {
       const stopClaimLoop = startLoop({ name: 'claim', runIteration: startAllowedPolls, logger });
-      const stopFlushLoop = startFlushLoop();
+      const stopFlushLoops = buffers.map(startFlushLoop);
       return async () => {
         await stopClaimLoop();
         await polls.waitForTasks();
-        await stopFlushLoop();
+        await Promise.all(stopFlushLoops.map((stopLoop) => stopLoop()));
         // Unsaved outcomes leave the state unchanged, so the next process finds the same changes.
-        await buffer
-          .flushOutcomes()
-          .catch((error) => logger.error({ err: error }, 'Final poll outcomes not saved'));
+        await finishPolls().catch((error) =>
+          logger.error({ err: error }, 'Final poll outcomes not saved'),
+        );
       };
     },
   };

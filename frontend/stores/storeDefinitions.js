@@ -12,8 +12,6 @@ export const PERSISTENT_STATES = {
     hasBillingScope: null,
     /** @type {'rejected' | 'unreadable' | null} Why the key was discarded; null while it is in use. */
     endReason: null,
-    /** @type {string[] | null} The discarded key's machines, which identify its account. */
-    machineIds: null,
   },
   preferences: {
     /** @type {1 | 5 | 15 | 30} */
@@ -79,6 +77,10 @@ export const PERSISTENT_STATES = {
   },
   /** @type {import('@/domain/statement/statement').BusinessDetails} */
   business: { name: '', address: '', taxNumber: '' },
+  earlierAccounts: {
+    /** @type {import('@/runtime/auth/earlierAccounts').EarlierAccount[]} Newest first. */
+    items: [],
+  },
   deregistrations: {
     /** @type {string[]} Installation tokens whose key and history still have to be deleted. */
     pendingTokens: [],
@@ -86,9 +88,6 @@ export const PERSISTENT_STATES = {
     suspendedTokens: [],
   },
 };
-
-/** The stores that are reset when another account's key connects. */
-export const ACCOUNT_STORE_NAMES = ['knownMachines', 'visits'];
 
 /** The only store that survives sign-out: a deletion must be retried after the key is gone. */
 export const RETAINED_STORE_NAME = 'deregistrations';

@@ -17,7 +17,7 @@ export default function AccountChangeBanner() {
       tone="warning"
       icon="notifications-off"
       title="Alerts are off for this key"
-      message="It lists none of your earlier machines, so it was not sent to the alert server. Turn alerts on again."
+      message="It lists none of your earlier machines, so it was not sent to the alert server. Alerts resume when it lists one, or when you turn them on."
       onPress={openAlerts}
     />
   );

@@ -29,6 +29,7 @@ const TRANSITIONS = {
     from: ['suspended'],
     fields: { savedSettings: null, hasAccountChangeNotice: true },
   },
+  restoreAccount: { from: ['off'], fields: { hasAccountChangeNotice: false } },
   erase: {
     from: ['off', 'suspended', 'submitted', 'registered'],
     fields: PERSISTENT_STATES.alerts,

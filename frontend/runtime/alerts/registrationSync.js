@@ -28,6 +28,7 @@ export function startRegistrationSync(session) {
     }),
     stores.nicknames.subscribe(() => refetch()),
     stores.sites.subscribe(() => refetch()),
+    stores.earlierAccounts.subscribe(() => refetch()),
     services.pushGateway.onTokenChange(() => {
       registration.invalidatePushToken();
       refetch();

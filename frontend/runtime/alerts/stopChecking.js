@@ -14,8 +14,12 @@ const HISTORY_RECORD_PREFIXES = ['uptime.', 'serverUptime.'];
  * from the server together with the key.
  * @param {import('@/runtime/auth/createSession').Session} session
  */
-export function stopChecking({ deregistrations, records, queryClient, queryPersister }) {
+export function stopChecking({ stores, deregistrations, records, queryClient, queryPersister }) {
   deregistrations.erase();
+  // Restoring an earlier account would otherwise turn alerts on again.
+  stores.earlierAccounts.setState(({ items }) => ({
+    items: items.map((account) => ({ ...account, savedSettings: null })),
+  }));
   records.remove((name) => HISTORY_RECORD_PREFIXES.some((prefix) => name.startsWith(prefix)));
   for (const name of HISTORY_QUERY_NAMES) {
     // `resetQueries` would request the events again before the server has erased them.

@@ -2,16 +2,12 @@
 import { retryAfterRateLimit } from '@rackyield/core';
 import { isKeyRejection } from '@/domain/app/marketplaceFailure';
 import { isSameAccount } from '@/domain/auth/account';
-import { applyRegistrationEvent } from '@/runtime/alerts/registrationState';
 import { createQueryClient, deleteCachedQueries } from '@/runtime/app/queryCache';
 import { FLEET_QUERY_KEY } from '@/runtime/fleet/fleetQuery';
 import { resetStores } from '@/stores/loadStores';
-import {
-  ACCOUNT_STORE_NAMES,
-  PERSISTENT_STATES,
-  RETAINED_STORE_NAME,
-} from '@/stores/storeDefinitions';
+import { PERSISTENT_STATES, RETAINED_STORE_NAME } from '@/stores/storeDefinitions';
 import { createSession } from './createSession';
+import { archiveAccount, listAccountMachineIds } from './earlierAccounts';
 
 function setSession({ stores }, session) {
   stores.auth.setState({ session, isKeychainLocked: false });
@@ -27,11 +23,6 @@ function disposeSession({ stores, records }) {
 async function isKeyExpected({ records, stores }) {
   const hasRecord = (await records.listNames('credential')).length > 0;
   return hasRecord && stores.credential.getState().endReason === null;
-}
-
-function listAccountMachineIds({ stores }) {
-  const listedIds = stores.fleet.getState().machines?.map(({ id }) => id);
-  return listedIds ?? stores.credential.getState().machineIds ?? stores.order.getState().machineIds;
 }
 
 /**
@@ -108,8 +99,8 @@ async function saveFirstKey({ services, stores }, apiKey, credential) {
 }
 
 /**
- * Validates `apiKey` with one machine list request, then stores it and opens its session. Another
- * account's key turns alerts off. Nothing changes if it rejects.
+ * Validates `apiKey` with one machine list request, then stores it and opens its session. A key that
+ * lists none of the known machines archives their account. Nothing changes if it rejects.
  * @param {Runtime} runtime
  * @param {string} apiKey
  * @param {AbortSignal} [signal] Abandons the attempt while the request is in flight.
@@ -117,7 +108,7 @@ async function saveFirstKey({ services, stores }, apiKey, credential) {
  * @throws {Error} A `MarketplaceError`, or an error from the keychain or storage.
  */
 export async function connectKey(runtime, apiKey, signal) {
-  const { services, stores, deregistrations } = runtime;
+  const { services, stores } = runtime;
   const previousSession = stores.auth.getState().session;
   const fetchMachines = () => services.marketplace.fetchMachines({ apiKey, signal });
   const response = await retryAfterRateLimit(fetchMachines, { signal });
@@ -131,11 +122,7 @@ export async function connectKey(runtime, apiKey, signal) {
     ? services.keychain.saveKey(apiKey)
     : saveFirstKey(runtime, apiKey, credential));
   disposeSession(runtime);
-  if (!isAccountKept) {
-    deregistrations.suspend();
-    applyRegistrationEvent(stores, 'changeAccount');
-    resetStores(stores, ACCOUNT_STORE_NAMES);
-  }
+  if (!isAccountKept) archiveAccount(runtime);
   stores.credential.setState(credential);
   const session = createSession(runtime, apiKey, createQueryClient());
   session.queryClient.setQueryData(FLEET_QUERY_KEY, response);
@@ -166,7 +153,7 @@ export async function signOut(runtime) {
  * @param {'rejected' | 'unreadable'} endReason
  */
 export function discardKey(runtime, endReason) {
-  runtime.stores.credential.setState({ endReason, machineIds: listAccountMachineIds(runtime) });
+  runtime.stores.credential.setState({ endReason });
   disposeSession(runtime);
   runtime.deregistrations.suspend();
   setSession(runtime, null);

@@ -9,6 +9,7 @@ import { defineFleetQuery } from '@/runtime/fleet/fleetQuery';
 import { startFleetStore } from '@/runtime/fleet/startFleetStore';
 import { startUptimeSampling } from '@/runtime/uptime/uptimeHistory';
 import { NotificationServerError } from '@/services/NotificationServerError';
+import { startAccountRestoration } from './earlierAccounts';
 
 // Half a second more than the marketplace's minimum time between requests to each endpoint.
 const SPACING_SECONDS = {
@@ -21,10 +22,11 @@ const SPACING_SECONDS = {
 const QUEUE_NAMES = Object.keys(SPACING_SECONDS);
 const BACKOFF_NAMES = [...QUEUE_NAMES, 'machines', 'market', 'registration', 'lapseCheck'];
 // Each returns its stop function or a list of them. They hold no timer, so they also serve a
-// background task.
+// background task. They receive a machine list in this order.
 const SUBSCRIBERS = [
   startQueryPersistence,
   startReportEviction,
+  startAccountRestoration,
   startFleetStore,
   startUptimeSampling,
 ];

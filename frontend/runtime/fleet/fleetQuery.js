@@ -10,7 +10,7 @@ import { focusManager, hashKey } from '@tanstack/react-query';
 import { isKeyRejection } from '@/domain/app/marketplaceFailure';
 import { EmptyListError } from '@/domain/fleet/EmptyListError';
 import { getRefreshOptions } from '@/runtime/app/createBackoff';
-import { observeQuery } from '@/runtime/app/queryCache';
+import { observeQuery, onQuerySuccess } from '@/runtime/app/queryCache';
 
 export const FLEET_QUERY_KEY = ['machines'];
 export const FLEET_QUERY_HASH = hashKey(FLEET_QUERY_KEY);
@@ -69,6 +69,18 @@ export function defineFleetQuery({
         signal,
       );
     },
+  });
+}
+
+/**
+ * Calls `listener` with each machine list that arrives.
+ * @param {Session['queryClient']} queryClient
+ * @param {(response: { machines: import('@rackyield/core').Machine[], fetchedAt: string }) => void} listener
+ * @returns {() => void} Unsubscribes.
+ */
+export function onFleetResponse(queryClient, listener) {
+  return onQuerySuccess(queryClient, ({ queryHash, state }) => {
+    if (queryHash === FLEET_QUERY_HASH) listener(state.data);
   });
 }
 

@@ -1,8 +1,7 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import { DAY_MS } from '@rackyield/core';
 import { addMonths, getUtcMonth } from '@/domain/app/calendar';
-import { FLEET_QUERY_HASH } from '@/runtime/fleet/fleetQuery';
-import { onQuerySuccess } from '@/runtime/app/queryCache';
+import { onFleetResponse } from '@/runtime/fleet/fleetQuery';
 import { importServerUptime } from './uptimeHistory';
 
 const UPTIME_IMPORT_QUERY_KEY = ['uptimeImport'];
@@ -32,8 +31,8 @@ export async function importRecentUptime(session) {
  */
 export function startUptimeImport(session) {
   const { queryClient, stores } = session;
-  return onQuerySuccess(queryClient, ({ queryHash }) => {
-    if (queryHash !== FLEET_QUERY_HASH || !stores.alerts.getState().isRegistered) return;
+  return onFleetResponse(queryClient, () => {
+    if (!stores.alerts.getState().isRegistered) return;
     queryClient.prefetchQuery({
       queryKey: UPTIME_IMPORT_QUERY_KEY,
       queryFn: () => importRecentUptime(session),

@@ -4,7 +4,7 @@ import { NotificationServerError } from './NotificationServerError.js';
 // A registration waits for the server's own requests to the marketplace and the store.
 const REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
 // Reading the status involves no other service, and its failure is how an outage is found.
-const STATUS_TIMEOUT_MS = 10 * SECOND_MS;
+const STATUS_TIMEOUT_MS = 8 * SECOND_MS;
 
 /**
  * Creates the client of the API that `server/openapi.yaml` describes.

@@ -26,7 +26,7 @@ const MAX_POLL_AGE_MS = 10 * MINUTE_MS;
 // Longer than the longest backoff delay, so only time in the background exceeds it.
 const MAX_STATUS_AGE_MS = 3 * MINUTE_MS;
 // Two consecutive checks: at most a minute after the server stops, and longer than its restart.
-const MIN_OUTAGE_DURATION_MS = 30 * SECOND_MS;
+const MIN_OUTAGE_DURATION_MS = 20 * SECOND_MS;
 
 // `transient` and `provider_error` matter only once the last successful poll is old.
 const POLLING_MESSAGES = {

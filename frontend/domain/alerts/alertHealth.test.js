@@ -73,8 +73,8 @@ test.each([
 });
 
 test.each([
-  [30 * SECOND_MS - 1, 'unknown'],
-  [30 * SECOND_MS, 'failing'],
+  [20 * SECOND_MS - 1, 'unknown'],
+  [20 * SECOND_MS, 'failing'],
 ])('%i ms of 502 responses is %s', (durationMs, expectedState) => {
   expect(getState({ status: buildFailure('unreachable', 502, durationMs) })).toBe(expectedState);
 });

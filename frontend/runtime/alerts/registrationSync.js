@@ -5,8 +5,8 @@ import { observeQuery } from '@/runtime/app/queryCache';
 import { PROBLEMS_QUERY_KEY } from '@/runtime/attention/problemsQuery';
 import { refreshFleet } from '@/runtime/fleet/fleetQuery';
 
-// The server's default poll interval.
-const SYNC_INTERVAL_MS = 30 * SECOND_MS;
+// Two intervals and two timeouts of the status request must fit in the minute before Fleet warns.
+const SYNC_INTERVAL_MS = 20 * SECOND_MS;
 
 /**
  * Reconciles the registration on an interval and whenever one of its inputs changes, and refreshes
@@ -16,10 +16,22 @@ const SYNC_INTERVAL_MS = 30 * SECOND_MS;
  */
 export function startRegistrationSync(session) {
   const { services, stores, queryClient, backoffs, registration } = session;
+
+  // The second of two unanswered requests confirms an outage, so the backoff starts after it.
+  function getIntervalMs() {
+    const { failure, checkedAt } = registration.statusStore.getState() ?? {};
+    const isUnconfirmed =
+      failure?.isServerAtFault && !failure.status && failure.since === checkedAt;
+    return isUnconfirmed
+      ? SYNC_INTERVAL_MS
+      : (backoffs.registration.getRetryDelayMs() ?? SYNC_INTERVAL_MS);
+  }
+
   const { refetch, stop } = observeQuery(queryClient, {
     queryKey: ['registrationSync'],
     queryFn: () => backoffs.registration.recordOutcome(registration.reconcile()).then(() => null),
     ...getRefreshOptions(backoffs.registration, SYNC_INTERVAL_MS),
+    refetchInterval: getIntervalMs,
   });
   return [
     stop,

@@ -14,7 +14,7 @@ import {
 } from '../../../tests/support/app/registrationRuntime';
 import { connectKey, signOut } from '@/runtime/auth/authentication';
 
-const SYNC_INTERVAL_MS = 30 * SECOND_MS;
+const SYNC_INTERVAL_MS = 20 * SECOND_MS;
 const getRequest = ({ services }) => services.notificationServer.getStoredRegistration();
 const countPuts = ({ services }) => services.notificationServer.getCalls('putRegistration').length;
 const getStatus = (runtime) => getSession(runtime).registration.statusStore.getState();

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
  * Creates a queue that sends one request at a time, each `spacingMs` after the previous one ended.
  * @param {{ now: () => Date }} clock
  * @param {number} spacingMs
- * @returns {<Result>(request: { send: () => Promise<Result>, assertAllowed: () => void, signal: AbortSignal }) => Promise<Result>}
+ * @returns {<Result>(request: { send: () => Promise<Result>, assertAllowed?: () => void, signal: AbortSignal }) => Promise<Result>}
  *   `assertAllowed` runs at the head of the queue and throws to skip the request. Aborting `signal`
  *   rejects the request and frees the queue.
  */
@@ -24,7 +24,7 @@ export function createRequestQueue(clock, spacingMs) {
   return ({ send, assertAllowed, signal }) =>
     mutex.runExclusive(async () => {
       if (signal.aborted) throw createAbortError();
-      assertAllowed();
+      assertAllowed?.();
       await waitForSpacing(signal);
       return rejectOnAbort(send(), signal).finally(() => (lastEndedAt = clock.now()));
     });

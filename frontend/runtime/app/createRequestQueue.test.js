@@ -8,7 +8,7 @@ function createQueue() {
   return (respond = async () => {}) => {
     const controller = new AbortController();
     const send = jest.fn(respond);
-    enqueue({ send, assertAllowed() {}, signal: controller.signal }).catch(() => {});
+    enqueue({ send, signal: controller.signal }).catch(() => {});
     return { send, abort: () => controller.abort() };
   };
 }

@@ -6,45 +6,32 @@
 import { countDays, splitByMonth, splitByYear } from '@/domain/app/dayRange';
 import { isMissingBillingScope, isRangeRefusal } from '@/domain/earnings/earningsFailure';
 import { createReport, joinReports } from '@/domain/earnings/report';
+import { requestMarketplace } from '@/runtime/app/requestMarketplace';
 
 // A calendar month is the longest range that the marketplace is known to accept.
 const MAX_MONTH_DAY_COUNT = 31;
 const MAX_YEAR_DAY_COUNT = 366;
 
-// Sends one request through the queue that every caller shares, and records whether the key has
-// billing permission. During a backoff it sends nothing and rejects with the backoff's error. An
-// error that `isExpectedError` selects resolves to null and leaves the backoff unchanged.
+function saveBillingScope({ stores, signal }, hasBillingScope) {
+  const isChanged = stores.credential.getState().hasBillingScope !== hasBillingScope;
+  if (isChanged && !signal.aborted) stores.credential.setState({ hasBillingScope });
+}
+
+// Also records whether the key has billing permission. An expected error resolves to null.
 function requestReport(session, { range, signal, isExpectedError }) {
-  const { services, stores, backoffs, requestQueues, apiKey } = session;
-
-  function saveBillingScope(hasBillingScope) {
-    const isChanged = stores.credential.getState().hasBillingScope !== hasBillingScope;
-    if (isChanged && !session.signal.aborted) stores.credential.setState({ hasBillingScope });
-  }
-
-  function assertAllowed() {
-    session.assertActive();
-    const lastError = backoffs.earnings.getLastError();
-    // A refused range or an unreadable body says nothing about a request for another range.
-    if (lastError?.kind !== 'provider_error' && !backoffs.earnings.allowsRequest()) throw lastError;
-  }
-
-  async function send() {
+  const { marketplace, clock } = session.services;
+  const options = { endpointName: 'earnings', signal, isExpectedError };
+  return requestMarketplace(session, options, async (keyedRequest) => {
     // A response can be delayed, for example while the app is suspended, and is then this old.
-    const fetchedAt = services.clock.now().toISOString();
-    const request = services.marketplace.fetchEarnings({ apiKey, signal, ...range });
-    try {
-      const response = await backoffs.earnings.recordOutcome(request, signal, isExpectedError);
-      saveBillingScope(true);
-      return createReport(response, { range, fetchedAt });
-    } catch (error) {
-      if (isMissingBillingScope(error)) saveBillingScope(false);
-      if (isExpectedError?.(error)) return null;
-      throw error;
-    }
-  }
-
-  return requestQueues.earnings({ send, assertAllowed, signal });
+    const fetchedAt = clock.now().toISOString();
+    const response = await marketplace.fetchEarnings({ ...keyedRequest, ...range });
+    saveBillingScope(session, true);
+    return createReport(response, { range, fetchedAt });
+  }).catch((error) => {
+    if (isMissingBillingScope(error)) saveBillingScope(session, false);
+    if (isExpectedError?.(error)) return null;
+    throw error;
+  });
 }
 
 /**

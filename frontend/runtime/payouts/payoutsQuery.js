@@ -1,6 +1,7 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import { getDayNumber, MarketplaceError } from '@rackyield/core';
 import { getFirstUnsettledDay, mergePayouts } from '@/domain/payouts/payouts';
+import { requestMarketplace } from '@/runtime/app/requestMarketplace';
 import { getEarningsIntervalMs, getRetryIntervalMs } from '@/runtime/earnings/earningsQueries';
 
 export const PAYOUTS_QUERY_KEY = ['payouts'];
@@ -9,22 +10,12 @@ const MAX_PAGE_COUNT = 50;
 
 // A page waits for the invoices' own rate limit, and then in the queue of the earnings requests.
 // Its failure starts only the payouts' backoff.
-function requestPage(session, request) {
-  const { services, backoffs, requestQueues, apiKey } = session;
-  const { signal } = request;
-
-  function assertAllowed() {
-    session.assertActive();
-    if (!backoffs.payouts.allowsRequest()) throw backoffs.payouts.getLastError();
-  }
-
-  const sendPage = () =>
-    backoffs.payouts.recordOutcome(
-      services.marketplace.fetchPayouts({ apiKey, ...request }),
-      signal,
-    );
-  const send = () => requestQueues.earnings({ send: sendPage, assertAllowed, signal });
-  return requestQueues.payouts({ send, assertAllowed, signal });
+function requestPage(session, { signal, ...page }) {
+  const { services, requestQueues } = session;
+  return requestMarketplace(session, { endpointName: 'payouts', signal }, (keyedRequest) => {
+    const send = () => services.marketplace.fetchPayouts({ ...keyedRequest, ...page });
+    return requestQueues.earnings({ send, signal });
+  });
 }
 
 // Rejects unless every page arrives, because part of the list would give a wrong total.

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 
 // A response has up to 30 kB, and every stored one is read at launch.
-const MAX_STORED_COUNT = 16;
+const RETENTION = { keyPrefix: ['history'], maxCount: 16 };
 // The first sample follows a registration within one poll.
 const FIRST_SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
 
@@ -34,7 +34,7 @@ export function useServerHistory({ range, machineId }) {
     staleTime: getRefreshIntervalMs,
     refetchInterval: getRefreshIntervalMs,
     refetchOnReconnect: true,
-    meta: { persist: true, maxStoredCount: MAX_STORED_COUNT },
+    meta: { persist: true, retention: RETENTION },
   });
   return {
     ...(isRegistered && data),

@@ -4,6 +4,8 @@ import { MARKET_STEP_MS } from '@/domain/market/marketHistory';
 import { useMarketplaceQuery } from '@/hooks/app/useMarketplaceQuery';
 import { useRuntime, useStoreValue } from '@/hooks/app/useRuntime';
 
+const RETENTION = { keyPrefix: ['marketHistory'], maxCount: Object.keys(MARKET_STEP_MS).length };
+
 function selectGpuNames({ machines }) {
   return [...new Set(machines?.flatMap(({ gpuName }) => gpuName ?? []))].sort();
 }
@@ -29,6 +31,6 @@ export function useMarketHistory(range, { isEnabled = true } = {}) {
       }),
     isEnabled: isEnabled && gpuNames.length > 0,
     refreshIntervalMs: HOUR_MS,
-    meta: { persist: true, maxStoredCount: Object.keys(MARKET_STEP_MS).length },
+    meta: { persist: true, retention: RETENTION },
   });
 }

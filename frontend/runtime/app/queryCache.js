@@ -72,26 +72,38 @@ export function createQueryPersister(records) {
 }
 
 /**
- * Deletes every cached response from storage. Unlike the persister's `removeQueries`, it is ordered
- * before the writes of the next session.
+ * Deletes cached responses from storage. Unlike the persister's `removeQueries`, it is ordered
+ * before later writes.
  * @param {RecordStorage} records
+ * @param {import('@tanstack/react-query').Query[]} [queries] Defaults to every response.
  */
-export function deleteCachedQueries(records) {
-  records.remove((name) => name.startsWith(RECORD_PREFIX));
+export function deleteCachedQueries(records, queries) {
+  const names = queries?.map(({ queryHash }) => RECORD_PREFIX + queryHash);
+  records.remove((name) => (names ? names.includes(name) : name.startsWith(RECORD_PREFIX)));
 }
 
 /**
- * Deletes from storage all but the newest `meta.maxStoredCount` responses whose query key starts
- * like that of `query`.
- * @param {{ queryClient: QueryClient, records: RecordStorage }} session
- * @param {import('@tanstack/react-query').Query} query
+ * Stores each response of a query with `meta.persist`. A query whose key varies without bound must
+ * also set `meta.retention` to `{ keyPrefix, maxCount }`. Of the responses under `keyPrefix`, all
+ * but the newest `maxCount` are then deleted from memory and storage, unless a screen uses them.
+ * @param {import('@/runtime/auth/createSession').Session} session
+ * @returns {() => void} Unsubscribes.
  */
-export function deleteOldestQueries({ queryClient, records }, { queryKey, meta }) {
-  const oldestNames = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: queryKey.slice(0, 1) })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(meta.maxStoredCount)
-    .map(({ queryHash }) => RECORD_PREFIX + queryHash);
-  if (oldestNames.length > 0) records.remove((name) => oldestNames.includes(name));
+export function startQueryPersistence({ queryClient, queryPersister, records }) {
+  const queryCache = queryClient.getQueryCache();
+
+  function evictOldestQueries({ keyPrefix, maxCount }) {
+    const queries = queryCache
+      .findAll({ queryKey: keyPrefix, predicate: ({ state }) => state.data !== undefined })
+      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+      .slice(maxCount)
+      .filter((query) => query.getObserversCount() === 0);
+    queries.forEach((query) => queryCache.remove(query));
+    if (queries.length > 0) deleteCachedQueries(records, queries);
+  }
+
+  return onQuerySuccess(queryClient, (query) => {
+    if (query.meta?.persist) queryPersister.persistQuery(query);
+    if (query.meta?.retention) evictOldestQueries(query.meta.retention);
+  });
 }

@@ -3,8 +3,7 @@ import { SECOND_MS } from '@rackyield/core';
 import { createRegistration } from '@/runtime/alerts/createRegistration';
 import { createBackoff } from '@/runtime/app/createBackoff';
 import { createRequestQueue } from '@/runtime/app/createRequestQueue';
-import { deleteOldestQueries, onQuerySuccess } from '@/runtime/app/queryCache';
-import { startReportEviction } from '@/runtime/earnings/startReportEviction';
+import { startQueryPersistence } from '@/runtime/app/queryCache';
 import { defineFleetQuery } from '@/runtime/fleet/fleetQuery';
 import { startFleetStore } from '@/runtime/fleet/startFleetStore';
 import { startUptimeSampling } from '@/runtime/uptime/uptimeHistory';
@@ -25,7 +24,6 @@ const BACKOFF_NAMES = [...QUEUE_NAMES, 'machines', 'market', 'registration', 'la
 // background task. They receive a machine list in this order.
 const SUBSCRIBERS = [
   startQueryPersistence,
-  startReportEviction,
   startAccountRestoration,
   startFleetStore,
   startUptimeSampling,
@@ -80,12 +78,4 @@ function bindServer({ services: { notificationServer }, installationToken, asser
     return notificationServer[methodName](installationToken, argument).finally(assertActive);
   };
   return Object.fromEntries(Object.keys(notificationServer).map((key) => [key, bindMethod(key)]));
-}
-
-// A persisted query whose key varies without bound must set `meta.maxStoredCount`.
-function startQueryPersistence(session) {
-  return onQuerySuccess(session.queryClient, (query) => {
-    if (query.meta?.persist) session.queryPersister.persistQuery(query);
-    if (query.meta?.maxStoredCount) deleteOldestQueries(session, query);
-  });
 }

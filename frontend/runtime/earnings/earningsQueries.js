@@ -3,18 +3,19 @@
  * @import { Session } from '@/runtime/auth/createSession'
  */
 import { getBackoffDelayMs, getDayNumber, MINUTE_MS, SECOND_MS } from '@rackyield/core';
-import { getHistoryRange, isSameRange } from '@/domain/app/dayRange';
+import { getDateOfDay, getHistoryRange, isSameRange } from '@/domain/app/dayRange';
 import { isMissingBillingScope } from '@/domain/earnings/earningsFailure';
 import { getRemainingLifetimeMs } from '@/domain/earnings/freshness';
 import { getPeriodRange } from '@/domain/earnings/periods';
 import { fetchReport } from './earningsRequests';
 
 export const EARNINGS_QUERY_KEY = ['earnings'];
-export const RANGE_QUERY_KEY = [...EARNINGS_QUERY_KEY, 'range'];
+// Most other ranges are replaced daily, so they are counted apart and never evict a closed month.
+export const MAX_REPORT_COUNTS = { monthRange: 24, otherRange: 12 };
 
 /**
  * A cached request whose data is an `ExactReport`. That can be of the range of an earlier day.
- * @typedef {{ queryKey: unknown[], getRange: (currentDay: number) => DayRange }} EarningsQuery
+ * @typedef {{ queryKey: unknown[], getRange: (currentDay: number) => DayRange, retention?: object }} EarningsQuery
  */
 
 const definePeriodQuery = (name) => ({
@@ -54,7 +55,14 @@ export function getRangeQuery({ startDay, endDay }, currentDay) {
   const movingQuery = [MONTH_QUERY, ...Object.values(MOVING_QUERIES)].find(({ getRange }) =>
     isSameRange(getRange(currentDay), range),
   );
-  return movingQuery ?? { queryKey: [...RANGE_QUERY_KEY, startDay, endDay], getRange: () => range };
+  if (movingQuery) return movingQuery;
+  const rangeKind = getDateOfDay(endDay + 1).endsWith('-01') ? 'monthRange' : 'otherRange';
+  const keyPrefix = [...EARNINGS_QUERY_KEY, rangeKind];
+  return {
+    queryKey: [...keyPrefix, startDay, endDay],
+    getRange: () => range,
+    retention: { keyPrefix, maxCount: MAX_REPORT_COUNTS[rangeKind] },
+  };
 }
 
 /**
@@ -96,7 +104,7 @@ export function getRetryIntervalMs(session, error, backoff) {
  * @param {EarningsQuery} earningsQuery
  * @returns {object}
  */
-export function getEarningsQueryOptions(session, { queryKey, getRange }) {
+export function getEarningsQueryOptions(session, { queryKey, getRange, retention }) {
   const { clock } = session.services;
   const getCurrentRange = () => getRange(getDayNumber(clock.now()));
 
@@ -108,7 +116,7 @@ export function getEarningsQueryOptions(session, { queryKey, getRange }) {
 
   return {
     queryKey,
-    meta: { persist: true },
+    meta: { persist: true, retention },
     queryFn: ({ signal }) => fetchReport(session, { range: getCurrentRange(), signal }),
     staleTime: ({ state }) => (getLifetimeMs(state.data) > 0 ? Infinity : 0),
     refetchInterval({ state: { data, error } }) {

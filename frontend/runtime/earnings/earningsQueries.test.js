@@ -7,9 +7,9 @@ import {
   getRangeQuery,
   HISTORY_QUERY,
   RECENT_QUERY,
+  MAX_REPORT_COUNTS,
 } from './earningsQueries';
 import { getRecentEarnings, refreshRecentEarnings } from './earningsRefresh';
-import { MAX_REPORT_COUNTS } from './startReportEviction';
 import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { connectKey, signOut } from '@/runtime/auth/authentication';
 
@@ -200,9 +200,9 @@ test('storage keeps the latest ranges, and they do not evict a closed month', as
     await runQuery(session, getRangeQuery(range, currentDay));
   }
 
-  const keptRanges = [closedMonth, ...singleDays.slice(-MAX_REPORT_COUNTS.other)];
-  expect(await session.records.listNames('cache.["earnings","range"')).toEqual(
-    keptRanges.map(({ startDay, endDay }) => `cache.["earnings","range",${startDay},${endDay}]`),
+  const keptRanges = [closedMonth, ...singleDays.slice(-MAX_REPORT_COUNTS.otherRange)];
+  expect(await session.records.listNames('cache.["earnings"')).toEqual(
+    keptRanges.map((range) => `cache.${JSON.stringify(getRangeQuery(range, currentDay).queryKey)}`),
   );
 });
 

@@ -125,7 +125,7 @@ describe.each([
 ])('a key rotated %s while the machine list is empty', (_name, rotateKey) => {
   async function launchWithRotatedKey() {
     const services = await launchWithOwnData();
-    services.fakeMarketplace.setListFault('empty');
+    services.fakeMarketplace.setListFault('emptyLists');
     await rotateKey(services);
     return services;
   }
@@ -150,7 +150,7 @@ describe.each([
   test('keeps a site that was added in the meantime', async () => {
     const services = await launchWithRotatedKey();
     await openSites();
-    await press(/Add (a )?site|New site/);
+    await press('New site');
     await typeText('Name', 'Bergen');
     await press('Save');
     await press('Back');

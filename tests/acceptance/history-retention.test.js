@@ -208,6 +208,22 @@ describe.each([
   });
 });
 
+test('uptime that arrives after Stop checking is not stored', async () => {
+  const services = await launchWithHistory();
+  const { notificationServer, installationToken } = services;
+  const uptime = await notificationServer.getUptime(installationToken, { month: '2026-11' });
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = () => resolve(uptime)));
+  jest.spyOn(notificationServer, 'getUptime').mockReturnValue(response);
+  await openFirstMachine();
+  await press('Back');
+  await stopChecking();
+
+  await applyChange(sendResponse);
+
+  expect(await listHistoryRecords(services)).toEqual([]);
+});
+
 test('Sign out after a lapse erases the server’s history', async () => {
   const services = await launchWithHistory();
   await applyChange(services.billing.lapse);

@@ -11,7 +11,7 @@ import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { describeAlertFailure } from '@/domain/alerts/alertFailure';
 import { useAlertForm } from '@/hooks/alerts/useAlertForm';
-import { useIsPremium, useStoreValue } from '@/hooks/app/useRuntime';
+import { useIsPremium } from '@/hooks/app/useRuntime';
 
 // Each navigation creates new `params`, so a repeated request for one segment also applies.
 function useSegment(defaultSegment) {
@@ -51,9 +51,7 @@ function AlertSegments() {
   );
 }
 
-// The history outlasts a lapse, so the way to erase it does too.
 function LockedAlerts() {
-  const isSetUp = useStoreValue('alerts', (alerts) => alerts.savedSettings !== null);
   return (
     <Screen>
       <ScreenHeader title="Alerts" />
@@ -63,7 +61,7 @@ function LockedAlerts() {
         title="Know the moment it happens"
         message="Premium checks your machines day and night, and tells you when one is rented, stops, goes offline or runs hot."
       />
-      {isSetUp && <StopCheckingButton />}
+      <StopCheckingButton />
     </Screen>
   );
 }

@@ -73,7 +73,7 @@ export default function AlertSettings({ header, form }) {
             and uptime.
           </AppText>
         )}
-        {form.isSetUp && <StopCheckingButton onStop={handleStop} />}
+        <StopCheckingButton onStop={handleStop} />
         {hasUnsavedEdits && <View style={{ height: barHeight }} />}
       </Screen>
       {hasUnsavedEdits && <UnsavedEditsBar form={form} onHeightChange={setBarHeight} />}

@@ -1,16 +1,22 @@
 import { useState } from 'react';
 import Dialog from '@/components/ui/Dialog';
 import TextButton from '@/components/ui/TextButton';
-import { useSession } from '@/hooks/app/useRuntime';
+import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 import { stopChecking } from '@/runtime/alerts/stopChecking';
 
 /**
- * Erases the registration and its history, after confirmation.
+ * Erases the registration and its history, after confirmation. The history outlasts a lapse and a
+ * change of account, so this renders for as long as either exists.
  * @param {{ onStop?: () => void }} props
  */
 export default function StopCheckingButton({ onStop }) {
   const session = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const hasServerData = useStoreValue(
+    'alerts',
+    (alerts) => alerts.savedSettings !== null || alerts.hasServerHistory,
+  );
+  if (!hasServerData) return null;
 
   function confirmStop() {
     setIsDialogOpen(false);

@@ -3,6 +3,7 @@ import { getUptimeSlot } from '@rackyield/core';
 import { listMonthDates } from '@/domain/app/calendar';
 import { listAbsentMachines } from '@/domain/fleet/knownMachines';
 import { addSamples, groupServerTotalsByDate, mergeDayRecord } from '@/domain/uptime/dayRecords';
+import { getRegistrationState } from '@/runtime/alerts/registrationState';
 import { onFleetResponse } from '@/runtime/fleet/fleetQuery';
 
 // One record per day keeps each write small, and limits what a corrupt record can lose.
@@ -61,8 +62,10 @@ export async function readUptimeMonth({ records }, month) {
  * @param {{ month: string, machineId?: string }} query Without `machineId`, the whole fleet.
  * @returns {Promise<void>}
  */
-export async function importServerUptime({ server, records, queryClient }, query) {
+export async function importServerUptime({ server, stores, records, queryClient }, query) {
   const monthlyUptime = await server.getUptime({ ...query, includeSlots: true });
+  // Stop checking erased the uptime during the request.
+  if (getRegistrationState(stores.alerts.getState()) === 'off') return;
   const recordsByDate = groupServerTotalsByDate(monthlyUptime);
   const dates = Object.keys(recordsByDate);
   await records.update(dates.map(getServerRecordName), (dayRecord, index) =>

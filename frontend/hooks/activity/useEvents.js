@@ -4,7 +4,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useAction } from '@/hooks/app/useAction';
-import { useServerQuery } from '@/hooks/app/useServerQuery';
+import { useSession } from '@/hooks/app/useRuntime';
+import { useServerQueryOptions } from '@/hooks/app/useServerQueryOptions';
 
 const PAGE_SIZE = 100;
 const UNUSED_LIST_RETENTION_MS = 5 * MINUTE_MS;
@@ -29,7 +30,8 @@ const SAVED_EVENTS_QUERY_KEY = ['events', 'saved'];
  */
 export function useEvents(machineId) {
   const queryClient = useQueryClient();
-  const { isRegistered, refreshIntervalMs, server } = useServerQuery();
+  const { server } = useSession();
+  const { isRegistered, options } = useServerQueryOptions();
   const queryKey = ['events', 'list', machineId];
   const { data: savedEvents = [] } = useQuery({
     queryKey: SAVED_EVENTS_QUERY_KEY,
@@ -47,15 +49,15 @@ export function useEvents(machineId) {
   }
 
   const query = useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: fetchPage,
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: isRegistered,
     gcTime: UNUSED_LIST_RETENTION_MS,
     // A refetch requests every loaded page again, so the schedule pauses after the first.
-    refetchInterval: ({ state }) => (state.data?.pages.length > 1 ? false : refreshIntervalMs),
-    refetchOnReconnect: true,
+    refetchInterval: ({ state }) =>
+      state.data?.pages.length > 1 ? false : options.refetchInterval,
   });
 
   // Tabs stay mounted, and an event that is not pushed refreshes nothing.

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '@/hooks/app/useRuntime';
-import { useServerQuery } from '@/hooks/app/useServerQuery';
+import { useServerQueryOptions } from '@/hooks/app/useServerQueryOptions';
 import { getProblemsQueryOptions } from '@/runtime/attention/problemsQuery';
 
 /**
@@ -8,12 +8,7 @@ import { getProblemsQueryOptions } from '@/runtime/attention/problemsQuery';
  * @returns {{ problemList: import('@/services/api').components['schemas']['ProblemList'] | undefined, isRegistered: boolean, query: import('@tanstack/react-query').UseQueryResult }}
  */
 export function useServerProblems() {
-  const { isRegistered, refreshIntervalMs } = useServerQuery();
-  const query = useQuery({
-    ...getProblemsQueryOptions(useSession()),
-    enabled: isRegistered,
-    refetchInterval: refreshIntervalMs,
-    refetchOnReconnect: true,
-  });
+  const { isRegistered, options } = useServerQueryOptions();
+  const query = useQuery({ ...options, ...getProblemsQueryOptions(useSession()) });
   return { problemList: isRegistered ? query.data : undefined, isRegistered, query };
 }

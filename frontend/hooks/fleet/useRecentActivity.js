@@ -4,23 +4,11 @@ import { formatLocalDateTime } from '@/domain/app/formatTime';
 import { describeRecentActivity } from '@/domain/fleet/recentActivity';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
-import { useServerQuery } from '@/hooks/app/useServerQuery';
+import { useServerQueryOptions } from '@/hooks/app/useServerQueryOptions';
 import { useServerProblems } from '@/hooks/attention/useServerProblems';
 
 const FIRST_VISIT_PERIOD_MS = 12 * HOUR_MS;
 const MAX_EVENT_COUNT = 100;
-
-// Not Activity's query, which pauses its schedule once the user has loaded a second page.
-function useLatestEvents({ isRegistered, refreshIntervalMs }) {
-  const { server } = useSession();
-  return useQuery({
-    queryKey: ['events', 'latest'],
-    queryFn: () => server.getEvents({ limit: MAX_EVENT_COUNT }),
-    enabled: isRegistered,
-    refetchInterval: refreshIntervalMs,
-    refetchOnReconnect: true,
-  });
-}
 
 // Without an earlier visit the period is the last night, as far as the server has checked it.
 function getFirstVisitStart(checkedSince, currentTime) {
@@ -35,8 +23,14 @@ function getFirstVisitStart(checkedSince, currentTime) {
  */
 export function useRecentActivity() {
   const currentTime = useCurrentTime(MINUTE_MS);
-  const { isRegistered, refreshIntervalMs } = useServerQuery();
-  const eventsQuery = useLatestEvents({ isRegistered, refreshIntervalMs });
+  const { server } = useSession();
+  const { isRegistered, options } = useServerQueryOptions();
+  // Not Activity's query, which pauses its schedule once the user has loaded a second page.
+  const eventsQuery = useQuery({
+    ...options,
+    queryKey: ['events', 'latest'],
+    queryFn: () => server.getEvents({ limit: MAX_EVENT_COUNT }),
+  });
   const { problemList, query: problemsQuery } = useServerProblems();
   const previousVisitEndedAt = useStoreValue('visits', (visits) => visits.previousVisitEndedAt);
   const hasAbsentMachine = useStoreValue('fleet', ({ machines }) =>
@@ -52,7 +46,7 @@ export function useRecentActivity() {
   }
   // Just after a resume, both responses are still those of the previous visit.
   const oldestFetchMs = Math.min(eventsQuery.dataUpdatedAt, problemsQuery.dataUpdatedAt);
-  if (currentTime - oldestFetchMs > refreshIntervalMs + MINUTE_MS)
+  if (currentTime - oldestFetchMs > options.refetchInterval + MINUTE_MS)
     return { title, text: 'checking…' };
   return {
     title,

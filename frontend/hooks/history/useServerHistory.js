@@ -1,7 +1,8 @@
 import { SECOND_MS, UPTIME_SLOT_MS } from '@rackyield/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
+import { useServerQueryOptions } from '@/hooks/app/useServerQueryOptions';
 
 // A response has up to 30 kB, and every stored one is read at launch.
 const RETENTION = { keyPrefix: ['history'], maxCount: 16 };
@@ -23,17 +24,16 @@ function getRefreshIntervalMs({ state }) {
 export function useServerHistory({ range, machineId }) {
   const { server, services } = useSession();
   const isFocused = useIsFocused();
-  const isRegistered = useStoreValue('alerts', (alerts) => alerts.isRegistered);
+  const { isRegistered, options } = useServerQueryOptions({ isEnabled: isFocused });
   const { data, isError, isFetching, refetch } = useQuery({
+    ...options,
     queryKey: ['history', machineId ?? 'fleet', range],
     queryFn: async () => ({
       history: await server.getHistory({ range, machineId }),
       fetchedAt: services.clock.now().toISOString(),
     }),
-    enabled: isRegistered && isFocused,
     staleTime: getRefreshIntervalMs,
     refetchInterval: getRefreshIntervalMs,
-    refetchOnReconnect: true,
     meta: { persist: true, retention: RETENTION },
   });
   return {

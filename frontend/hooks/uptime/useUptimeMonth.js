@@ -6,7 +6,8 @@ import {
   importServerUptime,
   readUptimeMonth,
 } from '@/runtime/uptime/uptimeHistory';
-import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
+import { useSession } from '@/hooks/app/useRuntime';
+import { useServerQueryOptions } from '@/hooks/app/useServerQueryOptions';
 
 const SERVER_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 // A month of 600 machines takes megabytes of heap, and storage can supply it again.
@@ -24,11 +25,11 @@ const UNUSED_MONTH_RETENTION_MS = MINUTE_MS;
 export function useUptimeMonth(month, machineId) {
   const session = useSession();
   const isFocused = useIsFocused();
-  const isRegistered = useStoreValue('alerts', (alerts) => alerts.isRegistered);
+  const { options } = useServerQueryOptions({ isEnabled: isFocused });
   useQuery({
+    ...options,
     queryKey: ['serverUptime', month, machineId],
     queryFn: () => importServerUptime(session, { month, machineId }).then(() => null),
-    enabled: isRegistered && isFocused,
     staleTime: SERVER_REFRESH_INTERVAL_MS,
     refetchInterval: SERVER_REFRESH_INTERVAL_MS,
   });

@@ -1,4 +1,4 @@
-import { hashKey } from '@tanstack/react-query';
+import { hashKey, replaceEqualDeep } from '@tanstack/react-query';
 import { buildFleet, reuseUnchangedMachines } from '@/domain/fleet/fleet';
 import {
   addAveragesBeforeOutage,
@@ -49,7 +49,12 @@ export function startFleetStore({ queryClient, stores }) {
     if (!lastResponse) return;
     const { isRegistered } = stores.alerts.getState();
     const outages = (isRegistered && queryClient.getQueryData(PROBLEMS_QUERY_KEY)?.outages) || [];
-    stores.knownMachines.setState((known) => updateKnownMachines(known, lastResponse, outages));
+    const saved = stores.knownMachines.getState();
+    const knownMachines = replaceEqualDeep(
+      saved,
+      updateKnownMachines(saved, lastResponse, outages),
+    );
+    if (knownMachines !== saved) stores.knownMachines.setState(knownMachines);
     // Saving ids as they appear keeps the marketplace's own order from moving cards later.
     const savedIds = stores.order.getState().machineIds;
     const machineIds = appendNewIds(
@@ -63,6 +68,7 @@ export function startFleetStore({ queryClient, stores }) {
     if (data !== lastResponse) {
       lastResponse = data;
       recordMachines();
+      updateFleet();
     }
     // A retry clears the query's error; the store keeps it until the retry has an outcome.
     if (fetchStatus === 'idle' && error !== stores.fleet.getState().error) {

@@ -54,7 +54,7 @@ module.exports = defineConfig({
       testDir: 'tests/benchmarks',
       testMatch: '*.benchmark.js',
       timeout: 600_000,
-      // A browser animates skeletons on the main thread, which would count a wait as CPU time.
+      // Without animations, the counts do not depend on the frame rate.
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],

@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
+import { refreshInBackground } from '@/runtime/app/backgroundRefresh';
+import { loadRuntime } from '@/runtime/app/loadRuntime';
 import { getServerSettings } from '../support/app/alerts';
 import {
   advanceTime,
@@ -145,6 +147,17 @@ describe.each([
     await endEmptyList(services);
 
     await expectFirstAccount(services);
+  });
+
+  test('resumes alerts in a background task', async () => {
+    const services = await launchWithRotatedKey();
+    screen.unmount();
+    services.fakeMarketplace.setListFault(null);
+    jest.setSystemTime(Date.now() + 30 * MINUTE_MS);
+
+    await refreshInBackground(await loadRuntime(services));
+
+    expect(getServerSettings(services).offline).toBe(true);
   });
 
   test('keeps a site that was added in the meantime', async () => {

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@rackyield/core';
+import { getRegistrationState } from '@/runtime/alerts/registrationState';
 import { getProblemsQueryOptions } from '@/runtime/attention/problemsQuery';
 import { EARNINGS_QUERY_KEY } from '@/runtime/earnings/earningsQueries';
 import { refreshRecentEarnings } from '@/runtime/earnings/earningsRefresh';
@@ -26,7 +27,7 @@ export async function refreshInBackground(runtime) {
   await waitUntilDeadline(
     Promise.allSettled([
       deregistrations.sendPending(),
-      session && refreshOutdatedFleet(session),
+      session && refreshOutdatedFleet(session).then(() => resumeSuspendedAlerts(session)),
       session && refreshServerProblems(session),
       session && refreshPlanAndEarnings(session),
     ]),
@@ -59,6 +60,12 @@ async function refreshOutdatedFleet(session) {
   if (ageMs >= MIN_FLEET_AGE_MS && session.backoffs.machines.allowsRequest()) {
     await refreshFleet(session);
   }
+}
+
+// The machine list can have restored an earlier account's alert settings.
+async function resumeSuspendedAlerts({ stores, registration }) {
+  if (getRegistrationState(stores.alerts.getState()) === 'suspended')
+    await registration.reconcile();
 }
 
 async function refreshServerProblems(session) {

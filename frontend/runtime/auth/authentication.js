@@ -25,6 +25,14 @@ async function isKeyExpected({ records, stores }) {
   return hasRecord && stores.credential.getState().endReason === null;
 }
 
+async function readStoredKey(runtime) {
+  if (!(await isKeyExpected(runtime))) return { apiKey: null };
+  return runtime.services.keychain.readKey().then(
+    (apiKey) => ({ apiKey }),
+    () => ({ isKeychainLocked: true }),
+  );
+}
+
 /**
  * Opens the stored session with its cached responses, if there is one. A locked keychain sets
  * `isKeychainLocked` and changes nothing else, so the call can be repeated.
@@ -33,12 +41,12 @@ async function isKeyExpected({ records, stores }) {
 export async function restoreSession(runtime) {
   const { services, stores, queryPersister, deregistrations } = runtime;
   const queryClient = createQueryClient();
-  const [apiKey] = await Promise.all([
-    (await isKeyExpected(runtime)) ? services.keychain.readKey().catch(() => {}) : null,
+  const [{ apiKey, isKeychainLocked }] = await Promise.all([
+    readStoredKey(runtime),
     queryPersister.restoreQueries(queryClient),
   ]);
   if (stores.auth.getState().session) return;
-  if (apiKey === undefined) return stores.auth.setState({ isKeychainLocked: true });
+  if (isKeychainLocked) return stores.auth.setState({ isKeychainLocked });
   if (apiKey === null) {
     deregistrations.suspend();
     return setSession(runtime, null);

@@ -29,12 +29,15 @@ const UNCHANGED = {
 };
 const RECOVERED = Object.fromEntries(Object.keys(UNCHANGED).map((id) => [id, ONLINE]));
 
-const evaluate = (reports) => evaluateFleetReports(reports, createMute(HOUR_MS, '2'), STORED_STATE);
+const evaluateAfterUpgrade = (reports) =>
+  evaluateFleetReports(reports, createMute(HOUR_MS, '2'), STORED_STATE);
 const listAlerts = (reports) =>
-  evaluate(reports).alerts.map(({ machineId, kind }) => `${machineId} ${kind}`);
+  evaluateAfterUpgrade(reports).alerts.map(({ machineId, kind }) => `${machineId} ${kind}`);
 
 test('no push or event repeats', () => {
-  const { alerts, events } = evaluate(repeatReport({ machines: UNCHANGED }, 20 * MINUTE_MS));
+  const { alerts, events } = evaluateAfterUpgrade(
+    repeatReport({ machines: UNCHANGED }, 20 * MINUTE_MS),
+  );
 
   assert.deepEqual([alerts, events], [[], []]);
 });

@@ -54,16 +54,16 @@ export function measureReadings({ status, gpuName, maxTempC, reliability, priceP
  * @returns {HistoryTotals}
  */
 export function addHistorySample(totals, sample, sampleCount = 1) {
-  const add = (field, value) => (totals[field] ?? 0) + sampleCount * Number(value);
+  const addToField = (field, value) => (totals[field] ?? 0) + sampleCount * Number(value);
   const temperatures = [totals.maxTempC, sample.tempC].filter(Number.isFinite);
   return {
-    totalSamples: add('totalSamples', 1),
-    onlineSamples: add('onlineSamples', sample.isOnline),
-    occupancySamples: add('occupancySamples', sample.knownSlotCount > 0),
-    rentedSlotSum: add('rentedSlotSum', sample.rentedSlotCount),
-    knownSlotSum: add('knownSlotSum', sample.knownSlotCount),
-    tempSamples: add('tempSamples', sample.tempC !== null),
-    tempSum: add('tempSum', sample.tempC ?? 0),
+    totalSamples: addToField('totalSamples', 1),
+    onlineSamples: addToField('onlineSamples', sample.isOnline),
+    occupancySamples: addToField('occupancySamples', sample.knownSlotCount > 0),
+    rentedSlotSum: addToField('rentedSlotSum', sample.rentedSlotCount),
+    knownSlotSum: addToField('knownSlotSum', sample.knownSlotCount),
+    tempSamples: addToField('tempSamples', sample.tempC !== null),
+    tempSum: addToField('tempSum', sample.tempC ?? 0),
     maxTempC: temperatures.length > 0 ? Math.max(...temperatures) : null,
     reliability: sample.reliability ?? totals.reliability ?? null,
     pricePerHour: sample.pricePerHour ?? totals.pricePerHour ?? null,

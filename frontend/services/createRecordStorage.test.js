@@ -57,9 +57,9 @@ test('a record that becomes shorter leaves none of its earlier rows', async () =
 });
 
 test('concurrent updates of one record all apply', async () => {
-  const increment = () => records.update(['count'], (count) => count + 1);
+  const incrementCount = () => records.update(['count'], (count) => count + 1);
 
-  await Promise.all([increment(), increment(), increment()]);
+  await Promise.all([incrementCount(), incrementCount(), incrementCount()]);
 
   expect(await records.read(['count'])).toEqual([3]);
 });

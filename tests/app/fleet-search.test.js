@@ -27,7 +27,7 @@ beforeEach(async () => {
   services = await launchSignedIn({ isPremium: true, machines });
 });
 
-async function search(query) {
+async function searchFleet(query) {
   await press('Search');
   await typeText('Search machines', query);
 }
@@ -43,7 +43,7 @@ test('the default screen has no filter chips', () => {
 });
 
 test('search ignores case and accents', async () => {
-  await search('ZURICH');
+  await searchFleet('ZURICH');
 
   expect(getMachineNames()).toEqual(['zürich-01']);
 });
@@ -61,39 +61,39 @@ test.each([
 });
 
 test('chip counts follow the search', async () => {
-  await search('4090');
+  await searchFleet('4090');
 
   expect(screen.getByRole('radio', { name: 'All 2' })).toBeOnTheScreen();
 });
 
 test('a result shows the GPU model and id that a query can match', async () => {
-  await search('h100');
+  await searchFleet('h100');
 
   expect(screen.getByText('2× H100 PCIE · #12')).toBeOnTheScreen();
 });
 
 test('a result shows its occupancy squares', async () => {
-  await search('oslo-01');
+  await searchFleet('oslo-01');
 
   expect(screen.getAllByTestId(/^gpu-(rented|free)$/)).toHaveLength(2);
   expect(screen.getByText('1/2 rented')).toBeOnTheScreen();
 });
 
 test('an offline machine’s result says when it was last seen, without its old temperature', async () => {
-  await search('oslo-02');
+  await searchFleet('oslo-02');
 
   expect(screen.getByText('Last seen 15 min ago')).toBeOnTheScreen();
   expect(screen.queryByText(/°C/)).toBeNull();
 });
 
 test('a query typed as the card shows the model finds its machines', async () => {
-  await search('2× RTX 4090');
+  await searchFleet('2× RTX 4090');
 
   expect(getMachineNames()).toEqual(['zürich-01', 'oslo-02']);
 });
 
 test('a search without results offers all machines again', async () => {
-  await search('tokyo');
+  await searchFleet('tokyo');
   expect(screen.getByText('No machines match')).toBeOnTheScreen();
 
   await press('Show all machines');
@@ -102,7 +102,7 @@ test('a search without results offers all machines again', async () => {
 });
 
 test('closing search restores the saved order', async () => {
-  await search('oslo');
+  await searchFleet('oslo');
   await press('Offline 1', 'radio');
 
   await press('Close search');

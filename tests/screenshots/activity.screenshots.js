@@ -6,7 +6,7 @@ import { removeCachedResponses } from '../support/browser/fleet.js';
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 const openActivity = (page) => openAlerts(page, 'Activity');
 
-async function register({ app, page }) {
+async function registerAlerts({ app, page }) {
   await app.signInAsPremium();
   await saveAlerts(page, 'Goes offline');
 }
@@ -23,7 +23,7 @@ test('activity in Demo Mode', async ({ app, page }) => {
 });
 
 test('activity with a flapping run', async ({ app, page, backend }) => {
-  await register({ app, page });
+  await registerAlerts({ app, page });
   for (let cycle = 0; cycle < 6; cycle += 1) {
     backend.marketplace.setOffline(TEST_KEYS.fleet, 21873, 10);
     runServerPolls(backend, TEST_KEYS.fleet, 2);
@@ -44,7 +44,7 @@ test('activity without a registration', async ({ app, page }) => {
 
 test('activity without events', async ({ app, page, backend }) => {
   backend.marketplace.setTemperature(TEST_KEYS.fleet, 21874, 60);
-  await register({ app, page });
+  await registerAlerts({ app, page });
   const releaseEvents = backend.notificationServer.holdCalls('getEvents');
   await openActivity(page);
   await expect(page.getByLabel('Loading activity')).toBeVisible();
@@ -54,7 +54,7 @@ test('activity without events', async ({ app, page, backend }) => {
 });
 
 test('activity whose older page fails', async ({ app, page, backend }) => {
-  await register({ app, page });
+  await registerAlerts({ app, page });
   const occurredAt = new Date().toISOString();
   const event = { kind: 'stopped', machineId: '21873', machineName: 'atlas-01', occurredAt };
   backend.notificationServer.addEvents(Array(101).fill({ ...event, details: {} }));
@@ -72,7 +72,7 @@ test('activity whose older page fails', async ({ app, page, backend }) => {
 });
 
 test('activity while the server fails', async ({ app, page, backend }) => {
-  await register({ app, page });
+  await registerAlerts({ app, page });
   const occurredAt = new Date().toISOString();
   backend.notificationServer.addEvents([
     { kind: 'stopped', machineId: '21873', machineName: 'atlas-01', occurredAt, details: {} },

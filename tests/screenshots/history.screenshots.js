@@ -2,28 +2,28 @@ import { HOUR_MS } from '@rackyield/core';
 import { captureScreen, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
 import { getMachineItem } from '../support/browser/fleet.js';
 
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function openHistory(page, machineName) {
   await getMachineItem(page, machineName).click();
-  await choose(page, 'History');
+  await selectOption(page, 'History');
 }
 
 async function openPricing(page) {
   await page.getByRole('tab', { name: 'Earnings' }).click();
-  await choose(page, 'Pricing');
+  await selectOption(page, 'Pricing');
 }
 
 test('history in Demo Mode', async ({ app, page }) => {
   await app.enterDemoMode();
   await openHistory(page, 'lab-01');
-  await choose(page, '30 d');
+  await selectOption(page, '30 d');
   await page.getByText('Price changed').click();
   await page.getByRole('radio', { name: 'History' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'history-month');
-  await choose(page, '1 y');
+  await selectOption(page, '1 y');
   await captureScreen(page, 'history-year');
-  await choose(page, 'Money');
+  await selectOption(page, 'Money');
   await expect(page.getByText(/rented over/).first()).toBeVisible();
   await captureScreen(page, 'machine-money');
 });
@@ -48,12 +48,12 @@ test('history before it has data', async ({ app, page, backend }) => {
   const rows = backend.marketplace.getMachineRows(TEST_KEYS.fleet);
   backend.notificationServer.addHistory(rows, Date.now() - 9 * HOUR_MS, Date.now() - 5 * HOUR_MS);
   backend.notificationServer.addHistory(rows, Date.now() - 2 * HOUR_MS, Date.now());
-  await choose(page, '24 h');
+  await selectOption(page, '24 h');
   await expect(page.getByText('Blank stretches')).toBeVisible();
   await captureScreen(page, 'history-first-day');
 
   backend.notificationServer.setUnreachable('getHistory');
-  await choose(page, '30 d');
+  await selectOption(page, '30 d');
   await expect(page.getByText('History did not load')).toBeVisible();
   await captureScreen(page, 'history-failed');
 });

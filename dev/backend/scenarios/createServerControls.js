@@ -25,7 +25,7 @@ export function createServerControls({ databaseUrl, clock }) {
 
   /** Makes every time in the alert states and the events earlier by `durationMs`. */
   async function backdateRecords(client, durationMs) {
-    const backdate = (match, time) => JSON.stringify(new Date(Date.parse(time) - durationMs));
+    const backdateTime = (match, time) => JSON.stringify(new Date(Date.parse(time) - durationMs));
     await client.query('BEGIN');
     const { rows } = await client.query(
       'SELECT id, alert_state::text FROM registration FOR UPDATE',
@@ -34,7 +34,7 @@ export function createServerControls({ databaseUrl, clock }) {
       // The new revision makes the server discard a poll that read the previous state.
       await client.query(
         'UPDATE registration SET revision = revision + 1, alert_state = $2 WHERE id = $1',
-        [id, stateJson.replace(JSON_TIMESTAMP, backdate)],
+        [id, stateJson.replace(JSON_TIMESTAMP, backdateTime)],
       );
     }
     await client.query(

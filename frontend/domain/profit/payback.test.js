@@ -3,7 +3,7 @@ import { estimatePayback } from './payback';
 import { buildRange, COSTS, MACHINE } from './testSupport';
 
 // At 50% the 304 days earn 5544.96, and cost 1094.40 in electricity and 600.00 in fixed costs.
-function estimate({
+function buildEstimate({
   purchasePrice = '9000',
   earnings = '5544.96',
   ratio = 0.5,
@@ -19,7 +19,7 @@ function estimate({
 }
 
 test('matches the worked example', () => {
-  expect(estimate()).toEqual({
+  expect(buildEstimate()).toEqual({
     recovered: '3850.56',
     percent: 42,
     outlook: 'expected',
@@ -28,18 +28,21 @@ test('matches the worked example', () => {
 });
 
 test('an idle week does not lower the electricity of the earlier months', () => {
-  expect(estimate({ ratio: 0 }).recovered).toBe('3850.56');
+  expect(buildEstimate({ ratio: 0 }).recovered).toBe('3850.56');
 });
 
 test.each([
   ['3850.57', 99, 'expected'],
   ['3850.56', 100, 'paid_off'],
 ])('a purchase price of %s is %d%% recovered', (purchasePrice, percent, outlook) => {
-  expect(estimate({ purchasePrice })).toMatchObject({ percent, outlook });
+  expect(buildEstimate({ purchasePrice })).toMatchObject({ percent, outlook });
 });
 
 test('costs above the earnings recover 0%', () => {
-  expect(estimate({ earnings: '0', ratio: 0 })).toMatchObject({ recovered: '-818.88', percent: 0 });
+  expect(buildEstimate({ earnings: '0', ratio: 0 })).toMatchObject({
+    recovered: '-818.88',
+    percent: 0,
+  });
 });
 
 test.each([
@@ -47,5 +50,5 @@ test.each([
   ['0.01', 'too_distant'],
   [null, 'unknown'],
 ])('a daily net of %s gives no date', (net, outlook) => {
-  expect(estimate({ net })).toEqual({ recovered: '3850.56', percent: 42, outlook });
+  expect(buildEstimate({ net })).toEqual({ recovered: '3850.56', percent: 42, outlook });
 });

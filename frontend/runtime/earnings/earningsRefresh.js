@@ -34,15 +34,15 @@ export function getRecentEarnings({ queryClient, stores }) {
  * @returns {Promise<void>} Resolves when the requests have an outcome.
  */
 export async function refreshVisibleEarnings({ queryClient, backoffs }) {
-  const refetch = (filters) =>
+  const refetchActiveQueries = (filters) =>
     queryClient.refetchQueries({ type: 'active', ...filters }, { cancelRefetch: false });
   backoffs.earnings.reset();
   backoffs.payouts.reset();
   await Promise.all([
-    refetch({ queryKey: PAYOUTS_QUERY_KEY }),
-    refetch({ queryKey: ['marketHistory'] }),
-    refetch({ queryKey: ['history'] }),
-    refetch({
+    refetchActiveQueries({ queryKey: PAYOUTS_QUERY_KEY }),
+    refetchActiveQueries({ queryKey: ['marketHistory'] }),
+    refetchActiveQueries({ queryKey: ['history'] }),
+    refetchActiveQueries({
       queryKey: EARNINGS_QUERY_KEY,
       predicate: (query) => !query.state.data || !isComplete(query.state.data) || query.isStale(),
     }),

@@ -1,6 +1,6 @@
 import { describe, test } from 'node:test';
 import { randomBytes } from 'node:crypto';
-import { DEFAULT_ALERT_SETTINGS, getUtcDate, SECOND_MS } from '@rackyield/core';
+import { DEFAULT_ALERT_SETTINGS, getUtcDate, SECOND_MS, UPTIME_SLOT_MS } from '@rackyield/core';
 import axios from 'axios';
 import { startDevBackend } from '../../dev/backend/startDevBackend.js';
 import { FAKE_PROOF } from '../../dev/fakes/createFakeBilling.js';
@@ -58,12 +58,17 @@ async function startServer(testContext, hasRealServer) {
   });
   billing.grantPremium();
 
+  let lastSlotStartMs = null;
   // The in-memory server neither polls nor samples by itself.
   function pollMemoryServer() {
     const rows = marketplace.getMachineRows(memoryServer.getStoredRegistration().apiKey);
     memoryServer.reportMachineRows(rows);
     const day = { date: getUtcDate(clock.now()), onlineSamples: 1, totalSamples: 1 };
     for (const { id } of rows) memoryServer.setUptime(id, [day]);
+    const slotStartMs = currentMs - (currentMs % UPTIME_SLOT_MS);
+    if (slotStartMs !== lastSlotStartMs)
+      memoryServer.addHistory(rows, slotStartMs, slotStartMs + 1);
+    lastSlotStartMs = slotStartMs;
   }
 
   return {

@@ -8,8 +8,8 @@ import {
   MONTH,
 } from './describeBothServers.js';
 
-const KEPT_HISTORY = { eventCount: 1, hasUptime: true };
-const NO_HISTORY = { eventCount: 0, hasUptime: false };
+const KEPT_HISTORY = { eventCount: 1, hasUptime: true, sampleCount: 1 };
+const NO_HISTORY = { eventCount: 0, hasUptime: false, sampleCount: null };
 
 async function registerWithHistory({ marketplace, putRegistration, runPoll }) {
   await putRegistration();
@@ -20,7 +20,12 @@ async function registerWithHistory({ marketplace, putRegistration, runPoll }) {
 async function readHistory({ client, token }) {
   const { events } = await client.getEvents(token, { machineId: MACHINE_ID });
   const { machines } = await client.getUptime(token, { month: MONTH, machineId: MACHINE_ID });
-  return { eventCount: events.length, hasUptime: machines.length > 0 };
+  const { series } = await client.getHistory(token, { range: '24h', machineId: MACHINE_ID });
+  return {
+    eventCount: events.length,
+    hasUptime: machines.length > 0,
+    sampleCount: series.totalSamples.at(-1),
+  };
 }
 
 describeBothServers({
@@ -45,7 +50,7 @@ describeBothServers({
     assert.deepEqual(await readHistory(context), KEPT_HISTORY);
   },
 
-  async 'a lapse ends the registration and leaves the uptime readable'(context) {
+  async 'a lapse ends the registration and leaves only the uptime readable'(context) {
     const { client, token, billing } = context;
     await registerWithHistory(context);
     billing.lapse();
@@ -54,6 +59,19 @@ describeBothServers({
 
     assert.equal(await client.getRegistration(token), null);
     assert.equal((await client.getUptime(token, { month: MONTH })).machines.length, 1);
+    await assert.rejects(client.getHistory(token, { range: '24h' }), { code: 'not_registered' });
+  },
+
+  async 'a renewal after a lapse shows the history again'(context) {
+    const { client, token, billing, putRegistration } = context;
+    await registerWithHistory(context);
+    billing.lapse();
+    await client.checkSubscription(token);
+    billing.grantPremium();
+
+    await putRegistration();
+
+    assert.deepEqual(await readHistory(context), KEPT_HISTORY);
   },
 
   async 'a new installation on the same phone takes over the history'(context) {

@@ -1,40 +1,78 @@
 import { expect, test } from '../support/browser/fixtures.js';
 import { getMachineItem } from '../support/browser/fleet.js';
 
+const SWIPE_STEP_COUNT = 20;
+
 const getChart = (page, title) => page.getByLabel(new RegExp(`^${title}, `));
 const getCursorText = (page, title) => getChart(page, title).getAttribute('aria-valuetext');
+const getChartTop = async (page, title) => (await getChart(page, title).boundingBox()).y;
 
 async function openHistory(page, machineName) {
   await getMachineItem(page, machineName).click();
   await page.getByRole('radio', { name: 'History' }).click();
 }
 
-async function dragOnChart(page, deltaX, deltaY) {
-  const { x, y, width, height } = await getChart(page, 'GPUs rented').boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 10 });
-  await page.mouse.up();
+// Playwright's touchscreen only taps, so the swipe goes through Chromium's protocol.
+async function swipeOnChart(page, title, { deltaX, deltaY }) {
+  const { x, y, width, height } = await getChart(page, title).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+    const progress = step / SWIPE_STEP_COUNT;
+    await dispatchTouch(step === 0 ? 'touchStart' : 'touchMove', [
+      { x: x + width / 2 + progress * deltaX, y: y + height / 2 + progress * deltaY },
+    ]);
+  }
+  await dispatchTouch('touchEnd', []);
 }
 
-test('a horizontal drag on one chart moves the cursor of another', async ({ app, page }) => {
-  await app.enterDemoMode();
-  await openHistory(page, 'atlas-01');
-  const textBefore = await getCursorText(page, 'Reliability');
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
 
-  await dragOnChart(page, -80, 0);
+  test.beforeEach(async ({ app, page }) => {
+    await app.enterDemoMode();
+    await openHistory(page, 'lab-01');
+  });
 
-  await expect(getChart(page, 'Reliability')).not.toHaveAttribute('aria-valuetext', textBefore);
-});
+  test('a horizontal swipe moves every cursor and does not scroll', async ({ page }) => {
+    const textBefore = await getCursorText(page, 'Reliability');
+    const topBefore = await getChartTop(page, 'Reliability');
 
-test('a vertical drag is left to the page', async ({ app, page }) => {
-  await app.enterDemoMode();
-  await openHistory(page, 'atlas-01');
-  const textBefore = await getCursorText(page, 'Reliability');
+    await swipeOnChart(page, 'GPUs rented', { deltaX: -100, deltaY: -20 });
 
-  await dragOnChart(page, 20, -80);
+    await expect(getChart(page, 'Reliability')).not.toHaveAttribute('aria-valuetext', textBefore);
+    expect(await getChartTop(page, 'Reliability')).toBe(topBefore);
+  });
 
-  expect(await getCursorText(page, 'Reliability')).toBe(textBefore);
+  test('a vertical swipe on a chart scrolls the page and leaves the cursor', async ({ page }) => {
+    const textBefore = await getCursorText(page, 'Reliability');
+    const topBefore = await getChartTop(page, 'Reliability');
+
+    await swipeOnChart(page, 'Reliability', { deltaX: 20, deltaY: -160 });
+
+    await expect.poll(() => getChartTop(page, 'Reliability')).toBeLessThan(topBefore - 100);
+    expect(await getCursorText(page, 'Reliability')).toBe(textBefore);
+  });
+
+  test('a tap on the last chart shows the cursor’s time on that chart', async ({ page }) => {
+    const chart = getChart(page, 'Asking price');
+
+    await chart.tap();
+
+    await expect(chart.getByText(/^\w{3} \d+, \d\d:00$/)).toBeInViewport();
+  });
+
+  test('a row of the change list scrolls to its chart', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await page
+      .getByRole('button', { name: /^Offline for/ })
+      .first()
+      .tap();
+
+    await expect(getChart(page, 'GPUs rented')).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test.describe('with the real server and PostgreSQL', () => {

@@ -1,30 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
-import AppText from '@/components/ui/AppText';
 import { createChartScales } from '@/domain/charts/chartScales';
 import { layout } from '@/styles/layout';
 import { useTheme } from '@/styles/ThemeContext';
 import { space, textStyles } from '@/styles/tokens';
+import AxisLabel, { MAX_AXIS_FONT_SCALE } from './AxisLabel';
 import ChartCursorLayer from './ChartCursorLayer';
 import { ChartScalesContext } from './ChartScalesContext';
 
-const MAX_FONT_SCALE = 1.2;
 // A fixed width gives stacked charts one time axis.
 const VALUE_AXIS_WIDTH = 46;
 // Leaves room for half a tick label, and for a stroke on the first or last gridline.
 const PLOT_MARGIN = 8;
-
-function AxisLabel(textProps) {
-  return (
-    <AppText
-      variant="footnote"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...textProps}
-    />
-  );
-}
 
 /**
  * The axes, gridlines and cursor of a chart over equal intervals of time. `children` are its
@@ -42,6 +30,7 @@ function AxisLabel(textProps) {
  * @param {number} [props.height]
  * @param {import('@/hooks/charts/useChartCursor').ChartCursor} [props.cursor] Enables selection.
  * @param {(index: number) => string} [props.describePoint] Required with `cursor`.
+ * @param {(index: number) => string} [props.formatCursorLabel] Shown above the cursor.
  * @param {import('react').ReactNode} props.children
  */
 export default function Chart({
@@ -56,11 +45,12 @@ export default function Chart({
   height = 80,
   cursor,
   describePoint,
+  formatCursorLabel,
   children,
 }) {
   const theme = useTheme();
   const [width, setWidth] = useState(0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
   const scales = createChartScales({
     values: axisValues,
     minTickStep,
@@ -97,6 +87,7 @@ export default function Chart({
               pointCount={pointCount}
               summary={summary}
               describePoint={describePoint}
+              formatCursorLabel={formatCursorLabel}
             />
           ) : (
             <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill} />

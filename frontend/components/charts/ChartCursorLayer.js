@@ -3,13 +3,30 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getPointIndex } from '@/domain/charts/chartScales';
 import { useCursorIndex } from '@/hooks/charts/useChartCursor';
 import { useTheme } from '@/styles/ThemeContext';
+import AxisLabel from './AxisLabel';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // The direction of the first points of a drag decides between the cursor and the page's scroll.
 const DRAG_THRESHOLD = [-8, 8];
 
-function CursorLine({ cursor, pointCount, summary, describePoint }) {
+// The spacers keep the label over the line and inside the plot, whatever its width.
+function CursorMark({ widthShare, label }) {
   const backgroundColor = useTheme().secondaryText;
+  return (
+    <>
+      <View style={[styles.line, { left: `${100 * widthShare}%`, backgroundColor }]} />
+      {label && (
+        <View aria-hidden style={styles.labelRow}>
+          <View style={{ flexGrow: widthShare }} />
+          <AxisLabel color="text">{label}</AxisLabel>
+          <View style={{ flexGrow: 1 - widthShare }} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function CursorControl({ cursor, pointCount, summary, describePoint, formatCursorLabel }) {
   const lastIndex = pointCount - 1;
   const selectedIndex = useCursorIndex(cursor);
   const index = Math.min(selectedIndex ?? lastIndex, lastIndex);
@@ -19,7 +36,6 @@ function CursorLine({ cursor, pointCount, summary, describePoint }) {
     if (nextIndex >= 0 && nextIndex <= lastIndex) cursor.setState({ index: nextIndex });
   }
 
-  const left = `${(100 * (index + 0.5)) / pointCount}%`;
   return (
     <View
       accessible
@@ -30,7 +46,9 @@ function CursorLine({ cursor, pointCount, summary, describePoint }) {
       onAccessibilityAction={stepCursor}
       style={StyleSheet.absoluteFill}
     >
-      {selectedIndex !== null && <View style={[styles.line, { left, backgroundColor }]} />}
+      {selectedIndex !== null && (
+        <CursorMark widthShare={(index + 0.5) / pointCount} label={formatCursorLabel?.(index)} />
+      )}
     </View>
   );
 }
@@ -44,9 +62,10 @@ function CursorLine({ cursor, pointCount, summary, describePoint }) {
  * @param {number} props.pointCount
  * @param {string} props.summary
  * @param {(index: number) => string} props.describePoint
+ * @param {(index: number) => string} [props.formatCursorLabel]
  */
-export default function ChartCursorLayer({ width, ...lineProps }) {
-  const { cursor, pointCount } = lineProps;
+export default function ChartCursorLayer({ width, ...controlProps }) {
+  const { cursor, pointCount } = controlProps;
   const selectPoint = ({ x }) =>
     cursor.setState({ index: getPointIndex(x, { width, pointCount }) });
   function togglePoint(event) {
@@ -64,7 +83,7 @@ export default function ChartCursorLayer({ width, ...lineProps }) {
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <CursorLine {...lineProps} />
+        <CursorControl {...controlProps} />
       </View>
     </GestureDetector>
   );
@@ -72,4 +91,5 @@ export default function ChartCursorLayer({ width, ...lineProps }) {
 
 const styles = StyleSheet.create({
   line: { position: 'absolute', top: 4, bottom: 4, width: 1 },
+  labelRow: { position: 'absolute', top: -11, left: 0, right: 0, flexDirection: 'row' },
 });

@@ -1,3 +1,4 @@
+/** @import { HistoryChange } from '@/domain/history/historyChanges' */
 import { useState } from 'react';
 import AppText from '@/components/ui/AppText';
 import ListRow from '@/components/ui/ListRow';
@@ -12,10 +13,10 @@ const APPEARANCES = {
 };
 
 /**
- * The outages and price changes of a history, newest first. A row moves the cursor to its start.
- * @param {{ plot: import('./HistoryChartCard').HistoryPlot, changes: import('@/domain/history/historyChanges').HistoryChange[] }} props
+ * The outages and price changes of a history, newest first.
+ * @param {{ axis: import('@rackyield/core').HistoryAxis, changes: HistoryChange[], onSelect: (change: HistoryChange) => void }} props
  */
-export default function HistoryChangeList({ plot: { history, cursor }, changes }) {
+export default function HistoryChangeList({ axis, changes, onSelect }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const newestFirst = [...changes].sort((first, second) => second.startIndex - first.startIndex);
   return (
@@ -28,16 +29,16 @@ export default function HistoryChangeList({ plot: { history, cursor }, changes }
           caption="In the time that was checked"
         />
       )}
-      {newestFirst.slice(0, visibleCount).map(({ kind, startIndex, title, detail }) => (
+      {newestFirst.slice(0, visibleCount).map((change) => (
         <ListRow
-          key={`${kind} ${startIndex}`}
-          {...APPEARANCES[kind]}
-          title={title}
-          caption={detail}
-          onPress={() => cursor.setState({ index: startIndex })}
+          key={`${change.kind} ${change.startIndex}`}
+          {...APPEARANCES[change.kind]}
+          title={change.title}
+          caption={change.detail}
+          onPress={() => onSelect(change)}
         >
           <AppText variant="footnote" style={{ textAlign: 'right' }}>
-            {formatInterval(history, startIndex).replace(', ', '\n')}
+            {formatInterval(axis, change.startIndex).replace(', ', '\n')}
           </AppText>
         </ListRow>
       ))}

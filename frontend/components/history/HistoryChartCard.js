@@ -8,7 +8,6 @@ import { MISSING_VALUE } from '@/domain/app/formatNumber';
 import { findLastSampledIndex, formatInterval } from '@/domain/history/historySeries';
 import { useCursorIndex } from '@/hooks/charts/useChartCursor';
 import { layout } from '@/styles/layout';
-import { space } from '@/styles/tokens';
 
 /**
  * What the charts of one response share.
@@ -31,11 +30,12 @@ function Readout({ plot: { history, cursor }, getReading }) {
 
 /**
  * One chart of a machine's history, with the value at the cursor. `children` are its series.
- * @param {{ plot: HistoryPlot, title: string, values: (number | null)[], summary: string, formatReading: (index: number) => { value: string, unit?: string }, children: import('react').ReactNode }} props
+ * @param {{ ref?: import('react').Ref<View>, plot: HistoryPlot, title: string, values: (number | null)[], summary: string, formatReading: (index: number) => { value: string, unit?: string }, children: import('react').ReactNode }} props
  *   `formatReading` is called only for an index at which `values` has one. Further props go to
  *   `Chart`.
  */
 export default function HistoryChartCard({
+  ref,
   plot,
   title,
   values,
@@ -53,7 +53,7 @@ export default function HistoryChartCard({
   }
 
   return (
-    <Card style={{ gap: space.sm }}>
+    <Card ref={ref}>
       <View accessible style={layout.spread}>
         <AppText variant="overline">{title}</AppText>
         <Readout plot={plot} getReading={getReading} />
@@ -65,6 +65,7 @@ export default function HistoryChartCard({
         summary={`${title}, ${summary}`}
         cursor={cursor}
         describePoint={describePoint}
+        formatCursorLabel={(index) => formatInterval(history, index)}
       >
         <MarkedIntervals runs={outages} color="danger" />
         {children}

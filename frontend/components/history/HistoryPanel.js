@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '@rackyield/core';
+import { use, useRef } from 'react';
 import { View } from 'react-native';
 import Age from '@/components/ui/Age';
 import AppText from '@/components/ui/AppText';
 import Columns from '@/components/ui/Columns';
+import { ScrollToViewContext } from '@/components/ui/ScrollToViewContext';
 import { listOutages, listPriceChanges } from '@/domain/history/historyChanges';
 import {
   findLastSampledIndex,
@@ -37,6 +39,15 @@ export default function HistoryPanel({ history, fetchedAt, market }) {
   const priceChanges = listPriceChanges(history);
   const plot = { history, cursor, outages, axisLabels };
   const hasGaps = history.series.totalSamples.slice(0, -1).includes(null);
+  const scrollToView = use(ScrollToViewContext);
+  const rentalsChartRef = useRef(null);
+  const priceChartRef = useRef(null);
+
+  function showChange({ kind, startIndex }) {
+    cursor.setState({ index: startIndex });
+    scrollToView((kind === 'price' ? priceChartRef : rentalsChartRef).current);
+  }
+
   return (
     <>
       <View style={[layout.spread, { paddingHorizontal: space.xs }]}>
@@ -47,20 +58,24 @@ export default function HistoryPanel({ history, fetchedAt, market }) {
       </View>
       <Columns>
         <>
-          <RentedGpusChart plot={plot} />
+          <RentedGpusChart ref={rentalsChartRef} plot={plot} />
           <ReliabilityChart plot={plot} />
         </>
         <>
           <TemperatureChart plot={plot} />
           <AskingPriceChart
+            ref={priceChartRef}
             plot={plot}
             market={market}
-
             priceChanges={priceChanges}
           />
         </>
       </Columns>
-      <HistoryChangeList plot={plot} changes={[...outages, ...priceChanges]} />
+      <HistoryChangeList
+        axis={history}
+        onSelect={showChange}
+        changes={[...outages, ...priceChanges]}
+      />
       <AppText variant="footnote" isCentered>
         {hasGaps && 'Blank stretches were not checked. '}
         Dashed lines are your temperature limit and the market’s median asking price.

@@ -1,4 +1,8 @@
-/** @import { HistoryPlot } from './HistoryChartCard' */
+/**
+ * @import { Ref } from 'react'
+ * @import { View } from 'react-native'
+ * @import { HistoryPlot } from './HistoryChartCard'
+ */
 import LineSeries from '@/components/charts/LineSeries';
 import MarkedIntervals from '@/components/charts/MarkedIntervals';
 import {
@@ -16,13 +20,14 @@ const formatMeanCount = (count) => String(Number(count.toFixed(1)));
 
 /**
  * The mean number of GPUs rented.
- * @param {{ plot: HistoryPlot }} props
+ * @param {{ ref: Ref<View>, plot: HistoryPlot }} props
  */
-export function RentedGpusChart({ plot }) {
+export function RentedGpusChart({ ref, plot }) {
   const { rentedGpuCount, gpuCount } = plot.history.series;
   const maxCount = Math.ceil(Math.max(1, ...gpuCount));
   return (
     <HistoryChartCard
+      ref={ref}
       plot={plot}
       title="GPUs rented"
       values={rentedGpuCount}
@@ -88,13 +93,14 @@ export function TemperatureChart({ plot }) {
 
 /**
  * The asking price and its changes, against the market's median where that is known.
- * @param {{ plot: HistoryPlot, market?: import('@rackyield/core').GpuMarketHistory, priceChanges: import('@/domain/history/historyChanges').HistoryChange[] }} props
+ * @param {{ ref: Ref<View>, plot: HistoryPlot, market?: import('@rackyield/core').GpuMarketHistory, priceChanges: import('@/domain/history/historyChanges').HistoryChange[] }} props
  */
-export function AskingPriceChart({ plot, market, priceChanges }) {
+export function AskingPriceChart({ ref, plot, market, priceChanges }) {
   const { pricePerHour } = plot.history.series;
   const medians = getMedianSeries(market, plot.history);
   return (
     <HistoryChartCard
+      ref={ref}
       plot={plot}
       title="Asking price"
       values={pricePerHour}

@@ -1,8 +1,10 @@
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
 import { space } from '@/styles/tokens';
 import PullToRefresh from './PullToRefresh';
 import ScreenFrame from './ScreenFrame';
+import { ScrollToViewContext } from './ScrollToViewContext';
 
 /**
  * A scrolling screen whose children are stacked with the standard gap.
@@ -13,14 +15,24 @@ import ScreenFrame from './ScreenFrame';
  */
 export default function Screen({ children, refresh, isNarrow = false }) {
   const { contentPadding } = useScreenLayout();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const scrollToView = useCallback(
+    (view) =>
+      view.measureLayout(contentRef.current, (x, y) => scrollViewRef.current.scrollTo({ y })),
+    [],
+  );
   return (
     <ScreenFrame>
       <ScrollView
+        ref={scrollViewRef}
         contentContainerStyle={[styles.scrollContent, contentPadding]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refresh && <PullToRefresh refresh={refresh} />}
       >
-        <View style={[styles.content, isNarrow && styles.narrow]}>{children}</View>
+        <View ref={contentRef} style={[styles.content, isNarrow && styles.narrow]}>
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
       </ScrollView>
     </ScreenFrame>
   );

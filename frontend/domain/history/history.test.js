@@ -52,6 +52,29 @@ describe('listOutages', () => {
     expect(listOutages(buildHistory([OFFLINE, GAP, OFFLINE]))).toHaveLength(2);
   });
 
+  test.each([
+    ['the start of the axis', [OFFLINE, OFFLINE, ONLINE]],
+    ['the end of the axis', [ONLINE, OFFLINE, OFFLINE]],
+    ['a gap', [ONLINE, OFFLINE, OFFLINE, GAP, ONLINE]],
+  ])('the duration is a lower bound when the outage reaches %s', (boundary, points) => {
+    expect(listOutages(buildHistory(points))[0].title).toBe('Offline for at least 2 h');
+  });
+
+  test.each([
+    [HOUR_MS, 3, 'In total, over 3 hours'],
+    [DAY_MS, 2, 'In total, over 2 days'],
+  ])('downtime in consecutive intervals of %i ms is a total', (stepMs, count, expectedDetail) => {
+    const points = [ONLINE, ...repeatPoint(count, { onlineSamples: 11 }), ONLINE];
+
+    expect(listOutages(buildHistory(points, stepMs))[0].detail).toBe(expectedDetail);
+  });
+
+  test('a rental that ended earlier in the hour is not stated as lost', () => {
+    const points = [ONLINE, { ...ONLINE, onlineSamples: 10, rentedGpuCount: 0.4 }, OFFLINE, ONLINE];
+
+    expect(listOutages(buildHistory(points))[0].detail).toBeNull();
+  });
+
   test('a daily mean is not stated as the rentals before an outage', () => {
     expect(listOutages(buildHistory([ONLINE, OFFLINE], DAY_MS))[0].detail).toBeNull();
   });

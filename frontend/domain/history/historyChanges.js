@@ -12,13 +12,34 @@ import { formatCount, formatPrice } from '@/domain/app/formatNumber';
  * @property {string | null} detail
  */
 
-function describeRentalsAround({ series, stepMs }, { startIndex, endIndex }) {
-  const [before, after] = [startIndex - 1, endIndex].map((index) => series.rentedGpuCount[index]);
-  // A daily or fractional mean does not say how many GPUs were rented at that moment.
-  if (stepMs > HOUR_MS || !Number.isInteger(before)) return null;
+// An outage can continue beyond an end that is offline throughout and has no sampled neighbour.
+function describeDowntime({ series }, { startIndex, endIndex }, offlineCount) {
+  const isUnbounded = (index, neighbourIndex) =>
+    series.onlineSamples[index] === 0 && !series.totalSamples[neighbourIndex];
+  const isLowerBound =
+    isUnbounded(startIndex, startIndex - 1) || isUnbounded(endIndex - 1, endIndex);
+  const duration = formatDuration(offlineCount * UPTIME_SLOT_MS);
+  return `Offline for ${isLowerBound ? 'at least' : 'about'} ${duration}`;
+}
+
+function describeRentalsAround({ rentedGpuCount }, { startIndex, endIndex }) {
+  const [before, after] = [rentedGpuCount[startIndex - 1], rentedGpuCount[endIndex]];
+  // A mean that is fractional, or differs in the outage's first hour, is not that moment's count.
+  if (!Number.isInteger(before) || (rentedGpuCount[startIndex] ?? before) !== before) return null;
   if (before === 0) return 'No GPUs were rented';
   const rentals = `${formatCount(before, 'GPU')} ${before === 1 ? 'was' : 'were'} rented`;
   return Number.isInteger(after) ? `${rentals}, ${after} afterwards` : rentals;
+}
+
+// A run of days, or of hours with online samples inside, can consist of several outages.
+function describeOutageRun({ series, stepMs }, run) {
+  const intervalCount = run.endIndex - run.startIndex;
+  const describeTotal = (unit) => `In total, over ${formatCount(intervalCount, unit)}`;
+  if (stepMs > HOUR_MS) return intervalCount > 1 ? describeTotal('day') : null;
+  const isInterrupted = series.onlineSamples
+    .slice(run.startIndex + 1, run.endIndex - 1)
+    .some((sampleCount) => sampleCount > 0);
+  return isInterrupted ? describeTotal('hour') : describeRentalsAround(series, run);
 }
 
 /**
@@ -39,8 +60,8 @@ export function listOutages(history) {
   return runs.map(({ offlineCount, ...run }) => ({
     ...run,
     kind: 'outage',
-    title: `Offline for about ${formatDuration(offlineCount * UPTIME_SLOT_MS)}`,
-    detail: describeRentalsAround(history, run),
+    title: describeDowntime(history, run, offlineCount),
+    detail: describeOutageRun(history, run),
   }));
 }
 

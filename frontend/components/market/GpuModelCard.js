@@ -1,4 +1,3 @@
-import { getHistoryAxis } from '@rackyield/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Chart from '@/components/charts/Chart';
@@ -12,7 +11,7 @@ import Touchable from '@/components/ui/Touchable';
 import { formatCount, formatMoney, formatWholePercent } from '@/domain/app/formatNumber';
 import { formatDate } from '@/domain/app/formatTime';
 import { summarizeSeries } from '@/domain/history/historySeries';
-import { getMedianSeries } from '@/domain/market/marketHistory';
+import { getMedianTrend } from '@/domain/market/marketHistory';
 import { compareOccupancy, formatAskingRange } from '@/domain/market/pricing';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
@@ -21,9 +20,7 @@ const TREND_HEIGHT = 52;
 // The host's occupancy is coloured from this far below the market's.
 const NOTABLE_SHORTFALL = 0.15;
 
-function MedianTrend({ market, fetchedAt }) {
-  const axis = getHistoryAxis({ range: '30d', isFleet: true, currentTime: new Date(fetchedAt) });
-  const medians = getMedianSeries(market, axis);
+function MedianTrend({ trend: { axis, medians }, fetchedAt }) {
   return (
     <Chart
       pointCount={axis.pointCount}
@@ -53,7 +50,7 @@ export default function GpuModelCard({ model, market, fetchedAt, isLoading, flee
   const navigation = useNavigation();
   const { ownShare, marketShare, dayCount } = compareOccupancy(model, { fleetHistory, market });
   const isBelowMarket = ownShare !== null && marketShare - ownShare >= NOTABLE_SHORTFALL;
-  const latestMedian = market?.medianPrices.at(-1)?.[1];
+  const trend = getMedianTrend(market, fetchedAt);
   const period = dayCount === null ? 'now' : `over ${formatCount(dayCount, 'day')}`;
   return (
     <Touchable
@@ -70,7 +67,11 @@ export default function GpuModelCard({ model, market, fetchedAt, isLoading, flee
         </View>
         <View style={styles.stats}>
           <Stat label="You ask" value={formatAskingRange(model.machines)} style={styles.stat} />
-          <Stat label="Market median" value={formatMoney(latestMedian)} style={styles.stat} />
+          <Stat
+            label="Market median"
+            value={formatMoney(trend?.medians.at(-1))}
+            style={styles.stat}
+          />
           <Stat
             label={`You rented ${period}`}
             value={formatWholePercent(ownShare)}
@@ -80,8 +81,8 @@ export default function GpuModelCard({ model, market, fetchedAt, isLoading, flee
           <Stat label="Market rented" value={formatWholePercent(marketShare)} style={styles.stat} />
         </View>
         {isLoading && <SkeletonBar height={TREND_HEIGHT + space.xxl} />}
-        {latestMedian !== undefined && <MedianTrend market={market} fetchedAt={fetchedAt} />}
-        {fetchedAt && latestMedian === undefined && (
+        {trend && <MedianTrend trend={trend} fetchedAt={fetchedAt} />}
+        {fetchedAt && !trend && (
           <AppText variant="caption">Vast.ai publishes no prices for this model.</AppText>
         )}
       </Card>

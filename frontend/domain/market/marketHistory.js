@@ -1,5 +1,5 @@
 /** @import { GpuMarketHistory, HistoryAxis } from '@rackyield/core' */
-import { DAY_MS, getIntervalStart, HOUR_MS } from '@rackyield/core';
+import { DAY_MS, getHistoryAxis, getIntervalStart, HOUR_MS } from '@rackyield/core';
 import { bisector, median, pairs, range } from 'd3-array';
 
 /** The spacing that is requested for each range. The marketplace thins a long range further. */
@@ -27,4 +27,17 @@ export function getMedianSeries(market, axis) {
     const [timeMs, price] = prices[findInsertionIndex(prices, startMs + axis.stepMs) - 1] ?? [];
     return startMs - timeMs < Math.max(2 * stepMs, 1) ? price : null;
   });
+}
+
+/**
+ * Returns the median on each of the 30 days up to `fetchedAt`, or null without any price. The last
+ * one is null when the marketplace has stopped publishing a price.
+ * @param {GpuMarketHistory | undefined} market
+ * @param {string | undefined} fetchedAt
+ * @returns {{ axis: HistoryAxis, medians: (number | null)[] } | null}
+ */
+export function getMedianTrend(market, fetchedAt) {
+  if (!market?.medianPrices.length) return null;
+  const axis = getHistoryAxis({ range: '30d', isFleet: true, currentTime: new Date(fetchedAt) });
+  return { axis, medians: getMedianSeries(market, axis) };
 }

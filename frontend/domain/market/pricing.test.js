@@ -1,5 +1,5 @@
 import { DAY_MS, parseMachineList } from '@rackyield/core';
-import { getMedianSeries } from './marketHistory';
+import { getMedianSeries, getMedianTrend } from './marketHistory';
 import { compareOccupancy, formatAskingRange, listGpuModels } from './pricing';
 
 const AXIS = { startsAt: new Date(0).toISOString(), stepMs: DAY_MS, pointCount: 3 };
@@ -61,4 +61,15 @@ test('the median is a gap before the first price and long after the last', () =>
   const series = getMedianSeries({ medianPrices }, { ...AXIS, pointCount: 5 });
 
   expect(series).toEqual([null, 0.4, 0.5, 0.5, null]);
+});
+
+test('a price from a week before the request is not the latest median', () => {
+  const medianPrices = [
+    [21 * DAY_MS, 0.4],
+    [22 * DAY_MS, 0.5],
+  ];
+
+  const { medians } = getMedianTrend({ medianPrices }, new Date(29 * DAY_MS).toISOString());
+
+  expect([medians[22], medians.at(-1)]).toEqual([0.5, null]);
 });

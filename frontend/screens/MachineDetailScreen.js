@@ -13,7 +13,8 @@ import Chip from '@/components/ui/Chip';
 import Screen from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { useFleetRefresh, useMachine } from '@/hooks/fleet/useFleet';
+import { useMachine } from '@/hooks/fleet/useFleet';
+import { useMachineRefresh } from '@/hooks/machine/useMachineRefresh';
 
 const SECTIONS = [
   { value: 'overview', label: 'Overview', Section: OverviewSection },
@@ -40,7 +41,7 @@ function MachineSections({ machine, initialSection = 'overview' }) {
 /** Everything about one machine. */
 export default function MachineDetailScreen({ route }) {
   const machine = useMachine(route.params.machineId);
-  const refresh = useFleetRefresh();
+  const refresh = useMachineRefresh(route.params.machineId);
   const isLive = machine?.isLocked === false;
   return (
     <Screen refresh={refresh}>

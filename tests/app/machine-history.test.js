@@ -10,6 +10,7 @@ import {
   openMachine,
   openTab,
   press,
+  pullToRefresh,
   readStorage,
 } from '../support/app/driver';
 
@@ -127,6 +128,16 @@ describe('History', () => {
     notificationServer.clearFailures();
 
     await press('Retry');
+
+    expect(screen.getByText('3 of 4')).toBeOnTheScreen();
+  });
+
+  test('pull to refresh requests the history again', async () => {
+    const { notificationServer } = await launchWithHistory([]);
+    await openMachine('rig-a', 'History');
+    notificationServer.addHistory([buildRow()], Date.now() - HOUR_MS, Date.now());
+
+    await pullToRefresh();
 
     expect(screen.getByText('3 of 4')).toBeOnTheScreen();
   });

@@ -84,6 +84,25 @@ test.each(['rateLimited', 'htmlPage', 'deletedKey'])(
   },
 );
 
+test('Retry requests the contracts again during a backoff', async () => {
+  const { fakeMarketplace } = await launchOnMachine({}, 'badGateway');
+  fakeMarketplace.clearFailure('contracts');
+
+  await press('Retry');
+  await advanceTime(3 * SECOND_MS);
+
+  expect(screen.getByText('1 GPU reserved at $0.34')).toBeOnTheScreen();
+});
+
+test('pull to refresh requests the contracts again', async () => {
+  const { fakeMarketplace } = await launchOnMachine({}, 'badGateway');
+  fakeMarketplace.clearFailure('contracts');
+
+  await pullToRefresh();
+
+  expect(screen.getByText('1 GPU reserved at $0.34')).toBeOnTheScreen();
+});
+
 test('an ended rental’s contract goes with the refresh that shows its GPU free', async () => {
   const { fakeMarketplace } = await launchOnMachine();
   fakeMarketplace.setFailure('contracts', 'badGateway');

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { refetchActiveQueries } from '@/runtime/app/refetchActiveQueries';
 import { requestMarketplace } from '@/runtime/app/requestMarketplace';
 import { useSession } from './useRuntime';
 
@@ -32,7 +33,7 @@ export function useMarketplaceQuery({
   const isFocused = useIsFocused();
   const { marketplace, clock } = session.services;
   const [endpointName] = options.queryKey;
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching } = useQuery({
     ...options,
     queryFn: ({ signal }) =>
       requestMarketplace(session, { endpointName, signal }, async (keyedRequest) => ({
@@ -44,5 +45,6 @@ export function useMarketplaceQuery({
     refetchInterval: () => session.backoffs[endpointName].getRetryDelayMs() ?? refreshIntervalMs,
     refetchOnReconnect: true,
   });
-  return { ...data, error, retry: { onPress: () => refetch(), isBusy: isFetching } };
+  const onPress = () => refetchActiveQueries(session, { queryKey: options.queryKey });
+  return { ...data, error, retry: { onPress, isBusy: isFetching } };
 }

@@ -92,6 +92,16 @@ describe('another account’s key', () => {
     expect(screen.queryByText(SITE.name)).toBeNull();
   });
 
+  test('removes the earlier machines from the widgets', async () => {
+    const { widgets } = await launchWithOwnData();
+
+    await replaceKey(OTHER_ACCOUNT_KEY);
+
+    const snapshotJson = JSON.stringify(widgets.getLastSnapshot());
+    expect(snapshotJson).toContain('other-rig');
+    expect(snapshotJson).not.toMatch(/rig-a|Garage|Oslo/);
+  });
+
   test('gets neither the business details nor the electricity price', async () => {
     const services = await launchWithOwnData();
 

@@ -191,11 +191,13 @@ test('mutes and toggles never change which events are recorded', () => {
   });
 });
 
+const hasChangedMachines = ({ previousState, nextState }) =>
+  JSON.stringify(nextState.machines) !== JSON.stringify(previousState?.machines);
+
 test('every event and every alert changes the serialized state', () => {
   checkProperty((periods) =>
     runPolls(periods).every(
-      ({ alerts, events, nextState, previousJson }) =>
-        alerts.length + events.length === 0 || JSON.stringify(nextState) !== previousJson,
+      (poll) => poll.alerts.length + poll.events.length === 0 || hasChangedMachines(poll),
     ),
   );
 });
@@ -207,9 +209,7 @@ test('a settled fleet keeps its serialized state', () => {
     const quietPolls = polls
       .slice(-3)
       .filter(({ events, alerts }) => events.length + alerts.length === 0);
-    return quietPolls.every(
-      ({ nextState, previousJson }) => JSON.stringify(nextState) === previousJson,
-    );
+    return !quietPolls.some(hasChangedMachines);
   });
 });
 

@@ -65,6 +65,7 @@ import { upgradeMachineState } from './upgradeMachineState.js';
  * @typedef {object} AlertState
  * @property {Record<string, MachineState>} machines By machine id.
  * @property {string} [checkedSince] The first report after the last gap between reports.
+ * @property {string} [lastReportAt] The only property that every report changes.
  */
 
 /**

@@ -18,6 +18,7 @@ import {
 import { areSlotsKnown, countRentedSlots } from './slots.js';
 
 export const INCIDENT_KIND = 'offline';
+const CONCLUSIVE_CONTACT_AGE_MS = 10 * MINUTE_MS;
 const OFFLINE_REPORT_EXPIRY_MS = 2 * MINUTE_MS;
 const MISSING_CONFIRMATION_MS = 10 * MINUTE_MS;
 const CONFIRMATION_CONTACT_AGE_MS = 30 * SECOND_MS;
@@ -26,11 +27,12 @@ const MAX_CONFIRMATION_CONTACT_AGE_MS = 40 * SECOND_MS;
 const MIN_CONFIRMATION_DELAY_MS = 3 * SECOND_MS;
 
 /**
- * Handles an offline report. The second one confirms the outage.
+ * Handles an offline report. The second one confirms the outage, or the first if the last contact is
+ * over 10 minutes old and no gap between reports explains that.
  * @type {Rule}
  */
 export function applyOfflineRule(machine, context) {
-  const { state, currentTime, isOutageHeld } = context;
+  const { state, currentTime, isOutageHeld, isAfterGap } = context;
   if (state.outage?.kind === 'offline') return;
   const reportedAt = currentTime.toISOString();
   const since = machine.lastSeenAt ?? reportedAt;
@@ -42,11 +44,13 @@ export function applyOfflineRule(machine, context) {
       ? { isEndExpected: true }
       : { isStartPending: true };
     updateIncident(context, INCIDENT_KIND, incident);
-  } else if (!state.offlineReport) {
-    state.offlineReport = { since, reportedAt };
-  } else if (!isOutageHeld) {
-    confirmOutage(context);
+    return;
   }
+  const isConclusive =
+    Boolean(state.offlineReport) ||
+    (!isAfterGap && getElapsedMs(since, currentTime) > CONCLUSIVE_CONTACT_AGE_MS);
+  state.offlineReport ??= { since, reportedAt };
+  if (isConclusive && !isOutageHeld) confirmOutage(context);
 }
 
 /**

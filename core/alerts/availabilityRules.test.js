@@ -59,6 +59,26 @@ const CASES = [
     [],
   ],
   [
+    'two offline reports after a gap of 11 minutes send offline',
+    [ONLINE, offlineAt(11 * MINUTE_MS, { lastSeenAt: getTimestamp(0) }), OFFLINE],
+    ['offline'],
+  ],
+  [
+    'without a gap, one report of a last contact over 10 minutes ago sends offline',
+    [ONLINE, offlineAt(MINUTE_MS, { lastSeenAt: getTimestamp(-9 * MINUTE_MS - 1) })],
+    ['offline'],
+  ],
+  [
+    'one report of a last contact exactly 10 minutes ago sends nothing',
+    [ONLINE, offlineAt(MINUTE_MS, { lastSeenAt: getTimestamp(-9 * MINUTE_MS) })],
+    [],
+  ],
+  [
+    'a held report of a last contact over 10 minutes ago sends nothing',
+    [ONLINE, { ...OFFLINE, lastSeenAt: getTimestamp(-HOUR_MS), isOutageHeld: true }],
+    [],
+  ],
+  [
     'a row without a last contact does not cancel an offline report',
     [ONLINE, OFFLINE, { lastSeenAt: null }, OFFLINE],
     ['offline'],

@@ -1,6 +1,10 @@
 /** @import { AlertState } from './alertState.js' */
+import { MINUTE_MS } from '../time.js';
 import { listMachineStates } from './alertState.js';
 import { discardProblemTimers } from './healthRules.js';
+
+/** The shortest gap between reports. It exceeds the server's longest poll interval and backoff. */
+export const OBSERVATION_GAP_MS = 10 * MINUTE_MS;
 
 /**
  * Returns `state` without the periods that are still being timed: unconfirmed outages, unrecorded

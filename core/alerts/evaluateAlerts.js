@@ -11,6 +11,7 @@ import {
   applyOnlineRule,
   getConfirmationTime,
 } from './availabilityRules.js';
+import { OBSERVATION_GAP_MS } from './discardUnconfirmedPeriods.js';
 import { applyHealthRules } from './healthRules.js';
 import { expireIncidents } from './incidents.js';
 import { pushOutages } from './outagePushes.js';
@@ -26,7 +27,8 @@ export const ABSENT_MACHINE_RETENTION_MS = 30 * DAY_MS;
  * @property {MachineEvent[]} events What happened, whether or not it is pushed.
  * @property {MachineEvent[]} alerts What to push now. A reminder, or an alert that had to wait, was
  *   in the `events` of an earlier call.
- * @property {AlertState} nextState It differs from `previousState` after any event or alert.
+ * @property {AlertState} nextState Its `machines` differ from those of `previousState` after any
+ *   event or alert.
  * @property {Date | null} confirmationTime When to poll again to confirm a first offline report.
  */
 
@@ -47,10 +49,22 @@ export function evaluateAlerts(input) {
   const nextStates = {};
   const events = [];
   const alerts = [];
+  const isAfterGap =
+    !previousState?.lastReportAt ||
+    getElapsedMs(previousState.lastReportAt, currentTime) >= OBSERVATION_GAP_MS;
 
   function createContext(machineId) {
     const state = upgradeMachineState(previousStates[machineId]);
-    const context = { machineId, state, alertSettings, currentTime, isOutageHeld, events, alerts };
+    const context = {
+      machineId,
+      state,
+      alertSettings,
+      currentTime,
+      isOutageHeld,
+      isAfterGap,
+      events,
+      alerts,
+    };
     if (state.incidents) expireIncidents(context);
     nextStates[machineId] = state;
     return context;
@@ -74,11 +88,12 @@ export function evaluateAlerts(input) {
       ({ machineId, state }) => state.offlineReport && !previousStates[machineId].offlineReport,
     )
     .map(({ state }) => state.offlineReport);
-  const checkedSince = previousState?.checkedSince ?? currentTime.toISOString();
+  const lastReportAt = currentTime.toISOString();
+  const checkedSince = previousState?.checkedSince ?? lastReportAt;
   return {
     alerts,
     events,
-    nextState: { machines: nextStates, checkedSince },
+    nextState: { machines: nextStates, checkedSince, lastReportAt },
     confirmationTime: isOutageHeld ? null : getConfirmationTime(firstOfflineReports, currentTime),
   };
 }

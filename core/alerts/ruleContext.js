@@ -16,6 +16,7 @@ import { isPushAllowed } from './alertSettings.js';
  * @property {AlertSettings} alertSettings
  * @property {Date} currentTime
  * @property {boolean} isOutageHeld
+ * @property {boolean} isAfterGap Whether the previous report is 10 minutes old, or its time unknown.
  * @property {MachineEvent[]} events Shared by the machines of one report.
  * @property {MachineEvent[]} alerts Shared by the machines of one report.
  */

@@ -209,8 +209,8 @@ describe('reliability_drop', () => {
 
   test('a change under a tenth of a percent leaves the state unchanged', () => {
     assert.deepEqual(
-      evaluateReports(buildReports([0.9968, 1])).state,
-      evaluateReports(buildReports()).state,
+      evaluateReports(buildReports([0.9968, 1])).state.machines,
+      evaluateReports(buildReports()).state.machines,
     );
   });
 

@@ -12,7 +12,7 @@ import {
   evaluateAlerts,
   listAbsentOutageIds,
   listUnconfirmedKinds,
-  MINUTE_MS,
+  OBSERVATION_GAP_MS,
   SECOND_MS,
   UPTIME_SLOT_MS,
 } from '@rackyield/core';
@@ -23,8 +23,6 @@ import { createObservation, isOutageHeld } from './marketplaceFaults.js';
 
 // Longer than any run of collisions with another client of the account.
 const MIN_INTERRUPTION_MS = 90 * SECOND_MS;
-// Longer than the longest poll interval and the longest backoff.
-const OBSERVATION_GAP_MS = 10 * MINUTE_MS;
 
 /**
  * New values for a `marketplace_key` row. Among the optional ones, an absent value is unchanged.
@@ -106,7 +104,9 @@ export function evaluateRegistration(input) {
   return {
     nextState,
     confirmationTime,
-    alertStateJson: JSON.stringify(nextState),
+    // Without `lastReportAt`, most polls leave nothing to write, and every outage waits for its
+    // confirming poll, by when a fault of the marketplace can have been detected.
+    alertStateJson: JSON.stringify({ ...nextState, lastReportAt: undefined }),
     events: events.map((event) => ({ registrationId, ...event })),
     pushes: message ? [createPush({ registrationId, message, alerts, currentTime })] : [],
   };

@@ -39,6 +39,7 @@ import { deverified, reliabilityDrop, reported } from './kinds/reputationKinds.j
  * @property {string} [timerField] The property of the history that times the wait before the
  *   problem starts. An outage or a gap between reports restarts the wait.
  * @property {true} [isEndedByOutage]
+ * @property {true} [isOccurrence] It happens at one time, so the end of a mute does not repeat it.
  * @property {(previous: Problem, current: Problem) => boolean} [hasEscalated] Whether a problem in
  *   progress is pushed again.
  */

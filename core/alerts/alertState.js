@@ -19,7 +19,8 @@ import { upgradeMachineState } from './upgradeMachineState.js';
  * What this phone has been told about one condition of one machine. It exists only while a push is
  * pending or a start still counts towards flapping.
  * @typedef {object} Incident
- * @property {true} [isStartPending] The condition is open and has not been pushed.
+ * @property {true} [isStartPending] The condition is open, and has not been pushed since it started
+ *   or was muted.
  * @property {true} [isEndExpected] The last push said "offline" or "unstable", so the end is pushed.
  * @property {string[]} [startTimes] The starts of the last hour.
  * @property {{ changedAt: string, isPushed: boolean }} [flapping]

@@ -6,6 +6,7 @@ import { detectProblem } from '../problems/findMachineProblems.js';
 import { findProblem } from '../problems/problem.js';
 import { ALERT_KINDS, TRACKED_PROBLEM_KINDS } from './alertKinds.js';
 import {
+  deferIfMuted,
   endIncident,
   escalateIncident,
   openIncident,
@@ -43,6 +44,7 @@ export function applyHealthRules(machine, context) {
       } else if (rule.hasEscalated?.(previous, current)) {
         escalateIncident(context, kind, event);
       }
+      if (!rule.isOccurrence) deferIfMuted(context, kind);
       pushOpenState(context, kind, { event });
     }
     if (current) problems.push(current);

@@ -4,6 +4,7 @@
  */
 /** @import { EventInput, RuleContext } from './ruleContext.js' */
 import { getElapsedMs, HOUR_MS, MINUTE_MS } from '../time.js';
+import { isMachineMuted } from './alertSettings.js';
 import { pushEvent, recordEvent } from './ruleContext.js';
 
 const FLAPPING_START_COUNT = 4;
@@ -67,6 +68,19 @@ export function recordIncidentEvent(context, kind, event) {
     context,
     isFlapping ? { ...event, details: { ...event.details, isFlapping } } : event,
   );
+}
+
+/**
+ * Makes an open condition pending while its machine is muted, so that the end of the mute pushes it
+ * even if the phone was told before.
+ * @param {RuleContext} context
+ * @param {string} kind
+ * @returns {boolean} Whether the machine is muted.
+ */
+export function deferIfMuted(context, kind) {
+  const isMuted = isMachineMuted(context.alertSettings, context.machineId, context.currentTime);
+  if (isMuted) updateIncident(context, kind, { isStartPending: true });
+  return isMuted;
 }
 
 /**

@@ -40,10 +40,11 @@ for (const [kind, report, toggle] of CONDITIONS) {
       );
     });
 
-    test('is not repeated after a mute that began after its push', () => {
-      const reports = [ONLINE, report, report, { ...report, settings: createMute(null) }, report];
+    test('is pushed again, once, if it outlasts a mute that began after its push', () => {
+      const muted = { ...report, settings: createMute(HOUR_MS) };
+      const reports = [ONLINE, report, report, muted, { ...report, atMs: HOUR_MS }, report];
 
-      assert.deepEqual(listAlertKinds(reports), [kind]);
+      assert.deepEqual(listAlertKinds(reports), [kind, kind]);
     });
 
     test('is pushed when its toggle is turned on', () => {
@@ -53,6 +54,12 @@ for (const [kind, report, toggle] of CONDITIONS) {
     });
   });
 }
+
+test('a renter report that was pushed is not repeated when a mute ends', () => {
+  const reports = [{ reportCount: 0 }, { reportCount: 1 }, { settings: createMute(null) }, ONLINE];
+
+  assert.deepEqual(listAlertKinds(reports), ['reported']);
+});
 
 test('a recovery during a mute is pushed afterwards with its own time, if the outage was pushed', () => {
   const reports = [

@@ -3,7 +3,7 @@ import { DAY_MS, getElapsedMs, MINUTE_MS } from '../time.js';
 import { isMachineMuted, isUnderMaintenance } from './alertSettings.js';
 import { getOfflineSite } from './alertState.js';
 import { createOfflineEvent, INCIDENT_KIND } from './availabilityRules.js';
-import { pushEndedState, pushOpenState } from './incidents.js';
+import { deferIfMuted, pushEndedState, pushOpenState } from './incidents.js';
 
 const REMINDER_PERIOD_MS = DAY_MS;
 
@@ -30,21 +30,19 @@ export function pushOutages(contexts) {
 }
 
 function pushOutage(context, isSiteReminded) {
-  const { machineId, state, alertSettings, currentTime } = context;
-  if (state.outage.remindUntil && isMachineMuted(alertSettings, machineId, currentTime)) {
+  const { state, currentTime } = context;
+  if (deferIfMuted(context, INCIDENT_KIND)) {
     state.outage = { ...state.outage };
     delete state.outage.remindUntil;
+    return;
   }
   const isReturning = state.outage.kind === 'missing' && !state.absence?.isRecorded;
   if (isReturning || isUnderMaintenance(state, currentTime)) return;
 
-  const isReminder = isReminderDue(context) || (isSiteReminded && acceptsReminders(context));
+  const isReminder = state.outage.kind === 'offline' && Boolean(state.outage.pushedAt);
   const event = createOutageAlert(context, isReminder);
-  if (
-    !pushOpenState(context, INCIDENT_KIND, { event, isRepeatDue: isReminder, isEndPushed: true })
-  ) {
-    return;
-  }
+  const isRepeatDue = isReminderDue(context) || (isSiteReminded && acceptsReminders(context));
+  if (!pushOpenState(context, INCIDENT_KIND, { event, isRepeatDue, isEndPushed: true })) return;
   state.outage = { ...state.outage, pushedAt: currentTime.toISOString() };
   if (event.kind === 'offline' && !isReminder) {
     state.outage.remindUntil = new Date(currentTime.getTime() + REMINDER_PERIOD_MS).toISOString();

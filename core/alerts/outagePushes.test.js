@@ -42,17 +42,20 @@ test('a reminder says how long the outage has lasted, and adds no event', () => 
   );
 });
 
-for (const [name, options] of [
-  ['an acknowledgement', { acknowledgedIds: ['1'] }],
-  ['a mute', { settings: createMute(null) }],
-]) {
-  test(`${name} ends the reminders`, () => {
-    assert.deepEqual(
-      listPushMinutes([...OUTAGE, { ...OFFLINE, ...options }, ...QUARTER_HOUR_OFFLINE]),
-      [1],
-    );
-  });
-}
+test('an acknowledgement ends the reminders', () => {
+  const reports = [...OUTAGE, { ...OFFLINE, acknowledgedIds: ['1'] }, ...QUARTER_HOUR_OFFLINE];
+
+  assert.deepEqual(listPushMinutes(reports), [1]);
+});
+
+test('a mute ends the reminders, and its end says once that the machine is still offline', () => {
+  const reports = [...OUTAGE, { ...OFFLINE, settings: createMute(null) }, ...QUARTER_HOUR_OFFLINE];
+
+  assert.deepEqual(evaluateReports(reports, { reminderMinutes: 5 }).titles, [
+    'rig-1 went offline',
+    'rig-1 is still offline',
+  ]);
+});
 
 test('an acknowledgement does not apply to the next outage', () => {
   const reports = [...OUTAGE, { acknowledgedIds: ['1'] }, ...repeatReport(OFFLINE, 6 * MINUTE_MS)];

@@ -52,6 +52,7 @@ export const reported = {
   problem: {
     severity: 'warning',
     isTracked: true,
+    isOccurrence: true,
     // The problem expires with time, also while reports omit the count.
     isDecidable: () => true,
     updateHistory({ machine: { reportCount }, history, currentTime }) {

@@ -24,8 +24,7 @@ export function pushOutages(contexts) {
   for (const context of contexts) {
     const { outage, recovery } = context.state;
     if (outage) pushOutage(context, remindedSiteIds.has(outage.site?.siteId));
-    // A site's machines boot at different speeds, and its recovery is one push.
-    else if (!affectedSiteIds.has(recovery.site?.siteId)) pushRecovery(context);
+    else pushRecovery(context, !affectedSiteIds.has(recovery.site?.siteId));
   }
 }
 
@@ -60,7 +59,8 @@ function createOutageAlert({ state, currentTime }, isReminder) {
   return { ...event, details: { ...event.details, ...getOfflineSite(outage), ...reminder } };
 }
 
-function pushRecovery(context) {
+// Each machine's recovery is pushed at once, and only the last ones of a site name the site.
+function pushRecovery(context, isSiteRecovered) {
   const { state, currentTime } = context;
   // The machine may already be down again.
   if (state.offlineReport || state.absence) return;
@@ -68,8 +68,8 @@ function pushRecovery(context) {
   if (state.incidents?.[INCIDENT_KIND]?.flapping && isUnderMaintenance(state, currentTime)) return;
 
   const { occurredAt, outageDurationMs, site } = state.recovery;
-  const event = { kind: 'online', occurredAt, details: { outageDurationMs, ...site } };
-  pushEndedState(context, INCIDENT_KIND, event);
+  const details = { outageDurationMs, ...(isSiteRecovered && site) };
+  pushEndedState(context, INCIDENT_KIND, { kind: 'online', occurredAt, details });
   const { isEndExpected, flapping } = state.incidents?.[INCIDENT_KIND] ?? {};
   if (!isEndExpected && !flapping) delete state.recovery;
 }

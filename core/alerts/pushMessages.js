@@ -79,7 +79,10 @@ export function createAlertMessage(input) {
   const sentences = [detail, ...otherGroups.map((group) => describeEventGroup(group).title)];
 
   const { kind, machineId, occurredAt } = firstGroup[0];
-  const isOneMachine = alerts.every((alert) => alert.machineId === machineId);
+  // One machine can complete the outage or the recovery of a site.
+  const isOneMachine = alerts.every(
+    (alert) => alert.machineId === machineId && alert.details.siteId === undefined,
+  );
   const outageIds = alerts
     .filter((alert) => OUTAGE_KINDS.includes(alert.kind))
     .map((alert) => alert.machineId);

@@ -74,9 +74,9 @@ const CASES = [
     ['Berlin is offline'],
   ],
   [
-    'machines that return minutes apart are one recovery',
+    'the first machine to return is pushed by name, and the last ones as the site',
     [...POWER_CUT, ...repeatStatuses('+--', 2), ...repeatStatuses('+++', 1)],
-    ['Berlin is offline', 'Berlin is back online'],
+    ['Berlin is offline', 'rig-1 is back online', 'Berlin is back online'],
   ],
   [
     'a machine that has not returned after 5 minutes becomes its own incident',
@@ -92,11 +92,17 @@ for (const [name, reports, expectedTitles] of CASES) {
 test("the recovery has the duration of the site's longest outage", () => {
   const { messages } = evaluate([...POWER_CUT, ...repeatStatuses('+--', 3), buildReport('+++')]);
 
-  assert.match(messages[1].body, /^3 machines were offline for 4 min/);
+  assert.match(messages.at(-1).body, /^3 machines were offline for 4 min/);
 });
 
-test('a partial recovery names the machine that is still offline', () => {
-  const { messages } = evaluate([...POWER_CUT, ...repeatStatuses('++-', 6)]);
+test('a site that its last machine completes opens Fleet', () => {
+  const { messages } = evaluate(buildReports('+++', '--+', '--+', '---', '---'));
+
+  assert.deepEqual(messages[1].data, { kind: 'offline', machineIds: ['3'] });
+});
+
+test('a partial recovery is pushed at once, and names the machine that is still offline', () => {
+  const { messages } = evaluate([...POWER_CUT, buildReport('++-')]);
 
   assert.match(messages[1].body, /\nStill offline: rig-3$/);
 });
@@ -132,6 +138,7 @@ test('a mute that ends after part of the site has returned does not name the sit
 
   assert.deepEqual(evaluate(reports, createMute(2 * MINUTE_MS, '3')).titles, [
     'Berlin is offline',
+    'rig-1 is back online',
     'rig-3 went offline',
   ]);
 });

@@ -119,7 +119,7 @@ for (const [status, reason, retryAfter, retryAfterMs] of [
   [503, 'UNAVAILABLE', 'Sun, 10 Jan 2027 12:02:00 GMT', 120_000],
 ]) {
   test(`retries ${reason} with Retry-After "${retryAfter}" in ${retryAfterMs} ms`, async () => {
-    const headers = { 'Retry-After': retryAfter };
+    const headers = { 'Retry-After': retryAfter, Date: 'Sun, 10 Jan 2027 12:00:00 GMT' };
     server.enqueueResponse({ ...buildFcmError(status, reason), headers });
 
     assert.deepEqual(await sendPush(), { outcome: 'retry', reason, retryAfterMs });

@@ -1,4 +1,5 @@
 /** @import { PushSender } from './interfaces.js' */
+import { parseRetryAfter } from '@rackyield/core';
 import axios from 'axios';
 import pTimeout from 'p-timeout';
 import { buildFcmMessage } from './payloads.js';
@@ -14,12 +15,6 @@ function readErrorCode(error) {
   return fcmError?.errorCode ?? error?.status;
 }
 
-// Retry-After is either a number of seconds or an HTTP date.
-function parseRetryAfterMs(header, currentTime) {
-  const delayMs = /^\d+$/.test(header) ? header * 1000 : Date.parse(header) - currentTime;
-  return Number.isFinite(delayMs) ? delayMs : 0;
-}
-
 function classifyResponse({ status, headers, data }, currentTime) {
   if (status === 200 && typeof data?.name === 'string') return { outcome: 'sent' };
 
@@ -33,7 +28,7 @@ function classifyResponse({ status, headers, data }, currentTime) {
   if (status === 429 || status >= 500) {
     const retryAfterMs = Math.max(
       status === 429 ? QUOTA_DELAY_MS : SERVER_ERROR_DELAY_MS,
-      parseRetryAfterMs(headers['retry-after'], currentTime),
+      parseRetryAfter(headers, currentTime) ?? 0,
     );
     return { outcome: 'retry', reason, retryAfterMs };
   }

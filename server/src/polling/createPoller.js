@@ -64,9 +64,8 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
       outcome = evaluateSuccessfulPoll(key, machines, clock.now());
       pollRate.recordPoll({ isRateLimited: false });
     } catch (error) {
-      const isMarketplaceError = error instanceof MarketplaceError;
-      logger[isMarketplaceError ? 'warn' : 'error']({ err: error, keyId: key.id }, 'Poll failed');
-      const failure = isMarketplaceError ? error : { kind: 'provider_error' };
+      logger[getLogLevel(error, key)]({ err: error, keyId: key.id }, 'Poll failed');
+      const failure = error instanceof MarketplaceError ? error : { kind: 'provider_error' };
       outcome = evaluateFailedPoll(key, failure, clock.now());
       pollRate.recordPoll({ isRateLimited: error.status === 429 });
     }
@@ -150,4 +149,10 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
       };
     },
   };
+}
+
+// A single 429 is a collision with another client, such as the app's refresh after each push.
+function getLogLevel(error, { failureCount }) {
+  if (!(error instanceof MarketplaceError)) return 'error';
+  return error.status === 429 && failureCount === 0 ? 'debug' : 'warn';
 }

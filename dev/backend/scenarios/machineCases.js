@@ -93,5 +93,9 @@ export const MACHINE_CASES = {
     'Listing renews itself',
     setListingEnd(6 * DAY_MS, { duration: (7 * DAY_MS) / SECOND_MS }),
   ],
-  listing_expired: ['Listing has ended', setListingEnd(-HOUR_MS, { duration: null })],
+  listing_expired: [
+    'Listing has ended',
+    setProblem('unlisted'),
+    setListingEnd(-HOUR_MS, { duration: null }),
+  ],
 };

@@ -47,12 +47,12 @@ const periodArbitrary = fc.record({
 });
 const periodsArbitrary = fc.array(periodArbitrary, { maxLength: 30, size: 'max' });
 
-function buildSettings({ mutedIds = [], disabledToggles = [], reminderMinutes }) {
+function buildSettings({ mutedIds = [], disabledToggles = [], reminderMinutes, sites = SITES }) {
   return {
     ...Object.fromEntries(ALERT_TOGGLES.map((name) => [name, !disabledToggles.includes(name)])),
     tempThresholdC: 80,
     mutes: mutedIds.map((machineId) => ({ machineId, until: null })),
-    sites: SITES,
+    sites,
     reminderMinutes,
   };
 }
@@ -189,6 +189,21 @@ test('mutes and toggles never change which events are recorded', () => {
     }));
     assert.deepEqual(listEvents(periods), listEvents(unsuppressed));
   });
+});
+
+test('a site delays no alert of an outage or a recovery', () => {
+  const listKinds = (polls, machineId) =>
+    polls.map((_, index) =>
+      findLastAlertKind(polls.slice(0, index + 1), machineId, AVAILABILITY_KINDS),
+    );
+  // Two polls confirm each outage with and without the site, so the incidents are the same.
+  const statusesArbitrary = fc.tuple(...MACHINE_IDS.map(() => fc.constantFrom(ONLINE, OFFLINE)));
+  const property = fc.property(fc.array(statusesArbitrary), (fleets) => {
+    const periods = fleets.map((reports) => ({ reports, pollCount: 2 }));
+    const pollsWithoutSite = runPolls(periods.map((period) => ({ ...period, sites: [] })));
+    assert.deepEqual(listKinds(runPolls(periods), '1'), listKinds(pollsWithoutSite, '1'));
+  });
+  fc.assert(property, { seed: 1 });
 });
 
 const hasChangedMachines = ({ previousState, nextState }) =>

@@ -24,11 +24,12 @@ function buildReport(statuses, options) {
 const buildReports = (...statuses) => statuses.map((text) => buildReport(text));
 const repeatStatuses = (statuses, minutes) =>
   repeatReport(buildReport(statuses), minutes * MINUTE_MS);
-const evaluate = (reports, settings) => evaluateFleetReports(reports, { sites, ...settings });
+const evaluateSiteReports = (reports, settings) =>
+  evaluateFleetReports(reports, { sites, ...settings });
 const POWER_CUT = buildReports('+++', '---', '---');
 
 test('a power cut is one push that names the site and carries its machines', () => {
-  const [{ title, body, data }, ...others] = evaluate(POWER_CUT).messages;
+  const [{ title, body, data }, ...others] = evaluateSiteReports(POWER_CUT).messages;
 
   assert.deepEqual(
     [title, body, data, others],
@@ -86,23 +87,27 @@ const CASES = [
 ];
 
 for (const [name, reports, expectedTitles] of CASES) {
-  test(name, () => assert.deepEqual(evaluate(reports).titles, expectedTitles));
+  test(name, () => assert.deepEqual(evaluateSiteReports(reports).titles, expectedTitles));
 }
 
 test("the recovery has the duration of the site's longest outage", () => {
-  const { messages } = evaluate([...POWER_CUT, ...repeatStatuses('+--', 3), buildReport('+++')]);
+  const { messages } = evaluateSiteReports([
+    ...POWER_CUT,
+    ...repeatStatuses('+--', 3),
+    buildReport('+++'),
+  ]);
 
   assert.match(messages.at(-1).body, /^3 machines were offline for 4 min/);
 });
 
 test('a site that its last machine completes opens Fleet', () => {
-  const { messages } = evaluate(buildReports('+++', '--+', '--+', '---', '---'));
+  const { messages } = evaluateSiteReports(buildReports('+++', '--+', '--+', '---', '---'));
 
   assert.deepEqual(messages[1].data, { kind: 'offline', machineIds: ['3'] });
 });
 
 test('a partial recovery is pushed at once, and names the machine that is still offline', () => {
-  const { messages } = evaluate([...POWER_CUT, buildReport('++-')]);
+  const { messages } = evaluateSiteReports([...POWER_CUT, buildReport('++-')]);
 
   assert.match(messages[1].body, /\nStill offline: rig-3$/);
 });
@@ -110,7 +115,10 @@ test('a partial recovery is pushed at once, and names the machine that is still 
 test('a later push names the site once', () => {
   const { machines } = buildReport('---');
 
-  const { messages } = evaluate([...POWER_CUT, { machines: { ...machines, 4: { maxTempC: 90 } } }]);
+  const { messages } = evaluateSiteReports([
+    ...POWER_CUT,
+    { machines: { ...machines, 4: { maxTempC: 90 } } },
+  ]);
 
   assert.match(messages[1].body, /\nStill offline: Berlin$/);
 });
@@ -118,7 +126,7 @@ test('a later push names the site once', () => {
 test('machines that were pushed in different polls share one reminder', () => {
   const reports = [...buildReports('+++', '--+', '--+'), ...repeatStatuses('---', 9)];
 
-  const { titles } = evaluate(reports, { reminderMinutes: 5 });
+  const { titles } = evaluateSiteReports(reports, { reminderMinutes: 5 });
 
   assert.deepEqual(titles.slice(1), ['Berlin is offline', 'Berlin is offline']);
 });
@@ -130,13 +138,15 @@ test('acknowledging one machine ends the reminders of the site', () => {
     ...repeatStatuses('---', 9),
   ];
 
-  assert.deepEqual(evaluate(reports, { reminderMinutes: 5 }).titles, ['Berlin is offline']);
+  assert.deepEqual(evaluateSiteReports(reports, { reminderMinutes: 5 }).titles, [
+    'Berlin is offline',
+  ]);
 });
 
 test('a mute that ends after part of the site has returned does not name the site', () => {
   const reports = [...POWER_CUT, ...repeatStatuses('+--', 2)];
 
-  assert.deepEqual(evaluate(reports, createMute(2 * MINUTE_MS, '3')).titles, [
+  assert.deepEqual(evaluateSiteReports(reports, createMute(2 * MINUTE_MS, '3')).titles, [
     'Berlin is offline',
     'rig-1 is back online',
     'rig-3 went offline',
@@ -144,7 +154,7 @@ test('a mute that ends after part of the site has returned does not name the sit
 });
 
 test('the events of the outage and the recovery carry the site', () => {
-  const { events } = evaluate([...POWER_CUT, buildReport('+++')]);
+  const { events } = evaluateSiteReports([...POWER_CUT, buildReport('+++')]);
 
   assert.deepEqual(
     events.map(({ details }) => [details.siteId, details.siteName, details.siteMachineCount]),

@@ -150,9 +150,12 @@ export function listAbsentOutageIds(state) {
  */
 export function listUnconfirmedKinds(state) {
   const kinds = new Set();
-  for (const { offlineReport, absence, outage } of Object.values(state?.machines ?? {})) {
+  for (const { offlineReport, absence, outage, hasBeenOnline } of Object.values(
+    state?.machines ?? {},
+  )) {
     if (offlineReport) kinds.add('offline');
-    if (absence && !absence.isRecorded && !outage) kinds.add('missing');
+    // The absence of a machine that was never online is never confirmed.
+    if (hasBeenOnline && absence && !absence.isRecorded && !outage) kinds.add('missing');
   }
   return [...kinds];
 }

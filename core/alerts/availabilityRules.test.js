@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
+import { listUnconfirmedKinds } from './alertState.js';
 import {
   ABSENT,
   evaluateReports,
@@ -184,6 +185,10 @@ test('online has the duration since the last contact', () => {
   const { alerts } = evaluateReports([ONLINE, offline, offline, { atMs: 6 * MINUTE_MS }]);
 
   assert.deepEqual(alerts[1].details, { outageDurationMs: 6 * MINUTE_MS });
+});
+
+test('the absence of a machine that was never online awaits no confirmation', () => {
+  assert.deepEqual(listUnconfirmedKinds(evaluateReports([NO_INFORMATION, ABSENT]).state), []);
 });
 
 test('missing uses the offline toggle', () => {

@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Rackyield notification server
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Polls the marketplace for each registered installation, pushes alerts, and keeps uptime and
     activity history. Every failure has the Error body. Timestamps are ISO 8601 in UTC.

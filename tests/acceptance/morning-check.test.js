@@ -61,6 +61,19 @@ describe('the amount', () => {
     expectSummary('Yesterday (UTC)$127.10');
   });
 
+  test.each([
+    ['once it is final', '2026-11-18T12:00:00Z', 1],
+    ['again three hours after midnight', '2026-11-18T02:30:00Z', 2],
+  ])('is requested %s', async (_situation, currentTime, expectedCount) => {
+    const services = await launchPremium({ currentTime });
+    await advanceTime(11 * MINUTE_MS);
+    jest.setSystemTime(Date.now() + HOUR_MS);
+
+    await launchApp(services);
+
+    expect(services.fakeMarketplace.getRequests('earnings')).toHaveLength(expectedCount);
+  });
+
   test('is the daily average for a key that cannot read earnings', async () => {
     const { fakeMarketplace } = await launchPremium({ apiKey: TEST_KEYS.noBilling });
     fakeMarketplace

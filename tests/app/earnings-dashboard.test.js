@@ -15,6 +15,7 @@ import {
   expectSectionText,
   getSection,
   launchWithEarnings,
+  listRequestedRanges,
   openDashboard,
   openLoadedDashboard,
 } from '../support/app/earnings';
@@ -37,12 +38,24 @@ describe('figures', () => {
     await launchWithEarnings();
 
     await openTab('Earnings');
-    expectSectionText('today', '$30.50');
-    expect(getSection('month')).toHaveTextContent('Month to date');
-
-    await advanceRequests(1);
     expectSectionText('month', '$143.75');
     expect(getSection('all-time')).toHaveTextContent('All time');
+
+    await advanceRequests(1);
+    expectSectionText('all-time', '$1,163.75');
+  });
+
+  test("a first load reuses Fleet's 30 days, and requests the totals before the change", async () => {
+    const services = await launchWithEarnings();
+
+    await openDashboard();
+
+    expect(listRequestedRanges(services)).toEqual([
+      '2026-11-01..2026-11-18',
+      '2018-01-01..2026-10-31',
+      '2026-10-19..2026-11-17',
+      '2026-09-19..2026-10-18',
+    ]);
   });
 
   test('an account that never earned says so', async () => {

@@ -4,12 +4,14 @@ import {
   advanceTime,
   API_KEY,
   buildMachineRows,
+  createTestServices,
   launchApp,
   openTab,
   press,
   pullToRefresh,
   setAirplaneMode,
   setAppState,
+  submitKey,
 } from '../support/app/driver';
 import {
   advanceRequests,
@@ -81,10 +83,9 @@ describe('schedule', () => {
 describe('failures', () => {
   test('a failed month leaves the 30-day figures and shows a dash', async () => {
     const { fakeMarketplace } = await launchWithEarnings();
-    await openTab('Earnings');
     fakeMarketplace.setFailure('earnings', 'serverError');
 
-    await advanceRequests(2);
+    await openDashboard();
 
     expectSectionText('today', '$30.50');
     expect(getSection('month')).toHaveTextContent('Month to date—');
@@ -92,8 +93,12 @@ describe('failures', () => {
   });
 
   test('an unreadable 30-day response leaves the month', async () => {
-    const { fakeMarketplace } = await launchWithEarnings();
-    fakeMarketplace.setFailure('earnings', 'htmlPage', { requestCount: 1 });
+    const machines = buildMachineRows('rig-a', 'rig-b');
+    const services = createTestServices({ isPremium: true, machines, earnings: EARNINGS_ROWS });
+    // Fleet makes the first request for the 30 days, and the dashboard the second.
+    services.fakeMarketplace.setFailure('earnings', 'htmlPage', { requestCount: 2 });
+    await launchApp(services);
+    await submitKey(API_KEY);
 
     await openDashboard();
 

@@ -65,8 +65,7 @@ export default function IncomeSection({ period, onChangePeriod, onExport }) {
           </>
           <>
             <EarningsTableCard title={title} isClosed={period.offset < 0} dashboard={dashboard} />
-            {/* Its request is queued after those of the totals above. */}
-            {month.report && <FleetProfitCard />}
+            <FleetProfitCard />
             <Button icon="document-text-outline" label="Export PDF" onPress={onExport} />
           </>
         </Columns>

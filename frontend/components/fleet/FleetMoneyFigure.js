@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Figure from '@/components/ui/Figure';
-import { getCompleteDaysRange } from '@/domain/app/dayRange';
 import { formatMoney } from '@/domain/app/formatNumber';
 import { getOutageLoss } from '@/domain/attention/loss';
-import { useCurrentDay } from '@/hooks/app/useCurrentDay';
-import { useEarningsReport, useIsBillingScopeMissing } from '@/hooks/earnings/useEarnings';
+import { useYesterdayEarnings } from '@/hooks/earnings/useYesterdayEarnings';
 import { space } from '@/styles/tokens';
 
 function LabelledFigure({ label, ...figureProps }) {
@@ -24,19 +22,16 @@ function LabelledFigure({ label, ...figureProps }) {
  */
 export default function FleetMoneyFigure({ machines, summary }) {
   const hasOutage = summary.offlineCount > 0;
-  const lacksBillingScope = useIsBillingScopeMissing();
-  const yesterday = getCompleteDaysRange(useCurrentDay(), 1);
-  const { report, error } = useEarningsReport(yesterday, { isEnabled: !hasOutage });
+  const { amount, hasFailed } = useYesterdayEarnings({ isEnabled: !hasOutage });
   if (hasOutage) {
     const loss = formatMoney(getOutageLoss(machines), 0);
     return <LabelledFigure label="Losing about" color="danger" value={loss} unit="/day" />;
   }
-  if (!report && (error || lacksBillingScope)) {
+  if (amount === null && hasFailed) {
     const average = formatMoney(summary.avgEarnPerDay);
     return <LabelledFigure label="Average per day" color="accent" value={average} />;
   }
-  const total = formatMoney(report?.totals.total);
-  return <LabelledFigure label="Yesterday (UTC)" color="accent" value={total} />;
+  return <LabelledFigure label="Yesterday (UTC)" color="accent" value={formatMoney(amount)} />;
 }
 
 const styles = StyleSheet.create({

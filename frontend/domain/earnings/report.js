@@ -95,14 +95,24 @@ export function joinReports(earlier, later) {
 }
 
 /**
+ * Rounds a report's total and omits its machines, whose allocation is slow in a large fleet.
+ * @param {ExactReport} exactReport
+ * @returns {Report} Its `totals` has only `total`.
+ */
+export function roundReportTotal({ total, ...report }) {
+  return { ...report, byMachine: null, totals: { total: sumMoney([total]) } };
+}
+
+/**
  * Rounds a report's total once and allocates its cents to the machines. The dashboard, the PDF and
  * the CSV all derive from this result.
  * @param {ExactReport} exactReport
  * @returns {Report}
  */
-export function roundReport({ total, byMachine, ...report }) {
-  if (!byMachine) return { ...report, byMachine, totals: { total: sumMoney([total]) } };
-  const rows = allocateCents(byMachine).sort(
+export function roundReport(exactReport) {
+  const report = roundReportTotal(exactReport);
+  if (!exactReport.byMachine) return report;
+  const rows = allocateCents(exactReport.byMachine).sort(
     (first, second) => second.total - first.total || first.machineId - second.machineId,
   );
   return { ...report, byMachine: rows, totals: sumColumns(rows) };

@@ -29,17 +29,18 @@ import { refreshVisibleEarnings } from '@/runtime/earnings/earningsRefresh';
  * Returns an earnings query's cached report, which can be of an earlier range. It refreshes only
  * while the caller's screen is focused, and has no report on the free plan.
  * @param {import('@/runtime/earnings/earningsQueries').EarningsQuery} earningsQuery
- * @param {{ isEnabled?: boolean }} [options]
+ * @param {{ needsRequest?: (cachedReport: ExactReport | undefined) => boolean }} [options] A stale
+ *   report is requested only while `needsRequest` returns true.
  * @returns {{ exactReport: ExactReport | undefined, error: ReportResult['error'], isStale: boolean }}
  */
-export function useEarningsQuery(earningsQuery, { isEnabled = true } = {}) {
+export function useEarningsQuery(earningsQuery, { needsRequest } = {}) {
   const isPremium = useIsPremium();
   const isFocused = useIsFocused();
   // The render at UTC midnight makes react-query recompute the refetch interval.
   useCurrentDay();
   const { data, error, isStale } = useQuery({
     ...getEarningsQueryOptions(useSession(), earningsQuery),
-    enabled: isPremium && isFocused && isEnabled,
+    enabled: ({ state }) => isPremium && isFocused && (needsRequest?.(state.data) ?? true),
     // Leaving a screen cancels its requests, so the next screen does not wait behind them.
     subscribed: isFocused,
   });
@@ -59,32 +60,42 @@ export function useRoundedReport(exactReport) {
  * Returns the earnings of exactly `range`, by machine and by day. Each distinct range is one request.
  * There is no report on the free plan or without billing permission.
  * @param {DayRange | null} range Null requests nothing.
- * @param {{ isEnabled?: boolean }} [options] A disabled hook returns only what is cached.
  * @returns {ReportResult}
  */
-export function useEarningsReport(range, { isEnabled = true } = {}) {
+export function useEarningsReport(range) {
   const currentDay = useCurrentDay();
   const isAllowed = !useIsBillingScopeMissing() && range !== null;
   const rangeQuery = getRangeQuery(range ?? getTrailingRange(currentDay, 1), currentDay);
-  const { exactReport, error } = useEarningsQuery(rangeQuery, {
-    isEnabled: isAllowed && isEnabled,
-  });
+  const { exactReport, error } = useEarningsQuery(rangeQuery, { needsRequest: () => isAllowed });
   const isUsable =
     isAllowed && exactReport?.byMachine && coversRange(exactReport, range, currentDay);
   return { report: useRoundedReport(isUsable ? exactReport : null), error: range && error };
 }
 
 /**
- * Returns the earnings of a period other than all time. Unlike `useEarningsReport`, it keeps the
- * report of an earlier day while that still fits the period.
+ * Returns the unrounded earnings of a period other than all time. Unlike `useEarningsReport`, it
+ * keeps the report of an earlier day while that still fits the period.
  * @param {import('@/domain/earnings/periods').Period} period
- * @returns {ReportResult & { isStale: boolean }} A stale report is due to be requested again.
+ * @returns {{ exactReport: ExactReport | null, error: ReportResult['error'], isStale: boolean }} A
+ *   stale report is due to be requested again.
+ */
+export function useExactPeriodReport(period) {
+  const currentDay = useCurrentDay();
+  const { exactReport, ...result } = useEarningsQuery(getPeriodQuery(period, currentDay));
+  return {
+    ...result,
+    exactReport: fitsPeriod(exactReport, period, currentDay) ? exactReport : null,
+  };
+}
+
+/**
+ * Returns the result of `useExactPeriodReport` with its report rounded.
+ * @param {import('@/domain/earnings/periods').Period} period
+ * @returns {ReportResult & { isStale: boolean }}
  */
 export function usePeriodReport(period) {
-  const currentDay = useCurrentDay();
-  const { exactReport, error, isStale } = useEarningsQuery(getPeriodQuery(period, currentDay));
-  const isUsable = fitsPeriod(exactReport, period, currentDay);
-  return { report: useRoundedReport(isUsable ? exactReport : null), error, isStale };
+  const { exactReport, ...result } = useExactPeriodReport(period);
+  return { ...result, report: useRoundedReport(exactReport) };
 }
 
 /**

@@ -3,26 +3,28 @@
  * @import { ReportResult } from './useEarnings'
  */
 import { useMemo } from 'react';
-import { DEFAULT_PERIOD, fitsPeriod, getComparisonRanges } from '@/domain/earnings/periods';
-import { joinReports } from '@/domain/earnings/report';
+import { DEFAULT_PERIOD, getComparisonRanges } from '@/domain/earnings/periods';
+import { joinReports, roundReportTotal } from '@/domain/earnings/report';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
-import { HISTORY_QUERY, MONTH_QUERY } from '@/runtime/earnings/earningsQueries';
+import { HISTORY_QUERY } from '@/runtime/earnings/earningsQueries';
 import {
   useEarningsQuery,
   useEarningsReport,
-  usePeriodReport,
+  useExactPeriodReport,
   useRoundedReport,
 } from './useEarnings';
 
-function useAllTimeReport() {
-  const month = useEarningsQuery(MONTH_QUERY);
+function useExactAllTimeReport(month) {
   const history = useEarningsQuery(HISTORY_QUERY);
-  const isCurrentMonth = fitsPeriod(month.exactReport, { name: 'month' }, useCurrentDay());
   const exactReport = useMemo(
-    () => (isCurrentMonth ? joinReports(history.exactReport, month.exactReport) : null),
-    [isCurrentMonth, history.exactReport, month.exactReport],
+    () => joinReports(history.exactReport, month.exactReport),
+    [history.exactReport, month.exactReport],
   );
-  return { report: useRoundedReport(exactReport), error: month.error ?? history.error };
+  return { exactReport, error: month.error ?? history.error };
+}
+
+function roundResultTotal({ exactReport, error }) {
+  return { report: exactReport && roundReportTotal(exactReport), error };
 }
 
 // The comparison is of the period as of today, so it does not apply to the report of an earlier day.
@@ -37,17 +39,25 @@ function useComparison(period, report) {
 
 /**
  * Returns the dashboard's reports, which load and fail independently. `selected` is that of
- * `period`, and `comparison` has the two reports of its change once both are known.
+ * `period`, and `comparison` has the two reports of its change once both are known. The other three
+ * have no rows by machine.
  * @param {import('@/domain/earnings/periods').Period} period
  * @returns {Record<'recent' | 'month' | 'allTime' | 'selected', ReportResult> & { comparison: { current: Report, previous: Report } | null }}
  */
 export function useEarningsDashboard(period) {
   // The order of these hooks is the order of the requests.
-  const recent = usePeriodReport({ name: 'recent' });
-  const month = usePeriodReport({ name: 'month' });
-  const allTime = useAllTimeReport();
+  const recent = useExactPeriodReport({ name: 'recent' });
+  const month = useExactPeriodReport({ name: 'month' });
+  const allTime = useExactAllTimeReport(month);
   const isAllTime = period.name === 'all';
-  const periodResult = usePeriodReport(isAllTime ? DEFAULT_PERIOD : period);
-  const selected = isAllTime ? allTime : periodResult;
-  return { recent, month, allTime, selected, comparison: useComparison(period, selected.report) };
+  const periodResult = useExactPeriodReport(isAllTime ? DEFAULT_PERIOD : period);
+  const { exactReport, error } = isAllTime ? allTime : periodResult;
+  const report = useRoundedReport(exactReport);
+  return {
+    recent: roundResultTotal(recent),
+    month: roundResultTotal(month),
+    allTime: roundResultTotal(allTime),
+    selected: { report, error },
+    comparison: useComparison(period, report),
+  };
 }

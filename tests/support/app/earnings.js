@@ -22,7 +22,7 @@ export const EARNINGS_ROWS = [
 
 /**
  * Signs in on Premium with the machines rig-a and rig-b, and waits until Fleet's request for
- * yesterday has left the queue and the request log. Takes the options of `launchSignedIn`.
+ * the 30 days has left the queue and the request log. Takes the options of `launchSignedIn`.
  */
 export async function launchWithEarnings(options) {
   const services = await launchSignedIn({
@@ -45,7 +45,7 @@ export async function advanceRequests(requestCount) {
   }
 }
 
-/** Opens the Earnings tab and lets its requests finish, those of the profit card included. */
+/** Opens the Earnings tab and lets its requests finish. */
 export async function openDashboard() {
   await openTab('Earnings');
   await advanceRequests(7);

@@ -115,6 +115,15 @@ describe('requests', () => {
     ]);
   });
 
+  test("in January, the year reuses the month's report", async () => {
+    const services = await openLoadedDashboard({ earnings, currentTime: '2027-01-11T12:00:00Z' });
+
+    await selectPeriod('Year');
+
+    expect(listRequestedRanges(services)).not.toContain('2027-01-01..2027-01-11');
+    expectSectionText('period', '$0.00');
+  });
+
   test('a closed period is not requested again by a relaunch or a pull to refresh', async () => {
     const services = await openLoadedDashboard({ earnings });
     await showPreviousMonth();

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
 import { getDateOfDay, getDayOfDate } from '@/domain/app/dayRange';
-import { press, readStorage, TEST_KEYS, typeText } from '../support/app/driver';
+import { advanceTime, press, readStorage, TEST_KEYS, typeText } from '../support/app/driver';
 import {
   advanceRequests,
   buildPayoutRow,
@@ -199,6 +200,29 @@ describe('the statement', () => {
     await press('Export statement');
 
     expect(await exportPdf(services)).toContain('Payouts could not be loaded');
+  });
+
+  test('omits a payout list that was fetched before the period ended', async () => {
+    const services = await openAccount({ currentTime: '2026-12-20T12:00:00Z' });
+    await openPayouts();
+    services.fakeMarketplace.setFailure('invoices', 'serverError');
+    await reopenEarnings(services, '2027-01-11T12:00:00Z');
+    await press('Export statement');
+
+    const html = await exportPdf(services);
+
+    expect(screen.getByTestId('statement-payouts')).toHaveTextContent(/^Paid out—/);
+    expect(html).toContain('Payouts could not be loaded');
+  });
+
+  test('requests the payouts again at midnight', async () => {
+    await openAccount({ currentTime: '2027-01-18T23:59:00Z' });
+    await press('Export statement');
+    await advanceRequests(2);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByTestId('statement-payouts')).toHaveTextContent(/^Paid out\$5,931\.72/);
   });
 
   test('has the business details, which outlast a relaunch', async () => {

@@ -111,6 +111,18 @@ export function groupPaidByMonth(payouts) {
 }
 
 /**
+ * Reports whether `payoutList` can give the payouts of `range`: it was fetched after the range
+ * ended, or today if it has not.
+ * @param {PayoutList} payoutList
+ * @param {DayRange} range
+ * @param {number} currentDay
+ * @returns {boolean}
+ */
+export function hasPayoutsOfRange({ fetchedAt }, { endDay }, currentDay) {
+  return getDayOfDate(fetchedAt) >= Math.min(endDay + 1, currentDay);
+}
+
+/**
  * Selects the payouts of a period, earliest first: those paid in it, and those that were invoiced
  * by its end and not yet paid then.
  * @param {Payout[]} payouts Latest invoice first.

@@ -1,6 +1,7 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 import { listMachineRows, listSiteRows } from '@/domain/earnings/earningsTable';
+import { hasPayoutsOfRange } from '@/domain/payouts/payouts';
 import { getPresetRange, validatePeriod } from '@/domain/statement/statementPeriod';
 import { useCurrentDay } from '@/hooks/app/useCurrentDay';
 import { useDemoMode, useStoreValue } from '@/hooks/app/useRuntime';
@@ -29,6 +30,12 @@ export function useStatementPeriod(initialRange) {
   };
 }
 
+function usePeriodPayouts(range, currentDay) {
+  const { payoutList, ...result } = usePayouts();
+  const isUsable = payoutList && hasPayoutsOfRange(payoutList, range, currentDay);
+  return { ...result, payoutList: isUsable ? payoutList : null };
+}
+
 /**
  * Loads the statement of `range`. It is null until the earnings of exactly that range are known.
  * @param {import('@/domain/app/dayRange').DayRange} range
@@ -40,8 +47,9 @@ export function useStatement(range, { isValid }) {
   const business = useStoreValue('business', (state) => state);
   const { isDemo } = useDemoMode();
   const { report, error } = useEarningsReport(isValid ? range : null);
-  const payouts = usePayouts();
-  const { queryKey } = getRangeQuery(range, useCurrentDay());
+  const currentDay = useCurrentDay();
+  const payouts = usePeriodPayouts(range, currentDay);
+  const { queryKey } = getRangeQuery(range, currentDay);
   const isUpdating = useIsFetching({ queryKey }) > 0;
   /** @type {import('@/domain/statement/statement').Statement | null} */
   const statement = report && {

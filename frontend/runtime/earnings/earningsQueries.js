@@ -6,7 +6,7 @@ import { getBackoffDelayMs, getDayNumber, MINUTE_MS, SECOND_MS } from '@rackyiel
 import { getDateOfDay, getHistoryRange, isSameRange } from '@/domain/app/dayRange';
 import { isMissingBillingScope } from '@/domain/earnings/earningsFailure';
 import { getRemainingLifetimeMs } from '@/domain/earnings/freshness';
-import { getPeriodRange } from '@/domain/earnings/periods';
+import { getPeriodRange, PERIODS } from '@/domain/earnings/periods';
 import { fetchReport } from './earningsRequests';
 
 export const EARNINGS_QUERY_KEY = ['earnings'];
@@ -72,7 +72,9 @@ export function getRangeQuery({ startDay, endDay }, currentDay) {
  * @returns {EarningsQuery}
  */
 export function getPeriodQuery(period, currentDay) {
-  if (!period.offset) return MOVING_QUERIES[period.name];
+  // Trailing days keep their own query even when it has the month's range, since an older month's
+  // report cannot stand for them.
+  if ('dayCount' in PERIODS[period.name]) return MOVING_QUERIES[period.name];
   return getRangeQuery(getPeriodRange(period, currentDay), currentDay);
 }
 
@@ -86,16 +88,32 @@ export function getEarningsIntervalMs({ stores }) {
 }
 
 /**
- * Returns the delay before a failed earnings or payouts request is repeated.
+ * Returns the react-query options that repeat an earnings or payouts request when its response
+ * expires or it fails.
+ * @template Data
  * @param {Session} session
- * @param {import('@rackyield/core').MarketplaceError} error
- * @param {import('@/runtime/app/createBackoff').Backoff} backoff Of the request's endpoint.
- * @returns {number | false} False if only the user can resolve the failure.
+ * @param {{ getLifetimeMs: (data: Data) => number, backoff: import('@/runtime/app/createBackoff').Backoff }} schedule
+ *   `backoff` is that of the request's endpoint.
+ * @returns {object}
  */
-export function getRetryIntervalMs(session, error, backoff) {
-  if (isMissingBillingScope(error)) return false;
-  if (error.kind !== 'transient') return getEarningsIntervalMs(session);
-  return backoff.getRetryDelayMs() ?? getBackoffDelayMs(1);
+export function getScheduleOptions(session, { getLifetimeMs, backoff }) {
+  function getRetryIntervalMs(error) {
+    // Only the user can resolve this failure.
+    if (isMissingBillingScope(error)) return false;
+    if (error.kind !== 'transient') return getEarningsIntervalMs(session);
+    return backoff.getRetryDelayMs() ?? getBackoffDelayMs(1);
+  }
+
+  return {
+    staleTime: ({ state: { data } }) => (data && getLifetimeMs(data) > 0 ? Infinity : 0),
+    refetchInterval({ state: { data, error } }) {
+      if (error) return getRetryIntervalMs(error);
+      const lifetimeMs = data ? getLifetimeMs(data) : 0;
+      return Number.isFinite(lifetimeMs) && Math.max(lifetimeMs, SECOND_MS);
+    },
+    // react-query defaults this to false under networkMode "always".
+    refetchOnReconnect: true,
+  };
 }
 
 /**
@@ -118,13 +136,6 @@ export function getEarningsQueryOptions(session, { queryKey, getRange, retention
     queryKey,
     meta: { persist: true, retention },
     queryFn: ({ signal }) => fetchReport(session, { range: getCurrentRange(), signal }),
-    staleTime: ({ state }) => (getLifetimeMs(state.data) > 0 ? Infinity : 0),
-    refetchInterval({ state: { data, error } }) {
-      if (error) return getRetryIntervalMs(session, error, session.backoffs.earnings);
-      const lifetimeMs = getLifetimeMs(data);
-      return Number.isFinite(lifetimeMs) && Math.max(lifetimeMs, SECOND_MS);
-    },
-    // react-query defaults this to false under networkMode "always".
-    refetchOnReconnect: true,
+    ...getScheduleOptions(session, { getLifetimeMs, backoff: session.backoffs.earnings }),
   };
 }

@@ -1,8 +1,10 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import { getDayNumber, MarketplaceError } from '@rackyield/core';
+import { getDayOfDate, getTrailingRange } from '@/domain/app/dayRange';
+import { getRemainingLifetimeMs } from '@/domain/earnings/freshness';
 import { getFirstUnsettledDay, mergePayouts } from '@/domain/payouts/payouts';
 import { requestMarketplace } from '@/runtime/app/requestMarketplace';
-import { getEarningsIntervalMs, getRetryIntervalMs } from '@/runtime/earnings/earningsQueries';
+import { getEarningsIntervalMs, getScheduleOptions } from '@/runtime/earnings/earningsQueries';
 
 export const PAYOUTS_QUERY_KEY = ['payouts'];
 // Ends a sequence of tokens that never reaches a last page.
@@ -52,14 +54,16 @@ async function fetchPayoutList(session, signal) {
  * @returns {object}
  */
 export function getPayoutsQueryOptions(session) {
-  const intervalMs = getEarningsIntervalMs(session);
+  // Like a report of the day of its request, a list expires at midnight at the latest.
+  const getLifetimeMs = ({ fetchedAt }) =>
+    getRemainingLifetimeMs(
+      { ...getTrailingRange(getDayOfDate(fetchedAt), 1), fetchedAt },
+      { currentTime: session.services.clock.now(), intervalMs: getEarningsIntervalMs(session) },
+    );
   return {
     queryKey: PAYOUTS_QUERY_KEY,
     meta: { persist: true },
     queryFn: ({ signal }) => fetchPayoutList(session, signal),
-    staleTime: intervalMs,
-    refetchInterval: ({ state: { error } }) =>
-      error ? getRetryIntervalMs(session, error, session.backoffs.payouts) : intervalMs,
-    refetchOnReconnect: true,
+    ...getScheduleOptions(session, { getLifetimeMs, backoff: session.backoffs.payouts }),
   };
 }

@@ -2,6 +2,7 @@ import {
   createMachineHistory,
   findMachineProblems,
   getDayNumber,
+  HOUR_MS,
   PROBLEM_KINDS,
 } from '@rackyield/core';
 import { createDemoServices } from './createDemoServices';
@@ -83,13 +84,14 @@ test('the hottest reading of a machine is that of its hottest GPU', async () => 
   }
 });
 
-test('one cycle notifies of its rentals and its stop, and of nothing from the history', async () => {
+test('one cycle notifies of its rentals, its stop and the recovery, and of nothing from the history', async () => {
   const { start, getShownTitles } = createDemo();
   start();
   await jest.advanceTimersByTimeAsync(LIVE_CYCLE_MS);
   expect(getShownTitles()).toEqual([
     'atlas-02 rented',
     'atlas-03 rented',
+    'garage-01 is back online',
     'studio-01 stopped',
     'colo-h100 rented',
     'studio-01 rented',
@@ -146,6 +148,26 @@ test("uptime has downtime on exactly the days of the month's outages", async () 
 
   expect(outageDays.length).toBeGreaterThan(1);
   expect(downtimeDays.sort()).toEqual(outageDays.sort());
+});
+
+test('after the recovery the machine earns again and its downtime stops growing', async () => {
+  const { marketplace, server, token, fetchMachines } = createDemo();
+  const machineId = (await fetchMachines()).find(({ status }) => status === 'offline').id;
+  const today = getDayNumber(START_TIME);
+  async function readFigures() {
+    const { byMachine } = await marketplace.fetchEarnings({ startDay: today, endDay: today });
+    const { machines } = await server.getUptime(token, { month: '2027-03', machineId });
+    const { totalSamples, onlineSamples } = machines[0].days.at(-1);
+    const { gpu } = byMachine.find((row) => row.machineId === machineId);
+    return { gpuEarnings: Number(gpu), offlineSampleCount: totalSamples - onlineSamples };
+  }
+  const figuresInOutage = await readFigures();
+
+  jest.advanceTimersByTime(HOUR_MS);
+
+  const figures = await readFigures();
+  expect(figures.gpuEarnings).toBeGreaterThan(figuresInOutage.gpuEarnings);
+  expect(figures.offlineSampleCount).toBe(figuresInOutage.offlineSampleCount);
 });
 
 test.each([

@@ -40,6 +40,17 @@ test('Demo Mode shows sample machines, none of them locked', async () => {
   expect(screen.queryByTestId('locked-machine')).toBeNull();
 });
 
+test('the summary shows an outage, and within a minute the morning check', async () => {
+  await enterDemoMode();
+  expect(screen.getByTestId('fleet-summary')).toHaveTextContent(/Losing about\$\d+/);
+
+  await advanceTime(MINUTE_MS);
+
+  const summary = screen.getByTestId('fleet-summary');
+  expect(summary).toHaveTextContent(/Yesterday \(UTC\)\$\d/);
+  expect(summary).toHaveTextContent(/Since .* 1 machine had an outage, .*\d rentals/);
+});
+
 test('the earnings dashboard is open and complete without a delay', async () => {
   await enterDemoMode();
 

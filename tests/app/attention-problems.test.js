@@ -175,8 +175,8 @@ describe('Needs attention', () => {
 
     await openAttention();
 
-    expect(getProblemTitles()).toHaveLength(16);
-    expect(screen.getByText('Show more (584 left)')).toBeOnTheScreen();
+    expect(getProblemTitles()).toHaveLength(8);
+    expect(screen.getByText('Show more (592 left)')).toBeOnTheScreen();
   });
 
   test('shows the server’s idle problem with its duration', async () => {

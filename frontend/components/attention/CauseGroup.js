@@ -12,7 +12,9 @@ import { layout } from '@/styles/layout';
 import CauseCard from './CauseCard';
 import CauseHeading from './CauseHeading';
 
-const PAGE_SIZE = 15;
+// About one screen below the worst cause's card.
+const INITIAL_ROW_COUNT = 7;
+const PAGE_SIZE = 25;
 
 function CauseRow({ cause, onPress }) {
   const { title, summary, consequences } = useCauseText(cause);
@@ -37,7 +39,7 @@ function CauseRow({ cause, onPress }) {
 export default function CauseGroup({ title, causes, worstCause }) {
   const navigation = useNavigation();
   const [expandedKeys, setExpandedKeys] = useState([]);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   const isCard = (cause) => cause === worstCause || expandedKeys.includes(cause.key);
   const rowCauses = causes.filter((cause) => !isCard(cause));
   const hiddenCount = rowCauses.length - visibleCount;

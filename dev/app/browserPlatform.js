@@ -2,6 +2,7 @@ import axios from 'axios';
 import { TextDatePicker } from '../fakes/TextDatePicker';
 
 const KEYCHAIN_ENTRY_NAME = 'dev-keychain';
+const SNAPSHOT_KEY = 'widgetSnapshot';
 
 /** Creates an axios instance on the browser's own transport. */
 export function createHttpClient(baseUrl) {
@@ -21,7 +22,10 @@ export function createServices() {
     },
     network: { onChange: subscribeToConnection },
     documents: createBrowserDocuments(),
-    widgets: { publish: async () => {} },
+    // Stored as on a phone, so that the benchmark counts the snapshot's bytes.
+    widgets: {
+      publish: async (snapshot) => localStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot)),
+    },
     applyNativeTheme: () => {},
     DatePicker: TextDatePicker,
   };

@@ -49,8 +49,8 @@ export default function MachineDetailScreen({ route }) {
         hasBackButton
         title={machine?.name ?? 'Machine'}
         subtitle={machine && <MachineSubtitle machine={machine} />}
+        badge={isLive && <Chip {...getStatusAppearance(machine)} />}
       >
-        {isLive && <Chip {...getStatusAppearance(machine)} />}
         {isLive && <MachineMenu key={machine.id} machine={machine} />}
       </ScreenHeader>
       <RefreshFailureBanner />

@@ -22,18 +22,23 @@ const NOTABLE_SHORTFALL = 0.15;
 
 function MedianTrend({ trend: { axis, medians }, fetchedAt }) {
   return (
-    <Chart
-      pointCount={axis.pointCount}
-      axisValues={medians}
-      minTickStep={0.01}
-      formatTick={(price) => formatMoney(price)}
-      startLabel={formatDate(axis.startsAt)}
-      endLabel={formatDate(fetchedAt)}
-      summary={`Market median over 30 days, ${summarizeSeries(medians, formatMoney)}`}
-      height={TREND_HEIGHT}
-    >
-      <LineSeries values={medians} color="info" />
-    </Chart>
+    <View>
+      <AppText aria-hidden variant="footnote">
+        Market median over 30 days
+      </AppText>
+      <Chart
+        pointCount={axis.pointCount}
+        axisValues={medians}
+        minTickStep={0.01}
+        formatTick={(price) => formatMoney(price)}
+        startLabel={formatDate(axis.startsAt)}
+        endLabel={formatDate(fetchedAt)}
+        summary={`Market median over 30 days, ${summarizeSeries(medians, formatMoney)}`}
+        height={TREND_HEIGHT}
+      >
+        <LineSeries values={medians} color="info" />
+      </Chart>
+    </View>
   );
 }
 
@@ -91,6 +96,6 @@ export default function GpuModelCard({ model, market, fetchedAt, isLoading, flee
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: space.sm },
   stat: { width: '50%', paddingRight: space.sm },
 });

@@ -9,10 +9,11 @@ import Banner from './Banner';
 import IconButton from './IconButton';
 
 /**
- * A screen's title, with the banners that apply to every screen. `children` go on the right.
- * @param {{ title: string, subtitle?: import('react').ReactNode, hasBackButton?: boolean, children?: import('react').ReactNode }} props
+ * A screen's title, with the banners that apply to every screen. `children` go on the right, and
+ * `badge` before them, or below the title where both do not fit.
+ * @param {{ title: string, subtitle?: import('react').ReactNode, badge?: import('react').ReactNode, hasBackButton?: boolean, children?: import('react').ReactNode }} props
  */
-export default function ScreenHeader({ title, subtitle, hasBackButton = false, children }) {
+export default function ScreenHeader({ title, subtitle, badge, hasBackButton = false, children }) {
   const navigation = useNavigation();
   const { isDemo, exitDemo } = useDemoMode();
   return (
@@ -30,15 +31,18 @@ export default function ScreenHeader({ title, subtitle, hasBackButton = false, c
         {hasBackButton && (
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         )}
-        <View style={layout.fill}>
-          <AppText
-            variant={hasBackButton ? 'title' : 'screenTitle'}
-            role="heading"
-            numberOfLines={2}
-          >
-            {title}
-          </AppText>
-          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        <View style={[layout.fill, styles.titleRow]}>
+          <View style={styles.title}>
+            <AppText
+              variant={hasBackButton ? 'title' : 'screenTitle'}
+              role="heading"
+              numberOfLines={2}
+            >
+              {title}
+            </AppText>
+            {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+          </View>
+          {badge}
         </View>
         {children ? <View style={[layout.row, styles.actions]}>{children}</View> : null}
       </View>
@@ -47,4 +51,8 @@ export default function ScreenHeader({ title, subtitle, hasBackButton = false, c
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: space.sm } });
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: { gap: space.sm },
+});

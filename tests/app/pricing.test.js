@@ -1,7 +1,21 @@
-import { DAY_MS } from '@rackyield/core';
+import { DAY_MS, SECOND_MS } from '@rackyield/core';
 import { screen } from '@testing-library/react-native';
 import { launchWithSavedAlerts } from '../support/app/alerts';
-import { buildMachineRow, launchApp, launchSignedIn, openTab, press } from '../support/app/driver';
+import {
+  advanceTime,
+  buildMachineRow,
+  launchApp,
+  launchSignedIn,
+  openTab,
+  press,
+  pullToRefresh,
+} from '../support/app/driver';
+import {
+  OTHER_ACCOUNT_KEY,
+  replaceKey,
+  saveOfflineAlert,
+  stopChecking,
+} from '../support/app/history';
 
 const MACHINES = [
   buildMachineRow({ id: 1, hostname: 'rig-a', slots: 'DDDx', listed_gpu_cost: 0.38 }),
@@ -82,4 +96,46 @@ test('a key without billing permission can compare prices', async () => {
   await openPricing();
 
   expect(getModelCard('L40S')).toHaveTextContent(/Market median\$0\.74/);
+});
+
+test('pull to refresh ends the backoff of a failed request', async () => {
+  const { fakeMarketplace } = await launchSignedIn(OPTIONS);
+  fakeMarketplace.setFailure('marketHistory', 'badGateway', { requestCount: 1 });
+  await openPricing();
+
+  await pullToRefresh();
+  await advanceTime(5 * SECOND_MS);
+
+  expect(getModelCard('L40S')).toHaveTextContent(/Market median\$0\.74/);
+});
+
+describe('the stored occupancy', () => {
+  async function launchWithStoredOccupancy() {
+    const services = await launchWithSavedAlerts(OPTIONS);
+    services.notificationServer.addHistory([MACHINES[0]], Date.now() - 2 * DAY_MS, Date.now());
+    await openPricing();
+    return services;
+  }
+
+  test('is not shown for another account’s key', async () => {
+    const { fakeMarketplace, notificationServer } = await launchWithStoredOccupancy();
+    const machines = [buildMachineRow({ id: 9, slots: 'Dxxx' })];
+    fakeMarketplace.addAccount({ apiKey: OTHER_ACCOUNT_KEY, machines });
+    notificationServer.setUnreachable('getHistory');
+
+    await replaceKey(OTHER_ACCOUNT_KEY);
+    await openPricing();
+
+    expect(getModelCard('RTX 4090')).toHaveTextContent(/You rented now25%/);
+  });
+
+  test('is erased by Stop checking', async () => {
+    await launchWithStoredOccupancy();
+
+    await stopChecking();
+    await saveOfflineAlert();
+    await openPricing();
+
+    expect(getModelCard('RTX 4090')).toHaveTextContent(/You rented now50%/);
+  });
 });

@@ -1,6 +1,7 @@
 /** @import { Session } from '@/runtime/auth/createSession' */
 import { isComplete } from '@/domain/earnings/freshness';
 import { summarizeRecentEarnings } from '@/domain/earnings/summary';
+import { refetchActiveQueries } from '@/runtime/app/refetchActiveQueries';
 import { PAYOUTS_QUERY_KEY } from '@/runtime/payouts/payoutsQuery';
 import { selectIsPremium } from '@/stores/storeDefinitions';
 import { EARNINGS_QUERY_KEY, getEarningsQueryOptions, RECENT_QUERY } from './earningsQueries';
@@ -33,16 +34,12 @@ export function getRecentEarnings({ queryClient, stores }) {
  * @param {Session} session
  * @returns {Promise<void>} Resolves when the requests have an outcome.
  */
-export async function refreshVisibleEarnings({ queryClient, backoffs }) {
-  const refetchActiveQueries = (filters) =>
-    queryClient.refetchQueries({ type: 'active', ...filters }, { cancelRefetch: false });
-  backoffs.earnings.reset();
-  backoffs.payouts.reset();
+export async function refreshVisibleEarnings(session) {
   await Promise.all([
-    refetchActiveQueries({ queryKey: PAYOUTS_QUERY_KEY }),
-    refetchActiveQueries({ queryKey: ['marketHistory'] }),
-    refetchActiveQueries({ queryKey: ['history'] }),
-    refetchActiveQueries({
+    refetchActiveQueries(session, { queryKey: PAYOUTS_QUERY_KEY }),
+    refetchActiveQueries(session, { queryKey: ['marketHistory'] }),
+    refetchActiveQueries(session, { queryKey: ['history'] }),
+    refetchActiveQueries(session, {
       queryKey: EARNINGS_QUERY_KEY,
       predicate: (query) => !query.state.data || !isComplete(query.state.data) || query.isStale(),
     }),

@@ -58,6 +58,17 @@ describe('History', () => {
     expect(screen.getByText('$0.38 · median $0.37')).toBeOnTheScreen();
   });
 
+  test('the rented mean never exceeds the total in an hour that lost a GPU', async () => {
+    await launchWithHistory([
+      [0, -0.25, { slots: 'DDDD' }],
+      [-0.25, -1, { slots: 'DDD' }],
+    ]);
+
+    await openMachine('rig-a', 'History');
+
+    expect(screen.getByText('3.3 of 3.3')).toBeOnTheScreen();
+  });
+
   test('lists an outage and a price change', async () => {
     await launchWithHistory([
       [30, 20, { listed_gpu_cost: 0.44 }],

@@ -51,6 +51,12 @@ test.each([
   expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
 });
 
+test('an omitted end_date is not stated as a listing without an end', async () => {
+  await launchOnMachine({ end_date: undefined });
+
+  expect(screen.getByText('The last contract ends in 25 days.')).toBeOnTheScreen();
+});
+
 test('each contract is listed, also a stopped one that holds storage', async () => {
   await launchOnMachine({ current_rentals_resident: 3 });
 

@@ -33,7 +33,7 @@ export function RentedGpusChart({ ref, plot }) {
       values={rentedGpuCount}
       summary={summarizeSeries(rentedGpuCount, formatMeanCount)}
       formatReading={(index) => ({
-        value: `${formatMeanCount(rentedGpuCount[index])} of ${Math.round(gpuCount[index])}`,
+        value: `${formatMeanCount(rentedGpuCount[index])} of ${formatMeanCount(gpuCount[index])}`,
       })}
       ticks={maxCount % 2 === 0 ? [0, maxCount / 2, maxCount] : [0, maxCount]}
       formatTick={String}

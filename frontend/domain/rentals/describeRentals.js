@@ -33,14 +33,15 @@ function describeLastContract(freeFrom, currentTime) {
 }
 
 function describeNewRentals(
-  { listed, listingEndsAt, listingRenewalSeconds },
+  { listed, listingEndsAt, listingRenewalSeconds, isListingIndefinite },
   freeFrom,
   currentTime,
 ) {
   if (listed === null) return '';
   if (!listed) return 'It is not listed, so no new rental can start.';
   if (listingRenewalSeconds) return 'The listing renews itself, so new rentals can run longer.';
-  if (listingEndsAt === null) return 'The listing has no end date, so new rentals can run longer.';
+  if (isListingIndefinite) return 'The listing has no end date, so new rentals can run longer.';
+  if (listingEndsAt === null) return '';
   const endDate = formatEndDate(listingEndsAt, currentTime);
   return Date.parse(listingEndsAt) <= Date.parse(freeFrom.time)
     ? `The listing ends on ${endDate}, so no new rental runs longer.`

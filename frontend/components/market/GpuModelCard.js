@@ -22,7 +22,7 @@ const NOTABLE_SHORTFALL = 0.15;
 
 function MedianTrend({ trend: { axis, medians }, fetchedAt }) {
   return (
-    <View>
+    <View style={layout.tightStack}>
       <AppText aria-hidden variant="footnote">
         Market median over 30 days
       </AppText>

@@ -47,7 +47,9 @@ export default function RentalsCard({ machine, query }) {
         <AppText variant="title">
           {formatFreeFrom(getFreeFrom(machine, currentTime), currentTime)}
         </AppText>
-        <AppText variant="caption">{describeAvailability(machine, currentTime)}</AppText>
+        <AppText variant="caption">
+          {describeAvailability(machine, currentTime, query.response?.contracts)}
+        </AppText>
       </View>
       {query.isExpected && <Divider />}
       {query.isExpected && !query.response && <KnownRentals machine={machine} query={query} />}

@@ -32,6 +32,12 @@ function describeLastContract(freeFrom, currentTime) {
   }[freeFrom.state];
 }
 
+// The machine list has one date, which a renewing or open-ended contract can exceed.
+function describeLongerContract(contracts, { time }) {
+  const canRunLonger = ({ endsAt, isRenewing }) => isRenewing || endsAt === null || endsAt > time;
+  return time && contracts.some(canRunLonger) ? 'A contract below can run past that date.' : '';
+}
+
 function describeNewRentals(
   { listed, listingEndsAt, listingRenewalSeconds, isListingIndefinite },
   freeFrom,
@@ -52,12 +58,17 @@ function describeNewRentals(
  * Says when a machine's last contract ends, and whether its listing lets a new rental run longer.
  * @param {Machine} machine
  * @param {Date} currentTime
+ * @param {Contract[]} [contracts]
  * @returns {string}
  */
-export function describeAvailability(machine, currentTime) {
+export function describeAvailability(machine, currentTime, contracts = []) {
   const freeFrom = getFreeFrom(machine, currentTime);
-  const lastContract = describeLastContract(freeFrom, currentTime);
-  return `${lastContract} ${describeNewRentals(machine, freeFrom, currentTime)}`.trim();
+  const sentences = [
+    describeLastContract(freeFrom, currentTime),
+    describeLongerContract(contracts, freeFrom),
+    describeNewRentals(machine, freeFrom, currentTime),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 function describeGpuRental({ gpuCount, rentalType, pricePerHour }) {

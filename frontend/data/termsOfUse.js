@@ -27,7 +27,7 @@ export const TERMS_OF_USE = {
       heading: 'Cancelling and refunds',
       paragraphs: [
         'Cancel at any time with Manage subscription in Settings. In the App Store, cancel at least 24 hours before the renewal. Signing out or deleting the app does not cancel.',
-        'You keep Premium until the end of the month you paid for. Then its screens lock, alerts stop and the server deletes your activity history. Your machine order, uptime and settings stay on your phone.',
+        'You keep Premium until the end of the month you paid for. Then its screens lock, alerts stop and the server deletes your key. It keeps your activity history for up to 90 days, in case you subscribe again. Your machine order, uptime and settings stay on your phone.',
         'Ask Apple or Google for a refund; their rules apply.',
       ],
     },

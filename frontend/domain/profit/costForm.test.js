@@ -1,5 +1,7 @@
 import { USD } from '@/domain/sites/currencies';
 import { convertCostTexts, getCostTexts, parseCostForm } from './costForm';
+import { parseQuantity } from './parseQuantity';
+import { createMonthlyCostField } from './quantityFields';
 
 const VALID_TEXTS = {
   electricityPrice: '0.15',
@@ -172,6 +174,13 @@ describe('fixed monthly cost', () => {
     ['€40', /another currency/],
   ])('%j is rejected with %s', (text, expected) => {
     expect(getErrorMessage('fixedMonthlyCost', text)).toMatch(expected);
+  });
+
+  test('in euros, the comma of "41,667" is ambiguous and the point of "1.234" is not', () => {
+    const field = createMonthlyCostField({ currency: 'EUR', usdPerUnit: '1.09' });
+
+    expect(parseQuantity('41,667', field)).toMatchObject({ error: 'ambiguous' });
+    expect(parseQuantity('1.234', field)).toEqual({ value: '1234' });
   });
 
   test('a saved 41.667 reopens as 41.67 and not as thousands', () => {

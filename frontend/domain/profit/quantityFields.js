@@ -31,6 +31,20 @@ import { parseQuantity } from './parseQuantity';
 const MAX_USD_PER_KWH = 1.5;
 const MAX_USD_PER_MONTH = 100_000;
 const MAX_PURCHASE_USD = 5_000_000;
+// Of the currencies in which monthly costs are small enough to be typed with decimals.
+const DECIMAL_SEPARATORS = {
+  USD: '.',
+  GBP: '.',
+  AUD: '.',
+  CAD: '.',
+  CHF: '.',
+  NZD: '.',
+  SGD: '.',
+  EUR: ',',
+  BRL: ',',
+  PLN: ',',
+  RON: ',',
+};
 const MIN_WATTS = 10;
 const MAX_WATTS = 30_000;
 const MIN_USD_PER_UNIT = '0.00001';
@@ -122,11 +136,12 @@ function createAmountField(denomination, { usdLimit, periodText, example }) {
  */
 export function createMonthlyCostField(denomination) {
   const options = { usdLimit: MAX_USD_PER_MONTH, periodText: ' a month', example: 40 };
+  const separator = DECIMAL_SEPARATORS[denomination.currency];
   return {
     ...createAmountField(denomination, options),
     periodPattern: /(\/|per|a)?(monthly|month|mo)\.?$|\/m$/,
-    // "41.667" is $500 a year divided by 12, whereas nobody pads "1.200" to three decimals.
-    ...(denomination.currency === USD.currency && { extraDecimalPattern: /\.\d\d[1-9]$/ }),
+    // "41.667" is 500 a year divided by 12, whereas nobody pads "1.200" to three decimals.
+    extraDecimalPattern: separator && new RegExp(`[${separator}]\\d\\d[1-9]$`),
   };
 }
 

@@ -176,6 +176,17 @@ test('after a lost secret, allowUndecryptableKeys lets a host register again', a
   assert.deepEqual(server.listPushKinds(), ['rented']);
 });
 
+test('after a lost secret, GET /registration answers 404 until the app registers again', async () => {
+  const host = await server.registerHost();
+  const encryptionSecrets = [createEncryptionSecret()];
+  const { url } = await startRunningServer({ encryptionSecrets, allowUndecryptableKeys: true });
+  const client = supertest.agent(url).auth(host.token, { type: 'bearer' });
+
+  await client.get('/registration').expect(404);
+  await client.put('/registration').send(host.body).expect(200);
+  await client.get('/registration').expect(200);
+});
+
 test('startServer names MIGRATE_ON_START when the database has no schema', async () => {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   server.addCleanup(drop);

@@ -26,7 +26,7 @@ const TEST_ALERTS_PER_MINUTE = 6;
  * @returns {Router}
  */
 export function createRouter(services) {
-  const { pool, clock, config } = services;
+  const { pool, cipher, clock, config } = services;
   const router = Router();
   const limitRegistrations = createRateLimiter(config.registrationsPerMinute);
   const limitTestAlerts = createRateLimiter(TEST_ALERTS_PER_MINUTE, (request, response) =>
@@ -46,7 +46,10 @@ export function createRouter(services) {
   });
 
   router.get('/registration', async (request, response) => {
-    response.json(toRegistrationBody(await requireRegistration(response), clock.now()));
+    const registration = await requireRegistration(response);
+    // After a lost encryption secret, the 404 makes the app submit its key and token again.
+    if (!cipher.hasSecretOf(registration.pushTokenCiphertext)) throw new ApiError('not_registered');
+    response.json(toRegistrationBody(registration, clock.now()));
   });
 
   router.delete('/registration', async (request, response) => {

@@ -8,6 +8,7 @@
  * @property {string} id
  * @property {string} keyId
  * @property {Buffer} keyHash
+ * @property {Buffer} pushTokenCiphertext
  * @property {AlertSettings} alertSettings
  * @property {Date} lastSuccessfulPollAt
  * @property {string | null} pollingError
@@ -24,6 +25,7 @@
 export async function findRegistration(database, installationHash) {
   const { rows } = await database.query(
     `SELECT registration.id, key_id AS "keyId", key_hash AS "keyHash",
+       push_token_ciphertext AS "pushTokenCiphertext",
        alert_settings AS "alertSettings", last_success_at AS "lastSuccessfulPollAt",
        polling_error AS "pollingError", delivery_error AS "deliveryError",
        EXISTS (SELECT FROM marketplace_fault WHERE symptom = 'invalid_key')

@@ -11,6 +11,7 @@ const TAG_END = IV_END + 16;
  * @property {(plaintext: string) => Buffer} encrypt
  * @property {(ciphertext: Buffer) => string} decrypt Throws if the secret is not configured or the
  *   ciphertext was modified.
+ * @property {(ciphertext: Buffer) => boolean} hasSecretOf Whether its secret is configured.
  * @property {Buffer} currentSecretId The prefix of every ciphertext that `encrypt` returns.
  * @property {Buffer[]} secretIds The prefixes that `decrypt` accepts.
  */
@@ -39,10 +40,12 @@ export function createCipher(encryptionSecrets) {
     return { id: hashSecret(key).subarray(0, SECRET_ID_END), key };
   });
   const [currentSecret] = secrets;
+  const findSecret = (secretId) => secrets.find(({ id }) => id.equals(secretId));
 
   return {
     currentSecretId: currentSecret.id,
     secretIds: secrets.map(({ id }) => id),
+    hasSecretOf: (ciphertext) => findSecret(ciphertext.subarray(0, SECRET_ID_END)) !== undefined,
     encrypt(plaintext) {
       const iv = randomBytes(IV_END - SECRET_ID_END);
       const cipher = createCipheriv(ALGORITHM, currentSecret.key, iv);
@@ -51,7 +54,7 @@ export function createCipher(encryptionSecrets) {
     },
     decrypt(ciphertext) {
       const secretId = ciphertext.subarray(0, SECRET_ID_END);
-      const secret = secrets.find(({ id }) => id.equals(secretId));
+      const secret = findSecret(secretId);
       if (!secret) {
         const message = `encryptionSecrets has no secret with id ${secretId.toString('hex')}`;
         throw Object.assign(new Error(message), { code: 'UNKNOWN_ENCRYPTION_SECRET' });

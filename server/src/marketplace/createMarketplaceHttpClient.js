@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { SECOND_MS } from '@rackyield/core';
-import { Pool } from 'undici';
+import { EnvHttpProxyAgent } from 'undici';
 import { createBodyReader } from './createBodyReader.js';
 
 const MAX_BUFFERED_BYTES = 96 * 1024 * 1024;
@@ -13,7 +13,8 @@ const DEFAULT_HEADERS = {
 
 /**
  * Creates the server's `httpClient` for `createMarketplaceClient`. Its `get` resolves and rejects as
- * axios's does and follows no redirect. Unlike axios, it bounds the bytes of all responses in flight.
+ * axios's does, honours `HTTPS_PROXY` and `NO_PROXY`, and follows no redirect. Unlike axios, it
+ * bounds the bytes of all responses in flight.
  * @param {string} baseUrl
  */
 export function createMarketplaceHttpClient(baseUrl) {
@@ -21,12 +22,13 @@ export function createMarketplaceHttpClient(baseUrl) {
   const basePath = pathname.replace(/\/$/, '');
   // A TLS handshake costs several times the CPU of a poll, so connections are kept alive, and idle
   // ones close before the marketplace is likely to close them.
-  const pool = new Pool(origin, { keepAliveTimeout: 45 * SECOND_MS });
+  const agent = new EnvHttpProxyAgent({ keepAliveTimeout: 45 * SECOND_MS });
   const { readBody } = createBodyReader(MAX_BUFFERED_BYTES);
 
   return {
     async get(path, { headers, signal, timeout, maxContentLength }) {
-      const response = await pool.request({
+      const response = await agent.request({
+        origin,
         method: 'GET',
         path: basePath + path,
         headers: { ...DEFAULT_HEADERS, ...headers },

@@ -8,12 +8,33 @@ import { createMarketplaceHttpClient } from '../../src/marketplace/createMarketp
 
 const LIST_TEXT = '{"machines":[{"id":7,"hostname":"zürich"}]}';
 
-async function fetchMachines(context, handleRequest, signal) {
-  const server = createServer(handleRequest);
+async function startListener(context, server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   context.after(() => server.close().closeAllConnections());
-  const httpClient = createMarketplaceHttpClient(`http://127.0.0.1:${server.address().port}/base/`);
+  return `127.0.0.1:${server.address().port}`;
+}
+
+function fetchMachinesFrom(baseUrl, signal) {
+  const httpClient = createMarketplaceHttpClient(baseUrl);
   return createMarketplaceClient({ httpClient }).fetchMachines({ apiKey: 'key', signal });
+}
+
+async function fetchMachines(context, handleRequest, signal) {
+  const address = await startListener(context, createServer(handleRequest));
+  return fetchMachinesFrom(`http://${address}/base/`, signal);
+}
+
+// Sets `HTTPS_PROXY` to a proxy that ends each CONNECT request with `responseText`.
+async function startProxy(context, responseText) {
+  const targets = [];
+  const proxy = createServer().on('connect', (request, socket) => {
+    targets.push(request.url);
+    socket.end(responseText);
+  });
+  const originalEnvironment = process.env;
+  process.env = { HTTPS_PROXY: `http://${await startListener(context, proxy)}` };
+  context.after(() => void (process.env = originalEnvironment));
+  return targets;
 }
 
 const createGzipHandler = (status, text) => (request, response) =>
@@ -63,3 +84,17 @@ test('an abort ends a stalled body', async (context) => {
 
   await assert.rejects(fetchMachines(context, stallBody, controller.signal), { kind: 'transient' });
 });
+
+for (const [description, responseText] of [
+  ['refuses the tunnel', 'HTTP/1.1 403 Forbidden\r\n\r\n'],
+  ['closes the connection', ''],
+]) {
+  test(`a request goes to HTTPS_PROXY once, and is transient if it ${description}`, async (context) => {
+    const targets = await startProxy(context, responseText);
+    const address = await startListener(context, createServer());
+
+    await assert.rejects(fetchMachinesFrom(`https://${address}`), { kind: 'transient' });
+
+    assert.deepEqual(targets, [address]);
+  });
+}

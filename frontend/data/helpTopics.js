@@ -11,7 +11,7 @@ export const HELP_TOPICS = [
       {
         question: 'Do alerts work while the app is closed?',
         answer:
-          'Yes. With Premium and alerts on, our server checks your machines while your phone sleeps. An outage is confirmed before you are told, so it takes a few minutes.',
+          'Yes. With Premium and alerts on, our server checks your machines while your phone sleeps. An outage is confirmed first, and usually reaches you within a minute.',
       },
       {
         question: 'How do I pause alerts during maintenance?',
@@ -51,7 +51,7 @@ export const HELP_TOPICS = [
       {
         question: 'Why is a machine missing?',
         answer:
-          'A key sees only the machines of its own account. If a team owns them, create the key while you are switched to that team.',
+          'A key sees only the machines of its own account. If a team owns them, create the key while you are switched to that team. Vast.ai also drops a machine that has been offline for about three days. Fleet keeps showing it for 30 days, or until it returns or you remove it.',
       },
       {
         question: 'Why is there one temperature for all GPUs?',

@@ -31,7 +31,8 @@ test('crash', async ({ app, page, backend }) => {
   backend.marketplace.holdResponses();
   await page.evaluate(() => {
     const key = 'rackyield.cache.["machines"]';
-    localStorage[key] = localStorage[key].replaceAll('"pricePerHour":"', '"pricePerHour":"corrupt');
+    // Amounts are the only decimal strings.
+    localStorage[key] = localStorage[key].replaceAll('"0.', '"corrupt');
   });
   await page.reload();
   await expect(page.getByText('Something went wrong')).toBeVisible();

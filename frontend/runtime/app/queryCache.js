@@ -2,6 +2,7 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { CACHE_VERSION, migrateCachedQuery } from '@/domain/app/cacheVersion';
+import { packJson, unpackJson } from '@/domain/app/packedJson';
 
 const RECORD_PREFIX = 'cache.';
 
@@ -57,8 +58,8 @@ export function createQueryPersister(records) {
     prefix: 'cache',
     buster: CACHE_VERSION,
     maxAge: Infinity,
-    serialize: (query) => query,
-    deserialize: migrateCachedQuery,
+    serialize: packJson,
+    deserialize: (record) => migrateCachedQuery(unpackJson(record)),
     storage: {
       setItem: (key, query) => records.write(getRecordName(key), query),
       removeItem: (key) => records.remove((name) => name === getRecordName(key)),

@@ -2,7 +2,7 @@
  * @import { Machine } from '@rackyield/core'
  * @import { components } from '@/services/api'
  */
-import { measureUptime } from '@rackyield/core';
+import { measureUptime, UPTIME_SLOTS_PER_DAY } from '@rackyield/core';
 import { createMask, decodeMask, encodeMask } from './slotMasks';
 
 /**
@@ -125,4 +125,19 @@ export function mergeDayRecord(dayRecord, updates) {
     storedDay.every((value, index) => value === dayRecord?.[machineId]?.[index]),
   );
   return isUnchanged ? dayRecord : { ...dayRecord, ...updates };
+}
+
+/**
+ * Removes the phone's samples of the machines whose whole day the server sampled, because they are
+ * never read. Returns `phoneRecord` itself when it has none.
+ * @param {DayRecord | null} phoneRecord
+ * @param {DayRecord} serverRecord
+ * @returns {DayRecord | null}
+ */
+export function removeSupersededSamples(phoneRecord, serverRecord) {
+  const entries = Object.entries(phoneRecord ?? {});
+  const keptEntries = entries.filter(
+    ([machineId]) => readDay(serverRecord, machineId).totals.totalSamples < UPTIME_SLOTS_PER_DAY,
+  );
+  return keptEntries.length === entries.length ? phoneRecord : Object.fromEntries(keptEntries);
 }

@@ -1,6 +1,11 @@
 import { parseMachineList } from '@rackyield/core';
 import fc from 'fast-check';
-import { addSamples, groupServerTotalsByDate, mergeDayRecord } from './dayRecords';
+import {
+  addSamples,
+  groupServerTotalsByDate,
+  mergeDayRecord,
+  removeSupersededSamples,
+} from './dayRecords';
 import { getMachineDays, summarizeUptime } from './uptime';
 
 const parseRow = (fields) => parseMachineList({ machines: [{ id: 1, ...fields }] }, new Date());
@@ -43,6 +48,19 @@ describe('on a day that both sampled', () => {
     const machines = [{ machineId: '1', days: [{ ...day, ...occupancy }] }];
     return groupServerTotalsByDate({ machines }).day;
   }
+
+  test.each([
+    [287, ['1']],
+    [288, []],
+  ])('with %i server samples the phone keeps those of machines %j', (sampleCount, machineIds) => {
+    const phoneDay = buildPhoneDay([[287, OFFLINE]]);
+    const serverDay = buildOnlineServerDay([[0, sampleCount]]);
+
+    const keptDay = removeSupersededSamples(phoneDay, serverDay);
+
+    expect(Object.keys(keptDay)).toEqual(machineIds);
+    expect(summarizeDays([keptDay], [serverDay])).toEqual(summarizeDays([phoneDay], [serverDay]));
+  });
 
   test('an outage from before the server started stays', () => {
     const phoneDay = buildPhoneDay([

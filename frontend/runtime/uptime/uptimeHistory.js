@@ -2,7 +2,12 @@
 import { getUptimeSlot } from '@rackyield/core';
 import { listMonthDates } from '@/domain/app/calendar';
 import { listAbsentMachines } from '@/domain/fleet/knownMachines';
-import { addSamples, groupServerTotalsByDate, mergeDayRecord } from '@/domain/uptime/dayRecords';
+import {
+  addSamples,
+  groupServerTotalsByDate,
+  mergeDayRecord,
+  removeSupersededSamples,
+} from '@/domain/uptime/dayRecords';
 import { getRegistrationState } from '@/runtime/alerts/registrationState';
 import { onFleetResponse } from '@/runtime/fleet/fleetQuery';
 
@@ -68,8 +73,14 @@ export async function importServerUptime({ server, stores, records, queryClient 
   if (getRegistrationState(stores.alerts.getState()) === 'off') return;
   const recordsByDate = groupServerTotalsByDate(monthlyUptime);
   const dates = Object.keys(recordsByDate);
-  await records.update(dates.map(getServerRecordName), (dayRecord, index) =>
+  const isStored = await records.update(dates.map(getServerRecordName), (dayRecord, index) =>
     mergeDayRecord(dayRecord, recordsByDate[dates[index]]),
   );
+  // Left to the fleet's import, so that opening one machine does not rewrite a month of records.
+  if (isStored && query.machineId === undefined) {
+    await records.update(dates.map(getPhoneRecordName), (dayRecord, index) =>
+      removeSupersededSamples(dayRecord, recordsByDate[dates[index]]),
+    );
+  }
   await queryClient.invalidateQueries({ queryKey: getUptimeQueryKey(query.month) });
 }

@@ -48,7 +48,7 @@ function MachineListHeading({ machines, selectedIds, onSelect }) {
  */
 export default function SiteEditor({ siteId, suggestion }) {
   const form = useSiteForm({ siteId, suggestion });
-  const { draft, savedSite } = form;
+  const { draft, savedSite, otherSites, selectMachines } = form;
   const fleet = useOrderedMachines(draft.machineIds);
   const [query, setQuery] = useState('');
   const machines = searchMachines(fleet, query);
@@ -75,11 +75,7 @@ export default function SiteEditor({ siteId, suggestion }) {
           <MuteRow site={savedSite} />
         </RowGroup>
       )}
-      <MachineListHeading
-        machines={machines}
-        selectedIds={selectedIds}
-        onSelect={form.selectMachines}
-      />
+      <MachineListHeading machines={machines} selectedIds={selectedIds} onSelect={selectMachines} />
       {fleet.length >= MIN_SEARCHABLE_MACHINE_COUNT && (
         <MachineQueryField label="Search machines" value={query} onChangeText={setQuery} />
       )}
@@ -95,13 +91,13 @@ export default function SiteEditor({ siteId, suggestion }) {
 
   function renderMachine(machine) {
     const isSelected = selectedIds.has(machine.id);
-    const otherSite = findSiteOfMachine(form.otherSites, machine.id);
+    const otherSite = findSiteOfMachine(otherSites, machine.id);
     return (
       <CheckRow
         isChecked={isSelected}
         title={machine.name}
         caption={describeMachine(machine, otherSite, isSelected)}
-        onPress={() => form.selectMachines([machine.id], !isSelected)}
+        onPress={() => selectMachines([machine.id], !isSelected)}
       />
     );
   }

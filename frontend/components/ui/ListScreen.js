@@ -41,6 +41,8 @@ export default function ListScreen({ header, rows, getKey, renderRow, action, re
         // Android detaches a clipped header, which takes the focus from a field inside it.
         removeClippedSubviews={false}
         windowSize={5}
+        // Without it, a change of the header renders every mounted row.
+        strictMode
         refreshControl={refresh && <PullToRefresh refresh={refresh} />}
       />
       {action && (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { applyExchangeRate } from '@/domain/profit/costs';
 import {
   changeDraftCurrency,
@@ -36,7 +36,8 @@ export function useSiteForm({ siteId, suggestion }) {
     return { ...savedDraft, name: suggestion?.name ?? savedDraft.name, machineIds };
   });
   const [draft, setDraft] = useState(initialDraft);
-  const otherSites = sites.filter((site) => site.id !== id);
+  // Memoised, so that a keystroke does not render the machine rows.
+  const otherSites = useMemo(() => sites.filter((site) => site.id !== id), [sites, id]);
   const { values, errorMessages, priceMessage, rateMessage } = parseSiteForm(draft, otherSites);
   const isEdited = JSON.stringify(draft) !== JSON.stringify(initialDraft);
   const guard = useGuardedForm({ isEdited, errorMessages });

@@ -28,6 +28,16 @@ async function launchOnSites() {
   return services;
 }
 
+test('the list says which site has offline machines', async () => {
+  const { fakeMarketplace } = await launchOnSites();
+  fakeMarketplace.setOffline(API_KEY, 1, 840);
+
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(screen.getByRole('button', { name: /Berlin/ })).toHaveTextContent(/1 machine offline/);
+  expect(screen.getByRole('button', { name: /Helsinki/ })).not.toHaveTextContent(/offline/);
+});
+
 test('an invalid site is not saved, and its errors are explained', async () => {
   await launchOnSites();
   await press('New site');

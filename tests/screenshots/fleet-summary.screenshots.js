@@ -4,7 +4,7 @@ import { captureWithText } from '../support/browser/captureWithText.js';
 import { pressButton } from '../support/browser/earnings.js';
 import { buildMachineRow, expect, test, TEST_KEYS } from '../support/browser/fixtures.js';
 import { chooseView, getMachineItem } from '../support/browser/fleet.js';
-import { addSuggestedSites } from '../support/browser/sites.js';
+import { addSuggestedSites, openSites } from '../support/browser/sites.js';
 
 const OUTAGE_SECONDS = 840;
 
@@ -35,6 +35,8 @@ test('25 machines at two sites', async ({ app, page, backend }) => {
   await captureWithText(page, '14 of 14 offline', 'fleet-25-outage');
   await chooseView(page, 'Cards', 'Free-from date');
   await captureWithText(page, '14 of 14 offline', 'fleet-25-outage-cards');
+  await openSites(page);
+  await captureWithText(page, '14 machines offline', 'sites-outage');
 });
 
 test('one machine', async ({ app, page, backend }) => {

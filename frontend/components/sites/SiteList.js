@@ -1,3 +1,4 @@
+import { isOffline } from '@rackyield/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import AppText from '@/components/ui/AppText';
@@ -19,6 +20,28 @@ import { useFleet } from '@/hooks/fleet/useFleet';
 import { useSites } from '@/hooks/sites/useSites';
 
 const MAX_SUGGESTION_COUNT = 8;
+
+function SiteRow({ site, machines }) {
+  const navigation = useNavigation();
+  const offlineCount = machines.filter(
+    (machine) => isOffline(machine) && site.machineIds.includes(machine.id),
+  ).length;
+  const hasOutage = offlineCount > 0;
+  const captionLines = [
+    hasOutage && `${formatCount(offlineCount, 'machine')} offline`,
+    formatSiteSize(site.machineIds, machines),
+    formatSitePrice(site),
+  ];
+  return (
+    <ListRow
+      icon={hasOutage ? 'cloud-offline' : 'location'}
+      tone={hasOutage ? 'danger' : 'accent'}
+      title={site.name}
+      caption={captionLines.filter(Boolean).join('\n')}
+      onPress={() => navigation.navigate('SiteEditor', { siteId: site.id })}
+    />
+  );
+}
 
 function SuggestionRow({ suggestion: { location, name, machineIds, site } }) {
   const navigation = useNavigation();
@@ -56,14 +79,7 @@ export default function SiteList() {
       ) : (
         <RowGroup>
           {sites.map((site) => (
-            <ListRow
-              key={site.id}
-              icon="location"
-              tone="accent"
-              title={site.name}
-              caption={`${formatSiteSize(site.machineIds, machines)}\n${formatSitePrice(site)}`}
-              onPress={() => navigation.navigate('SiteEditor', { siteId: site.id })}
-            />
+            <SiteRow key={site.id} site={site} machines={machines} />
           ))}
         </RowGroup>
       )}

@@ -125,7 +125,8 @@ test('causes are ordered by whether they lose money, by severity and by loss', (
 test.each([
   [[OFFLINE, OFFLINE], 'Berlin is offline', /^All 2 machines, since \d\d:\d\d$/],
   [[OFFLINE, LOW_DISK], 'rig-1 is offline', /^Since \d\d:\d\d · 1 more needs attention$/],
-  [[OFFLINE, OFFLINE, OFFLINE], '3 machines are offline', /^See what to do$/],
+  [[OFFLINE, OFFLINE, OFFLINE], '3 machines are offline', /^Including all of Berlin$/],
+  [[OFFLINE, {}, OFFLINE], '2 machines are offline', /^See what to do$/],
   [[LOW_DISK, { listed: false }], '2 machines need attention', /^About \$18 a day unsold$/],
 ])('Fleet’s banner for %j is "%s"', (rows, expectedTitle, expectedMessage) => {
   const { title, message } = describeAttention(

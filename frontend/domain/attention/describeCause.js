@@ -70,8 +70,10 @@ export function describeAttention(causes, currentTime) {
   const isOneOutage = outages.length === 1;
   const since = site?.since ?? machines[0].lastSeenAt;
   const startTime = isOneOutage && since && formatLocalDateTime(since, currentTime);
+  const siteNames = outages.flatMap((outage) => outage.site?.name ?? []);
   const facts = [
     startTime && (site ? `All ${offlineCount} machines, since ${startTime}` : `Since ${startTime}`),
+    !isOneOutage && siteNames.length > 0 && `Including all of ${formatSiteNames(siteNames)}`,
     otherCount > 0 && appendNeedsAttention(`${otherCount} more`, otherCount),
   ].filter(Boolean);
   return {
@@ -81,6 +83,10 @@ export function describeAttention(causes, currentTime) {
       : `${formatCount(offlineCount, 'machine')} are offline`,
     message: facts.join(' · ') || 'See what to do',
   };
+}
+
+function formatSiteNames(names) {
+  return names.length <= 2 ? names.join(' and ') : formatCount(names.length, 'site');
 }
 
 function appendNeedsAttention(subject, count) {

@@ -26,7 +26,6 @@ import { useTemperatureThreshold } from '@/hooks/fleet/useFleet';
 import { layout } from '@/styles/layout';
 import { space } from '@/styles/tokens';
 
-// A drop needs the server's history, while the critical level is known on any plan.
 /**
  * A live machine's card.
  * @param {{ machine: import('@/domain/fleet/fleet').LiveMachine, note?: string, hasReliabilityDrop: boolean }} props

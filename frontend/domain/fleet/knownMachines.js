@@ -5,7 +5,7 @@ import { ABSENT_MACHINE_RETENTION_MS, createBlankMachine } from '@rackyield/core
  * What the phone keeps of each machine, so that it can show one that the marketplace drops.
  * @typedef {Pick<Machine, 'name' | 'gpuName' | 'gpuCount' | 'avgEarnPerDay'> & KnownMachineState} KnownMachine
  * @typedef {object} KnownMachineState
- * @property {string} [offlineSince] Set while the last report or the server says that it is offline.
+ * @property {string | null} [offlineSince] Set while the last report or the server says that it is offline.
  * @property {string} [absentSince] Set while the machine list lacks it.
  * @property {boolean} [isRemoved] The user removed it. The entry stays, because the server's open
  *   outage would otherwise add the machine again.
@@ -53,11 +53,11 @@ function createEntry(machine, fetchedAt, previousEntry) {
   };
 }
 
-// The server polls while the phone sleeps, so its times are the more exact.
+// The server polls while the phone sleeps, so its kind and times replace the phone's.
 function applyOutage(entry, { machineName, kind, since, absentSince }) {
   return {
     ...(entry ?? { name: machineName, gpuName: null, gpuCount: null, avgEarnPerDay: null }),
-    ...(kind === 'offline' && { offlineSince: since }),
+    offlineSince: kind === 'offline' ? since : null,
     ...(absentSince && { absentSince }),
   };
 }

@@ -48,6 +48,12 @@ test('the server’s outage shows that a dropped machine went offline first', ()
   ]);
 });
 
+test('a machine that the server saw recover before it was dropped is no longer offline', () => {
+  const knownMachines = dropMachine(OFFLINE_ROW, [{ ...OUTAGE, kind: 'missing' }]);
+
+  expect(listAbsentMachines(knownMachines)).toMatchObject([{ status: null, avgEarnPerDay: null }]);
+});
+
 test.each([
   ['2026-12-06T11:59Z', 1],
   ['2026-12-06T12:00Z', 0],

@@ -181,6 +181,20 @@ describe('after a night away', () => {
     expectSummary('Since Nov 17, 23:10 checking…');
   });
 
+  test('there is no all-clear from the last visit’s response within a refresh interval', async () => {
+    await resumeApp();
+    await openTab('Settings');
+    await press('30 min', 'radio');
+    await openTab('Fleet');
+    await setAppState('background');
+    await runServerPolls(20 * MINUTE_MS);
+    services.notificationServer.holdCalls();
+
+    await resumeApp();
+
+    expectSummary('checking…');
+  });
+
   test('there is no all-clear if the server is unreachable', async () => {
     await runServerPolls(NIGHT_MS);
     services.notificationServer.setUnreachable();

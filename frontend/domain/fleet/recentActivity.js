@@ -3,6 +3,8 @@ import { AVAILABILITY_KINDS, MINUTE_MS } from '@rackyield/core';
 import { formatCount, formatQuantity } from '@/domain/app/formatNumber';
 import { formatLocalDateTime } from '@/domain/app/formatTime';
 
+/** A shorter absence continues the visit, so that answering a message does not reset the summary. */
+export const MIN_ABSENCE_MS = 15 * MINUTE_MS;
 const MAX_CHECK_AGE_MS = 10 * MINUTE_MS;
 const RENTAL_END_KINDS = ['stopped', 'rental_ended'];
 

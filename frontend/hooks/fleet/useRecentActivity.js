@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@rackyield/core';
 import { useQuery } from '@tanstack/react-query';
 import { formatLocalDateTime } from '@/domain/app/formatTime';
-import { describeRecentActivity } from '@/domain/fleet/recentActivity';
+import { describeRecentActivity, MIN_ABSENCE_MS } from '@/domain/fleet/recentActivity';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
 import { useSession, useStoreValue } from '@/hooks/app/useRuntime';
 import { useServerQueryOptions } from '@/hooks/app/useServerQueryOptions';
@@ -46,8 +46,10 @@ export function useRecentActivity() {
   }
   // Just after a resume, both responses are still those of the previous visit.
   const oldestFetchMs = Math.min(eventsQuery.dataUpdatedAt, problemsQuery.dataUpdatedAt);
-  if (currentTime - oldestFetchMs > options.refetchInterval + MINUTE_MS)
-    return { title, text: 'checking…' };
+  const isOutdated =
+    currentTime - oldestFetchMs > options.refetchInterval + MINUTE_MS ||
+    eventsQuery.dataUpdatedAt < Date.parse(previousVisitEndedAt) + MIN_ABSENCE_MS;
+  if (isOutdated) return { title, text: 'checking…' };
   return {
     title,
     ...describeRecentActivity({

@@ -1,8 +1,5 @@
-import { MINUTE_MS } from '@rackyield/core';
 import { focusManager } from '@tanstack/react-query';
-
-// A shorter absence continues the visit, so that answering a message does not reset the summary.
-const MIN_ABSENCE_MS = 15 * MINUTE_MS;
+import { MIN_ABSENCE_MS } from '@/domain/fleet/recentActivity';
 
 /**
  * Records when the user last saw current data, and when the previous visit ended. A background

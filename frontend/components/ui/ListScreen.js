@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenLayout } from '@/hooks/ui/useScreenLayout';
@@ -6,6 +7,17 @@ import { space } from '@/styles/tokens';
 import GroupedCell from './GroupedCell';
 import PullToRefresh from './PullToRefresh';
 import ScreenFrame from './ScreenFrame';
+
+// Memoised, because the list calls `renderItem` again whenever its header changes.
+const ListCell = memo(function ListCell({ row, index, rowCount, renderRow }) {
+  return (
+    <View style={styles.narrow}>
+      <GroupedCell isFirst={index === 0} isLast={index === rowCount - 1}>
+        {renderRow(row, index)}
+      </GroupedCell>
+    </View>
+  );
+});
 
 /**
  * A narrow scrolling screen that ends in one virtualised card of rows.
@@ -27,11 +39,7 @@ export default function ListScreen({ header, rows, getKey, renderRow, action, re
         data={rows}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
-          <View style={styles.narrow}>
-            <GroupedCell isFirst={index === 0} isLast={index === rows.length - 1}>
-              {renderRow(item, index)}
-            </GroupedCell>
-          </View>
+          <ListCell row={item} index={index} rowCount={rows.length} renderRow={renderRow} />
         )}
         ListHeaderComponent={
           <View style={[layout.stack, styles.narrow, styles.header]}>{header}</View>
@@ -41,8 +49,6 @@ export default function ListScreen({ header, rows, getKey, renderRow, action, re
         // Android detaches a clipped header, which takes the focus from a field inside it.
         removeClippedSubviews={false}
         windowSize={5}
-        // Without it, a change of the header renders every mounted row.
-        strictMode
         refreshControl={refresh && <PullToRefresh refresh={refresh} />}
       />
       {action && (

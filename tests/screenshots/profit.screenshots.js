@@ -134,6 +134,8 @@ for (const [outcome, locateState] of Object.entries({
     await openOwnMachine({ app, page, backend });
     await addCosts(page);
     await interceptUptimeReads(page, outcome);
+    // The relaunch comes sooner after the last earnings request than the marketplace allows.
+    backend.marketplace.setRateLimitEnabled(false);
     await app.open();
     await openMoney(page, 'rig-a');
     await expect(locateState(page).last()).toBeVisible();

@@ -16,4 +16,4 @@ COPY server/src src
 USER node
 EXPOSE 8080
 # Runs Node directly, so that SIGTERM reaches the server. Keep the flags equal to `npm start`.
-CMD ["node", "--max-old-space-size=512", "src/commands/start.js"]
+CMD ["node", "--max-old-space-size=512", "--max-semi-space-size=16", "src/commands/start.js"]

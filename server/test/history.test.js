@@ -163,3 +163,20 @@ for (const query of ['', '?range=2d', '?range=24h&machineId=rig']) {
     assert.deepEqual([status, body.code], [400, 'invalid_request']);
   });
 }
+
+test('a fleet that is read in partitions has each machine once', async () => {
+  const machines = Array.from({ length: 320 }, (_, index) =>
+    buildMachineRow({ id: 1000 + index, gpu_name: 'L40S', gpu_occupancy: 'D x x x ' }),
+  );
+  const host = await server.registerHost({ machines });
+  await server.runPollCycle();
+
+  const { models } = await host.readJson('/history?range=30d');
+  const uptime = await host.readJson('/uptime?month=2027-03');
+
+  assert.equal(models[0].rentedSlotSum.at(-1), 320);
+  assert.deepEqual(
+    uptime.machines.map(({ machineId }) => machineId),
+    machines.map(({ id }) => String(id)),
+  );
+});

@@ -9,6 +9,7 @@ import {
   getHistoryAxis,
   HOUR_MS,
 } from '@rackyield/core';
+import { queryByMachine } from '../database/queryByMachine.js';
 
 // Both have the columns of uptime_day, and `start_ms`.
 const TOTALS_SQL_BY_STEP = {
@@ -58,13 +59,14 @@ export async function readMachineHistory(database, { machineIds, machineId, rang
 /**
  * Reads the occupancy of the given machines, by GPU model. A day that was recorded
  * without a model counts towards the machine's latest one.
- * @param {Database} database
+ * @param {import('pg').Pool} pool
  * @param {{ machineIds: string[], range: HistoryRange, currentTime: Date }} query
  * @returns {Promise<ReturnType<typeof buildFleetHistory>>}
  */
-export async function readFleetHistory(database, { machineIds, range, currentTime }) {
+export async function readFleetHistory(pool, { machineIds, range, currentTime }) {
   const axis = getHistoryAxis({ range, isFleet: true, currentTime });
-  const { rows } = await database.query(
+  const rows = await queryByMachine(
+    pool,
     `SELECT coalesce(gpu_name, (${LATEST_GPU_NAMES_SQL}) ->> machine_id) AS "gpuName",
        start_ms AS "startMs", sum(rented_slot_sum)::int AS "rentedSlotSum",
        sum(known_slot_sum)::int AS "knownSlotSum"

@@ -1,7 +1,4 @@
-/**
- * @import { HistoryReadings, Machine, UptimeMeasurement } from '@rackyield/core'
- * @import { Database } from '../database/pool.js'
- */
+/** @import { HistoryReadings, Machine, UptimeMeasurement } from '@rackyield/core' */
 import {
   getUptimeSlot,
   getUtcDate,
@@ -9,6 +6,7 @@ import {
   measureUptime,
   UPTIME_SLOTS_PER_DAY,
 } from '@rackyield/core';
+import { queryByMachine } from '../database/queryByMachine.js';
 
 /** @typedef {UptimeMeasurement & HistoryReadings & { machineId: string, date: string, slotIndex: number }} UptimeSample */
 
@@ -39,14 +37,15 @@ const DAY_JSON_SQL = `concat('{"date":"', date, '","onlineSamples":', online_sam
 /**
  * Reads one month of the given machines, as the JSON text of the API's `MonthlyUptime`.
  * A large fleet has megabytes of it, so PostgreSQL's text is passed on without being parsed.
- * @param {Database} database
+ * @param {import('pg').Pool} pool
  * @param {{ machineIds: string[], endedAt: Date | null, month: string, machineId?: string, includeSlots?: boolean }} query
  *   `month` is `YYYY-MM`. Days after `endedAt` are omitted.
  * @returns {Promise<string>}
  */
-export async function readMonthlyUptimeJson(database, query) {
+export async function readMonthlyUptimeJson(pool, query) {
   const { machineIds, endedAt, month, machineId, includeSlots } = query;
-  const { rows } = await database.query(
+  const rows = await queryByMachine(
+    pool,
     `SELECT machine_id, string_agg(${DAY_JSON_SQL}, ',' ORDER BY date) AS days FROM uptime_day
      WHERE machine_id = ANY ($1) AND date <= $4::date
        AND date >= $2::date AND date < ($2::date + interval '1 month')::date

@@ -85,8 +85,15 @@ export function createRouter(services) {
     const machines = await findReadableMachines(pool, response.locals.installationHash);
     if (!machines) throw new ApiError('not_registered');
     const { month, machineId, includeSlots } = request.query;
-    const json = await readMonthlyUptimeJson(pool, { ...machines, month, machineId, includeSlots });
-    response.type('json').send(json);
+    const jsonParts = await readMonthlyUptimeJson(pool, {
+      ...machines,
+      month,
+      machineId,
+      includeSlots,
+    });
+    response.type('json');
+    for (const part of jsonParts) response.write(part);
+    response.end();
   });
 
   router.get('/history', async (request, response) => {

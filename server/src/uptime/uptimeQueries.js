@@ -40,7 +40,7 @@ const DAY_JSON_SQL = `concat('{"date":"', date, '","onlineSamples":', online_sam
  * @param {import('pg').Pool} pool
  * @param {{ machineIds: string[], endedAt: Date | null, month: string, machineId?: string, includeSlots?: boolean }} query
  *   `month` is `YYYY-MM`. Days after `endedAt` are omitted.
- * @returns {Promise<string>}
+ * @returns {Promise<string[]>} The text in parts. Joining them causes full garbage collections.
  */
 export async function readMonthlyUptimeJson(pool, query) {
   const { machineIds, endedAt, month, machineId, includeSlots } = query;
@@ -58,7 +58,8 @@ export async function readMonthlyUptimeJson(pool, query) {
     ],
   );
   const machines = rows.map(
-    (row) => `{"machineId":${JSON.stringify(row.machine_id)},"days":[${row.days}]}`,
+    (row, index) =>
+      `${index > 0 ? ',' : ''}{"machineId":${JSON.stringify(row.machine_id)},"days":[${row.days}]}`,
   );
-  return `{"month":${JSON.stringify(month)},"machines":[${machines.join()}]}`;
+  return [`{"month":${JSON.stringify(month)},"machines":[`, ...machines, ']}'];
 }

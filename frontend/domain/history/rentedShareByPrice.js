@@ -1,7 +1,8 @@
 /** @import { MachineHistory } from './historySeries' */
 import { DAY_MS } from '@rackyield/core';
-import { group, range, sum } from 'd3-array';
+import { range, sum } from 'd3-array';
 import Decimal from 'decimal.js';
+import { groupByKey } from '@/domain/app/collections';
 
 const MIN_HELD_DURATION_MS = 2 * DAY_MS;
 
@@ -21,7 +22,7 @@ const MIN_HELD_DURATION_MS = 2 * DAY_MS;
 export function getRentedShareByPrice({ series, stepMs, pointCount }) {
   const sumGpuSamples = (indexes, gpuCounts) =>
     sum(indexes, (index) => gpuCounts[index] * series.onlineSamples[index]);
-  const indexesByPrice = group(
+  const indexesByPrice = groupByKey(
     range(pointCount).filter((index) => series.gpuCount[index] > 0),
     (index) => series.pricePerHour[index],
   );

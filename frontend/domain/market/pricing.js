@@ -4,7 +4,8 @@
  * @import { components } from '@/services/api'
  */
 import { countFreeGpus, countRentedGpus, getIntervalIndex } from '@rackyield/core';
-import { extent, group, sum } from 'd3-array';
+import { extent, sum } from 'd3-array';
+import { groupByKey } from '@/domain/app/collections';
 import { formatPrice } from '@/domain/app/formatNumber';
 
 /** @typedef {{ gpuName: string, gpuCount: number, machines: LiveMachine[] }} GpuModel */
@@ -26,7 +27,7 @@ const getShare = (part, whole) => (whole > 0 ? part / whole : null);
  */
 export function listGpuModels(machines) {
   const namedMachines = machines.filter(({ gpuName }) => gpuName);
-  return [...group(namedMachines, ({ gpuName }) => gpuName)]
+  return [...groupByKey(namedMachines, ({ gpuName }) => gpuName)]
     .map(([gpuName, modelMachines]) => ({
       gpuName,
       gpuCount: sum(modelMachines, ({ gpuCount }) => gpuCount),

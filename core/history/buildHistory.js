@@ -17,14 +17,19 @@ const MACHINE_SERIES = {
   pricePerHour: (totals) => totals.pricePerHour,
 };
 
-// An interval without a row stays null, a row outside the axis is ignored, and the rows of one
-// interval are summed.
-function createSeries(axis, rows, getValue) {
+// A row outside the axis is dropped.
+function assignIntervals(axis, rows) {
+  return rows
+    .map((row) => ({ row, index: getIntervalIndex(axis, row.startMs) }))
+    .filter(({ index }) => index >= 0 && index < axis.pointCount);
+}
+
+// An interval without a row stays null, and the rows of one interval are summed.
+function createSeries(axis, assignedRows, getValue) {
   const series = Array(axis.pointCount).fill(null);
-  for (const row of rows) {
-    const index = getIntervalIndex(axis, row.startMs);
+  for (const { row, index } of assignedRows) {
     const value = getValue(row);
-    if (index >= 0 && index < axis.pointCount && value !== null) series[index] += value;
+    if (value !== null) series[index] += value;
   }
   return series;
 }
@@ -36,9 +41,10 @@ function createSeries(axis, rows, getValue) {
  * @returns {HistoryAxis & { series: Record<keyof typeof MACHINE_SERIES, (number | null)[]> }}
  */
 export function buildMachineHistory(axis, rows) {
+  const assignedRows = assignIntervals(axis, rows);
   const entries = Object.entries(MACHINE_SERIES).map(([name, getValue]) => [
     name,
-    createSeries(axis, rows, getValue),
+    createSeries(axis, assignedRows, getValue),
   ]);
   return { ...axis, series: Object.fromEntries(entries) };
 }
@@ -50,12 +56,10 @@ export function buildMachineHistory(axis, rows) {
  * @returns {HistoryAxis & { models: object[] }} Sorted by name.
  */
 export function buildFleetHistory(axis, rows) {
-  const knownRows = rows.filter(
-    ({ startMs, knownSlotSum }) => knownSlotSum > 0 && getIntervalIndex(axis, startMs) >= 0,
-  );
-  const gpuNames = [...new Set(knownRows.map(({ gpuName }) => gpuName))].sort();
+  const knownRows = assignIntervals(axis, rows).filter(({ row }) => row.knownSlotSum > 0);
+  const gpuNames = [...new Set(knownRows.map(({ row }) => row.gpuName))].sort();
   const models = gpuNames.map((gpuName) => {
-    const modelRows = knownRows.filter((row) => row.gpuName === gpuName);
+    const modelRows = knownRows.filter(({ row }) => row.gpuName === gpuName);
     return {
       gpuName,
       rentedSlotSum: createSeries(axis, modelRows, (row) => row.rentedSlotSum),

@@ -139,6 +139,16 @@ test('the scheduled jobs run once although two processes are running', async () 
   assert.equal(await server.countRows("pgboss.job WHERE name = 'prune'"), 1);
 });
 
+test('a running server rolls up the uptime', async () => {
+  await startRunningServer();
+
+  const jobCount = await waitUntil(() =>
+    server.countRows("pgboss.job WHERE name = 'roll-up-uptime' AND state = 'completed'"),
+  );
+
+  assert.equal(jobCount, 1);
+});
+
 test('startServer names ENCRYPTION_SECRETS when it decrypts no stored key', async () => {
   await server.registerHost();
 

@@ -2,7 +2,8 @@
 import { createNoticeMessage, listOpenOutages, listTrackedProblems } from '@rackyield/core';
 import { Router } from 'express';
 import { readEventPage } from '../events/eventQueries.js';
-import { readFleetHistory, readMachineHistory } from '../history/readHistory.js';
+import { readFleetHistory } from '../history/readFleetHistory.js';
+import { readMachineHistory } from '../history/readMachineHistory.js';
 import { createPush, enqueuePushes } from '../push/enqueuePushes.js';
 import { acknowledgeOutages } from '../registrations/acknowledgeOutages.js';
 import { deleteInstallation } from '../registrations/deleteRegistrations.js';
@@ -14,7 +15,7 @@ import {
 } from '../registrations/registrationQueries.js';
 import { saveRegistration } from '../registrations/saveRegistration.js';
 import { checkSubscriptionNow } from '../subscriptions/checkDueSubscriptions.js';
-import { readMonthlyUptimeJson } from '../uptime/uptimeQueries.js';
+import { readMonthlyUptimeJson } from '../uptime/readMonthlyUptimeJson.js';
 import { ApiError } from './ApiError.js';
 import { createRateLimiter } from './middleware.js';
 

@@ -1,6 +1,6 @@
 /**
  * @import { Database } from '../database/pool.js'
- * @import { UptimeSample } from '../uptime/uptimeQueries.js'
+ * @import { UptimeSample } from '../uptime/createUptimeSamples.js'
  */
 import { toColumns } from '../database/pool.js';
 

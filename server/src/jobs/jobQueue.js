@@ -3,11 +3,13 @@ import PgBoss from 'pg-boss';
 
 export const SUBSCRIPTION_CHECK_QUEUE = 'check-subscriptions';
 export const PRUNE_QUEUE = 'prune';
+export const ROLLUP_QUEUE = 'roll-up-uptime';
 
 // pg-boss retries a job that is still active after `expireInSeconds`, which covers a killed process.
 const QUEUE_OPTIONS = {
   [SUBSCRIPTION_CHECK_QUEUE]: { expireInSeconds: 300, retryLimit: 0 },
   [PRUNE_QUEUE]: { expireInSeconds: 3600, retryLimit: 2 },
+  [ROLLUP_QUEUE]: { expireInSeconds: 3600, retryLimit: 2 },
 };
 
 // Adapts a pool or a client to pg-boss's `db` option.

@@ -1,14 +1,16 @@
 /** @import { Services } from '../createServices.js' */
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@rackyield/core';
 import { checkDueSubscriptions } from '../subscriptions/checkDueSubscriptions.js';
-import { fetchJobs, PRUNE_QUEUE, SUBSCRIPTION_CHECK_QUEUE } from './jobQueue.js';
+import { fetchJobs, PRUNE_QUEUE, ROLLUP_QUEUE, SUBSCRIPTION_CHECK_QUEUE } from './jobQueue.js';
 import { pruneExpiredData } from './pruneExpiredData.js';
+import { rollUpUptime } from './rollUpUptime.js';
 import { startLoop } from './startLoop.js';
 
 const CHECK_INTERVAL_MS = 20 * SECOND_MS;
 const SCHEDULED_JOBS = [
   { queueName: SUBSCRIPTION_CHECK_QUEUE, periodMs: MINUTE_MS, runJob: checkDueSubscriptions },
   { queueName: PRUNE_QUEUE, periodMs: DAY_MS, runJob: pruneExpiredData },
+  { queueName: ROLLUP_QUEUE, periodMs: DAY_MS, runJob: rollUpUptime },
 ];
 
 /**

@@ -1,7 +1,7 @@
 /**
  * @import { AlertSettings, AlertState, Machine, MachineEvent } from '@rackyield/core'
  * @import { Push } from '../push/enqueuePushes.js'
- * @import { UptimeSample } from '../uptime/uptimeQueries.js'
+ * @import { UptimeSample } from '../uptime/createUptimeSamples.js'
  * @import { ClaimedKey } from './claimDueKeys.js'
  * @import { Symptom } from './marketplaceFaults.js'
  */
@@ -17,7 +17,7 @@ import {
   UPTIME_SLOT_MS,
 } from '@rackyield/core';
 import { createPush } from '../push/enqueuePushes.js';
-import { createUptimeSamples } from '../uptime/uptimeQueries.js';
+import { createUptimeSamples } from '../uptime/createUptimeSamples.js';
 import { createNotices } from './createNotices.js';
 import { createObservation, isOutageHeld } from './marketplaceFaults.js';
 

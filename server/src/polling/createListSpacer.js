@@ -1,29 +1,28 @@
-import { SECOND_MS } from '@rackyield/core';
-
 export const MIN_LARGE_LIST_SIZE = 1000;
 // About twice the time that parsing, evaluating and saving one machine takes.
 const SPACING_MS_PER_MACHINE = 0.1;
-// The wait counts towards the poll's timeout.
-const MAX_DELAY_MS = 20 * SECOND_MS;
+// Counted from the end of the work, so that the spacing grows on a slower or busier computer.
+const PAUSE_MS_PER_MACHINE = 0.02;
 
 /**
- * Spaces the polls of large fleets. Each blocks the event loop and the save for a moment, so many
- * at once would delay the other hosts by seconds.
+ * Spaces the claims of large fleets. Each of their polls blocks the event loop for a moment, so
+ * consecutive ones would delay the other hosts by seconds.
  * @param {() => number} getMonotonicMs
  */
 export function createListSpacer(getMonotonicMs) {
-  let nextStartMs = -Infinity;
+  let nextClaimMs = -Infinity;
+
+  function postponeClaim(machineCount, msPerMachine) {
+    if (machineCount < MIN_LARGE_LIST_SIZE) return;
+    nextClaimMs = Math.max(nextClaimMs, getMonotonicMs() + machineCount * msPerMachine);
+  }
+
   return {
-    /**
-     * Returns how long a poll waits, and reserves the time after it.
-     * @param {number} machineCount The size of the key's last list.
-     */
-    reserveDelayMs(machineCount) {
-      if (machineCount < MIN_LARGE_LIST_SIZE) return 0;
-      const currentMs = getMonotonicMs();
-      const delayMs = Math.min(Math.max(0, nextStartMs - currentMs), MAX_DELAY_MS);
-      nextStartMs = currentMs + delayMs + machineCount * SPACING_MS_PER_MACHINE;
-      return delayMs;
-    },
+    /** Returns the time until the next large fleet may be claimed. */
+    getDelayMs: () => Math.max(0, nextClaimMs - getMonotonicMs()),
+    /** @param {number} machineCount The size of the key's last list. */
+    recordPollStart: (machineCount) => postponeClaim(machineCount, SPACING_MS_PER_MACHINE),
+    /** @param {number} machineCount The size of the key's last list. */
+    recordPollEnd: (machineCount) => postponeClaim(machineCount, PAUSE_MS_PER_MACHINE),
   };
 }

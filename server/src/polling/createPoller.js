@@ -1,5 +1,4 @@
 /** @import { Services } from '../createServices.js' */
-import { setTimeout as sleep } from 'node:timers/promises';
 import { MarketplaceError, SECOND_MS } from '@rackyield/core';
 import { createTaskSet } from '../jobs/createTaskSet.js';
 import { startLoop } from '../jobs/startLoop.js';
@@ -44,13 +43,11 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
   let claimIntervalMs = MIN_CLAIM_INTERVAL_MS;
 
   // The client's own timeout restarts with every byte, so a trickling response would outlast the lease.
-  async function fetchMachines({ keyCiphertext, machineCount }) {
+  async function fetchMachines({ keyCiphertext }) {
     const apiKey = cipher.decrypt(keyCiphertext);
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), POLL_TIMEOUT_MS);
     try {
-      const delayMs = listSpacer.reserveDelayMs(machineCount);
-      if (delayMs > 0) await sleep(delayMs);
       return (await marketplace.fetchMachines({ apiKey, signal: controller.signal })).machines;
     } finally {
       clearTimeout(timer);
@@ -59,6 +56,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
 
   async function pollKey(key) {
     let outcome;
+    listSpacer.recordPollStart(key.machineCount);
     try {
       const machines = await fetchMachines(key);
       outcome = evaluateSuccessfulPoll(key, machines, clock.now());
@@ -69,6 +67,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
       outcome = evaluateFailedPoll(key, failure, clock.now());
       pollRate.recordPoll({ isRateLimited: error.status === 429 });
     }
+    listSpacer.recordPollEnd(key.machineCount);
     metrics.pollResults.inc({ result: outcome.keyUpdate.pollingError ?? 'success' });
     if (outcome.isMarketplaceFault) metrics.faultPolls.inc();
     const buffer = key.machineCount < MIN_LARGE_LIST_SIZE ? ordinaryBuffer : largeFleetBuffer;
@@ -77,7 +76,8 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
 
   async function startPolls(limit) {
     const currentTime = clock.now();
-    const keys = await claimDueKeys(pool, { currentTime, limit, pollIntervalMs });
+    const allowLargeFleet = listSpacer.getDelayMs() === 0;
+    const keys = await claimDueKeys(pool, { currentTime, limit, pollIntervalMs, allowLargeFleet });
     for (const key of keys) {
       metrics.pollLag.observe((currentTime.getTime() - key.dueAtMs) / SECOND_MS);
       polls.addTask(pollKey(key));
@@ -104,7 +104,8 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
       2 * claimIntervalMs,
       MAX_CLAIM_INTERVAL_MS,
     );
-    return claimIntervalMs;
+    const spacingMs = listSpacer.getDelayMs();
+    return spacingMs > 0 ? Math.min(claimIntervalMs, spacingMs) : claimIntervalMs;
   }
 
   async function finishPolls() {
@@ -118,7 +119,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
   }
 
   return {
-    /** Polls the keys that are due, once and without the rate cap, and saves the outcomes. */
+    /** Polls the keys that one claim gives, without the rate cap, and saves the outcomes. */
     async pollDueKeys() {
       await startPolls(MAX_UNSAVED_POLLS);
       await finishPolls();

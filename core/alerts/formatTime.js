@@ -67,3 +67,14 @@ export function formatDuration(durationMs) {
   if (hours > 0) return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
   return `${minutes} min`;
 }
+
+/**
+ * Formats the time until a deadline, from two days on in rounded days: `5 h 2 min`, `7 days`.
+ * Seconds after the 7-day mark, "6 d 23 h" would read oddly.
+ * @param {number} remainingMs
+ * @returns {string}
+ */
+export function formatRemainingTime(remainingMs) {
+  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
+  return `${Math.round(remainingMs / DAY_MS).toLocaleString('en-US')} days`;
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
-import { formatDuration, formatEventTime } from './formatTime.js';
+import { formatDuration, formatEventTime, formatRemainingTime } from './formatTime.js';
 
 const DURATIONS = [
   [MINUTE_MS - 1, 'less than 1 min'],
@@ -16,6 +16,15 @@ const DURATIONS = [
 for (const [durationMs, expected] of DURATIONS) {
   test(`${durationMs} ms is "${expected}"`, () =>
     assert.equal(formatDuration(durationMs), expected));
+}
+
+for (const [remainingMs, expected] of [
+  [2 * DAY_MS - 1, '1 d 23 h'],
+  [7 * DAY_MS - MINUTE_MS, '7 days'],
+  [1200 * DAY_MS, '1,200 days'],
+]) {
+  test(`${remainingMs} ms before a deadline is "${expected}"`, () =>
+    assert.equal(formatRemainingTime(remainingMs), expected));
 }
 
 const EVENT_TIME = new Date('2027-03-10T23:05:00Z');

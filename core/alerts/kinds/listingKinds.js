@@ -1,7 +1,7 @@
 /** @import { AlertKind } from '../alertKinds.js' */
 import { countFreeGpus, countRentedGpus, isOffline } from '../../machine.js';
 import { DAY_MS, getElapsedMs, HOUR_MS } from '../../time.js';
-import { formatDuration } from '../formatTime.js';
+import { formatDuration, formatRemainingTime } from '../formatTime.js';
 import { formatNounCount } from './wording.js';
 
 const IDLE_DURATION_MS = 6 * HOUR_MS;
@@ -121,10 +121,4 @@ function describeIdleCause({ minRentalGpuCount, diskRentableGb }) {
   if (diskRentableGb !== undefined)
     return `Renters can get ${Math.floor(diskRentableGb)} GB of disk`;
   return `At least half free for ${formatDuration(IDLE_DURATION_MS)}`;
-}
-
-// The event usually comes seconds after the 7-day mark, where "6 d 23 h" would read oddly.
-function formatRemainingTime(remainingMs) {
-  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
-  return `${Math.round(remainingMs / DAY_MS)} days`;
 }

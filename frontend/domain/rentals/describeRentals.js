@@ -1,5 +1,5 @@
 /** @import { Contract, Machine } from '@rackyield/core' */
-import { DAY_MS, formatDuration } from '@rackyield/core';
+import { formatRemainingTime } from '@rackyield/core';
 import { formatCount, formatPrice, formatQuantity } from '@/domain/app/formatNumber';
 import { formatDate, formatDateWithYear, getLocalDate } from '@/domain/app/formatTime';
 import { getFreeFrom } from '@/domain/machine/freeFrom';
@@ -15,18 +15,12 @@ function formatEndDate(time, currentTime) {
   return (isCurrentYear ? formatDate : formatDateWithYear)(getLocalDate(time));
 }
 
-function formatRemainingTime(time, currentTime) {
-  const remainingMs = Date.parse(time) - currentTime;
-  if (remainingMs < 2 * DAY_MS) return formatDuration(remainingMs);
-  return formatCount(Math.round(remainingMs / DAY_MS), 'day');
-}
-
 function describeLastContract(freeFrom, currentTime) {
   return {
     now: 'It has no rental, so you can take it down.',
     scheduled:
       freeFrom.time &&
-      `The last contract ends in ${formatRemainingTime(freeFrom.time, currentTime)}.`,
+      `The last contract ends in ${formatRemainingTime(Date.parse(freeFrom.time) - currentTime)}.`,
     openEnded: 'Vast.ai reports no end for its last contract.',
     unknown: 'Vast.ai does not report its rentals.',
   }[freeFrom.state];

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SECOND_MS } from '@rackyield/core';
-import { MIN_LARGE_LIST_SIZE } from '../src/polling/createListSpacer.js';
+import { MIN_LARGE_FLEET_SIZE } from '../src/polling/createFleetSpacer.js';
 import { createPoller } from '../src/polling/createPoller.js';
 import { buildMachineRow } from './support/machineRows.js';
 import { POLL_INTERVAL_MS, setUpTestServer } from './support/setUpTestServer.js';
@@ -9,14 +9,14 @@ import { POLL_INTERVAL_MS, setUpTestServer } from './support/setUpTestServer.js'
 const server = setUpTestServer();
 
 function registerLargeFleet(firstId) {
-  const machines = Array.from({ length: MIN_LARGE_LIST_SIZE }, (_, index) =>
+  const machines = Array.from({ length: MIN_LARGE_FLEET_SIZE }, (_, index) =>
     buildMachineRow({ id: firstId + index }),
   );
   return server.registerHost({ machines });
 }
 
 // The first large fleet has waited longest, and the ordinary host least.
-async function setUpDueHosts() {
+async function setUpDueHosts(services = server.services) {
   const hosts = [await registerLargeFleet(10_000)];
   server.advanceClock(SECOND_MS);
   hosts.push(await registerLargeFleet(20_000));
@@ -24,7 +24,7 @@ async function setUpDueHosts() {
   hosts.push(await server.registerHost());
   server.advanceClock(POLL_INTERVAL_MS);
   return {
-    poller: createPoller(server.services, () => server.clock.now().getTime()),
+    poller: createPoller(services, () => server.clock.now().getTime()),
     // Each registration made one request to check its key.
     countPolls: () => hosts.map(({ apiKey }) => server.marketplace.countRequests(apiKey) - 1),
   };
@@ -52,3 +52,18 @@ for (const [elapsedMs, expectedCount] of [
     assert.deepEqual(countPolls(), [1, expectedCount, 1]);
   });
 }
+
+test('a spacing that ends during a claim is followed by another claim at once', async () => {
+  const { pool } = server.services;
+  const slowPool = {
+    connect: () => pool.connect(),
+    query: (...query) => pool.query(...query).finally(() => server.advanceClock(1)),
+  };
+  const { poller, countPolls } = await setUpDueHosts({ ...server.services, pool: slowPool });
+  await poller.pollDueKeys();
+  server.advanceClock(99);
+
+  await poller.pollAllowedKeys();
+
+  assert.deepEqual(countPolls(), [1, 1, 1]);
+});

@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, getUtcDate, HISTORY_RANGES } from '@rackyield/core';
 import fc from 'fast-check';
+import { runTransaction } from '../src/database/pool.js';
 import { addSamples } from '../src/history/addSamples.js';
 import { pruneExpiredData } from '../src/jobs/pruneExpiredData.js';
 import { MIN_ROLLUP_FLEET_SIZE, rollUpUptime } from '../src/jobs/rollUpUptime.js';
 import { buildMachineRow } from './support/machineRows.js';
 import { setUpTestServer, START_TIME } from './support/setUpTestServer.js';
+import { waitUntil } from './support/waitUntil.js';
 
 // The clock is at 2027-03-10.
 const server = setUpTestServer();
@@ -167,6 +169,28 @@ test('sign-out erases the rollups', async () => {
   await host.sendRequest('delete', '/registration').expect(204);
 
   assert.deepEqual(await listRollupLastDates(), []);
+});
+
+test('sign-out completes after a deadlock with the rollup', async () => {
+  const host = await registerFleet();
+  await addDates(['2027-03-01']);
+  await rollUpOn('2027-03-10');
+  let responsePromise;
+
+  // Takes the job's locks in the job's order, with the sign-out between them.
+  await runTransaction(server.services.pool, async (client) => {
+    await client.query('SELECT FROM uptime_rollup FOR UPDATE');
+    responsePromise ??= Promise.resolve(host.sendRequest('delete', '/registration'));
+    await waitUntil(() =>
+      server.countRows(
+        "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      ),
+    );
+    await client.query('SELECT FROM uptime_day FOR KEY SHARE');
+  });
+
+  assert.equal((await responsePromise).status, 204);
+  assert.equal(await server.countRows('uptime_day'), 0);
 });
 
 test('a rollup expires with its month of uptime', async () => {

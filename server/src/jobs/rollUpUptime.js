@@ -27,10 +27,10 @@ const INSERT_ROLLUPS_SQL = `
   GROUP BY machine_id, month, gpu_name, run_key`;
 
 /**
- * Copies the finished days of large fleets into `uptime_rollup`. Reads give the same result whether
- * or not it has run.
+ * Copies the finished days of fleets of `MIN_ROLLUP_FLEET_SIZE` or more into `uptime_rollup`.
+ * Reads give the same result whether or not it has run.
  * @param {Pick<Services, 'pool' | 'clock'>} services
- * @param {AbortSignal} [signal] Stops it between batches.
+ * @param {AbortSignal} [signal] Stops it between batches. The next day's run does the rest.
  * @returns {Promise<void>}
  */
 export async function rollUpUptime({ pool, clock }, signal) {
@@ -45,7 +45,8 @@ export async function rollUpUptime({ pool, clock }, signal) {
   }
 }
 
-// The month in which the previous day's run ended is rebuilt, so that it stays one row.
+// Yesterday's run ended at `lastDate` - 1. That date's month is rebuilt, so that it stays one row
+// and includes any sample that was saved late.
 async function extendRollups(client, machineIds, lastDate) {
   await client.query(
     `DELETE FROM uptime_rollup

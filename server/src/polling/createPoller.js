@@ -3,7 +3,7 @@ import { MarketplaceError, SECOND_MS } from '@rackyield/core';
 import { createTaskSet } from '../jobs/createTaskSet.js';
 import { startLoop } from '../jobs/startLoop.js';
 import { claimDueKeys, countKeys, LEASE_DURATION_MS } from './claimDueKeys.js';
-import { createListSpacer, MIN_LARGE_LIST_SIZE } from './createListSpacer.js';
+import { createFleetSpacer, MIN_LARGE_FLEET_SIZE } from './createFleetSpacer.js';
 import { createOutcomeBuffer } from './createOutcomeBuffer.js';
 import { createPollRate } from './createPollRate.js';
 import { createTokenBucket } from './createTokenBucket.js';
@@ -39,7 +39,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
     getMonotonicMs,
   });
   const tokenBucket = createTokenBucket(pollRate.getPollsPerSecond, getMonotonicMs);
-  const listSpacer = createListSpacer(getMonotonicMs);
+  const fleetSpacer = createFleetSpacer(getMonotonicMs);
   let claimIntervalMs = MIN_CLAIM_INTERVAL_MS;
 
   // The client's own timeout restarts with every byte, so a trickling response would outlast the lease.
@@ -56,7 +56,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
 
   async function pollKey(key) {
     let outcome;
-    listSpacer.recordPollStart(key.machineCount);
+    fleetSpacer.recordPollStart(key.machineCount);
     try {
       const machines = await fetchMachines(key);
       outcome = evaluateSuccessfulPoll(key, machines, clock.now());
@@ -67,16 +67,16 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
       outcome = evaluateFailedPoll(key, failure, clock.now());
       pollRate.recordPoll({ isRateLimited: error.status === 429 });
     }
-    listSpacer.recordPollEnd(key.machineCount);
+    fleetSpacer.recordPollEnd(key.machineCount);
     metrics.pollResults.inc({ result: outcome.keyUpdate.pollingError ?? 'success' });
     if (outcome.isMarketplaceFault) metrics.faultPolls.inc();
-    const buffer = key.machineCount < MIN_LARGE_LIST_SIZE ? ordinaryBuffer : largeFleetBuffer;
+    const buffer = key.machineCount < MIN_LARGE_FLEET_SIZE ? ordinaryBuffer : largeFleetBuffer;
     buffer.addOutcome(outcome);
   }
 
   async function startPolls(limit) {
     const currentTime = clock.now();
-    const allowLargeFleet = listSpacer.getDelayMs() === 0;
+    const allowLargeFleet = fleetSpacer.getDelayMs() === 0;
     const keys = await claimDueKeys(pool, { currentTime, limit, pollIntervalMs, allowLargeFleet });
     for (const key of keys) {
       metrics.pollLag.observe((currentTime.getTime() - key.dueAtMs) / SECOND_MS);
@@ -93,6 +93,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
     const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - bufferedCount;
     const limit = Math.min(MAX_CLAIM_SIZE, capacity, tokenBucket.countTokens());
     if (limit < 1) return MIN_CLAIM_INTERVAL_MS;
+    const wasSpaced = fleetSpacer.getDelayMs() > 0;
     const claimedCount = await startPolls(limit);
     tokenBucket.takeTokens(claimedCount);
     if (claimedCount === MAX_CLAIM_SIZE) return 0;
@@ -104,8 +105,9 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
       2 * claimIntervalMs,
       MAX_CLAIM_INTERVAL_MS,
     );
-    const spacingMs = listSpacer.getDelayMs();
-    return spacingMs > 0 ? Math.min(claimIntervalMs, spacingMs) : claimIntervalMs;
+    // A large fleet can be waiting for the spacing, also for one that ended during the claim.
+    const spacingMs = fleetSpacer.getDelayMs();
+    return wasSpaced || spacingMs > 0 ? Math.min(claimIntervalMs, spacingMs) : claimIntervalMs;
   }
 
   async function finishPolls() {

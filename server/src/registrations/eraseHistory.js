@@ -1,5 +1,6 @@
 /** @import { Pool } from 'pg' */
 import { MINUTE_MS } from '@rackyield/core';
+import { runTransaction } from '../database/pool.js';
 
 // Each statement is its own short transaction, so no poll or push waits long for a row lock.
 const EVENT_BATCH_SIZE = 5000;
@@ -42,8 +43,11 @@ export async function eraseUnlistedMachines(pool, machineIds) {
   });
   for (let index = 0; index < rows.length; index += MACHINE_BATCH_SIZE) {
     const batch = rows.slice(index, index + MACHINE_BATCH_SIZE).map(({ id }) => id);
-    // The machine's other history tables cascade from this one.
-    await pool.query('DELETE FROM uptime_day WHERE machine_id = ANY ($1)', [batch]);
+    // The machine's other history tables cascade from this one. `rollUpUptime` locks them in the
+    // opposite order, so this needs the transaction's retry after a deadlock.
+    await runTransaction(pool, (client) =>
+      client.query('DELETE FROM uptime_day WHERE machine_id = ANY ($1)', [batch]),
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-export const MIN_LARGE_LIST_SIZE = 1000;
+export const MIN_LARGE_FLEET_SIZE = 1000;
 // About twice the time that parsing, evaluating and saving one machine takes.
 const SPACING_MS_PER_MACHINE = 0.1;
 // Counted from the end of the work, so that the spacing grows on a slower or busier computer.
@@ -9,11 +9,11 @@ const PAUSE_MS_PER_MACHINE = 0.02;
  * consecutive ones would delay the other hosts by seconds.
  * @param {() => number} getMonotonicMs
  */
-export function createListSpacer(getMonotonicMs) {
+export function createFleetSpacer(getMonotonicMs) {
   let nextClaimMs = -Infinity;
 
   function postponeClaim(machineCount, msPerMachine) {
-    if (machineCount < MIN_LARGE_LIST_SIZE) return;
+    if (machineCount < MIN_LARGE_FLEET_SIZE) return;
     nextClaimMs = Math.max(nextClaimMs, getMonotonicMs() + machineCount * msPerMachine);
   }
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createListSpacer } from './createListSpacer.js';
+import { createFleetSpacer } from './createFleetSpacer.js';
 
 function getDelayAfterPoll({ machineCount, durationMs }) {
   let currentMs = 0;
-  const spacer = createListSpacer(() => currentMs);
+  const spacer = createFleetSpacer(() => currentMs);
   spacer.recordPollStart(machineCount);
   currentMs += durationMs;
   spacer.recordPollEnd(machineCount);
@@ -24,7 +24,7 @@ test('a poll that outlasts the spacing is followed by a pause', () => {
 
 test('a poll that stalls delays the next fleet only by the spacing', () => {
   let currentMs = 0;
-  const spacer = createListSpacer(() => currentMs);
+  const spacer = createFleetSpacer(() => currentMs);
   spacer.recordPollStart(5000);
 
   currentMs = 500;

@@ -5,6 +5,8 @@ import { REMAINING_DAYS_SQL, ROLLUPS_SQL } from '../uptime/uptimeSql.js';
 import { createStartMsSql, HOURLY_TOTALS_SQL } from './historySql.js';
 
 const MAX_DAYS_PER_MONTH = 31;
+// Leaves most of the pool's connections to other requests.
+const MAX_PARTITION_COUNT = 4;
 
 // PostgreSQL builds the object of latest models once, and only if a row needs it.
 const GPU_NAME_SQL = `coalesce(gpu_name, (
@@ -56,11 +58,11 @@ const SUMS_SQL_BY_STEP = {
  */
 export async function readFleetHistory(pool, { machineIds, range, currentTime }) {
   const axis = getHistoryAxis({ range, isFleet: true, currentTime });
-  const rows = await queryByMachine(pool, SUMS_SQL_BY_STEP[axis.stepMs], [
-    machineIds,
-    getUtcDate(new Date(axis.startsAt)),
-    getUtcDate(currentTime),
-  ]);
+  const rows = await queryByMachine(pool, {
+    text: SUMS_SQL_BY_STEP[axis.stepMs],
+    values: [machineIds, getUtcDate(new Date(axis.startsAt)), getUtcDate(currentTime)],
+    maxPartitionCount: MAX_PARTITION_COUNT,
+  });
   const intervals = rows.flatMap(({ gpuName, startMs, rentedSlotSums, knownSlotSums }) =>
     rentedSlotSums.map((rentedSlotSum, index) => ({
       gpuName,

@@ -17,19 +17,15 @@ const MACHINE_SERIES = {
   pricePerHour: (totals) => totals.pricePerHour,
 };
 
-// A row outside the axis is dropped.
-function assignIntervals(axis, rows) {
-  return rows
-    .map((row) => ({ row, index: getIntervalIndex(axis, row.startMs) }))
-    .filter(({ index }) => index >= 0 && index < axis.pointCount);
-}
+const createGaps = (axis) => Array(axis.pointCount).fill(null);
+const isOnAxis = (axis, index) => index >= 0 && index < axis.pointCount;
 
-// An interval without a row stays null, and the rows of one interval are summed.
-function createSeries(axis, assignedRows, getValue) {
-  const series = Array(axis.pointCount).fill(null);
-  for (const { row, index } of assignedRows) {
-    const value = getValue(row);
-    if (value !== null) series[index] += value;
+// An interval without a row stays null, and a row outside the axis is ignored.
+function createSeries(axis, rows, getValue) {
+  const series = createGaps(axis);
+  for (const row of rows) {
+    const index = getIntervalIndex(axis, row.startMs);
+    if (isOnAxis(axis, index)) series[index] = getValue(row);
   }
   return series;
 }
@@ -41,30 +37,37 @@ function createSeries(axis, assignedRows, getValue) {
  * @returns {HistoryAxis & { series: Record<keyof typeof MACHINE_SERIES, (number | null)[]> }}
  */
 export function buildMachineHistory(axis, rows) {
-  const assignedRows = assignIntervals(axis, rows);
   const entries = Object.entries(MACHINE_SERIES).map(([name, getValue]) => [
     name,
-    createSeries(axis, assignedRows, getValue),
+    createSeries(axis, rows, getValue),
   ]);
   return { ...axis, series: Object.fromEntries(entries) };
 }
 
 /**
- * Builds the response of `GET /history` for the fleet.
+ * Builds the response of `GET /history` for the fleet. An interval without known slots stays null.
  * @param {HistoryAxis} axis
- * @param {{ gpuName: string | null, startMs: number, rentedSlotSum: number, knownSlotSum: number }[]} rows
+ * @param {{ gpuName: string | null, startMs: number, rentedSlotSums: number[], knownSlotSums: number[] }[]} rows
+ *   Each has the sums of consecutive intervals from `startMs`. Rows that overlap are added.
  * @returns {HistoryAxis & { models: object[] }} Sorted by name.
  */
 export function buildFleetHistory(axis, rows) {
-  const knownRows = assignIntervals(axis, rows).filter(({ row }) => row.knownSlotSum > 0);
-  const gpuNames = [...new Set(knownRows.map(({ row }) => row.gpuName))].sort();
-  const models = gpuNames.map((gpuName) => {
-    const modelRows = knownRows.filter(({ row }) => row.gpuName === gpuName);
-    return {
-      gpuName,
-      rentedSlotSum: createSeries(axis, modelRows, (row) => row.rentedSlotSum),
-      knownSlotSum: createSeries(axis, modelRows, (row) => row.knownSlotSum),
-    };
-  });
+  const modelsByName = new Map();
+  for (const { gpuName, startMs, rentedSlotSums, knownSlotSums } of rows) {
+    const firstIndex = getIntervalIndex(axis, startMs);
+    knownSlotSums.forEach((knownSlotSum, offset) => {
+      const index = firstIndex + offset;
+      if (!knownSlotSum || !isOnAxis(axis, index)) return;
+      if (!modelsByName.has(gpuName)) modelsByName.set(gpuName, createModel(axis, gpuName));
+      const model = modelsByName.get(gpuName);
+      model.rentedSlotSum[index] += rentedSlotSums[offset];
+      model.knownSlotSum[index] += knownSlotSum;
+    });
+  }
+  const models = [...modelsByName.keys()].sort().map((gpuName) => modelsByName.get(gpuName));
   return { ...axis, models };
+}
+
+function createModel(axis, gpuName) {
+  return { gpuName, rentedSlotSum: createGaps(axis), knownSlotSum: createGaps(axis) };
 }

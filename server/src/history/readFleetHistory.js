@@ -63,13 +63,5 @@ export async function readFleetHistory(pool, { machineIds, range, currentTime })
     values: [machineIds, getUtcDate(new Date(axis.startsAt)), getUtcDate(currentTime)],
     maxPartitionCount: MAX_PARTITION_COUNT,
   });
-  const intervals = rows.flatMap(({ gpuName, startMs, rentedSlotSums, knownSlotSums }) =>
-    rentedSlotSums.map((rentedSlotSum, index) => ({
-      gpuName,
-      startMs: startMs + index * axis.stepMs,
-      rentedSlotSum,
-      knownSlotSum: knownSlotSums[index],
-    })),
-  );
-  return buildFleetHistory(axis, intervals);
+  return buildFleetHistory(axis, rows);
 }

@@ -103,6 +103,15 @@ test('another key’s machine has only gaps', async () => {
   assert.deepEqual(new Set(Object.values(series).flat()), new Set([null]));
 });
 
+test('an ended registration gets no history', async () => {
+  const host = await registerWithReports([{}]);
+  await host.sendRequest('delete', '/registration?keepHistory=true').expect(204);
+
+  const { status, body } = await host.sendRequest('get', '/history?range=24h');
+
+  assert.deepEqual([status, body.code], [404, 'not_registered']);
+});
+
 for (const range of ['24h', '30d']) {
   test(`the fleet’s ${range} sums the key’s machines by GPU model`, async () => {
     const host = await server.registerHost({

@@ -10,7 +10,6 @@ import { deleteInstallation } from '../registrations/deleteRegistrations.js';
 import {
   findReadableMachines,
   findRegistration,
-  listRegisteredMachineIds,
   readAlertState,
 } from '../registrations/registrationQueries.js';
 import { saveRegistration } from '../registrations/saveRegistration.js';
@@ -98,8 +97,9 @@ export function createRouter(services) {
   });
 
   router.get('/history', async (request, response) => {
-    const { id } = await requireRegistration(response);
-    const machineIds = await listRegisteredMachineIds(pool, id);
+    const machines = await findReadableMachines(pool, response.locals.installationHash);
+    if (!machines || machines.endedAt) throw new ApiError('not_registered');
+    const { machineIds } = machines;
     const { range, machineId } = request.query;
     const readHistory = machineId ? readMachineHistory : readFleetHistory;
     response.json(

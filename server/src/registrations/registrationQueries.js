@@ -79,7 +79,7 @@ export async function findReadableMachines(database, installationHash) {
      FROM registration WHERE installation_hash = $1
      UNION ALL
      SELECT id, ended_at, machine_ids FROM ended_registration WHERE installation_hash = $1
-     ORDER BY id DESC LIMIT 1`,
+     ORDER BY "endedAt" DESC NULLS FIRST, id DESC LIMIT 1`,
     [installationHash],
   );
   return rows[0];

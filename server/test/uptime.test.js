@@ -122,6 +122,15 @@ test('a machine that is added after registration becomes readable', async () => 
   assert.deepEqual(await listMachineIds(host), ['101', '102']);
 });
 
+test('an ended registration reads its machines in the order of their ids', async () => {
+  const host = await server.registerHost({ machines: buildFleet(105, 101, 104, 102, 103) });
+  await server.runPollCycle();
+
+  await host.sendRequest('delete', '/registration?keepHistory=true').expect(204);
+
+  assert.deepEqual(await listMachineIds(host), ['101', '102', '103', '104', '105']);
+});
+
 test('uptime survives a replaced key', async () => {
   const host = await server.registerHost();
   await server.runPollCycle();

@@ -2,6 +2,8 @@ import { expect, test } from '../support/browser/fixtures.js';
 import { getMachineItem } from '../support/browser/fleet.js';
 
 const SWIPE_STEP_COUNT = 20;
+// Demo Mode derives past outages from the date. lab-01 has one in the week before this time.
+const DEMO_TIME = new Date('2027-01-08T12:00:00Z');
 
 const getChart = (page, title) => page.getByLabel(new RegExp(`^${title}, `));
 const getCursorText = (page, title) => getChart(page, title).getAttribute('aria-valuetext');
@@ -31,6 +33,7 @@ test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
   test.beforeEach(async ({ app, page }) => {
+    await page.clock.setSystemTime(DEMO_TIME);
     await app.enterDemoMode();
     await openHistory(page, 'lab-01');
   });

@@ -173,17 +173,28 @@ for (const query of ['', '?range=2d', '?range=24h&machineId=rig']) {
   });
 }
 
-test('a fleet that is read in partitions has each machine once', async () => {
+async function registerPartitionedFleet() {
   const machines = Array.from({ length: 320 }, (_, index) =>
     buildMachineRow({ id: 1000 + index, gpu_name: 'L40S', gpu_occupancy: 'D x x x ' }),
   );
   const host = await server.registerHost({ machines });
   await server.runPollCycle();
+  return { host, machines };
+}
+
+test('history that is read in partitions counts each machine once', async () => {
+  const { host } = await registerPartitionedFleet();
 
   const { models } = await host.readJson('/history?range=30d');
-  const uptime = await host.readJson('/uptime?month=2027-03');
 
   assert.equal(models[0].rentedSlotSum.at(-1), 320);
+});
+
+test('uptime that is read in partitions lists each machine once', async () => {
+  const { host, machines } = await registerPartitionedFleet();
+
+  const uptime = await host.readJson('/uptime?month=2027-03');
+
   assert.deepEqual(
     uptime.machines.map(({ machineId }) => machineId),
     machines.map(({ id }) => String(id)),

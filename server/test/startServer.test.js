@@ -139,7 +139,7 @@ test('the scheduled jobs run once although two processes are running', async () 
   assert.equal(await server.countRows("pgboss.job WHERE name = 'prune'"), 1);
 });
 
-test('a running server rolls up the uptime', async () => {
+test('a running server completes the rollup job', async () => {
   await startRunningServer();
 
   const jobCount = await waitUntil(() =>

@@ -28,7 +28,8 @@ const createSumsSql = ({ source, startMs, rented, known }) => `
 
 const ONE_INTERVAL_SUMS = { rented: 'sum(rented_slot_sum)', known: 'sum(known_slot_sum)' };
 const HOUR_SUMS_SQL = createSumsSql({
-  source: `${HOURLY_TOTALS_SQL} AND machine_id = ANY ($1) AND date BETWEEN $2 AND $3`,
+  source: `SELECT * FROM (${HOURLY_TOTALS_SQL}) AS totals
+    WHERE machine_id = ANY ($1) AND date BETWEEN $2 AND $3`,
   startMs: 'start_ms',
   ...ONE_INTERVAL_SUMS,
 });

@@ -18,6 +18,7 @@ const TOTALS_SQL_BY_STEP = {
  */
 export async function readMachineHistory(database, { machineIds, machineId, range, currentTime }) {
   const axis = getHistoryAxis({ range, currentTime });
+  if (!machineIds.includes(machineId)) return buildMachineHistory(axis, []);
   const { rows } = await database.query(
     `SELECT start_ms AS "startMs", total_samples AS "totalSamples",
        online_samples AS "onlineSamples", occupancy_samples AS "occupancySamples",
@@ -25,8 +26,8 @@ export async function readMachineHistory(database, { machineIds, machineId, rang
        temp_samples AS "tempSamples", temp_sum AS "tempSum", max_temp_c AS "maxTempC",
        reliability, price_per_hour AS "pricePerHour"
      FROM (${TOTALS_SQL_BY_STEP[axis.stepMs]}) AS totals
-     WHERE machine_id = $2 AND date >= $3 AND $2 = ANY ($1::text[])`,
-    [machineIds, machineId, getUtcDate(new Date(axis.startsAt))],
+     WHERE machine_id = $1 AND date >= $2`,
+    [machineId, getUtcDate(new Date(axis.startsAt))],
   );
   return buildMachineHistory(axis, rows);
 }

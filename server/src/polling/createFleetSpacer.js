@@ -18,6 +18,7 @@ export function createFleetSpacer(getMonotonicMs) {
   }
 
   return {
+    isClaimAllowed: () => getMonotonicMs() >= nextClaimMs,
     /** Returns the time until the next large fleet may be claimed. */
     getDelayMs: () => Math.max(0, nextClaimMs - getMonotonicMs()),
     /** @param {number} machineCount The size of the key's last list. */

@@ -74,9 +74,8 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
     buffer.addOutcome(outcome);
   }
 
-  async function startPolls(limit) {
+  async function startPolls({ limit, allowLargeFleet }) {
     const currentTime = clock.now();
-    const allowLargeFleet = fleetSpacer.getDelayMs() === 0;
     const keys = await claimDueKeys(pool, { currentTime, limit, pollIntervalMs, allowLargeFleet });
     for (const key of keys) {
       metrics.pollLag.observe((currentTime.getTime() - key.dueAtMs) / SECOND_MS);
@@ -93,8 +92,8 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
     const capacity = MAX_UNSAVED_POLLS - polls.countTasks() - bufferedCount;
     const limit = Math.min(MAX_CLAIM_SIZE, capacity, tokenBucket.countTokens());
     if (limit < 1) return MIN_CLAIM_INTERVAL_MS;
-    const wasSpaced = fleetSpacer.getDelayMs() > 0;
-    const claimedCount = await startPolls(limit);
+    const allowLargeFleet = fleetSpacer.isClaimAllowed();
+    const claimedCount = await startPolls({ limit, allowLargeFleet });
     tokenBucket.takeTokens(claimedCount);
     if (claimedCount === MAX_CLAIM_SIZE) return 0;
     if (claimedCount === limit) return MIN_CLAIM_INTERVAL_MS;
@@ -105,9 +104,9 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
       2 * claimIntervalMs,
       MAX_CLAIM_INTERVAL_MS,
     );
+    if (allowLargeFleet && fleetSpacer.isClaimAllowed()) return claimIntervalMs;
     // A large fleet can be waiting for the spacing, also for one that ended during the claim.
-    const spacingMs = fleetSpacer.getDelayMs();
-    return wasSpaced || spacingMs > 0 ? Math.min(claimIntervalMs, spacingMs) : claimIntervalMs;
+    return Math.min(claimIntervalMs, fleetSpacer.getDelayMs());
   }
 
   async function finishPolls() {
@@ -123,7 +122,7 @@ export function createPoller(services, getMonotonicMs = () => performance.now())
   return {
     /** Polls the keys that one claim gives, without the rate cap, and saves the outcomes. */
     async pollDueKeys() {
-      await startPolls(MAX_UNSAVED_POLLS);
+      await startPolls({ limit: MAX_UNSAVED_POLLS, allowLargeFleet: fleetSpacer.isClaimAllowed() });
       await finishPolls();
     },
 

@@ -66,7 +66,7 @@ export async function listRegisteredMachineIds(database, registrationId) {
 
 /**
  * Finds the machines whose data an installation may read: those of its registration or, without
- * one, those of the registration that ended last, up to `endedAt`.
+ * one, those of the registration that ended last, up to `endedAt`. The ids are sorted.
  * @param {Database} database
  * @param {Buffer} installationHash
  * @returns {Promise<{ machineIds: string[], endedAt: Date | null } | undefined>}
@@ -78,7 +78,8 @@ export async function findReadableMachines(database, installationHash) {
        ORDER BY machine_id) AS "machineIds"
      FROM registration WHERE installation_hash = $1
      UNION ALL
-     SELECT id, ended_at, machine_ids FROM ended_registration WHERE installation_hash = $1
+     SELECT id, ended_at, ARRAY(SELECT unnest(machine_ids) ORDER BY 1)
+     FROM ended_registration WHERE installation_hash = $1
      ORDER BY "endedAt" DESC NULLS FIRST, id DESC LIMIT 1`,
     [installationHash],
   );

@@ -33,7 +33,7 @@ export async function readMonthlyUptimeJson(pool, query) {
   const rows = await queryByMachine(pool, {
     text: createMonthSql(includeSlots),
     values: [
-      machineId ? machineIds.filter((id) => id === machineId) : machineIds.toSorted(),
+      machineId ? machineIds.filter((id) => id === machineId) : machineIds,
       `${month}-01`,
       getLastDate(month, endedAt),
     ],

@@ -26,7 +26,7 @@ const SLOTS_JSON_SQL = `CASE WHEN total_samples < ${UPTIME_SLOTS_PER_DAY}
 
 /**
  * Returns the expression that formats a row of `uptime_day` as the API's `UptimeDay`. Concatenation
- * takes half the time of `json_build_object`. `uptime_rollup` stores the result, so a change to it
+ * takes half the time of `json_agg`. `uptime_rollup` stores the result, so a change to it
  * needs a migration that truncates that table.
  * @param {{ includeSlots?: boolean }} options
  * @returns {string}
